@@ -1,0 +1,3 @@
+export const catalogueErrors = {
+  sku_taken: [409, 'Another product already has the SKU {{sku}}.'],
+};

@@ -1,0 +1,15 @@
+export const generalErrors = {
+  invalid_input: [400, '{{field}}: {{problem}}'],
+  unreadable_request: [400, 'The request could not be read.'],
+  file_missing: [400, 'Choose a file to upload.'],
+  tls_required: [400, 'Shelfward answers over HTTPS only.'],
+  forbidden: [403, 'Your role does not allow this.'],
+  not_found: [404, 'That could not be found. It may have been removed.'],
+  body_too_large: [413, 'The request is larger than the limit of {{megabytes}} MB.'],
+  file_too_large: [413, 'The file is larger than the limit of {{megabytes}} MB.'],
+  too_many_requests: [429, 'The limit is {{limit}} requests a minute. Wait a moment and try again.'],
+  server_fault: [500, 'Something went wrong on our side. Try again.'],
+  mail_unavailable: [503, 'The mail could not be sent. Try again in a few minutes.'],
+  unreachable: [503, 'Shelfward cannot be reached. Check your connection and try again.'],
+  storage_full: [507, 'The server has run out of space, so nothing was saved. Try again later.'],
+};

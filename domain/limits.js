@@ -1,0 +1,15 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  csvMegabytes: 200,
+  tableRows: 2_000_000,
+  tableColumns: 200,
+  xlsxMegabytes: 30,
+  xlsxUnpackedMegabytes: 300,
+  imageMegabytes: 5,
+  imageMegapixels: 40,
+  bodyMegabytes: 5,
+  periodMonths: 120,
+  requestsPerMinute: 1200,
+  signInRequestsPerHour: 300,
+};

@@ -1,0 +1,29 @@
+const QUOTES = /["`´‘’‚‛“”„‟‹›«»′″ʼ]/g;
+const DASHES = /[‐-―−]/g;
+const SPACES_AND_INVISIBLES = /[\s\p{Cc}\p{Cf}]/gu;
+
+/** What names are matched and searched by: case, spacing, Unicode form and the kind of quote or dash do not count. */
+export function nameKey(name) {
+  return name
+    .replace(QUOTES, "'")
+    .normalize('NFKC')
+    .toUpperCase() // Upper case first, so that "ß" meets "SS".
+    .toLowerCase()
+    .replace(/ς/g, 'σ')
+    .replace(DASHES, '-')
+    .replace(SPACES_AND_INVISIBLES, '');
+}
+
+/** A name as it is stored and shown: one line, single spaces, composed accents. */
+export function tidyName(name) {
+  return name
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Gives a test of whether a name's key holds every word of `query`. */
+export function keyMatcher(query) {
+  const words = query.split(/\s+/).map(nameKey);
+  return (key) => words.every((word) => key.includes(word));
+}

@@ -1,0 +1,21 @@
+import compression from 'compression';
+import express from 'express';
+import { SIGN_IN } from '../domain/signIn.js';
+import { signInPage } from './features/auth/page/router.js';
+import { endpoints } from './features/index.js';
+import { createApi } from './http/endpoint.js';
+import { answerErrors, notFound } from './http/errors.js';
+import { logRequests } from './http/requestLog.js';
+import { requireTls, securityHeaders } from './http/security.js';
+
+/** Builds the Express app. `browserApp` answers every address that is not the API or the sign-in page. */
+export function createApp(services, { browserApp = notFound, trustProxy = false } = {}) {
+  const app = express();
+  app.set('trust proxy', trustProxy);
+  app.set('etag', false);
+  app.use(securityHeaders(), requireTls(services.publicUrl), compression());
+  app.use('/api', logRequests(services.log), createApi(services, endpoints), notFound);
+  app.use(SIGN_IN.pagePath, signInPage());
+  app.use(browserApp, notFound, answerErrors(services.log));
+  return app;
+}

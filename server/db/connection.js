@@ -1,0 +1,69 @@
+import Database from 'better-sqlite3';
+import { createTurns } from './turns.js';
+
+const camelCase = (column) => column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+
+function toRecord(fields, values) {
+  const record = {};
+  for (let index = 0; index < fields.length; index += 1) record[fields[index]] = values[index];
+  return record;
+}
+
+/**
+ * Opens the database for plain SQL with `:named` parameters. Statements are prepared once, and rows come back with
+ * camelCase keys. A worker passes the `takeTurn` that asks the main thread.
+ */
+export function openDatabase(file, { readonly = false, takeTurn = createTurns() } = {}) {
+  const sqlite = new Database(file, { readonly });
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  const prepared = new Map();
+  function prepare(sql) {
+    if (!prepared.has(sql)) {
+      const statement = sqlite.prepare(sql);
+      const columns = statement.reader ? statement.raw().columns() : [];
+      prepared.set(sql, { statement, fields: columns.map((column) => camelCase(column.name)) });
+    }
+    return prepared.get(sql);
+  }
+
+  const transaction = sqlite.transaction((work) => work());
+
+  return {
+    file,
+    takeTurn,
+    exec: (sql) => sqlite.exec(sql),
+    close: () => sqlite.close(),
+
+    run(sql, params = {}) {
+      if (!sqlite.inTransaction) throw new Error('Writes belong inside db.write()');
+      return prepare(sql).statement.run(params);
+    },
+    get(sql, params = {}) {
+      const { statement, fields } = prepare(sql);
+      const values = statement.get(params);
+      return values && toRecord(fields, values);
+    },
+    all(sql, params = {}) {
+      const { statement, fields } = prepare(sql);
+      return statement.all(params).map((values) => toRecord(fields, values));
+    },
+    /** The first column of the first row. */
+    value: (sql, params = {}) => prepare(sql).statement.get(params)?.[0],
+    /** Rows as arrays, which cost less where there are very many. */
+    rows: (sql, params = {}) => prepare(sql).statement.all(params),
+
+    /** Runs `work` on one snapshot. Inside a write it is a savepoint, undone alone if `work` throws. */
+    atomically: (work) => transaction.deferred(work),
+    /** Waits for the write turn, then runs `work` as one transaction. */
+    async write(work) {
+      const endTurn = await takeTurn();
+      try {
+        return transaction.immediate(work);
+      } finally {
+        endTurn();
+      }
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { newOrganisation, profile } from '../../../domain/schemas/accounts.js';
+import { nothing } from '../../../domain/schemas/common.js';
+import { createOrganisation, describeActor, listOrganisations, listRegions, updateProfile } from './service.js';
+
+export const endpoints = [
+  { route: 'GET /me', permission: 'signedIn', schema: nothing, handle: describeActor },
+  { route: 'PUT /me', permission: 'signedIn', schema: profile, handle: updateProfile },
+  { route: 'GET /orgs', permission: 'signedIn', schema: nothing, handle: listOrganisations },
+  { route: 'POST /orgs', permission: 'signedIn', schema: newOrganisation, handle: createOrganisation },
+  { route: 'GET /regions', permission: 'signedIn', schema: nothing, handle: listRegions },
+];

@@ -1,0 +1,45 @@
+const NAME_TABLES = { chain: 'chains', category: 'photo_categories' };
+
+export const listProducts = (db, orgId) =>
+  db.all(
+    `SELECT id, number, sku, name, barcode, price, units_per_case, active FROM products
+     WHERE org_id = :orgId ORDER BY sku_key`,
+    { orgId },
+  );
+
+export const findOwnProduct = (db, orgId, skuKey) =>
+  db.get(
+    `SELECT id, number, sku, name, price, units_per_case FROM products
+     WHERE org_id = :orgId AND sku_key = :skuKey AND link_id IS NULL`,
+    { orgId, skuKey },
+  );
+
+export const insertProduct = (db, product) =>
+  db.get(
+    `INSERT INTO products (org_id, id, number, sku, sku_key, name, barcode, barcode_key, price, units_per_case,
+                           link_id, supplier_product_id)
+     VALUES (:orgId, :id, (SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId),
+             :sku, :skuKey, :name, :barcode, :barcodeKey, :price, :unitsPerCase, :linkId, :supplierProductId)
+     RETURNING id, number`,
+    product,
+  );
+
+export const insertOutlet = (db, outlet) =>
+  db.get(
+    `INSERT INTO outlets (org_id, id, number, distributor_id, code, name, address, search_key, chain_id, lat, lng,
+                          origin, added_on, created_by, updated_at)
+     VALUES (:orgId, :id, (SELECT coalesce(max(number) + 1, 0) FROM outlets WHERE org_id = :orgId),
+             :distributorId, :code, :name, :address, :searchKey, :chainId, :lat, :lng,
+             :origin, :addedOn, :createdBy, :updatedAt)
+     RETURNING id, number`,
+    outlet,
+  );
+
+export const findNamed = (db, kind, params) =>
+  db.value(`SELECT id FROM ${NAME_TABLES[kind]} WHERE org_id = :orgId AND name_key = :nameKey`, params);
+
+export const insertNamed = (db, kind, params) =>
+  db.value(
+    `INSERT INTO ${NAME_TABLES[kind]} (org_id, id, name, name_key) VALUES (:orgId, :id, :name, :nameKey) RETURNING id`,
+    params,
+  );

@@ -1,0 +1,4 @@
+import { rebuildIfEmpty } from './service.js';
+
+export const endpoints = [];
+export const onStart = rebuildIfEmpty;

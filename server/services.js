@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { createMedia } from './adapters/media.js';
+import { openDatabase } from './db/connection.js';
+import { migrate } from './db/migrate.js';
+import { createTokens } from './features/auth/tokens.js';
+import { startFeatures } from './features/index.js';
+import { createWorkers } from './workers/pools.js';
+
+export const DATABASE_FILE = 'shelfward.db';
+
+/** Opens the data folder and gives what every request's `ctx` is made from. `close()` releases it all. */
+export async function openServices({ settings, mail, clock, log }) {
+  const media = createMedia(settings.dataDir);
+  media.clearIncoming();
+  const db = openDatabase(path.join(settings.dataDir, DATABASE_FILE));
+  migrate(db);
+  const workers = createWorkers({ db, media });
+  const tokens = await createTokens(settings.tokenSecret);
+
+  async function close() {
+    await workers.close();
+    await db.takeTurn();
+    db.close();
+  }
+
+  const services = { db, media, workers, tokens, mail, clock, log, publicUrl: settings.publicUrl, close };
+  await startFeatures({ ...services, now: clock() });
+  return services;
+}

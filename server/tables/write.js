@@ -1,0 +1,32 @@
+import Papa from 'papaparse';
+import writeXlsxFile from 'write-excel-file/node';
+
+// Rows are arrays of text, numbers and nulls. Numbers must be passed as numbers, or "-5" is escaped like a formula.
+
+const BYTE_ORDER_MARK = '\uFEFF';
+// The library's own pattern misses a formula that runs over several lines.
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+export const toCsv = (rows) => `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+
+function columnWidths(rows) {
+  const widths = [];
+  for (const row of rows.slice(0, 200)) {
+    row.forEach((cell, index) => {
+      widths[index] = Math.max(widths[index] ?? 10, String(cell ?? '').length + 2);
+    });
+  }
+  return widths.map((width) => ({ width: Math.min(width, 60) }));
+}
+
+/** A workbook of `{name, rows}` sheets, each with its first row as a bold, pinned heading. */
+export function toXlsx(sheets) {
+  return writeXlsxFile(
+    sheets.map(({ name, rows }) => ({
+      sheet: name,
+      columns: columnWidths(rows),
+      stickyRowsCount: 1,
+      data: [rows[0].map((value) => ({ value, fontWeight: 'bold' })), ...rows.slice(1)],
+    })),
+  ).toBuffer();
+}

@@ -1,0 +1,64 @@
+import { availableParallelism } from 'node:os';
+import { MessageChannel } from 'node:worker_threads';
+import { Piscina } from 'piscina';
+import { Problem } from '../../domain/errors/index.js';
+
+/** Names an exported function for a worker to call: `task(import.meta.url, './dashboard.js', 'buildDashboard')`. */
+export const task = (base, file, name) => ({ url: new URL(file, base).href, name });
+
+function serveJob(port, db, onProgress) {
+  let turn = null;
+  const endTurn = () => turn?.then((end) => end());
+  port.on('message', (message) => {
+    if (message.type === 'progress') onProgress(message.value);
+    if (message.type === 'endTurn') endTurn();
+    if (message.type === 'takeTurn') {
+      turn = db.takeTurn();
+      turn.then(() => port.postMessage('yourTurn'));
+    }
+  });
+  // A worker that dies in its turn must not keep it.
+  port.on('close', endTurn);
+}
+
+/**
+ * Threads for work that would hold up other requests. A task is called as `(ctx, input)`, like any service, with a
+ * `ctx` of `db`, `media`, `now` and `actor`.
+ */
+export function createWorkers({ db, media }) {
+  const pool = (readonly, options) =>
+    new Piscina({
+      filename: new URL('./thread.js', import.meta.url).href,
+      workerData: { databaseFile: db.file, dataDir: media.dataDir, readonly },
+      atomics: 'disabled',
+      minThreads: 0,
+      ...options,
+    });
+  // One reader that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
+  const readers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
+  const jobs = pool(false, { maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)), idleTimeout: 2000 });
+
+  async function run(threads, { now, actor }, message, options) {
+    const { result, problem } = await threads.run({ ...message, now, actor }, options);
+    if (problem) throw new Problem(problem.code, problem.details);
+    return result;
+  }
+
+  return {
+    /** Runs a task that only reads, on one snapshot. */
+    read: (ctx, target, input) => run(readers, ctx, { target, input }),
+
+    /** Runs a long task, which may call `db.write()` and `ctx.progress(value)`. */
+    async job(ctx, target, input, onProgress = () => {}) {
+      const { port1, port2: port } = new MessageChannel();
+      serveJob(port1, db, onProgress);
+      try {
+        return await run(jobs, ctx, { target, input, port }, { transferList: [port] });
+      } finally {
+        port1.close();
+      }
+    },
+
+    close: () => Promise.all([readers.destroy(), jobs.destroy()]),
+  };
+}
