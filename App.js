@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { DeviceContext } from './src/context/DeviceContext';
+import { FeedbackProvider } from './src/context/FeedbackContext';
+import { ReadCacheProvider } from './src/context/ReadCacheContext';
+import { SessionProvider } from './src/context/SessionContext';
+import './src/locales';
+import { Navigation } from './src/navigation/Navigation';
+
+export function App({ device }) {
+  return (
+    <DeviceContext value={device}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <CrashBoundary>
+            <FeedbackProvider>
+              <SessionProvider>
+                <ReadCacheProvider>
+                  <Navigation />
+                </ReadCacheProvider>
+              </SessionProvider>
+            </FeedbackProvider>
+          </CrashBoundary>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,3 @@
+import { describeApp } from '../app.config.js';
+
+export default describeApp('../assets');

@@ -1,0 +1,7 @@
+// Hermes has no Intl.PluralRules, which the texts need.
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { phoneDevice } from './src/services/device/phone';
+
+registerRootComponent(() => <App device={phoneDevice} />);

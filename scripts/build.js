@@ -1,0 +1,40 @@
+// Exports the browser app to dist/, or with "phones" the iOS and Android JavaScript bundles, which CI checks.
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { generateSW } from 'workbox-build';
+
+const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+function expoExport(...options) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  execFileSync(process.execPath, [EXPO, 'export', ...options], { env, stdio: 'inherit' });
+}
+
+if (process.argv[2] === 'phones') {
+  expoExport(
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--no-bytecode',
+    '--no-minify',
+    '--output-dir',
+    '.expo/phones',
+  );
+} else {
+  expoExport('--platform', 'web', '--output-dir', 'dist');
+  await generateSW({
+    globDirectory: 'dist',
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm}'],
+    // Expo files a package's fonts under a folder named node_modules, which would be left out by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//, /^\/sign-in/],
+    swDest: 'dist/service-worker.js',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+}

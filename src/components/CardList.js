@@ -1,0 +1,31 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { space } from '../styles/theme';
+import { NoMatches } from './NoMatches';
+
+/** A list of cards of any length, filling a Screen with `scroll={false}`. `header` scrolls away with it. */
+export function CardList({ rows, keyOf = (row) => row.id, renderCard, header, empty = <NoMatches />, ...props }) {
+  return (
+    <View style={styles.edgeToEdge}>
+      <FlatList
+        data={rows}
+        keyExtractor={(row) => String(keyOf(row))}
+        renderItem={({ item, index }) => <View style={styles.item}>{renderCard(item, index)}</View>}
+        ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+        ListEmptyComponent={empty}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        {...usePullToRefresh()}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { flex: 1, marginHorizontal: -space.gutter },
+  content: { flexGrow: 1, paddingBottom: space.sm, paddingHorizontal: space.gutter },
+  item: { gap: space.md, paddingBottom: space.md },
+});

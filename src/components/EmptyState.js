@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../styles/theme';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Lead } from './Lead';
+
+/** What stands where there is nothing to show, with one `action: {label, onPress}` that leads on. */
+export function EmptyState({ action, ...lead }) {
+  return (
+    <Column gap="gutter" align="center" style={styles.empty}>
+      <Lead {...lead} />
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../styles/theme';
+import { Card } from './Card';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const LONG_FIGURE = 10;
+
+/** One headline figure. `change` is a Change element; `note` says what the figure is made of. */
+export function StatCard({ label, value, color, change, changeNote, note }) {
+  return (
+    <Card fill role="group" aria-label={label} style={styles.card}>
+      <Text variant="small" color="secondary">
+        {label}
+      </Text>
+      <Text variant="title" color={color} style={value.length > LONG_FIGURE && styles.longFigure}>
+        {value}
+      </Text>
+      {Boolean(change || changeNote) && (
+        <Row wrap style={styles.change}>
+          {change}
+          <Text variant="caption" color="secondary">
+            {changeNote}
+          </Text>
+        </Row>
+      )}
+      {Boolean(note) && (
+        <Text variant="caption" color="secondary">
+          {note}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  longFigure: { fontSize: 18 },
+  change: { columnGap: space.xs, rowGap: 0 },
+});

@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, size, space } from '../styles/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const ABOVE_TAB_BAR = 88;
+
+export function Toast({ message, tone = 'success', action, onDone }) {
+  const insets = useSafeAreaInsets();
+  const failed = tone === 'danger';
+
+  useEffect(() => {
+    const timer = setTimeout(onDone, action || failed ? 8000 : 3500);
+    return () => clearTimeout(timer);
+  }, [onDone, action, failed]);
+
+  function act() {
+    onDone();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.stage, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+      <Row
+        role={failed ? 'alert' : 'status'}
+        aria-live="polite"
+        gap="md"
+        style={[styles.toast, !action && styles.passive]}
+      >
+        <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} color={failed ? 'dangerTint' : 'successTint'} />
+        <Text variant="small" color="onAccent" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button small variant="secondary" label={action.label} onPress={act} />}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    alignItems: 'center',
+    left: space.gutter,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: space.gutter,
+  },
+  toast: {
+    backgroundColor: colors.darkBar,
+    borderRadius: radius.card,
+    maxWidth: size.form,
+    minHeight: size.control,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    ...shadows.floating,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { marginRight: space.sm },
+});

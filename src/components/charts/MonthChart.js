@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/theme';
+import { formatCompact, formatMonth, formatNumber, NO_VALUE } from '../../utils/format';
+import { IconButton } from '../IconButton';
+import { NameWithDetail } from '../NameWithDetail';
+import { Row } from '../Row';
+import { Table } from '../Table';
+import { Text } from '../Text';
+import { Legend } from './Legend';
+import { Plot } from './Plot';
+
+/**
+ * Figures by month inside a Card, as a chart that can be turned into a table.
+ *
+ * A series is `{label, kind, color, values}`, with a value or null for each of `months`:
+ * - `kind` is 'bar', 'line' (which may be `dashed` or `thin`), or 'range' (from `lows` up to `values`);
+ * - `colors` sets single months apart, and `legend` explains such colours;
+ * - `leadIn` is a value in the month before its first, from which a line or range is drawn.
+ *
+ * `tags` are a word under a month ("so far"), `notes` a sentence in its tooltip, and `marked` the `{from, to}`
+ * positions of months to shade.
+ */
+export function MonthChart({
+  unit,
+  format = formatNumber,
+  formatTick = formatCompact,
+  height = 200,
+  legend = [],
+  ...plot
+}) {
+  const { t } = useTranslation();
+  const [asTable, setAsTable] = useState(false);
+  const { months, series, notes, tags } = plot;
+
+  function textAt({ kind, values, lows }, index) {
+    if (!Number.isFinite(values[index])) return null;
+    return kind === 'range'
+      ? t('chart.range', { low: format(lows[index]), high: format(values[index]) })
+      : format(values[index]);
+  }
+  const linesAt = (index) => series.map((one) => ({ ...one, text: textAt(one, index) })).filter(({ text }) => text);
+
+  const columns = [
+    {
+      key: 'month',
+      title: t('chart.month'),
+      render: (index) => <NameWithDetail name={formatMonth(months[index])} detail={tags?.[index] || notes?.[index]} />,
+    },
+    ...series.map((one) => ({
+      key: one.label,
+      title: one.label,
+      numeric: true,
+      render: (index) => textAt(one, index) ?? NO_VALUE,
+    })),
+  ];
+
+  return (
+    <View>
+      <Text variant="caption" color="secondary" style={!asTable && styles.unit}>
+        {unit}
+      </Text>
+      {asTable ? (
+        <Table label={unit} columns={columns} rows={[...months.keys()]} keyOf={String} />
+      ) : (
+        <Plot {...plot} height={height} formatTick={formatTick} linesAt={linesAt} />
+      )}
+      <Row justify="space-between" style={styles.foot}>
+        <Legend entries={asTable ? [] : [...series, ...legend]} />
+        <IconButton
+          icon={asTable ? 'bar-chart-outline' : 'list-outline'}
+          label={t(asTable ? 'chart.showChart' : 'chart.showTable')}
+          onPress={() => setAsTable(!asTable)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { marginBottom: space.lg },
+  foot: { marginBottom: -space.sm, marginRight: -space.sm },
+});

@@ -1,0 +1,38 @@
+import { useRef } from 'react';
+import { FOUNDER_ROLE } from '../../domain/permissions';
+import { useSession } from '../context/SessionContext';
+import { useRead } from './useRead';
+import { useWrite } from './useWrite';
+
+/** The signed-in person, with their `role` and `org` (name, kind, timeZone, currency). */
+export const useMe = () => useRead('/me', {}, { staleTime: 60_000 });
+
+export const useOrganisations = () => useRead('/orgs');
+
+export const useRegions = () => useRead('/regions', {}, { staleTime: 'static', meta: { keep: false } });
+
+export const useSaveProfile = () => useWrite((api, profile) => api.put('/me', profile), { inline: true });
+
+export function useSelectOrg() {
+  const { selectOrg } = useSession();
+  return useWrite((api, choice) => selectOrg(choice));
+}
+
+export function useSignOutEverywhere() {
+  const { signOutEverywhere } = useSession();
+  return useWrite(signOutEverywhere);
+}
+
+/** Creates an organisation and enters it: a supplier as its analyst, a distributor as the admin who sets it up. */
+export function useCreateOrganisation() {
+  const { selectOrg } = useSession();
+  // If only entering it fails, a second try must not create a second one.
+  const created = useRef(null);
+
+  async function create(api, org) {
+    created.current ??= { ...org, ...(await api.post('/orgs', org)) };
+    const { id, kind } = created.current;
+    await selectOrg({ orgId: id, role: kind === 'supplier' ? FOUNDER_ROLE.supplier : 'admin' });
+  }
+  return useWrite(create, { inline: true });
+}

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useSession } from '../context/SessionContext';
+
+/** The cache key of a read, for a hook that updates it in place. */
+export function useReadKey(path, params = {}) {
+  const { orgId, role } = useSession();
+  return [orgId, role, path, params];
+}
+
+/**
+ * Reads `GET path?params` through the cache. A screen that is out of sight does not refresh until it is back.
+ * With `keepPrevious`, the old answer stays while one for new `params` loads. Other options are react-query's.
+ */
+export function useRead(path, params = {}, { keepPrevious = false, ...options } = {}) {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: useReadKey(path, params),
+    queryFn: ({ signal }) => api.get(path, params, signal),
+    subscribed: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
+  });
+}

@@ -1,0 +1,14 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { keyMatcher, nameKey } from '../../domain/names';
+
+/** Narrows `items` as the user types. `textOf` gives an item's searchable text, and must not change between renders. */
+export function useSearch(items, textOf) {
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+  const keys = useMemo(() => items.map((item) => nameKey(textOf(item))), [items, textOf]);
+  const matches = useMemo(() => {
+    const isMatch = keyMatcher(settledQuery);
+    return settledQuery ? items.filter((_, index) => isMatch(keys[index])) : items;
+  }, [items, keys, settledQuery]);
+  return { query, setQuery, matches };
+}

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newOrganisation } from '../../../domain/schemas/accounts';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormField } from '../../components/FormField';
+import { Loaded } from '../../components/Loaded';
+import { RadioList } from '../../components/RadioList';
+import { Screen } from '../../components/Screen';
+import { Select } from '../../components/Select';
+import { TimeZoneSelect } from '../../components/TimeZoneSelect';
+import { useCreateOrganisation, useRegions } from '../../hooks/useAccount';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
+
+export function NewOrganisationScreen() {
+  const { t } = useTranslation();
+  const regions = useRegions();
+  const create = useCreateOrganisation();
+  const form = useSchemaForm(newOrganisation, {
+    name: '',
+    currency: '',
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  useUnsavedGuard(form.formState.isDirty);
+
+  const kinds = ['supplier', 'distributor'].map((value) => ({
+    value,
+    label: t(`orgKinds.${value}`),
+    detail: t(`account.create.${value}`),
+  }));
+  const currencies = useMemo(
+    () => regions.data?.currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
+    [regions.data],
+  );
+
+  return (
+    <Screen
+      back
+      title={t('account.create.title')}
+      width="form"
+      footer={
+        <>
+          <ErrorNotice error={create.error} />
+          <Button
+            label={t('account.create.submit')}
+            busy={create.isPending}
+            onPress={form.handleSubmit((org) => create.mutate(org))}
+          />
+        </>
+      }
+    >
+      <Loaded query={regions}>
+        {() => (
+          <Column gap="gutter">
+            <FormField form={form} name="name" label={t('account.create.name')} autoComplete="organization" />
+            <FormField form={form} name="kind" as={RadioList} label={t('account.create.kind')} options={kinds} />
+            <FormField form={form} name="timeZone" as={TimeZoneSelect} />
+            <FormField
+              form={form}
+              name="currency"
+              as={Select}
+              label={t('account.create.currency')}
+              hint={t('account.create.currencyHint')}
+              options={currencies}
+            />
+          </Column>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

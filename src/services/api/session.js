@@ -1,0 +1,103 @@
+import { jwtDecode } from 'jwt-decode';
+import { SIGN_IN } from '../../../domain/signIn';
+import { createApi } from './client';
+
+const base64Url = (bytes) =>
+  btoa(String.fromCharCode(...bytes))
+    .replace(/\+/g, '-')
+    .replace(/\//g, '_')
+    .replace(/=/g, '');
+
+function readIdentity(token) {
+  try {
+    const { sub: personId, orgId = null, role = null } = jwtDecode(token);
+    return { personId, orgId, role };
+  } catch {
+    return { personId: null, orgId: null, role: null };
+  }
+}
+
+/** Who is signed in on this device, as a store to subscribe to. Its state is null until `start()` has finished. */
+export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, crypto }) {
+  const listeners = new Set();
+  let state = null;
+
+  function show(token, extra) {
+    const api = createApi({ apiUrl, token, onUnauthorised: () => end(token, { failed: true }) });
+    state = { token, api, ...readIdentity(token), ...extra };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function adopt(token, returnTo = '/') {
+    await tokenStore.set(token);
+    show(token, { returnTo });
+  }
+
+  async function end(token, extra) {
+    if (state.token !== token) return;
+    const { personId } = state;
+    show(null, extra);
+    // Another browser tab may have signed in since.
+    if ((await tokenStore.get()) === token) await tokenStore.clear();
+    if (personId) await readCache.remove(personId);
+  }
+
+  async function finishSignIn({ redirectedTo, attempt }) {
+    const answer = new URLSearchParams(/\?([^#]*)/.exec(redirectedTo)?.[1]);
+    if (answer.get('state') !== attempt?.state) throw new Error('This sign-in was not started here');
+    const grant = { code: answer.get('code'), codeVerifier: attempt.codeVerifier };
+    const { token } = await createApi({ apiUrl }).post('/auth/login', grant);
+    await adopt(token, attempt.returnTo);
+  }
+
+  async function openSignInPage() {
+    // Without this, a server that is down would leave the user on the browser's error page.
+    await state.api.get('/health');
+    const attempt = { state: base64Url(crypto.randomBytes(16)), codeVerifier: base64Url(crypto.randomBytes(32)) };
+    const codeChallenge = base64Url(await crypto.sha256(new TextEncoder().encode(attempt.codeVerifier)));
+    const query = new URLSearchParams({ codeChallenge, redirectUri: signInBrowser.redirectUri, state: attempt.state });
+    return signInBrowser.open(`${new URL(apiUrl).origin}${SIGN_IN.pagePath}?${query}`, attempt);
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async start() {
+      const returned = signInBrowser.resume();
+      const stored = await tokenStore.get();
+      if (returned) await finishSignIn(returned).catch(() => show(stored, { failed: true }));
+      else show(stored);
+    },
+
+    async signIn() {
+      show(null);
+      try {
+        const returned = await openSignInPage();
+        if (returned) await finishSignIn(returned);
+      } catch {
+        show(null, { failed: true });
+      }
+    },
+
+    async selectOrg(choice) {
+      const { token } = await state.api.post('/auth/select-org', choice);
+      await adopt(token, state.role ? undefined : state.returnTo);
+    },
+
+    async signOut() {
+      const { api, token } = state;
+      await end(token);
+      // With no network the server cannot be told, but the token has left this device.
+      await api.post('/auth/logout').catch(() => {});
+    },
+
+    async signOutEverywhere() {
+      await state.api.post('/auth/logout', { everywhere: true });
+      await end(state.token);
+    },
+  };
+}

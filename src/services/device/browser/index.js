@@ -1,0 +1,59 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { del, get, set } from 'idb-keyval';
+import { z } from 'zod';
+import './page.css';
+import { signInBrowser } from './signInBrowser';
+
+// zod would otherwise try eval, which the page's security policy forbids.
+z.config({ jitless: true });
+
+const TOKEN_KEY = 'shelfward.token';
+
+const asFile = (file) => ({ name: file.name, size: file.size, part: file });
+
+function listen(handlers) {
+  const stop = new AbortController();
+  for (const [event, handler] of Object.entries(handlers)) addEventListener(event, handler, { signal: stop.signal });
+  return () => stop.abort();
+}
+
+export const browserDevice = {
+  apiUrl: `${location.origin}/api`,
+  signInBrowser,
+
+  tokenStore: {
+    get: async () => localStorage.getItem(TOKEN_KEY),
+    set: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    clear: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+
+  readCache: {
+    get: async (personId) => (await get(`reads.${personId}`)) ?? null,
+    set: (personId, text) => set(`reads.${personId}`, text),
+    remove: (personId) => del(`reads.${personId}`),
+  },
+
+  crypto: {
+    randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+    sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
+  },
+
+  async pickSpreadsheet() {
+    const { assets } = await getDocumentAsync({ type: ['.csv', '.tsv', '.txt', '.xlsx'], base64: false });
+    return assets?.[0] ? asFile(assets[0].file) : null;
+  },
+
+  async shareFile({ name, mimeType, bytes }) {
+    const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  },
+
+  watchConnection(onChange) {
+    const report = () => onChange(navigator.onLine);
+    report();
+    return listen({ online: report, offline: report });
+  },
+
+  askBeforeClosing: () => listen({ beforeunload: (event) => event.preventDefault() }),
+};

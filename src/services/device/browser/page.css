@@ -1,0 +1,20 @@
+body {
+  background: #f9fafb;
+  -webkit-font-smoothing: antialiased;
+}
+
+:focus-visible {
+  outline: 2px solid #2563eb;
+  outline-offset: 1px;
+}
+
+/* A field draws the ring around its whole box. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+[role='row']:focus-visible,
+[role='tab']:focus-visible {
+  outline-offset: -2px;
+}

@@ -1,0 +1,39 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import * as SecureStore from 'expo-secure-store';
+import { configuredApiUrl } from '../../../config/apiUrl';
+import { pickSpreadsheet, readCache, shareFile } from './files';
+import { signInBrowser } from './signInBrowser';
+
+const TOKEN_KEY = 'shelfward.token';
+
+// NetInfo would otherwise test the connection against a host of Google's.
+configure({ reachabilityShouldRun: () => false });
+
+export const phoneDevice = {
+  apiUrl: configuredApiUrl,
+  signInBrowser,
+  readCache,
+  pickSpreadsheet,
+  shareFile,
+
+  tokenStore: {
+    get: () => SecureStore.getItemAsync(TOKEN_KEY),
+    set: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+    clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  },
+
+  crypto: {
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+  },
+
+  haptics: {
+    tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+    success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  },
+
+  watchConnection: (onChange) => addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+};

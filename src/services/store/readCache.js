@@ -1,0 +1,65 @@
+import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
+
+// Raise this when a reply changes shape: what was kept in the old shape is then fetched anew.
+const FORMAT_VERSION = 1;
+const KEPT_READS = 50;
+const SAVE_DELAY_MS = 300;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      // Offline, a read must fail rather than wait, so that the screen can say so.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: Infinity,
+        staleTime: 5000,
+        retry: (failures, error) => error.status >= 500 && failures < 1,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+function forgetOldReads(cache) {
+  const newestFirst = cache.getAll().sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  for (const query of newestFirst.slice(KEPT_READS)) if (query.getObserversCount() === 0) cache.remove(query);
+}
+
+function serialise(client) {
+  const shouldDehydrateQuery = ({ state, meta }) => state.data !== undefined && meta?.keep !== false;
+  const { queries } = dehydrate(client, { shouldDehydrateQuery });
+  // What comes back from storage is shown at once and always refreshed.
+  const kept = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+  return JSON.stringify({
+    version: FORMAT_VERSION,
+    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...kept } })),
+  });
+}
+
+/** Fills `client` with what the person last read on this device. A copy that cannot be read is just not used. */
+export async function restoreReads(client, storage, personId) {
+  try {
+    const saved = JSON.parse(await storage.get(personId));
+    if (saved?.version === FORMAT_VERSION) hydrate(client, saved);
+  } catch (error) {
+    console.warn(error);
+  }
+}
+
+/** Saves the latest reads as they arrive. Gives the function that stops it. */
+export function keepReads(client, storage, personId) {
+  let timer = null;
+  function save() {
+    timer = null;
+    forgetOldReads(client.getQueryCache());
+    storage.set(personId, serialise(client)).catch(console.warn);
+  }
+  const unsubscribe = client.getQueryCache().subscribe(({ action }) => {
+    if (action?.type === 'success') timer ??= setTimeout(save, SAVE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,81 @@
+import { formatDistance } from 'date-fns/formatDistance';
+import { toMajor } from '../../domain/money';
+
+const MINUS = '−';
+
+/** Stands where a figure is missing, which is not the same as zero. */
+export const NO_VALUE = '–';
+
+// Making an Intl formatter costs far more than using one.
+function reuse(Format) {
+  const formats = new Map();
+  return (options) => {
+    const key = JSON.stringify(options);
+    if (!formats.has(key)) formats.set(key, new Format(undefined, options));
+    return formats.get(key);
+  };
+}
+const numberFormat = reuse(Intl.NumberFormat);
+const dateFormat = reuse(Intl.DateTimeFormat);
+
+function number(value, options) {
+  if (value === null || value === undefined) return NO_VALUE;
+  const format = numberFormat(options);
+  const size = format.format(Math.abs(value));
+  return value < 0 && size !== format.format(0) ? MINUS + size : size;
+}
+
+export const formatNumber = (value, decimals = 0) => number(value, { maximumFractionDigits: decimals });
+
+/** Takes percent, not a fraction: 31.8 is "31.8%". */
+export function formatPercent(percent, decimals = 1) {
+  const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+  return number(percent && percent / 100, { style: 'percent', ...digits });
+}
+
+export function formatMoney(minor, currency, { whole = false } = {}) {
+  const digits = whole ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
+  return number(minor && toMajor(minor, currency), { style: 'currency', currency, ...digits });
+}
+
+// Hermes on iOS has neither signDisplay nor compact notation.
+export function formatSigned(value, format = formatNumber) {
+  return value > 0 && format(value) !== format(0) ? `+${format(value)}` : format(value);
+}
+
+export function formatCompact(value) {
+  const [suffix, unit] = Object.entries({ B: 1e9, M: 1e6, k: 1e3 }).find(([, at]) => Math.abs(value) >= at) ?? ['', 1];
+  return formatNumber(value / unit, 2) + suffix;
+}
+
+const calendar = (day, options) => dateFormat({ ...options, timeZone: 'UTC' }).format(new Date(`${day}T12:00:00Z`));
+
+export const formatDay = (day) => calendar(day, { day: 'numeric', month: 'short', year: 'numeric' });
+export const formatWeekday = (day) => calendar(day, { weekday: 'short', day: 'numeric', month: 'short' });
+export const formatMonth = (month, length = 'short') => calendar(`${month}-01`, { month: length, year: 'numeric' });
+export const formatMonthName = (month, length = 'short') => calendar(`${month}-01`, { month: length });
+
+export const formatDayRange = (from, to) => (from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`);
+
+export function formatPeriod(from, to) {
+  if (from === to) return formatMonth(from);
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${sameYear ? formatMonthName(from) : formatMonth(from)} – ${formatMonth(to)}`;
+}
+
+const CLOCK = { hour: 'numeric', minute: '2-digit' };
+
+export const formatTime = (instant) => dateFormat(CLOCK).format(new Date(instant));
+export const formatInstant = (instant) =>
+  dateFormat({ day: 'numeric', month: 'short', year: 'numeric', ...CLOCK }).format(new Date(instant));
+
+/** "5 minutes ago". A device whose clock runs slow never shows the past as the future. */
+export function formatAge(instant) {
+  const now = Date.now();
+  return formatDistance(Math.min(new Date(instant).getTime(), now), now, { addSuffix: true });
+}
+
+export function initialsOf(name) {
+  const words = name.split(/\s+/).filter(Boolean).slice(0, 2);
+  return words.map((word) => [...word][0].toUpperCase()).join('');
+}

@@ -1,0 +1,69 @@
+import { expect, expectAccessible, openAs, signInByMail, test } from './support/fixtures.js';
+
+test('a newcomer signs in, creates an organisation, switches role and signs out', async ({ page, server }) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Shelfward' })).toBeVisible();
+  await expectAccessible(page);
+  await signInByMail(page, server, 'ana.silva@example.com');
+
+  await page.getByRole('button', { name: 'Add first organisation' }).click();
+  await page.getByLabel('Name').fill('Sol Foods');
+  await page.getByRole('button', { name: 'Create organisation' }).click();
+  await expect(page.getByText('Choose a currency, such as EUR.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /^Supplier/ }).click();
+  await page.getByRole('button', { name: 'Currency' }).click();
+  await page.getByRole('searchbox').fill('euro');
+  await page.getByRole('radio', { name: 'EUR · Euro' }).click();
+  await page.getByRole('button', { name: 'Create organisation' }).click();
+
+  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: /Sol Foods.*Admin/ }).click();
+  await page.getByRole('button', { name: 'Account' }).click();
+  await expect(page.getByRole('button', { name: /Sol Foods.*Analyst/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByText('Sign out', { exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(() => server.db.value('SELECT count(*) FROM sessions')).toBe(0);
+});
+
+test('the sign-in page explains a bad address and a wrong code', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByLabel('E-mail address').fill('<b>ana');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Enter an e-mail address, such as name@company.com.')).toBeVisible();
+  await page.getByLabel('E-mail address').fill('ana@example.com');
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Sign-in code').fill('0000 0000');
+  await expect(page.getByText('That code is not right.')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an unreachable server fails the sign-in with a message', async ({ page, context }) => {
+  await page.goto('/');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
+});
+
+test('with a stored token the app opens offline, and shows what it read with its age', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { analyst } = await server.addSupplier({ name: 'Sol Foods' });
+  await openAs(page, analyst, '/account');
+  await expect(page.getByText('Admin · Supplier')).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForTimeout(1000); // Reads are saved shortly after they arrive.
+
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByRole('status')).toContainText('You are offline. This is from less than a minute ago.');
+  await expect(page.getByText('Admin · Supplier')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByRole('status')).toBeHidden();
+});
