@@ -1,0 +1,3 @@
+export const distributorErrors = {
+  distributor_name_taken: [409, 'You already have a distributor called {{name}}.'],
+};
