@@ -51,5 +51,16 @@ export const common = {
   choice: { placeholder: 'Choose', named: '{{label}}: {{value}}' },
   search: { noMatch: 'Nothing matches', noMatchHint: 'Check the spelling, or search for less.' },
   chart: { month: 'Month', showTable: 'Show as table', showChart: 'Show as chart', range: '{{low}} to {{high}}' },
+  period: {
+    label: 'Period',
+    presets: 'Usual periods',
+    latest_one: 'Latest month',
+    latest_other: 'Last {{count}} months',
+    yearToDate: '{{year}} to date',
+    wholeYear: 'All of {{year}}',
+    from: 'First month',
+    to: 'Last month',
+    show: 'Show {{period}}',
+  },
   wizard: { step: 'Step {{step}} of {{steps}}' },
 };
