@@ -21,6 +21,12 @@ export const chartColors = {
   marked: '#D97706',
 };
 
+/** A heat grid's fills from least to most, each with the name of a text colour that can be read on it. */
+export const heatSteps = [
+  ...[colors.accentTint, '#DCE8FD', chartColors.faint, '#A5C1F8', '#7BA3F4'].map((fill) => ({ fill, color: 'text' })),
+  { fill: colors.accent, color: 'onAccent' },
+];
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, section: 24, xl: 32 };
 export const radius = { input: 8, card: 12, dialog: 16, pill: 999 };
 export const size = { touch: 44, control: 48, sidebar: 232, form: 560, reading: 880, page: 1400 };

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { heatSteps, size, space } from '../../styles/theme';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { HeatCell } from './HeatCell';
+import { HeatHeading } from './HeatHeading';
+
+const CELL_WIDTH = 68;
+const ROW_HEIGHT = 48;
+const SEAM = 2;
+
+/**
+ * Figures in a grid that is darker where they are larger. The row names stay in view while the columns scroll.
+ *
+ * `rows` are `{key, title, detail, onPress, cells}` and `columns` are `{key, title, onPress}`. A cell is
+ * `{value, description, onPress}`, or null where there is no figure. The description of the cell under the pointer takes
+ * the place of `hint`.
+ */
+export function HeatGrid({ label, rows, columns, format, hint }) {
+  const { isPhone } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const [pointed, setPointed] = useState(null);
+
+  const cells = rows.flatMap((row) => row.cells).filter(Boolean);
+  const largest = cells.reduce((most, { value }) => Math.max(most, value), 0);
+  const described = cells.some(({ description }) => description === pointed);
+  const [head, line] = [size.touch, ROW_HEIGHT].map((height) => ({ height: height * Math.max(1, fontScale) }));
+
+  return (
+    <Column gap="md" role="group" aria-label={label}>
+      <View style={styles.across}>
+        <View style={[styles.down, isPhone ? styles.narrowNames : styles.names]}>
+          <View style={head} />
+          {rows.map(({ key, title, detail, onPress }) => (
+            <HeatHeading key={key} title={title} detail={detail} onPress={onPress} style={line} />
+          ))}
+        </View>
+        <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.fill}>
+          <View style={[styles.down, styles.fill, { width: columns.length * CELL_WIDTH }]}>
+            <View style={[styles.across, head]}>
+              {columns.map(({ key, title, onPress }) => (
+                <HeatHeading key={key} above title={title} onPress={onPress} />
+              ))}
+            </View>
+            {rows.map((row) => (
+              <View key={row.key} style={[styles.across, line]}>
+                {row.cells.map((cell, index) => (
+                  <HeatCell
+                    key={columns[index].key}
+                    {...cell}
+                    text={cell && format(cell.value)}
+                    share={cell?.value / largest}
+                    onPoint={setPointed}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+      <Row gap="md" align="flex-start" justify="space-between">
+        <Text variant="caption" color={described ? 'text' : 'secondary'} style={styles.hint}>
+          {described ? pointed : hint}
+        </Text>
+        <Row gap="xs" aria-hidden>
+          <Text variant="caption" color="secondary">
+            {format(0)}
+          </Text>
+          <View style={styles.ramp}>
+            {heatSteps.map(({ fill }) => (
+              <View key={fill} style={[styles.fill, { backgroundColor: fill }]} />
+            ))}
+          </View>
+          <Text variant="caption" color="secondary">
+            {format(largest)}
+          </Text>
+        </Row>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', gap: SEAM },
+  down: { gap: SEAM },
+  fill: { flexGrow: 1 },
+  names: { maxWidth: 240, width: '26%' },
+  narrowNames: { width: '42%' },
+  scroller: { flex: 1 },
+  hint: { minHeight: 32 },
+  ramp: { borderRadius: space.xs, flexDirection: 'row', height: 8, overflow: 'hidden', width: 48 },
+});

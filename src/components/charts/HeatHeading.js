@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../styles/theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** The name of a HeatGrid's row or, with `above`, of its column. */
+export function HeatHeading({ title, detail, above, onPress, style }) {
+  const look = [styles.heading, above ? styles.above : styles.beside, style];
+  const words = (
+    <>
+      <Text
+        variant="caption"
+        color={above ? 'secondary' : 'text'}
+        align={above ? 'center' : 'left'}
+        lines={2}
+        bold={!above}
+      >
+        {title}
+      </Text>
+      {Boolean(detail) && (
+        <Text variant="caption" color="secondary" lines={1}>
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={look}>{words}</View>;
+  return (
+    <Touchable onPress={onPress} activeColor={colors.page} style={look}>
+      {words}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { borderRadius: space.xs },
+  above: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.xs },
+  beside: { justifyContent: 'center', paddingRight: space.sm },
+});
