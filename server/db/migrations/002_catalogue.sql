@@ -3,16 +3,18 @@ CREATE TABLE supply_links (
   id TEXT PRIMARY KEY,
   supplier_org_id TEXT REFERENCES organisations,
   distributor_org_id TEXT REFERENCES organisations,
-  state TEXT NOT NULL CHECK (state IN ('invited', 'active', 'declined', 'ended')),
+  state TEXT NOT NULL CHECK (state IN ('invited', 'active', 'declined', 'withdrawn', 'ended')),
   invited_email TEXT NOT NULL,
   invited_by TEXT NOT NULL REFERENCES people,
   shares_images INTEGER NOT NULL DEFAULT 0 CHECK (shares_images IN (0, 1)),
   shares_stock INTEGER NOT NULL DEFAULT 0 CHECK (shares_stock IN (0, 1)),
   created_at TEXT NOT NULL,
+  resent_at TEXT,
   accepted_at TEXT,
   ended_at TEXT,
   -- The file distributor that this one was before. The link's sales count only after that one's end month.
   continues_distributor_id TEXT,
+  handover_month TEXT, -- the end month that it gets when the invitation is accepted
   FOREIGN KEY (supplier_org_id, continues_distributor_id) REFERENCES file_distributors,
   CHECK (state <> 'active' OR (supplier_org_id IS NOT NULL AND distributor_org_id IS NOT NULL))
 ) STRICT;
@@ -49,6 +51,7 @@ CREATE TABLE products (
   active INTEGER NOT NULL DEFAULT 1 CHECK (active IN (0, 1)),
   link_id TEXT REFERENCES supply_links,
   supplier_product_id TEXT,
+  former_product_id TEXT, -- the supplier_product_id that it last had, so that linking again merges it back
   selling_price INTEGER CHECK (selling_price >= 0),
   supplier_name TEXT NOT NULL DEFAULT '',
   cost INTEGER CHECK (cost >= 0),
@@ -60,6 +63,18 @@ CREATE UNIQUE INDEX products_by_sku ON products (org_id, sku_key) WHERE link_id 
 CREATE INDEX products_by_link ON products (link_id) WHERE link_id IS NOT NULL;
 CREATE INDEX products_by_original ON products (supplier_product_id) WHERE supplier_product_id IS NOT NULL;
 
+-- Copies follow their original. One that was merged keeps its own barcode and pack for as long as the original has none.
+CREATE TRIGGER original_changed AFTER UPDATE OF sku, name, barcode, price, units_per_case, active ON products
+WHEN new.link_id IS NULL BEGIN
+  UPDATE products
+  SET sku = new.sku, sku_key = new.sku_key, name = new.name, price = new.price, active = new.active,
+      barcode = iif(new.barcode = old.barcode, barcode, new.barcode),
+      barcode_key = iif(new.barcode = old.barcode, barcode_key, new.barcode_key),
+      units_per_case = iif(new.units_per_case IS old.units_per_case, units_per_case, new.units_per_case)
+  WHERE supplier_product_id = new.id;
+END;
+
+-- A listed SKU that matches a private product has no copy until the distributor says whether the two are one.
 CREATE TABLE link_skus (
   link_id TEXT NOT NULL REFERENCES supply_links,
   org_id TEXT NOT NULL,

@@ -17,9 +17,9 @@ export const findOwnProduct = (db, orgId, skuKey) =>
 export const insertProduct = (db, product) =>
   db.get(
     `INSERT INTO products (org_id, id, number, sku, sku_key, name, barcode, barcode_key, price, units_per_case,
-                           link_id, supplier_product_id)
+                           active, link_id, supplier_product_id)
      VALUES (:orgId, :id, (SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId),
-             :sku, :skuKey, :name, :barcode, :barcodeKey, :price, :unitsPerCase, :linkId, :supplierProductId)
+             :sku, :skuKey, :name, :barcode, :barcodeKey, :price, :unitsPerCase, :active, :linkId, :supplierProductId)
      RETURNING id, number`,
     product,
   );

@@ -15,7 +15,15 @@ export const findProductBySku = ({ db, actor }, sku) => queries.findOwnProduct(d
 /** Stores a product for `orgId`: its own, or with `linkId` and `supplierProductId` its copy of a supplier's. */
 export function storeProduct(db, orgId, { linkId = null, supplierProductId = null, ...product }) {
   const keys = { skuKey: nameKey(product.sku), barcodeKey: barcodeKey(product.barcode) };
-  return queries.insertProduct(db, { ...product, ...keys, orgId, id: randomUUID(), linkId, supplierProductId });
+  return queries.insertProduct(db, {
+    active: 1,
+    ...product,
+    ...keys,
+    orgId,
+    id: randomUUID(),
+    linkId,
+    supplierProductId,
+  });
 }
 
 export function addProduct(ctx, product) {

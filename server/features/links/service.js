@@ -1,0 +1,1 @@
+export { acceptInvitation, recordInvitation } from './invitations.js';

@@ -1,0 +1,34 @@
+import { addMonths, dayIn, monthOf } from '../../../domain/calendar.js';
+import { found, Problem } from '../../../domain/errors/index.js';
+import * as queries from './termQueries.js';
+
+// Each side sets its own terms: the supplier its SKUs and the handover, the distributor what it shares.
+
+export function storeSkus({ db, actor }, { id, productIds }) {
+  found(queries.replaceSkus(db, { id, orgId: actor.orgId, ids: productIds }) === new Set(productIds).size);
+}
+
+export function storeSharing({ db, actor }, { id, categoryIds, sharesImages, sharesStock }) {
+  found(queries.replaceCategories(db, { id, orgId: actor.orgId, ids: categoryIds }) === new Set(categoryIds).size);
+  queries.setSharing(db, { id, images: Number(sharesImages), stock: Number(sharesStock) });
+}
+
+export function storeHandover({ db, actor, now }, { id, continuesDistributorId: distributorId, endMonth }) {
+  if (!distributorId) {
+    queries.setHandover(db, { id, distributorId: null, month: null });
+    return;
+  }
+  const file = found(queries.listFileDistributors(db, actor.orgId).find((each) => each.id === distributorId));
+  if (file.linkId && file.linkId !== id) throw new Problem('already_continued', { name: file.name });
+  const lastMonth = addMonths(monthOf(dayIn(actor.org.timeZone, now)), -1);
+  queries.setHandover(db, { id, distributorId, month: endMonth ?? file.endMonth ?? lastMonth });
+}
+
+export function storeOwnTerms(ctx, terms) {
+  if (ctx.actor.org.kind === 'supplier') {
+    storeSkus(ctx, terms);
+    storeHandover(ctx, terms);
+  } else {
+    storeSharing(ctx, terms);
+  }
+}

@@ -1,0 +1,57 @@
+import { hash } from 'node:crypto';
+import { groupBy } from '../../domain/lists.js';
+import { nameKey } from '../../domain/names.js';
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+function visibleChains(db, distributors) {
+  const owners = new Set(distributors.map(({ orgId }) => orgId));
+  return [...owners].flatMap((orgId) =>
+    db.all('SELECT id, name, name_key FROM chains WHERE org_id = :orgId', { orgId }),
+  );
+}
+
+function visibleCategories(db, distributors) {
+  return distributors.flatMap(({ id }) =>
+    db.all(
+      `SELECT c.id, c.name, c.name_key FROM link_photo_categories shared
+       JOIN photo_categories c ON c.org_id = shared.org_id AND c.id = shared.category_id
+       WHERE shared.link_id = :id`,
+      { id },
+    ),
+  );
+}
+
+/** The `{id, name, nameKey}` of each 'chain' or shared photo 'category', as its owner has it. Ids are not for replies. */
+export const loadOwnersNames = ({ db }, kind, distributors) =>
+  kind === 'chain' ? visibleChains(db, distributors) : visibleCategories(db, distributors);
+
+// Files often shout, so "Fresh Mart" is shown rather than "FRESH MART" or "fresh mart".
+const isMixedCase = (name) => name !== name.toUpperCase() && name !== name.toLowerCase();
+
+/**
+ * The chains or photo categories of `distributors` as the acting supplier knows them: names that match are one, and
+ * its merges are applied. `entries` are the `{id, name}` that a reply may hold, in order of name, and `positionOf`
+ * leads from an owner's id to its place among them.
+ */
+export function loadNames(ctx, kind, distributors) {
+  const { orgId } = ctx.actor;
+  const mergedInto = new Map(
+    ctx.db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', { orgId, kind }),
+  );
+  const records = loadOwnersNames(ctx, kind, distributors).map((own) => ({
+    ...own,
+    into: mergedInto.get(own.nameKey),
+  }));
+  const groups = [...groupBy(records, (own) => (own.into ? nameKey(own.into) : own.nameKey))]
+    .map(([key, members]) => {
+      const spelling = members.find(({ name }) => isMixedCase(name)) ?? members[0];
+      return { key, members, name: members.find(({ into }) => into)?.into ?? spelling.name };
+    })
+    .sort((a, b) => collator.compare(a.name, b.name));
+
+  return {
+    entries: groups.map(({ key, name }) => ({ id: hash('sha256', `${kind} ${key}`).slice(0, 16), name })),
+    positionOf: new Map(groups.flatMap(({ members }, position) => members.map(({ id }) => [id, position]))),
+  };
+}
