@@ -4,10 +4,11 @@ import { colors, size, space } from '../styles/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const cellLayout = ({ width, flex = 1, numeric }) => [
+export const cellLayout = ({ width, flex = 1, numeric, centred }) => [
   styles.cell,
   width ? { width } : { flex },
   numeric && styles.numeric,
+  centred && styles.centred,
 ];
 
 export const TableRow = memo(function TableRow({ columns, row, onPress }) {
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
   },
   cell: { justifyContent: 'center' },
   numeric: { alignItems: 'flex-end' },
+  centred: { alignItems: 'center' },
 });

@@ -43,6 +43,23 @@ export const browserDevice = {
     return assets?.[0] ? asFile(assets[0].file) : null;
   },
 
+  /** Takes a file that is dropped anywhere on the page. Gives the function that stops it. */
+  watchFileDrops({ onHover, onDrop }) {
+    const withFiles = (handle) => (event) => {
+      if (!event.dataTransfer.types.includes('Files')) return;
+      event.preventDefault();
+      handle(event);
+    };
+    return listen({
+      dragover: withFiles(() => onHover(true)),
+      dragleave: withFiles(({ relatedTarget }) => onHover(Boolean(relatedTarget))),
+      drop: withFiles(({ dataTransfer: { files } }) => {
+        onHover(false);
+        if (files[0]) onDrop(asFile(files[0]));
+      }),
+    });
+  },
+
   async shareFile({ name, mimeType, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
