@@ -18,6 +18,7 @@ export const INPUT_PROBLEMS = {
   time_zone: 'Choose a time zone, such as Europe/Warsaw.',
   currency: 'Choose a currency, such as EUR.',
   barcode: 'A barcode is up to 14 digits.',
+  product_twice: 'List each product once.',
 };
 
 /** Options for a zod `refine` whose failure is this entry of the list above. */

@@ -94,6 +94,7 @@ CREATE TABLE photos (
   category_id TEXT NOT NULL,
   chain_id TEXT, -- the outlet's chain when the photo was taken
   remote_key TEXT NOT NULL,
+  thumbnail_key TEXT NOT NULL,
   taken_at TEXT NOT NULL,
   day TEXT NOT NULL, -- the day of taken_at in the organisation's time zone
   PRIMARY KEY (org_id, id),

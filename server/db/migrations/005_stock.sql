@@ -35,11 +35,13 @@ CREATE TABLE purchase_orders (
   UNIQUE (org_id, number)
 ) STRICT;
 CREATE INDEX purchase_orders_by_link ON purchase_orders (link_id, sent_at);
+CREATE INDEX purchase_orders_by_state ON purchase_orders (org_id, state);
 
 CREATE TABLE purchase_order_lines (
   org_id TEXT NOT NULL,
   purchase_order_id TEXT NOT NULL,
   product_id TEXT NOT NULL,
+  position INTEGER NOT NULL,
   qty INTEGER NOT NULL CHECK (qty >= 1),
   price INTEGER CHECK (price >= 0),
   PRIMARY KEY (org_id, purchase_order_id, product_id),

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { problem } from '../errors/inputs.js';
+import { MAX_LINE_QTY, MAX_LINES } from '../orders.js';
+import { VISIT_STATUSES } from '../visits.js';
+import { newOutlet } from './catalogue.js';
+import { day, id, line, money, optionalLine } from './common.js';
+
+const REASON_LENGTH = 500;
+
+/** When something happened on the phone. Left out, it is the moment of arrival. */
+const eventInstant = z.iso
+  .datetime({ offset: true })
+  .refine((instant) => instant >= '2000', problem('invalid'))
+  .nullable()
+  .default(null);
+
+const optionalReason = optionalLine(REASON_LENGTH)
+  .nullable()
+  .transform((reason) => reason || null);
+
+/** Lines of `{productId, ...fields}`, at least one, with each product once. */
+export const productLines = (fields) =>
+  z
+    .array(z.object({ productId: id, ...fields }))
+    .min(1)
+    .max(MAX_LINES)
+    .refine((lines) => new Set(lines.map((one) => one.productId)).size === lines.length, problem('product_twice'));
+
+// These hold only what an agent may say. Organisation, agent, distance, chain, total and decisions are the server's.
+
+export const agentVisit = z
+  .object({
+    id,
+    outletId: id,
+    status: z.enum(VISIT_STATUSES),
+    date: day.nullable().default(null),
+    checkInAt: eventInstant,
+    checkInLat: newOutlet.shape.lat,
+    checkInLng: newOutlet.shape.lng,
+    offsiteReason: optionalReason,
+    skipReason: optionalReason,
+    notes: z.string().max(5000).default(''),
+    checkOutAt: eventInstant,
+  })
+  .refine(
+    (visit) => (visit.checkInLat === null) === (visit.checkInLng === null),
+    problem('invalid', {}, ['checkInLng']),
+  )
+  .refine((visit) => visit.status !== 'skipped' || visit.skipReason, problem('required', {}, ['skipReason']));
+
+export const agentOrder = z.object({
+  id,
+  visitId: id,
+  state: z.enum(['draft', 'submitted']),
+  lines: productLines({ qty: z.int().min(1).max(MAX_LINE_QTY), price: money }),
+  submittedAt: eventInstant,
+});
+
+export const agentPhoto = z.object({ id, visitId: id, categoryId: id, takenAt: eventInstant });
+
+export const rejection = z.object({ id, reason: line(REASON_LENGTH) });

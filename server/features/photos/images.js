@@ -1,0 +1,32 @@
+import sharp from 'sharp';
+import { Problem } from '../../../domain/errors/index.js';
+import { LIMITS, MEGABYTE } from '../../../domain/limits.js';
+import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from '../../../domain/visits.js';
+
+const THUMBNAIL_LONG_EDGE = 480;
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+function unreadable(cause) {
+  throw new Problem('image_unreadable', {}, { cause });
+}
+
+// sharp writes no EXIF, XMP, IPTC, comment or colour profile unless it is asked to.
+const encode = (bytes, longEdge) =>
+  sharp(bytes)
+    .autoOrient()
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: PHOTO_QUALITY * 100 })
+    .toBuffer();
+
+/** Gives `[picture, thumbnail]` as upright JPEGs that hold only pixels: no position, time, device or author. */
+export async function cleanImages(bytes) {
+  const { imageMegabytes: megabytes, imageMegapixels: megapixels } = LIMITS;
+  if (bytes.length > megabytes * MEGABYTE) throw new Problem('file_too_large', { megabytes });
+  if (bytes.length === 0) unreadable();
+
+  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (!FORMATS.includes(format)) unreadable();
+  if (width * height > megapixels * 1e6) throw new Problem('image_too_large', { megapixels });
+  return Promise.all([encode(bytes, PHOTO_LONG_EDGE), encode(bytes, THUMBNAIL_LONG_EDGE)]).catch(unreadable);
+}
