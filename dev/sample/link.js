@@ -1,5 +1,5 @@
 import { listProducts } from '../../server/features/catalogue/service.js';
-import { acceptInvitation, recordInvitation } from '../../server/features/links/service.js';
+import { recordAcceptance, recordInvitation } from '../../server/features/links/service.js';
 
 /** Links two organisations as their admins would, but with no mail, and gives the link's id. Call it outside `db.write()`. */
 export function linkOrganisations(supplier, distributor, terms = {}) {
@@ -8,6 +8,6 @@ export function linkOrganisations(supplier, distributor, terms = {}) {
     const productIds = terms.productIds ?? listProducts(supplier).products.map(({ id }) => id);
     const { email } = distributor.actor;
     const { id } = recordInvitation(supplier, { email, productIds, continuesDistributorId, endMonth });
-    return acceptInvitation(distributor, { id, categoryIds, sharesImages, sharesStock }).id;
+    return recordAcceptance(distributor, { id, categoryIds, sharesImages, sharesStock }).id;
   });
 }

@@ -3,6 +3,7 @@ import { nameKey } from '../../../domain/names.js';
 import { freeSku, matchProducts } from '../../../domain/productMatches.js';
 import { storeProduct } from '../catalogue/service.js';
 import * as queries from './copyQueries.js';
+import { refileDrafts } from './purchaseOrders.js';
 
 // Merging turns the private row itself into the copy, and ending turns it back, so its stock and orders never move.
 
@@ -45,6 +46,7 @@ export function placeCopies(db, link, decisions = []) {
     if (decision.merge) merge(match);
     else add(match.listed);
   }
+  refileDrafts(db, orgId);
 }
 
 /** Leaves the distributor its copies of SKUs that are no longer listed, as private products. */
@@ -57,4 +59,7 @@ export function releaseCopies(db, { id: linkId, distributorOrgId: orgId, supplie
     takenKeys.add(nameKey(sku));
     queries.makePrivate(db, { orgId, id: copy.id, sku, skuKey: nameKey(sku), supplierName });
   }
+  refileDrafts(db, orgId);
 }
+
+export const countWaiting = (db, link) => queries.listUncopied(db, link.id).length;

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '../../../domain/calendar.js';
-import { found, Problem } from '../../../domain/errors/index.js';
-import { placeCopies } from './copies.js';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/calendar.js';
+import { Problem } from '../../../domain/errors/index.js';
+import { invitationLetter } from './letters.js';
 import * as queries from './queries.js';
-import { endContinued } from './termQueries.js';
+import { ownLink } from './sides.js';
 import { storeOwnTerms } from './terms.js';
 
+// Nothing here looks the address up, so no reply can tell whether it is known.
+
 const INVITATIONS_PER_HOUR = 50;
+const RESEND_MINUTES = 5;
 
 export function recordInvitation(ctx, { email, ...terms }) {
   const { db, now } = ctx;
@@ -21,18 +24,36 @@ export function recordInvitation(ctx, { email, ...terms }) {
   return { id };
 }
 
-export function acceptInvitation(ctx, { matches, ...terms }) {
-  const { db, now, actor } = ctx;
-  const { id } = terms;
-  const invitation = found(queries.findReceived(db, { id, email: actor.email }));
-  const link = {
-    id,
-    supplierOrgId: invitation.supplierOrgId ?? actor.orgId,
-    distributorOrgId: invitation.distributorOrgId ?? actor.orgId,
-  };
-  queries.activate(db, { ...link, at: now.toISOString() });
-  storeOwnTerms(ctx, terms);
-  endContinued(db, id);
-  placeCopies(db, link, matches);
-  return { id };
+/** Takes back an open invitation, or clears one that was declined. */
+export function withdrawInvitation(ctx, { id }) {
+  ownLink(ctx, id, ['invited', 'declined']);
+  queries.close(ctx.db, { id, state: 'withdrawn', at: ctx.now.toISOString() });
+}
+
+async function mailOrUndo(ctx, link, undo) {
+  try {
+    await ctx.mail.send(invitationLetter(ctx, link));
+  } catch (error) {
+    await ctx.db.write(undo);
+    throw error;
+  }
+}
+
+export async function sendInvitation(ctx, invitation) {
+  const link = await ctx.db.write(() => ownLink(ctx, recordInvitation(ctx, invitation).id));
+  await mailOrUndo(ctx, link, () => withdrawInvitation(ctx, link));
+  return { id: link.id };
+}
+
+export async function resendInvitation(ctx, { id }) {
+  const { db, now } = ctx;
+  const link = await db.write(() => {
+    const open = ownLink(ctx, id, ['invited']);
+    if (now - new Date(open.sentAt) < RESEND_MINUTES * MINUTE_MS) {
+      throw new Problem('invitation_just_sent', { minutes: RESEND_MINUTES });
+    }
+    queries.markResent(db, { id, at: now.toISOString() });
+    return open;
+  });
+  await mailOrUndo(ctx, link, () => queries.markResent(db, { id, at: link.sentAt }));
 }

@@ -58,5 +58,23 @@ export const activate = (db, params) =>
     params,
   );
 
-export const close = (db, params) =>
-  db.run('UPDATE supply_links SET state = :state, ended_at = :at WHERE id = :id', params);
+export function close(db, params) {
+  db.run('DELETE FROM link_skus WHERE link_id = :id', params);
+  db.run('DELETE FROM link_photo_categories WHERE link_id = :id', params);
+  db.run(
+    `UPDATE supply_links
+     SET state = :state, ended_at = :at, shares_images = 0, shares_stock = 0,
+         continues_distributor_id = NULL, handover_month = NULL
+     WHERE id = :id`,
+    params,
+  );
+}
+
+export const listAdminEmails = (db, orgId) =>
+  db
+    .rows(
+      `SELECT p.email FROM memberships m JOIN people p ON p.id = m.person_id
+       WHERE m.org_id = :orgId AND m.role = 'admin' AND m.active`,
+      { orgId },
+    )
+    .flat();

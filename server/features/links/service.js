@@ -1,1 +1,2 @@
-export { acceptInvitation, recordInvitation } from './invitations.js';
+export { recordAcceptance } from './answers.js';
+export { recordInvitation } from './invitations.js';

@@ -1,4 +1,10 @@
-export const listSkuIds = (db, id) => db.rows('SELECT product_id FROM link_skus WHERE link_id = :id', { id }).flat();
+export const listSkus = (db, id) =>
+  db.all(
+    `SELECT p.id, p.sku, p.name FROM link_skus listed
+     JOIN products p ON p.org_id = listed.org_id AND p.id = listed.product_id
+     WHERE listed.link_id = :id ORDER BY p.sku_key`,
+    { id },
+  );
 
 /** Gives how many of `ids` are the organisation's products. */
 export function replaceSkus(db, { id, orgId, ids }) {

@@ -1,5 +1,6 @@
 import { addMonths, dayIn, monthOf } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
+import { isSupplier } from './sides.js';
 import * as queries from './termQueries.js';
 
 // Each side sets its own terms: the supplier its SKUs and the handover, the distributor what it shares.
@@ -25,7 +26,7 @@ export function storeHandover({ db, actor, now }, { id, continuesDistributorId: 
 }
 
 export function storeOwnTerms(ctx, terms) {
-  if (ctx.actor.org.kind === 'supplier') {
+  if (isSupplier(ctx)) {
     storeSkus(ctx, terms);
     storeHandover(ctx, terms);
   } else {

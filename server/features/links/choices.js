@@ -1,0 +1,63 @@
+import { dayIn, monthOf } from '../../../domain/calendar.js';
+import { listProducts } from '../catalogue/service.js';
+import { acceptableInvitation } from './answers.js';
+import { planCopies } from './copies.js';
+import { findLink } from './queries.js';
+import { isSupplier, joinedBy, ownLink, partnerName } from './sides.js';
+import * as terms from './termQueries.js';
+
+const idOf = ({ id }) => id;
+
+function supplierChoices(ctx, link) {
+  const { db, actor, now } = ctx;
+  const listed = new Set(link && terms.listSkus(db, link.id).map(idOf));
+  return {
+    terms: {
+      productIds: [...listed],
+      continuesDistributorId: link?.continuesDistributorId ?? null,
+      endMonth: link?.handoverMonth ?? null,
+    },
+    products: listProducts(ctx)
+      .products.filter(({ id, active }) => active || listed.has(id))
+      .map(({ id, sku, name }) => ({ id, sku, name })),
+    fileDistributors: terms
+      .listFileDistributors(db, actor.orgId)
+      .filter(({ linkId }) => !linkId || linkId === link?.id)
+      .map(({ id, name, endMonth }) => ({ id, name, endMonth })),
+    thisMonth: monthOf(dayIn(actor.org.timeZone, now)),
+  };
+}
+
+function distributorChoices({ db, actor }, link) {
+  const categoryIds = link ? terms.listSharedCategories(db, link.id).map(idOf) : [];
+  const matches = link ? planCopies(db, joinedBy(link, actor.orgId)).matches : [];
+  const named = ({ id, sku, name }) => ({ id, sku, name });
+  return {
+    terms: {
+      categoryIds,
+      sharesImages: Boolean(link?.sharesImages),
+      sharesStock: Boolean(link?.sharesStock),
+      matches: matches.map(({ listed, own }) => ({ productId: listed.id, ownProductId: own.id, merge: false })),
+    },
+    categories: terms
+      .listCategories(db, actor.orgId)
+      .filter(({ id, active }) => active || categoryIds.includes(id))
+      .map(({ id, name }) => ({ id, name })),
+    matches: matches.map(({ listed, own, by }) => ({ listed: named(listed), own: named(own), by })),
+  };
+}
+
+const ownOrReceived = (ctx, id) =>
+  findLink(ctx.db, { id, orgId: ctx.actor.orgId }) ? ownLink(ctx, id) : acceptableInvitation(ctx, id);
+
+/** The acting side's `terms` and what it can choose them from: for a link, a received invitation or, with no id, a new one. */
+export function describeTerms(ctx, { id }) {
+  const link = id ? ownOrReceived(ctx, id) : null;
+  const choices = isSupplier(ctx) ? supplierChoices(ctx, link) : distributorChoices(ctx, link);
+  return {
+    ...choices,
+    side: ctx.actor.org.kind,
+    partner: link && partnerName(ctx, link),
+    isActive: link?.state === 'active',
+  };
+}

@@ -1,0 +1,57 @@
+import { letter } from '../../adapters/letter.js';
+import { listAdminEmails } from './queries.js';
+import { invitedKind, inviterOf } from './sides.js';
+
+const OFFERS = {
+  distributor: 'Its products join your catalogue, and it sees their sales as totals. You choose what else it sees.',
+  supplier: 'You choose which of your SKUs it carries, and see their sales as they happen.',
+};
+
+export function invitationLetter({ publicUrl }, link) {
+  const kind = invitedKind(link);
+  const from = inviterOf(link);
+  return letter({
+    to: link.invitedEmail,
+    subject: `${from} invites you to link on Shelfward`,
+    title: `Link with ${from}`,
+    body: `${link.inviterName} (${link.inviterEmail}) invites your company to be a ${kind} of ${from}. ${OFFERS[kind]}`,
+    action: { label: 'See the invitation', url: `${publicUrl}/link-invitations/${link.id}` },
+    footnote:
+      `Sign in as ${link.invitedEmail}. You can accept as the admin of a ${kind} that works in ${link.currency}, ` +
+      'or create one if you are new. Nothing is shared until you accept.',
+  });
+}
+
+// The change is saved and Settings shows it, so news that cannot be mailed is logged and fails nothing.
+function sendNews({ mail, log, publicUrl }, addresses, { title, body }) {
+  const action = { label: 'Open Settings', url: `${publicUrl}/settings` };
+  const footnote = 'You get this mail because you are an admin on Shelfward.';
+  for (const to of addresses) {
+    mail
+      .send(letter({ to, subject: title, title, body, action, footnote }))
+      .catch((error) => log.warn({ err: error }, 'News of a link could not be mailed'));
+  }
+}
+
+export function tellOfAnswer(ctx, link, answer) {
+  sendNews(ctx, [link.inviterEmail], {
+    title: `Your invitation was ${answer}`,
+    body: `${link.invitedEmail} has ${answer} your invitation to link on Shelfward.`,
+  });
+}
+
+export function tellOfMatches(ctx, link) {
+  sendNews(ctx, listAdminEmails(ctx.db, link.distributorOrgId), {
+    title: `Review products from ${link.supplierName}`,
+    body: `${link.supplierName} has listed SKUs that look like products ${link.distributorName} already has. Say which are the same, so that they can be ordered over the link.`,
+  });
+}
+
+export function tellOfEnd(ctx, link) {
+  const { orgId, org } = ctx.actor;
+  const otherId = orgId === link.supplierOrgId ? link.distributorOrgId : link.supplierOrgId;
+  sendNews(ctx, listAdminEmails(ctx.db, otherId), {
+    title: `${org.name} has ended your link`,
+    body: `${link.supplierName} no longer sees anything of ${link.distributorName}, which keeps the products as its own.`,
+  });
+}

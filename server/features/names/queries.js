@@ -1,0 +1,37 @@
+export const listMerges = (db, params) =>
+  db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', params);
+
+export const upsertMerge = (db, params) =>
+  db.run('REPLACE INTO name_merges (org_id, kind, name_key, into_name) VALUES (:orgId, :kind, :key, :into)', params);
+
+export const deleteMerge = (db, params) =>
+  db.run('DELETE FROM name_merges WHERE org_id = :orgId AND kind = :kind AND name_key = :key', params);
+
+/** `[number, chain id, search key]` of the organisation's own outlets whose key holds `word`, in order of name. */
+export const searchOutlets = (db, params) =>
+  db.rows(
+    `SELECT number, chain_id, search_key FROM outlets
+     WHERE org_id = :orgId AND (:distributorId IS NULL OR distributor_id = :distributorId) AND instr(search_key, :word)
+     ORDER BY search_key, number`,
+    params,
+  );
+
+export const listOutlets = (db, { orgId, numbers }) =>
+  db.all(
+    `SELECT o.number, o.name, o.address, o.code, o.chain_id, f.name AS distributor
+     FROM json_each(:numbers) wanted
+     CROSS JOIN outlets o ON o.org_id = :orgId AND o.number = wanted.value
+     LEFT JOIN file_distributors f ON f.org_id = o.org_id AND f.id = o.distributor_id
+     ORDER BY wanted.key`,
+    { orgId, numbers: JSON.stringify(numbers) },
+  );
+
+export const hasChain = (db, params) =>
+  db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND id = :chainId', params);
+
+export const setChain = (db, { numbers, ...params }) =>
+  db.run(
+    `UPDATE outlets SET chain_id = :chainId, updated_at = :at
+     WHERE org_id = :orgId AND number IN (SELECT value FROM json_each(:numbers))`,
+    { ...params, numbers: JSON.stringify(numbers) },
+  );
