@@ -11,9 +11,10 @@ import { Header } from './Header';
  * - `title`, `subtitle`, `actions` and `tabs` make the header; `back` marks a detail screen, which has no tab bar.
  * - `width` is 'page', 'reading' or 'form'.
  * - `footer` is pinned at the foot, above the keyboard.
+ * - `scrollRef` is given the ScrollView.
  * - `scroll={false}` is for content that scrolls by itself, such as a DataTable or CardList.
  */
-export function Screen({ width = 'page', scroll = true, footer, children, ...header }) {
+export function Screen({ width = 'page', scroll = true, scrollRef, footer, children, ...header }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh();
@@ -32,6 +33,7 @@ export function Screen({ width = 'page', scroll = true, footer, children, ...hea
       <View style={[styles.fill, !footer && homeBar]}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refresh} />}
             contentContainerStyle={[column, styles.scrolling]}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { heatSteps, size, space } from '../../styles/theme';
+import { heatSteps, space } from '../../styles/theme';
 import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -9,13 +9,13 @@ import { HeatCell } from './HeatCell';
 import { HeatHeading } from './HeatHeading';
 
 const CELL_WIDTH = 68;
-const ROW_HEIGHT = 48;
+const ROW_HEIGHT = 52;
 const SEAM = 2;
 
 /**
  * Figures in a grid that is darker where they are larger. The row names stay in view while the columns scroll.
  *
- * `rows` are `{key, title, detail, onPress, cells}` and `columns` are `{key, title, onPress}`. A cell is
+ * `rows` are `{key, title, detail, onPress, cells}` and `columns` are `{key, title, detail, onPress}`. A cell is
  * `{value, description, onPress}`, or null where there is no figure. The description of the cell under the pointer takes
  * the place of `hint`.
  */
@@ -27,22 +27,22 @@ export function HeatGrid({ label, rows, columns, format, hint }) {
   const cells = rows.flatMap((row) => row.cells).filter(Boolean);
   const largest = cells.reduce((most, { value }) => Math.max(most, value), 0);
   const described = cells.some(({ description }) => description === pointed);
-  const [head, line] = [size.touch, ROW_HEIGHT].map((height) => ({ height: height * Math.max(1, fontScale) }));
+  const line = { height: ROW_HEIGHT * Math.max(1, fontScale) };
 
   return (
     <Column gap="md" role="group" aria-label={label}>
       <View style={styles.across}>
         <View style={[styles.down, isPhone ? styles.narrowNames : styles.names]}>
-          <View style={head} />
+          <View style={line} />
           {rows.map(({ key, title, detail, onPress }) => (
             <HeatHeading key={key} title={title} detail={detail} onPress={onPress} style={line} />
           ))}
         </View>
         <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.fill}>
           <View style={[styles.down, styles.fill, { width: columns.length * CELL_WIDTH }]}>
-            <View style={[styles.across, head]}>
-              {columns.map(({ key, title, onPress }) => (
-                <HeatHeading key={key} above title={title} onPress={onPress} />
+            <View style={[styles.across, line]}>
+              {columns.map(({ key, title, detail, onPress }) => (
+                <HeatHeading key={key} above title={title} detail={detail} onPress={onPress} />
               ))}
             </View>
             {rows.map((row) => (

@@ -6,19 +6,20 @@ import { Touchable } from '../Touchable';
 /** The name of a HeatGrid's row or, with `above`, of its column. */
 export function HeatHeading({ title, detail, above, onPress, style }) {
   const look = [styles.heading, above ? styles.above : styles.beside, style];
+  const align = above ? 'center' : 'left';
   const words = (
     <>
       <Text
         variant="caption"
-        color={above ? 'secondary' : 'text'}
-        align={above ? 'center' : 'left'}
+
+        align={align}
         lines={2}
-        bold={!above}
+        bold
       >
         {title}
       </Text>
       {Boolean(detail) && (
-        <Text variant="caption" color="secondary" lines={1}>
+        <Text variant="caption" color="secondary" align={align} lines={1}>
           {detail}
         </Text>
       )}

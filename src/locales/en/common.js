@@ -48,9 +48,14 @@ export const common = {
     confirmLabel: 'Leave',
     cancelLabel: 'Keep editing',
   },
-  choice: { placeholder: 'Choose', named: '{{label}}: {{value}}' },
+  choice: { placeholder: 'Choose', day: 'Day', named: '{{label}}: {{value}}' },
   search: { noMatch: 'Nothing matches', noMatchHint: 'Check the spelling, or search for less.' },
   chart: { month: 'Month', showTable: 'Show as table', showChart: 'Show as chart', range: '{{low}} to {{high}}' },
+  pages: {
+    range: '{{first, number}}–{{last, number}} of {{total, number}}',
+    previous: 'Previous page',
+    next: 'Next page',
+  },
   period: {
     label: 'Period',
     presets: 'Usual periods',
