@@ -32,6 +32,7 @@ export function openDatabase(file, { readonly = false, takeTurn = createTurns() 
 
   return {
     file,
+    readonly,
     takeTurn,
     exec: (sql) => sqlite.exec(sql),
     close: () => sqlite.close(),

@@ -8,3 +8,4 @@ CREATE TABLE sales_days (
   entries BLOB NOT NULL,
   UNIQUE (book_id, day, source)
 ) STRICT;
+CREATE INDEX sales_days_by_version ON sales_days (book_id, version);

@@ -13,6 +13,9 @@ export const listDays = (db, params) =>
     params,
   );
 
+export const latestVersion = (db, bookId) =>
+  db.value('SELECT max(version) FROM sales_days WHERE book_id = :bookId', { bookId });
+
 export const readVersion = (db, version) =>
   db.value('SELECT entries FROM sales_days WHERE version = :version', { version });
 

@@ -5,7 +5,11 @@ import * as queries from './queries.js';
 export const ENTRY_LENGTH = 3;
 export const ORDERS_SOURCE = 0;
 
-export { deleteSource as dropSales, listDays as listSalesDays } from './queries.js';
+export {
+  deleteSource as dropSales,
+  latestVersion as latestSalesVersion,
+  listDays as listSalesDays,
+} from './queries.js';
 
 /** Adds flat triples to `{bookId, day, source}`. Call it in the transaction that writes their rows. */
 export function appendSales(db, key, triples) {

@@ -1,0 +1,38 @@
+import { addMonths, earlier, firstDayOf, later, monthOf, monthsBetween } from './calendar.js';
+
+const THE_START = '0001-01-01';
+const NO_END = '9999-12-31';
+
+// An outlet that first buys this soon was most likely there all along, and is no sign of growth.
+const SETTLING_MONTHS = 6;
+
+function firstActiveDay({ origin, addedOn }, { listed, firstNamed }, distributorsFirstDay) {
+  if (origin === 'list' || listed) return THE_START;
+  const added = origin === 'app' ? addedOn : NO_END;
+  if (!firstNamed) return added;
+  const month = monthOf(firstNamed);
+  const wasAlwaysThere = monthsBetween(monthOf(distributorsFirstDay), month) < SETTLING_MONTHS;
+  return wasAlwaysThere ? THE_START : earlier(added, firstDayOf(month));
+}
+
+function firstClosedDay({ closedOn }, { listedClosed, lastSaleMonth }) {
+  const closed = closedOn ?? NO_END;
+  if (!listedClosed) return closed;
+  return lastSaleMonth ? earlier(closed, firstDayOf(addMonths(lastSaleMonth, 1))) : THE_START;
+}
+
+/**
+ * The runs of days on which an outlet is active, as `{from, until}`: `until` is the first day on which it is not.
+ * - `outlet` is `{origin, addedOn, closedOn, closures}`, with past closures as `{closedOn, reopenedOn}`, oldest first.
+ * - `reported` is what published reports say of it: `{listed, listedClosed, firstNamed, lastSaleMonth}`.
+ */
+export function activeSpans(outlet, reported, distributorsFirstDay) {
+  const end = firstClosedDay(outlet, reported);
+  const spans = [];
+  let from = firstActiveDay(outlet, reported, distributorsFirstDay);
+  for (const { closedOn, reopenedOn } of outlet.closures) {
+    spans.push({ from, until: earlier(closedOn, end) });
+    from = later(from, reopenedOn);
+  }
+  return [...spans, { from, until: end }].filter((span) => span.from < span.until);
+}

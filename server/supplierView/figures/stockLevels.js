@@ -1,0 +1,20 @@
+import { indexBy } from '../../../domain/lists.js';
+import { stockCover } from '../stock.js';
+
+const lasting = ({ daysOfCover }) => daysOfCover ?? Number.MAX_VALUE;
+
+/** Present stock inside the distributor and SKU filters, with the lowest cover first. */
+export function stockLevels(ctx, { distributors, products }, measure) {
+  const productOf = indexBy(products, ({ number }) => number);
+  const distributorOf = indexBy(distributors, ({ id }) => id);
+  return stockCover(ctx, distributors)
+    .filter(({ productNumber }) => productOf.has(productNumber))
+    .map(({ productNumber, distributorId, qty, day, dailyRate, daysOfCover }) => {
+      const product = productOf.get(productNumber);
+      const { sku, name } = product;
+      const distributorName = distributorOf.get(distributorId).name;
+      const dailyVolume = measure.volumeOf(product, dailyRate);
+      return { sku, name, distributorId, distributorName, qty, day, dailyRate, dailyVolume, daysOfCover };
+    })
+    .sort((a, b) => lasting(a) - lasting(b) || b.dailyRate - a.dailyRate);
+}

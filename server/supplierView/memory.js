@@ -1,0 +1,40 @@
+import { MEGABYTE } from '../../domain/limits.js';
+
+const BUDGET_BYTES = 128 * MEGABYTE;
+const OVERHEAD_BYTES = 1500;
+
+/**
+ * Gives `remember(db, {key, stamp, load, bytesOf})`, which keeps what `load()` reads from the database for as long as
+ * its `stamp` stays the same. Past the budget, what was used longest ago is dropped.
+ */
+export function createMemory(budgetBytes) {
+  const kept = new Map();
+  let keptBytes = 0;
+
+  function forget(key) {
+    keptBytes -= kept.get(key)?.bytes ?? 0;
+    kept.delete(key);
+  }
+
+  return function remember(db, { key, stamp, load, bytesOf }) {
+    // A connection that writes may see rows that are then rolled back, and their stamp would be used again.
+    if (!db.readonly) return load();
+
+    let copy = kept.get(key);
+    if (!copy || copy.stamp !== stamp) {
+      const value = load();
+      copy = { stamp, value, bytes: OVERHEAD_BYTES + bytesOf(value) };
+    }
+    forget(key);
+    kept.set(key, copy);
+    keptBytes += copy.bytes;
+    while (keptBytes > budgetBytes) forget(kept.keys().next().value);
+    return copy.value;
+  };
+}
+
+/** The reader thread's copies of stored data, for all tenants together. No figure that a request asks for is kept. */
+export const remember = createMemory(BUDGET_BYTES);
+
+export const bytesOfArrays = (record) =>
+  Object.values(record).reduce((bytes, array) => bytes + (array.byteLength ?? 0), 0);

@@ -1,0 +1,127 @@
+import { dayNumber } from '../../domain/calendar.js';
+import { groupBy } from '../../domain/lists.js';
+import { activeSpans } from '../../domain/outletActivity.js';
+import { bytesOfArrays, remember } from './memory.js';
+import { openSales } from './sales.js';
+import { markBuyers } from './salesBlock.js';
+
+const BYTES_PER_RECORD = 150;
+
+const latestChange = (db, orgId) =>
+  db.value("SELECT max(seq) FROM changes WHERE org_id = :orgId AND entity = 'outlet'", { orgId });
+
+const countNumbers = (db, orgId) =>
+  db.value('SELECT coalesce(max(number) + 1, 0) FROM outlets WHERE org_id = :orgId', { orgId });
+
+const PUBLISHED = "r.org_id = :orgId AND r.distributor_id = :id AND r.state = 'published'";
+
+/** A Map from outlet number to what the distributor's published reports say of that outlet. */
+function readReported(db, distributor, sales) {
+  const firstNamed = db.rows(
+    `SELECT o.outlet_number, min(o.first_day) FROM reports r JOIN report_outlets o ON o.report_number = r.number
+     WHERE ${PUBLISHED} AND r.kind = 'sales' GROUP BY o.outlet_number`,
+    distributor,
+  );
+  const listings = db.rows(
+    `SELECT o.outlet_number, o.closed FROM reports r JOIN report_outlets o ON o.report_number = r.number
+     WHERE ${PUBLISHED} AND r.kind = 'outlets' ORDER BY r.publish_order`,
+    distributor,
+  );
+  const lastSale = new Int32Array(countNumbers(db, distributor.orgId)).fill(-1);
+  if (listings.some(([, closed]) => closed)) {
+    sales.months.forEach((month, position) => markBuyers(sales.blockOf(month), lastSale, position));
+  }
+
+  const reported = new Map(firstNamed.map(([number, day]) => [number, { firstNamed: day }]));
+  for (const [number, closed] of listings) {
+    const known = reported.get(number);
+    const listedClosed = closed ?? known?.listedClosed;
+    reported.set(number, { ...known, listed: true, listedClosed, lastSaleMonth: sales.months[lastSale[number]] });
+  }
+  return reported;
+}
+
+function readSpans(db, distributor, reported) {
+  const { orgId, firstDay } = distributor;
+  const outlets = db.rows(
+    'SELECT number, id, origin, added_on, closed_on FROM outlets WHERE org_id = :orgId AND distributor_id IS :fileId',
+    { orgId, fileId: distributor.kind === 'file' ? distributor.id : null },
+  );
+  const closuresOf = groupBy(
+    db.all('SELECT outlet_id, closed_on, reopened_on FROM outlet_closures WHERE org_id = :orgId ORDER BY closed_on', {
+      orgId,
+    }),
+    (closure) => closure.outletId,
+  );
+
+  const [numbers, from, until] = [[], [], []];
+  for (const [number, id, origin, addedOn, closedOn] of outlets) {
+    const outlet = { origin, addedOn, closedOn, closures: closuresOf.get(id) ?? [] };
+    for (const span of activeSpans(outlet, reported.get(number) ?? {}, firstDay)) {
+      numbers.push(number);
+      from.push(dayNumber(span.from));
+      until.push(dayNumber(span.until));
+    }
+  }
+  return { numbers: new Int32Array(numbers), from: new Int32Array(from), until: new Int32Array(until) };
+}
+
+/** When a distributor's outlets are active, for `activeOn`. `sales` is its `openSales`. */
+export function loadActivity(db, distributor, sales) {
+  const { id, kind, orgId } = distributor;
+  const lists = db.rows(
+    `SELECT number FROM reports r WHERE ${PUBLISHED} AND kind = 'outlets' ORDER BY publish_order`,
+    distributor,
+  );
+  const stamp = kind === 'file' ? `${sales.stamp} ${lists}` : '';
+  // Kept apart, so that editing one outlet does not have every distributor's reports read again.
+  const loadReported = () =>
+    remember(db, {
+      key: `reported ${id}`,
+      stamp,
+      load: () => readReported(db, distributor, sales),
+      bytesOf: (reported) => reported.size * BYTES_PER_RECORD,
+    });
+
+  return remember(db, {
+    key: `activity ${id}`,
+    stamp: `${latestChange(db, orgId)} ${stamp}`,
+    load: () => readSpans(db, distributor, loadReported()),
+    bytesOf: bytesOfArrays,
+  });
+}
+
+/** The numbers of the outlets that are active on `day`, if any is given, and that have a 1 in `wanted`, if that is. */
+export function activeOn({ numbers, from, until }, day, wanted) {
+  if (!day) return new Int32Array();
+  const when = dayNumber(day);
+  const active = new Int32Array(numbers.length);
+  let count = 0;
+  for (let at = 0; at < numbers.length; at += 1) {
+    active[count] = numbers[at];
+    if (from[at] <= when && when < until[at]) count += wanted ? wanted[numbers[at]] : 1;
+  }
+  return active.subarray(0, count);
+}
+
+/** An organisation's outlets' present chains: the outlet of a number is in `chainIds[chainOf[number]]`, or null. */
+export function loadOutletChains(db, orgId) {
+  function load() {
+    const chainOf = new Int32Array(countNumbers(db, orgId));
+    const chains = db.rows(
+      `SELECT chain_id, json_group_array(number) FROM outlets
+       WHERE org_id = :orgId AND chain_id IS NOT NULL GROUP BY chain_id`,
+      { orgId },
+    );
+    chains.forEach(([, numbers], at) => JSON.parse(numbers).forEach((number) => (chainOf[number] = at + 1)));
+    return { chainIds: [null, ...chains.map(([id]) => id)], chainOf };
+  }
+  const bytesOf = ({ chainIds, chainOf }) => chainIds.length * BYTES_PER_RECORD + chainOf.byteLength;
+  return remember(db, { key: `chains ${orgId}`, stamp: latestChange(db, orgId), load, bytesOf });
+}
+
+/** A Map from each distributor's id to how many of its outlets are active today, or were when it ended. */
+export function countActiveOutlets({ db }, distributors) {
+  const count = (one) => activeOn(loadActivity(db, one, openSales(db, one)), one.lastDay).length;
+  return new Map(distributors.map((distributor) => [distributor.id, count(distributor)]));
+}
