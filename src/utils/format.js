@@ -26,6 +26,7 @@ function number(value, options) {
 }
 
 export const formatNumber = (value, decimals = 0) => number(value, { maximumFractionDigits: decimals });
+export const formatTenths = (value) => number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 /** Takes percent, not a fraction: 31.8 is "31.8%". */
 export function formatPercent(percent, decimals = 1) {
