@@ -8,6 +8,7 @@ export const INPUT_PROBLEMS = {
   too_big: 'Enter {{maximum}} or less.',
   too_small: 'Enter {{minimum}} or more.',
   number: 'Enter a number.',
+  unclear_number: 'This could mean thousands or decimals. Type it without the mark, or with fewer decimals.',
   whole_number: 'Enter a whole number.',
   choice: 'Choose one of: {{choices}}.',
   email: 'Enter an e-mail address, such as name@company.com.',

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { del, get, set } from 'idb-keyval';
 import { z } from 'zod';
+import { watchPaste } from './clipboard';
 import './page.css';
 import { signInBrowser } from './signInBrowser';
 
@@ -20,6 +21,7 @@ function listen(handlers) {
 export const browserDevice = {
   apiUrl: `${location.origin}/api`,
   signInBrowser,
+  watchPaste,
 
   tokenStore: {
     get: async () => localStorage.getItem(TOKEN_KEY),
