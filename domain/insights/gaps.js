@@ -1,0 +1,28 @@
+import { percentOf } from '../distribution.js';
+import { bestPlace, FEWEST_ACTIVE_OUTLETS, FEWEST_OUTLETS, stakeOf } from './places.js';
+
+const FEWEST_POINTS = 10;
+
+const percentElsewhere = (sku, cell) => percentOf(sku.outlets - cell.outlets, sku.activeOutlets - cell.activeOutlets);
+
+function outletsShort(sku, cell) {
+  if (sku.activeOutlets - cell.activeOutlets < FEWEST_ACTIVE_OUTLETS) return 0;
+  const usual = percentElsewhere(sku, cell);
+  const farBelow = cell.percent <= usual / 2 && usual - cell.percent >= FEWEST_POINTS;
+  const short = Math.round((usual * cell.activeOutlets) / 100) - cell.outlets;
+  return farBelow && short >= FEWEST_OUTLETS ? short : 0;
+}
+
+/** Each SKU's widest gap: a distributor or chain where it has at most half the distribution that it has elsewhere. */
+export function findGaps({ skus, grids }) {
+  return skus.flatMap((sku, row) => {
+    const place = bestPlace(grids, row, (cell) => outletsShort(sku, cell));
+    if (!place) return [];
+    return {
+      kind: 'gap',
+      ...stakeOf(sku, outletsShort(sku, place)),
+      place,
+      usualPercent: percentElsewhere(sku, place),
+    };
+  });
+}

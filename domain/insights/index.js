@@ -1,0 +1,27 @@
+import { findGaps } from './gaps.js';
+import { findMoves } from './moves.js';
+import { findShortages } from './stock.js';
+
+const MOST_FINDINGS = 5;
+
+const byStake = (a, b) => (b.volume ?? 0) - (a.volume ?? 0) || b.qty - a.qty;
+
+/**
+ * What changed, from a dashboard's figures: the largest finding of each kind, then the next largest about other SKUs,
+ * ranked by the volume at stake.
+ *
+ * A finding is `{kind, sku, name, place, qty, volume}`. What is at stake is `qty` in units and `volume` in the
+ * dashboard's measure (null where that leaves the SKU out). `place` is `{kind, id, name}` or null. Further, by kind:
+ * - 'loss' and 'gain': the net `outlets`, and the place's `gained` and `lost`;
+ * - 'gap': the `outlets` that closing it would bring, the place's `percent` and the `usualPercent` elsewhere;
+ * - 'stock': the `days` that the distributor's stock will last, from the `day` that it is of.
+ */
+export function findInsights(figures) {
+  const kinds = [findMoves(figures, 'loss'), findMoves(figures, 'gain'), findGaps(figures), findShortages(figures)];
+  const chosen = kinds.flatMap((findings) => findings.sort(byStake).slice(0, 1));
+  for (const finding of kinds.flat().sort(byStake)) {
+    if (chosen.length === MOST_FINDINGS) break;
+    if (!chosen.some(({ sku }) => sku === finding.sku)) chosen.push(finding);
+  }
+  return chosen.sort(byStake);
+}

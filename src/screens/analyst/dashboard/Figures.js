@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { Grid } from '../../../components/Grid';
+import { useLayout } from '../../../hooks/useLayout';
+import { FindingsCard } from './FindingsCard';
+import { Headline } from './Headline';
+import { LeftOutNotice } from './LeftOutNotice';
+import { MissingNotice } from './MissingNotice';
+import { PhotoCard } from './PhotoCard';
+import { PlacesCard } from './PlacesCard';
+import { SellInCard } from './SellInCard';
+import { SkuCard } from './SkuCard';
+import { TrendCard } from './TrendCard';
+
+/** Every card of a view. Memoised, so that the old figures are not drawn again while new ones load. */
+export const Figures = memo(function Figures(props) {
+  const { isDesktop } = useLayout();
+  const { figures } = props;
+  const oneSku = figures.skus.length === 1;
+  const [sellIn, findings] = [<SellInCard key="sellIn" {...props} />, <FindingsCard key="findings" {...props} />];
+
+  return (
+    <>
+      <MissingNotice missing={figures.missing} />
+      <LeftOutNotice figures={figures} />
+      <Headline figures={figures} />
+      <Grid columns={isDesktop ? [3, 2] : 1}>
+        {isDesktop ? [sellIn, findings] : [findings, sellIn]}
+        {oneSku ? <PlacesCard {...props} /> : <SkuCard {...props} />}
+        <TrendCard {...props} />
+      </Grid>
+      <Grid columns={1}>
+        {!oneSku && <PlacesCard {...props} />}
+        <PhotoCard {...props} />
+      </Grid>
+    </>
+  );
+});

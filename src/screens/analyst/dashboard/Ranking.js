@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Change } from '../../../components/Change';
+import { Column } from '../../../components/Column';
+import { NameWithDetail } from '../../../components/NameWithDetail';
+import { Table } from '../../../components/Table';
+import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
+import { formatSigned, NO_VALUE } from '../../../utils/format';
+import { ReachBar } from './ReachBar';
+import { formatPoints } from './wording';
+
+const PAGE_SIZE = 7;
+const WIDEST_FIRST = { key: 'percent', descending: true };
+
+const gainedText = ({ gained }) => formatSigned(gained);
+const lostText = ({ lost }) => formatSigned(lost && -lost);
+
+function columnsOf(t, { subject, isPhone, compared, withPoints }) {
+  const figure = (key, width, render) => ({
+    key,
+    title: t(`dashboard.ranking.${key}`),
+    numeric: true,
+    width,
+    sortBy: (row) => row[key],
+    render,
+  });
+  const name = {
+    key: 'name',
+    title: subject,
+    sortBy: (row) => row.name,
+    render: (row) => <NameWithDetail name={row.name} detail={row.sku} />,
+  };
+  const reach = figure('percent', isPhone ? 88 : 140, (row) => <ReachBar {...row} stacked={isPhone} />);
+  const moves = [figure('gained', 54, gainedText), figure('lost', 44, lostText)];
+  const points = figure('change', 80, (row) =>
+    row.change === null ? (
+      NO_VALUE
+    ) : (
+      <Column align="flex-end">
+        <Change value={row.change} format={(change) => formatPoints(t, change)} />
+        {isPhone && (
+          <Text variant="caption" color="secondary" align="right">
+            {t('dashboard.ranking.moves', { gained: gainedText(row), lost: lostText(row) })}
+          </Text>
+        )}
+      </Column>
+    ),
+  );
+
+  if (!compared) return [name, reach];
+  if (!withPoints) return [name, reach, ...moves];
+  return isPhone ? [name, reach, points] : [name, reach, points, ...moves];
+}
+
+/**
+ * SKUs or places, ranked by distribution. Where the period is `compared`, each has its outlets gained and lost, and
+ * `withPoints` its change.
+ */
+export function Ranking({ subject, compared, withPoints, ...table }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const columns = useMemo(
+    () => columnsOf(t, { subject, isPhone, compared, withPoints }),
+    [t, subject, isPhone, compared, withPoints],
+  );
+  return <Table columns={columns} initialSort={WIDEST_FIRST} pageSize={PAGE_SIZE} {...table} />;
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { MonthChart } from '../../../components/charts/MonthChart';
+import { useLayout } from '../../../hooks/useLayout';
+import { chartColors } from '../../../styles/theme';
+import { FigureCard } from './FigureCard';
+import { monthBars, monthMarks } from './monthMarks';
+import { soldVolume, useVolume } from './useVolume';
+import { periodName } from './wording';
+
+const LINES = { lastYear: chartColors.comparison, shipments: chartColors.second };
+
+export function SellInCard({ figures, onNarrow }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isPhone, isDesktop } = useLayout();
+  const { inWords, ...formats } = useVolume(figures.measure);
+  const { months, period, skus } = figures;
+
+  const lines = Object.entries(LINES)
+    .map(([figure, color]) => ({
+      label: t(`dashboard.sellIn.${figure}`),
+      kind: 'line',
+      thin: true,
+      dashed: figure === 'lastYear',
+      color,
+      values: months.map((month) => month[figure]),
+    }))
+    .filter(({ values }) => values.some(Boolean));
+
+  const forecast = skus.length === 1 && (
+    <Button
+      small
+      variant="quiet"
+      icon="trending-up"
+      iconOnly={isPhone}
+      label={t('dashboard.sellIn.forecast')}
+      onPress={() => navigation.navigate('Forecast', { sku: skus[0].sku })}
+    />
+  );
+
+  return (
+    <FigureCard
+      card="sellIn"
+      figures={figures}
+      note={t('dashboard.sellIn.note', { amount: inWords(soldVolume(figures)), period: periodName(t, period) })}
+      action={forecast}
+    >
+      <MonthChart
+        {...formats}
+        {...monthMarks(t, months, onNarrow)}
+        height={isDesktop ? 250 : 180}
+        series={[monthBars(t('dashboard.sellIn.series'), months, 'volume'), ...lines]}
+      />
+    </FigureCard>
+  );
+}
