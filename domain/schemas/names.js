@@ -19,9 +19,6 @@ const outletFilter = z.object({
   chainId: id.optional(),
 });
 
-/** The `chainId` that finds outlets with no chain. */
-export const WITHOUT_CHAIN = 'none';
-
 export const outletSearch = outletFilter.extend({ offset: z.coerce.number().int().min(0).default(0) });
 
 /** For the outlets that the filter finds: `only` those numbers, or all `except` those. No `name` takes the chain off. */

@@ -48,5 +48,6 @@ export function mergeNames(ctx, { kind, ids, name }) {
 
   const target = nameKey(name);
   if (merges.has(target) && !keys.has(target)) throw new Problem('name_merged', { name, into: merges.get(target) });
-  return changeMerges(ctx, { kind, merges: [...keys].map((key) => ({ key, into: key === target ? null : name })) });
+  const changes = [...keys].map((key) => ({ key, into: key === target ? null : name }));
+  return { name, ...changeMerges(ctx, { kind, merges: changes }) };
 }

@@ -1,7 +1,7 @@
 import { found } from '../../../domain/errors/index.js';
 import { groupBy } from '../../../domain/lists.js';
 import { keyMatcher, nameKey } from '../../../domain/names.js';
-import { WITHOUT_CHAIN } from '../../../domain/schemas/names.js';
+import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { loadNames } from '../../supplierView/names.js';
 import * as queries from './queries.js';
@@ -22,7 +22,7 @@ function findOutlets(ctx, { search, distributorId = null, chainId }) {
   const isMatch = keyMatcher(search);
   const rows = queries
     .searchOutlets(ctx.db, { orgId: ctx.actor.orgId, distributorId, word })
-    .filter(([, ownId, key]) => isMatch(key) && (!chainId || chainId === (chainOf(ownId)?.id ?? WITHOUT_CHAIN)));
+    .filter(([, ownId, key]) => isMatch(key) && (!chainId || chainId === (chainOf(ownId)?.id ?? NO_CHAIN)));
   return { rows, chainOf };
 }
 

@@ -49,6 +49,7 @@ export const common = {
     cancelLabel: 'Keep editing',
   },
   choice: { placeholder: 'Choose', day: 'Day', named: '{{label}}: {{value}}' },
+  ticks: { all: 'Select all {{count, number}}', count: '{{count, number}} selected' },
   search: { noMatch: 'Nothing matches', noMatchHint: 'Check the spelling, or search for less.' },
   chart: { month: 'Month', showTable: 'Show as table', showChart: 'Show as chart', range: '{{low}} to {{high}}' },
   pages: {

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ruleBelow, space, surface } from '../styles/theme';
+import { NoMatches } from './NoMatches';
+import { Option } from './Option';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/**
+ * Rows of `{value, label, detail}` to tick, of any length, filling a Screen with `scroll={false}`.
+ * `ticks` is `{has, toggle, count, all, setAll}`. `total` counts the rows that are not loaded yet too.
+ */
+export function CheckList({ label, rows, total = rows.length, ticks, renderUnder, onEndReached }) {
+  const { t } = useTranslation();
+  if (rows.length === 0) return <NoMatches />;
+
+  return (
+    <View style={styles.card}>
+      <Row justify="space-between" style={styles.head}>
+        <Option
+          label={t('ticks.all', { count: total })}
+          value={ticks.all}
+          onChange={ticks.setAll}
+          style={[styles.option, styles.all]}
+        />
+        <Text variant="label" color={ticks.count > 0 ? 'accent' : 'secondary'} aria-live="polite">
+          {t('ticks.count', { count: ticks.count })}
+        </Text>
+      </Row>
+      <FlatList
+        role="group"
+        aria-label={label}
+        data={rows}
+        keyExtractor={(row) => String(row.value)}
+        initialNumToRender={14}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        renderItem={({ item }) => (
+          <View>
+            <Option
+              label={item.label}
+              detail={item.detail}
+              value={ticks.has(item.value)}
+              onChange={() => ticks.toggle(item.value)}
+              style={styles.option}
+            />
+            {renderUnder && <View style={styles.under}>{renderUnder(item)}</View>}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const LABEL_INDENT = 50;
+
+const styles = StyleSheet.create({
+  card: { ...surface, flexShrink: 1, marginBottom: space.lg, overflow: 'hidden' },
+  head: { ...ruleBelow, paddingRight: space.lg },
+  all: { flex: 1, paddingVertical: space.md },
+  option: { borderRadius: 0, outlineOffset: -2, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  under: { paddingLeft: LABEL_INDENT, paddingRight: space.xs },
+});

@@ -1,0 +1,29 @@
+import { useRead } from './useRead';
+import { useWrite } from './useWrite';
+
+const INLINE = { inline: true };
+// A form starts from these, so they are read afresh each time it opens and then left alone.
+const ONCE = { gcTime: 0, staleTime: 'static', meta: { keep: false } };
+
+export const useLinks = () => useRead('/links');
+
+export const useLink = (id) => useRead(`/links/${id}`);
+
+export const useReceivedInvitations = () => useRead('/link-invitations');
+
+export const useReceivedInvitation = (id) => useRead(`/link-invitations/${id}`);
+
+/** This side's terms and what it can choose from: of a link, a received invitation or, with no id, a new one. */
+export const useLinkTerms = (id) => useRead('/link-terms', { id }, ONCE);
+
+export const useInvite = () => useWrite((api, invitation) => api.post('/links', invitation), INLINE);
+
+export const useAccept = (id) => useWrite((api, terms) => api.post(`/link-invitations/${id}/accept`, terms), INLINE);
+
+export const useDecline = (id) => useWrite((api) => api.post(`/link-invitations/${id}/decline`));
+
+/** `part` is 'skus', 'handover', 'sharing' or 'matches'. */
+export const useChangeTerms = (id, part) => useWrite((api, terms) => api.put(`/links/${id}/${part}`, terms), INLINE);
+
+/** Takes 'resend', 'withdraw' or 'end'. */
+export const useLinkAction = (id) => useWrite((api, action) => api.post(`/links/${id}/${action}`));

@@ -1,0 +1,3 @@
+export const settings = {
+  about: '{{kind}} · Prices in {{currency}}',
+};

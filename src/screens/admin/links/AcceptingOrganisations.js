@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/Badge';
+import { RowCard } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useSelectOrg } from '../../../hooks/useAccount';
+import { errorText } from '../../../utils/errorText';
+
+/** The organisations for which the person could accept an invitation. `acting` is the one they are in as its admin. */
+export function AcceptingOrganisations({ invitation: { orgs, side, currency, inviterName }, acting }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const select = useSelectOrg();
+
+  function rowFor({ id, obstacle }) {
+    if (obstacle) return { tone: 'neutral', detail: errorText(t, obstacle) };
+    if (id === acting?.id)
+      return { badge: <Badge tone="success" icon="checkmark" label={t('account.picker.current')} /> };
+    return { detail: t('links.received.other'), onPress: () => select.mutate({ orgId: id, role: 'admin' }) };
+  }
+
+  return (
+    <Section title={t('links.received.acceptFor')}>
+      {orgs.map((org) => (
+        <RowCard key={org.id} icon="business-outline" title={org.name} {...rowFor(org)} />
+      ))}
+      {orgs.every(({ obstacle }) => obstacle) && (
+        <RowCard
+          icon="add"
+          title={t('links.received.newOrg', { context: side })}
+          detail={t('links.received.newOrgDetail', { currency })}
+          onPress={() => navigation.navigate('NewOrganisation', { kind: side, currency })}
+        />
+      )}
+      {orgs.length === 0 && (
+        <Text variant="small" color="secondary">
+          {t('links.received.notAdmin', { name: inviterName })}
+        </Text>
+      )}
+    </Section>
+  );
+}

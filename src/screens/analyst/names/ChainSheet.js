@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { nameKey, tidyName } from '../../../../domain/names';
+import { Option } from '../../../components/Option';
+import { SearchField } from '../../../components/SearchField';
+import { Sheet } from '../../../components/Sheet';
+import { useSearch } from '../../../hooks/useSearch';
+
+const textOf = ({ name }) => name;
+
+/** Gives `onChoose` the name of one of `chains`, a new name that was typed, or null for no chain. */
+export function ChainSheet({ title, chains, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const { query, setQuery, matches } = useSearch(chains, textOf);
+  const typed = tidyName(query);
+  const typedKey = nameKey(typed);
+  const isNew = typedKey && !matches.some(({ name }) => nameKey(name) === typedKey);
+  const options = [
+    ...matches.map(({ name }) => ({ key: `known ${name}`, name, label: name })),
+    isNew && { key: 'new', name: typed, label: t('names.outlets.addChain', { name: typed }) },
+    !typedKey && { key: 'none', name: null, label: t('names.outlets.noChain') },
+  ].filter(Boolean);
+
+  return (
+    <Sheet title={title} onClose={onClose} scroll={false}>
+      <SearchField
+        autoFocus
+        label={t('names.outlets.findChain')}
+        value={query}
+        onChange={setQuery}
+        onSubmitEditing={() => typedKey && onChoose(options[0].name)}
+      />
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={options}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => <Option role="radio" label={item.label} onChange={() => onChoose(item.name)} />}
+      />
+    </Sheet>
+  );
+}
