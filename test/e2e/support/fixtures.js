@@ -5,7 +5,7 @@ import { serveBuiltApp } from '../../../server/http/builtApp.js';
 import { codeIn } from '../../support/client.js';
 import { startServer } from '../../support/server.js';
 
-const BUILT_APP = process.env.BUILT_APP ?? fileURLToPath(new URL('../../../dist', import.meta.url));
+export const BUILT_APP = process.env.BUILT_APP ?? fileURLToPath(new URL('../../../dist', import.meta.url));
 
 export const PHONE = { width: 390, height: 844 };
 
