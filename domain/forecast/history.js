@@ -1,5 +1,6 @@
-import { addMonths, earlier, monthOf, monthRange } from '../calendar.js';
+import { addMonths, earlier, later, monthOf, monthRange } from '../calendar.js';
 import { monthStatus, owesMonth } from '../coverage.js';
+import { LIMITS } from '../limits.js';
 import { mean } from '../lists.js';
 
 const MONTHS_BEHIND_ESTIMATE = 3;
@@ -14,18 +15,25 @@ export function historyMonths(distributors) {
   const inProgress = monthOf(started.map(({ today }) => today).reduce(earlier));
   const months = monthRange(first, addMonths(inProgress, -1));
   const isReported = (month) => started.some((distributor) => monthStatus(distributor, month) === 'reported');
-  return months.slice(0, months.findLastIndex(isReported) + 1);
+  return months.slice(0, months.findLastIndex(isReported) + 1).slice(-LIMITS.periodMonths);
 }
 
-function estimate(received, reported) {
-  const units = new Map(received);
-  for (const product of new Set(reported.flatMap((month) => [...month.keys()]))) {
-    const usual = mean(reported.map((month) => month.get(product) ?? 0));
-    units.set(product, Math.max(usual, received.get(product) ?? 0));
-  }
-  return units;
+/** The latest past month after `lastHistoryMonth` that is kept out of history because only part of it has come in. */
+export function partlyReportedMonth(distributors, lastHistoryMonth) {
+  const months = distributors.flatMap((distributor) =>
+    distributor.reports
+      .map(({ toDay }) => monthOf(toDay))
+      .filter((month) => month > (lastHistoryMonth ?? '') && monthStatus(distributor, month) === 'partial'),
+  );
+  return months.length > 0 ? months.reduce(later) : null;
 }
 
+function usualUnits(reported) {
+  const products = [...new Set(reported.flatMap((month) => [...month.keys()]))];
+  return products.map((product) => [product, mean(reported.map((month) => month.get(product) ?? 0))]);
+}
+
+/** A distributor's `units` in each month, and for one that it owes, the list that it is `namedIn`. */
 function withEstimates({ distributor, sales }, months) {
   const reported = [];
   let owedRunning = 0;
@@ -33,28 +41,37 @@ function withEstimates({ distributor, sales }, months) {
     const received = sales.get(month) ?? new Map();
     owedRunning = owesMonth(distributor, month) ? owedRunning + 1 : 0;
     if (monthStatus(distributor, month) === 'reported') reported.push(received);
-    const estimated = owedRunning > 0 && owedRunning <= MOST_ESTIMATES_RUNNING;
-    return { estimated, units: estimated ? estimate(received, reported.slice(-MONTHS_BEHIND_ESTIMATE)) : received };
+    if (owedRunning === 0) return { units: received };
+
+    const estimated = owedRunning <= MOST_ESTIMATES_RUNNING;
+    const units = new Map(received);
+    for (const [product, usual] of usualUnits(reported.slice(-MONTHS_BEHIND_ESTIMATE))) {
+      const cameIn = received.get(product) ?? 0;
+      units.set(product, estimated ? Math.max(usual, cameIn) : cameIn);
+    }
+    return { units, namedIn: estimated ? 'estimatedFor' : 'missingFor' };
   });
 }
 
 /**
  * Adds up `{distributor, sales}` sources, whose `sales` map a month to a Map from product to units. Gives a Map from
- * product to `[{month, qty, estimatedFor}]` since its first sale, where `estimatedFor` names those who owe the month.
+ * product to `[{month, qty, estimatedFor, missingFor}]` since its first sale. The two lists name those who owe the
+ * month: with an estimate in its place, or for too long to have one.
  */
 export function buildHistories(sources, months) {
   const histories = new Map();
   const filled = sources.map((source) => withEstimates(source, months));
-  const blankFrom = (index) => months.slice(index).map((month) => ({ month, qty: 0, estimatedFor: [] }));
+  const blankFrom = (index) =>
+    months.slice(index).map((month) => ({ month, qty: 0, estimatedFor: [], missingFor: [] }));
 
   months.forEach((_, index) => {
     sources.forEach(({ distributor }, source) => {
-      const { estimated, units } = filled[source][index];
+      const { units, namedIn } = filled[source][index];
       for (const [product, qty] of units) {
         if (!histories.has(product)) histories.set(product, blankFrom(index));
         const entry = histories.get(product).at(index - months.length);
         entry.qty += qty;
-        if (estimated) entry.estimatedFor.push(distributor.name);
+        if (namedIn) entry[namedIn].push(distributor.name);
       }
     });
   });

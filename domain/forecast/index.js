@@ -1,7 +1,10 @@
-import { MEAN_MONTHS, standardForecast } from './standard.js';
+import { createForecaster } from './forecaster.js';
 
-export function forecastAll(histories, { horizon = 3 } = {}) {
-  return histories.map((history) =>
-    history.length < MEAN_MONTHS ? null : standardForecast(history, horizon).map((qty) => ({ qty })),
-  );
+/**
+ * Forecasts a supplier's SKUs from their monthly quantities, which all end in the same month. Gives for each
+ * `[{qty, low, high}]`, unrounded, or null with too little history.
+ */
+export function forecastAll(histories, { method = 'standard', horizon = 3 } = {}) {
+  const { forecastWithRanges } = createForecaster(histories, method);
+  return histories.map((history) => forecastWithRanges(history, horizon));
 }

@@ -1,6 +1,6 @@
 import { mean } from '../lists.js';
 
-export const MEAN_MONTHS = 3;
+const MEAN_MONTHS = 3;
 const CHANGE_MONTHS = 6;
 const LARGEST_CHANGE = 0.2;
 

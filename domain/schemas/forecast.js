@@ -3,6 +3,8 @@ import { line, month } from './common.js';
 
 export const METHODS = ['standard', 'seasonal'];
 export const DEFAULT_METHOD = 'standard';
+export const FEWEST_MONTHS = 3;
+export const SHOWN_HISTORY_MONTHS = 12;
 export const SHORT_HORIZON = 3;
 export const LONG_HORIZON = 6;
 

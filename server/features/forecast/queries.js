@@ -12,11 +12,11 @@ export const saveMethod = (db, params) =>
 
 export const deleteMethods = (db, orgId) => db.run('DELETE FROM forecast_methods WHERE org_id = :orgId', { orgId });
 
-export const listFiguresAfter = (db, params) =>
+export const listFiguresFrom = (db, params) =>
   db.all(
-    `SELECT f.product_id, f.month, f.qty, f.reason, p.name AS updated_by, f.updated_at
+    `SELECT f.product_id, f.month, f.qty, f.reason, p.name AS author, f.updated_at
      FROM forecast_figures f JOIN people p ON p.id = f.updated_by
-     WHERE f.org_id = :orgId AND f.month > :month`,
+     WHERE f.org_id = :orgId AND f.month >= :month`,
     params,
   );
 

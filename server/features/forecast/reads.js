@@ -1,37 +1,44 @@
-import { addMonths, dayIn, lastDayOf, monthOf, monthRange } from '../../../domain/calendar.js';
-import { found } from '../../../domain/errors/index.js';
-import { buildHistories, historyMonths } from '../../../domain/forecast/history.js';
-import { forecastAll } from '../../../domain/forecast/index.js';
-import { LONG_HORIZON } from '../../../domain/schemas/forecast.js';
-import { loadDistributors } from '../../supplierView/distributors.js';
-import { monthlySales } from '../../supplierView/sales.js';
-import { findProductBySku, listProducts } from '../catalogue/service.js';
+import { pastError } from '../../../domain/forecast/pastError.js';
+import { sum } from '../../../domain/lists.js';
+import { listProducts } from '../catalogue/service.js';
+import { activeSkus, finalFigures, loadForecasts, shownHistory } from './choices.js';
+import { byMethod } from './outlook.js';
 
 export function finalForecasts(ctx) {
-  const distributors = loadDistributors(ctx);
-  const past = historyMonths(distributors);
-  const lastHistoryMonth = past.at(-1) ?? null;
-  const before = lastHistoryMonth ?? addMonths(monthOf(dayIn(ctx.actor.org.timeZone, ctx.now)), -1);
-  const range = { toDay: lastDayOf(before) };
-  const sources = distributors.map((distributor) => ({ distributor, sales: monthlySales(ctx.db, distributor, range) }));
-  const histories = buildHistories(sources, past);
-  const months = monthRange(addMonths(before, 1), addMonths(before, LONG_HORIZON));
-  const skus = listProducts(ctx).products.map(({ id, number }) => {
-    const history = histories.get(number) ?? [];
-    const [points] = forecastAll([history.map(({ qty }) => qty)], { horizon: LONG_HORIZON });
-    return {
-      productId: id,
-      history: history
-        .slice(-12)
-        .map(({ month, qty, estimatedFor }) => ({ month, qty: Math.round(qty), estimated: estimatedFor.length > 0 })),
-      forecast: (points ?? []).map(({ qty }, index) => ({ month: months[index], qty: Math.round(qty) })),
-    };
-  });
+  const { lastHistoryMonth, months, skuOf } = loadForecasts(ctx);
+  const skus = listProducts(ctx)
+    .products.map(skuOf)
+    .map((sku) => ({
+      productId: sku.product.id,
+      history: shownHistory(sku).map(({ month, qty, estimated }) => ({ month, qty, estimated })),
+      forecast: finalFigures(sku).map(({ month, qty }) => ({ month, qty })),
+    }));
   return { lastHistoryMonth, months, skus };
 }
 
-export function skuForecast(ctx, { sku, horizon }) {
-  const { id } = found(findProductBySku(ctx, sku));
-  const { history = [], forecast = [] } = finalForecasts(ctx).skus.find(({ productId }) => productId === id) ?? {};
-  return { history, forecast: forecast.slice(0, horizon) };
+export function listForecasts(ctx) {
+  const forecasts = loadForecasts(ctx);
+  const skus = activeSkus(ctx, forecasts).map((one) => {
+    const { product, method, replay } = one;
+    const [next] = finalFigures(one);
+    const figure = { next: next?.qty ?? null, isOwn: Boolean(next?.own), error: pastError(replay(method)) };
+    return { sku: product.sku, name: product.name, method, ...figure };
+  });
+  const { lastHistoryMonth, partlyReportedMonth, months } = forecasts;
+  return { lastHistoryMonth, partlyReportedMonth, nextMonth: months[0], skus };
+}
+
+/** The past error of all SKUs together: by the methods that they have now, and if all had the same one. */
+export function compareMethods(ctx) {
+  const forecasts = loadForecasts(ctx);
+  const skus = activeSkus(ctx, forecasts);
+  const totalOf = (chosen) => ({
+    error: pastError(chosen.flatMap(({ replay, method }) => replay(method))),
+    next: sum(chosen.map((sku) => finalFigures(sku)[0]?.qty ?? 0)),
+  });
+  const methods = byMethod((method) => ({
+    ...totalOf(skus.map((sku) => ({ ...sku, method }))),
+    usedBy: skus.filter((sku) => sku.method === method).length,
+  }));
+  return { skus: skus.length, nextMonth: forecasts.months[0], now: totalOf(skus), methods };
 }

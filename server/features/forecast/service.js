@@ -1,10 +1,45 @@
+import { found, Problem } from '../../../domain/errors/index.js';
+import { FEWEST_MONTHS, LONG_HORIZON } from '../../../domain/schemas/forecast.js';
+import { Download } from '../../http/download.js';
 import { task } from '../../workers/pools.js';
+import { findProductBySku } from '../catalogue/service.js';
+import * as queries from './queries.js';
 
-const inReader = (name) => (ctx, input) => ctx.workers.read(ctx, task(import.meta.url, './reads.js', name), input);
+const inReader = (file, name) => (ctx, input) => ctx.workers.read(ctx, task(import.meta.url, file, name), input);
 
 /**
  * What plans are made against: `{lastHistoryMonth, months, skus: [{productId, history, forecast}]}`, for every product.
  * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one.
  */
-export const finalForecasts = inReader('finalForecasts');
-export const skuForecast = inReader('skuForecast');
+export const finalForecasts = inReader('./reads.js', 'finalForecasts');
+export const listForecasts = inReader('./reads.js', 'listForecasts');
+export const compareMethods = inReader('./reads.js', 'compareMethods');
+export const skuForecast = inReader('./oneSku.js', 'skuForecast');
+
+const forecastFile = inReader('./export.js', 'forecastFile');
+export const exportForecast = async (ctx, input) => new Download(await forecastFile(ctx, input));
+
+const keyOf = (ctx, sku) => ({ orgId: ctx.actor.orgId, productId: found(findProductBySku(ctx, sku)).id });
+
+export function chooseMethod(ctx, { sku, method }) {
+  queries.saveMethod(ctx.db, { ...keyOf(ctx, sku), method });
+}
+
+export function chooseMethodForAll({ db, actor: { orgId } }, { method }) {
+  queries.deleteMethods(db, orgId);
+  queries.saveDefaultMethod(db, { orgId, method });
+}
+
+export async function saveOwnFigure(ctx, { sku, ...figure }) {
+  const { forecast } = await skuForecast(ctx, { sku, horizon: LONG_HORIZON });
+  if (forecast.length === 0) throw new Problem('not_enough_history', { months: FEWEST_MONTHS });
+  if (!forecast.some(({ month }) => month === figure.month)) {
+    throw new Problem('month_not_forecast', { months: LONG_HORIZON });
+  }
+  const signed = { ...figure, updatedBy: ctx.actor.personId, updatedAt: ctx.now.toISOString() };
+  await ctx.db.write(() => queries.saveFigure(ctx.db, { ...keyOf(ctx, sku), ...signed }));
+}
+
+export function removeOwnFigure(ctx, { sku, month }) {
+  queries.deleteFigure(ctx.db, { ...keyOf(ctx, sku), month });
+}

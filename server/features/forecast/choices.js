@@ -1,0 +1,46 @@
+import { groupBy, sum } from '../../../domain/lists.js';
+import { DEFAULT_METHOD, SHOWN_HISTORY_MONTHS } from '../../../domain/schemas/forecast.js';
+import { listProducts } from '../catalogue/service.js';
+import { loadOutlook } from './outlook.js';
+import * as queries from './queries.js';
+
+/** The outlook with the analysts' choices: `skuOf(product)` adds its `method` and own `figures` to its series. */
+export function loadForecasts(ctx) {
+  const { orgId } = ctx.actor;
+  const { seriesOf, ...outlook } = loadOutlook(ctx);
+  const usualMethod = queries.findDefaultMethod(ctx.db, orgId) ?? DEFAULT_METHOD;
+  const methods = new Map(queries.listMethods(ctx.db, orgId));
+  const stored = queries.listFiguresFrom(ctx.db, { orgId, month: outlook.months[0] });
+  const figures = groupBy(stored, ({ productId }) => productId);
+
+  const skuOf = (product) => ({
+    ...seriesOf(product),
+    product,
+    months: outlook.months,
+    method: methods.get(product.id) ?? usualMethod,
+    figures: figures.get(product.id) ?? [],
+  });
+  return { ...outlook, skuOf };
+}
+
+/** The SKUs that are not archived, with the best seller of the last year first. */
+export function activeSkus(ctx, { skuOf }) {
+  const volumeOf = ({ history }) => sum(history.slice(-SHOWN_HISTORY_MONTHS).map(({ qty }) => qty));
+  const active = listProducts(ctx).products.filter((product) => product.active);
+  return active.map(skuOf).sort((a, b) => volumeOf(b) - volumeOf(a));
+}
+
+export function shownHistory({ history }) {
+  const shown = history.slice(-SHOWN_HISTORY_MONTHS);
+  return shown.map((entry) => ({ ...entry, qty: Math.round(entry.qty), estimated: entry.estimatedFor.length > 0 }));
+}
+
+/** Each forecast month's `computed` figure, the analyst's `own` if there is one, and the `qty` that results. */
+export function finalFigures({ forecast, method, months, figures }) {
+  return forecast(method).map((exact, step) => {
+    const [month, computed] = [months[step], Math.round(exact)];
+    const figure = figures.find((one) => one.month === month);
+    const own = figure ? { qty: figure.qty, reason: figure.reason, by: figure.author, at: figure.updatedAt } : null;
+    return { month, qty: own?.qty ?? computed, computed, own };
+  });
+}
