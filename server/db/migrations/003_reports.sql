@@ -9,15 +9,25 @@ CREATE TABLE reports (
   file_name TEXT NOT NULL,
   file_key TEXT NOT NULL,
   file_hash TEXT,
-  format TEXT NOT NULL DEFAULT '{}', -- JSON
-  preview TEXT, -- JSON
-  from_day TEXT,
+  rows_key TEXT, -- the file as read, kept until it is published
+  bad_rows_key TEXT, -- the download of the rows that publishing skipped
+  answers TEXT NOT NULL DEFAULT '{}', -- JSON: what the user has said of its format
+  code_choices TEXT NOT NULL DEFAULT '[]', -- JSON: what the user has decided about unknown item codes
+  findings TEXT, -- JSON: its headings, sheets and format
+  problem TEXT, -- JSON: the question that it waits on, or why it failed
+  preview TEXT, -- JSON: as it was when published
+  row_count INTEGER NOT NULL DEFAULT 0,
+  bad_row_count INTEGER NOT NULL DEFAULT 0,
+  qty INTEGER NOT NULL DEFAULT 0,
+  from_day TEXT, -- before publishing, set only if the user chose the range
   to_day TEXT,
   overlap TEXT CHECK (overlap IN ('replace', 'add')),
   publish_order INTEGER, -- among its distributor's reports
   uploaded_by TEXT NOT NULL REFERENCES people,
   uploaded_at TEXT NOT NULL,
   published_at TEXT,
+  undone_by TEXT REFERENCES people,
+  undone_at TEXT,
   UNIQUE (org_id, id),
   FOREIGN KEY (org_id, distributor_id) REFERENCES file_distributors
 ) STRICT;
@@ -40,6 +50,8 @@ CREATE TABLE report_outlets (
   outlet_number INTEGER NOT NULL,
   first_day TEXT,
   closed INTEGER CHECK (closed IN (0, 1)),
+  chain_id TEXT,
+  chain_by_hand TEXT, -- the chain that someone had set, and that this list overrode
   PRIMARY KEY (report_number, outlet_number)
 ) STRICT, WITHOUT ROWID;
 
@@ -49,6 +61,14 @@ CREATE TABLE report_stock (
   product_number INTEGER NOT NULL,
   qty INTEGER NOT NULL,
   PRIMARY KEY (report_number, product_number)
+) STRICT, WITHOUT ROWID;
+
+-- What publishing a report has added to the catalogue, so that it can be taken out if publishing does not finish.
+CREATE TABLE report_additions (
+  report_number INTEGER NOT NULL REFERENCES reports,
+  entity TEXT NOT NULL CHECK (entity IN ('outlets', 'chains', 'products')),
+  id TEXT NOT NULL,
+  PRIMARY KEY (report_number, entity, id)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE report_formats (

@@ -1,0 +1,96 @@
+import { barcodeKey } from '../barcodes.js';
+import { nameKey, tidyName } from '../names.js';
+import { dateReadings } from './dates.js';
+import { plainText, understand } from './headings.js';
+import { amountReadings, numberReadings } from './numbers.js';
+
+const LARGEST_PACK = 100_000;
+const LARGEST_PRICE = 100_000_000;
+const NOTHING = /^(-+|–|—|#?n\/a|null|nan|\(blank\))$/i;
+const SPREADSHEET_ERROR = /^#(ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
+const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?e\+\d+$/i;
+
+const YES = /^(1|y|yes|true|x|ja|wahr|si|sim|oui|tak|да|так)$/;
+const NO = /^(0|n|no|false|nein|nee|falsch|nao|non|nie|нет|ні)$/;
+const OPEN =
+  /^(a|o|live|trading|offen|(open|activ|actif|actief|aktiv|attiv|ativ|abiert|ouvert|aktywn|otwart|актив|открыт|работа)\p{L}*)$/u;
+const CLOSED =
+  /^(i|c|not active|(closed|inact|inakt|inattiv|inativ|geschlossen|gesloten|cerrad|baja|ferme|chius|fechad|nieaktywn|zamkni|не ?актив|закр)\p{L}*)$/u;
+
+const fault = (code) => ({ fault: code });
+
+// Programs that hold every number as a fraction write the code 2191 as "2191.0"; ="007" keeps a spreadsheet's zeros.
+const codeText = (cell) => String(cell).replace(/^(\d+)\.0$|^="(.*)"$|^'(\d+)$/, '$1$2$3');
+
+function readText(cell, { longest }) {
+  const text = tidyName(String(cell));
+  if (SPREADSHEET_ERROR.test(text)) return fault('cell_formula_error');
+  if (text.length > longest) return fault('cell_too_long');
+  return nameKey(text) ? text : null;
+}
+
+const readCode = (cell, field) =>
+  ROUNDED_BY_SPREADSHEET.test(cell) || (typeof cell === 'number' && cell >= 1e15)
+    ? fault('cell_rounded')
+    : readText(codeText(cell), field);
+
+function readBarcode(cell) {
+  if (ROUNDED_BY_SPREADSHEET.test(cell)) return fault('cell_rounded');
+  const digits = codeText(cell).replace(/[\s-]/g, '');
+  if (!barcodeKey(digits)) return fault('cell_not_barcode');
+  return Number(digits) > 0 ? digits : null;
+}
+
+function readPack(number) {
+  if (number === 0) return null;
+  return Number.isInteger(number) && number > 0 && number <= LARGEST_PACK ? number : fault('cell_not_pack');
+}
+
+// Free goods and credit notes say nothing of a product's price.
+function readPrice(number) {
+  if (number > LARGEST_PRICE) return fault('cell_too_large');
+  return number > 0 ? number : null;
+}
+
+function readCoordinate(cell, { largest }) {
+  const degrees = Number(String(cell).replace(',', '.').replace('−', '-').replace('°', ''));
+  return Math.abs(degrees) <= largest ? degrees : fault('cell_not_coordinate');
+}
+
+function readStatus(cell, { heading }) {
+  const word = plainText(String(cell));
+  const { meanings } = understand(heading);
+  const [yes, no] = meanings.includes('closed') && !meanings.includes('open') ? [NO, YES] : [YES, NO];
+  if (OPEN.test(word) || yes.test(word)) return 'active';
+  return CLOSED.test(word) || no.test(word) ? 'closed' : fault('cell_not_status');
+}
+
+const number = { setting: 'decimal', readings: numberReadings, unreadable: 'cell_not_number', isFigure: true };
+
+/**
+ * How each type of field is read. Where a cell's meaning hangs on a `setting` of the file, `readings` gives it for each
+ * choice. `read` gives the value, null for none, or `{fault}`. `isTypical` tells the values that suggest the type.
+ */
+export const CELL_TYPES = {
+  name: { read: readText, isTypical: (text) => /\p{L}/u.test(text) && (/\s/.test(text) || !/\d/.test(text)) },
+  code: { read: readCode, isTypical: (text) => /^\S*\d\S*$/.test(text) },
+  barcode: { read: readBarcode, isTypical: (digits) => digits.length >= 11 },
+  status: { read: readStatus },
+  coordinate: { read: readCoordinate, isFigure: true },
+  date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: (date) => date },
+  quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },
+  pack: { ...number, read: readPack, isTypical: (pack) => pack < 150 },
+  price: { ...number, readings: amountReadings, read: readPrice },
+};
+
+export const isBlank = (cell) => cell === '' || NOTHING.test(cell);
+
+/** A cell's value, null or `{fault}`, for a field with its `heading`. A setting that is not given takes any reading. */
+export function readCell(cell, field, format = {}) {
+  if (isBlank(cell)) return null;
+  const { setting, readings, unreadable, read } = CELL_TYPES[field.type];
+  if (!setting) return read(cell, field);
+  const choices = readings(cell);
+  const meant = format[setting] ? choices[format[setting]] : Object.values(choices).find((value) => value !== null);
+  return (meant ?? null) === null ? fault(unreadable) : read(meant, field);
+}

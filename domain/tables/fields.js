@@ -1,0 +1,61 @@
+/**
+ * The fields that imports are made of. Each has:
+ * - `title`: its heading in templates and messages;
+ * - `type`: how its cells are read (cells.js), with `longest` for text and `largest` for coordinates;
+ * - `headings`: patterns of meanings (vocabulary.js), the best first;
+ * - `vague`: patterns that count only when every word of the heading is known and the values suit the field.
+ */
+export const FIELDS = {
+  date: {
+    title: 'Date',
+    type: 'date',
+    headings: ['date sold? stock?', 'date document sold?', 'period date? sold? document?'],
+  },
+  outletCode: { title: 'Outlet code', type: 'code', longest: 64, headings: ['outlet code'], vague: ['outlet'] },
+  outletName: { title: 'Outlet name', type: 'name', longest: 200, headings: ['outlet name'], vague: ['outlet'] },
+  address: { title: 'Address', type: 'name', longest: 300, headings: ['address outlet? document?'] },
+  chain: { title: 'Chain', type: 'name', longest: 200, headings: ['chain name? outlet? group?', 'outlet group name?'] },
+  status: {
+    title: 'Status',
+    type: 'status',
+    headings: ['status outlet? open?', 'open closed? outlet?', 'closed outlet?'],
+    vague: ['state outlet?'],
+  },
+  lat: { title: 'Latitude', type: 'coordinate', largest: 90, headings: ['lat outlet?'] },
+  lng: { title: 'Longitude', type: 'coordinate', largest: 180, headings: ['lng outlet?'] },
+  sku: { title: 'SKU', type: 'code', longest: 64, headings: ['sku item? code?', 'item code'], vague: ['item', 'code'] },
+  barcode: { title: 'Barcode', type: 'barcode', headings: ['barcode item? code? unit?'] },
+  productName: {
+    title: 'Product name',
+    type: 'name',
+    longest: 200,
+    headings: ['item name', 'sku name'],
+    vague: ['item', 'name'],
+  },
+  qty: {
+    title: 'Quantity',
+    type: 'quantity',
+    headings: [
+      'qty sold unit? item? total?',
+      'unit sold total?',
+      'qty unit? item? total? document?',
+      'unit volume? total?',
+      'case sold? volume? total?',
+      'case qty sold? total?',
+    ],
+    vague: ['pack sold', 'volume', 'sold'],
+  },
+  unitsPerCase: {
+    title: 'Units per case',
+    type: 'pack',
+    headings: ['unit case per? qty?', 'qty per case', 'case size', 'pack case? unit? qty? per?'],
+    vague: ['pack size', 'case qty'],
+  },
+  price: {
+    title: 'Unit price',
+    type: 'price',
+    headings: ['price unit per? sold? currency? state?', 'price item? sold? currency?'],
+  },
+};
+
+export const pickFields = (...names) => Object.fromEntries(names.map((name) => [name, FIELDS[name]]));

@@ -1,0 +1,33 @@
+import { FIELDS, pickFields } from './fields.js';
+
+const OUTLET = ['outletCode', 'outletName'];
+const PRODUCT = ['sku', 'barcode', 'productName'];
+
+/** What each kind of report holds. A file, and each of its rows, needs one field of every `required` group. */
+export const REPORT_TABLES = {
+  sales: {
+    fields: pickFields('date', ...OUTLET, 'address', 'chain', ...PRODUCT, 'unitsPerCase', 'price', 'qty'),
+    required: [['date'], OUTLET, PRODUCT, ['qty']],
+  },
+  stock: {
+    fields: {
+      ...pickFields('date', ...PRODUCT, 'unitsPerCase'),
+      qty: {
+        ...FIELDS.qty,
+        headings: ['stock qty? unit? total?', 'stock case qty?', 'qty unit? total?', 'unit total?', 'case qty?'],
+        vague: ['volume'],
+      },
+    },
+    required: [PRODUCT, ['qty']],
+  },
+  outlets: {
+    fields: {
+      outletCode: { ...FIELDS.outletCode, vague: ['outlet', 'code'] },
+      outletName: { ...FIELDS.outletName, vague: ['name', 'outlet'] },
+      address: FIELDS.address,
+      chain: { ...FIELDS.chain, vague: ['group name?'] },
+      ...pickFields('status', 'lat', 'lng'),
+    },
+    required: [OUTLET],
+  },
+};

@@ -1,0 +1,71 @@
+// What the words of a heading mean, in English, German, Spanish, French, Italian, Portuguese, Dutch, Polish, Russian
+// and Ukrainian. Accents do not count, and compounds such as "Artikelnummer" are split, so their parts are enough.
+
+export const WORDS = {
+  date: 'date dated day dt datetime timestamp datum tag fecha dia jour data giorno dzień дата день',
+  period: 'month period week monat zeitraum mes periodo mois période mese maand miesiąc okres месяц период місяць',
+  document: `invoice inv order document doc transaction txn trans delivery posting billing ship shipment report
+    rechnung rechnungs beleg liefer buchungs factura pedido albarán facture commande livraison fattura documento
+    factuur faktury dokumentu dostawy документа отгрузки накладной заказа`,
+  sold: `sold sale sales selling sellout delivered shipped invoiced billed ordered verkauf verkaufs verkauft verkaufte
+    absatz venta ventas vendida vendidas vendidos vente ventes vendue vendues vendita venduta venda vendas verkocht
+    sprzedaż sprzedaży sprzedana продажи продаж продано продажу`,
+  stock: `stock stocks inventory onhand soh balance available closing bestand lagerbestand existencias inventario
+    giacenza estoque voorraad stan zapas остаток остатки залишок`,
+  outlet: `outlet store shop customer cust client account acct retailer buyer pos branch venue site kunde kunden filiale
+    filial markt cliente tienda establecimiento pdv magasin negozio loja klant winkel klient klienta sklep sklepu
+    kontrahent kontrahenta odbiorca odbiorcy магазин магазина магазину клиент клиента клієнт клієнта точка точки тт
+    контрагент контрагента покупатель покупателя`,
+  chain:
+    'chain banner network kette handelskette cadena enseigne chaîne catena insegna rede keten sieć сеть сети мережа',
+  group: 'group parent gruppe grupo groupe gruppo groep grupa группа',
+  address: `address addr street adresse anschrift straße strasse dirección domicilio calle rue indirizzo endereço morada
+    adres ulica адрес адреса`,
+  item: `item product prod article art material goods artikel produkt producto artículo produit articolo prodotto produto
+    artigo produktu towar towaru товар товара товару номенклатура номенклатуры продукт продукта`,
+  sku: 'sku plu indeks артикул',
+  barcode: 'barcode ean upc gtin strichcode штрихкод шк',
+  code: `code number no nr num id ref reference key n nummer código cod número referencia codice kod numer symbol код
+    номер`,
+  name: `name description desc title bezeichnung beschreibung nombre descripción nom libellé désignation nome descrizione
+    descrição naam omschrijving nazwa opis наименование название назва найменування`,
+  qty: `qty quantity quantities count menge anzahl stückzahl cantidad cant quantité qté quantità qta quantidade qtd qtde
+    aantal ilość liczba количество кількість`,
+  unit: `unit units pcs pc piece pieces each eaches ea bottle bottles cans stück stk einzel einheiten flaschen unidad
+    unidades uds piezas unitario unité unités unitaire pezzi stuks szt sztuk sztuki jednostkowa jedn шт штук ед`,
+  case: `case cases cs box boxes carton cartons ctn ctns crate crates karton kartons kiste kisten caja cajas caisse
+    caisses colis cartoni colli caixa caixas dozen kartony kartonów kartonie коробки коробок коробке ящиков`,
+  pack: 'pack packs packing vpe gebinde pcb colisage embalaje opakowanie opakowaniu упаковка упаковке',
+  size: 'size größe',
+  per: 'per pro je por par za за',
+  price: 'price retail rrp preis precio pvp prix prezzo preço prijs cena цена ціна',
+  currency: 'usd eur gbp pln rub uah mxn brl chf dollars euro euros zł руб грн',
+  volume: 'volume amount volumen объем',
+  status: 'status estado statut stato situação статус',
+  open: 'active open aktiv activo actif attivo ativo actief aktywny активен активна',
+  closed: 'closed inactive geschlossen inaktiv cerrado inactivo fermé chiuso zamknięty закрыт закрыта',
+  state: 'state',
+  lat: 'latitude lat breitengrad latitud latitudine szerokość широта',
+  lng: 'longitude lng lon long längengrad longitud longitudine długość долгота довгота',
+  total: 'total totals subtotal sum summe gesamt totale totaal razem suma итого всего сумма разом всього',
+  // Headings that look like a field's but are not, such as "Vendor Number" and "Volume Sold (Liters)".
+  other: `vendor supplier distributor manufacturer brand category class type city town county country region zip postal
+    postcode phone email mail rep agent salesman manager route warehouse batch lot line cost value revenue turnover tax
+    vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns min max
+    reserved lieferant lieferanten ort plz umsatz wert betrag kosten rabatt ek einkaufs proveedor ciudad importe valor
+    costo coste fournisseur ville montant coût achat importo miasto wartość koszt zakupu поставщик город стоимость
+    себестоимость`,
+  filler: `of the in on at as is a net list netto neto ht de del du d la le di da do des der w na в на торговая торговой
+    торгова`,
+};
+
+/** Runs of words, without their accents, that mean one word of the list above. */
+export const PHRASES = {
+  outlet: /\b((ship|sold) to( party)?|point of sale|punto (de venta|vendita)|point de vente|ponto de venda)\b/,
+  barcode: /\b(bar code|code (a )?barres?|codigo (de )?barras|codice a barre|kod kreskowy)\b|штрих код/,
+  chain: /\b(retail chain|key account)\b/,
+  sku: /\b(stock code|part (no|number))\b/,
+  qty: /кол во|\b(no|number) of\b/,
+  onhand: /\bon hand\b/,
+  sellout: /\bsell (out|in)\b/,
+};

@@ -1,0 +1,66 @@
+import { Problem } from '../../../domain/errors/index.js';
+import { createTurns } from '../../db/turns.js';
+import { expectedProblem } from '../../faults.js';
+import { task } from '../../workers/pools.js';
+import { purgeBatch } from './purge.js';
+import * as queries from './queries.js';
+
+const READ = task(import.meta.url, './reading.js', 'readReport');
+const PUBLISH = task(import.meta.url, './publishing.js', 'publishRows');
+const PREVIEW = task(import.meta.url, './preview.js', 'previewReport');
+const BAD_ROWS = task(import.meta.url, './reading.js', 'listBadRows');
+// Above this, a look at a report would hold up the thread that answers everyone's dashboards.
+const SMALL_REPORT_ROWS = 20_000;
+
+const progress = new Map();
+const publishingTurns = new Map();
+
+export const progressOf = (report) => progress.get(report.id) ?? 0;
+
+function look(ctx, target, report) {
+  const isSmall = report.rowCount + report.badRowCount <= SMALL_REPORT_ROWS;
+  return isSmall ? ctx.workers.read(ctx, target, report) : ctx.workers.job(ctx, target, report);
+}
+
+export const previewOf = (ctx, report) => look(ctx, PREVIEW, report);
+export const badRowsOf = (ctx, report) => look(ctx, BAD_ROWS, report);
+
+async function giveUp({ db }, report, problem) {
+  await purgeBatch(db, report);
+  await db.write(() => queries.markFailed(db, report, problem));
+}
+
+/** Never rejects: nobody waits for a job, so its failure is kept in its report. */
+async function runJob(ctx, report, work) {
+  const logFault = (error) => ctx.log.error({ err: error, report: report.id }, 'report failed');
+  async function fail(error) {
+    if (!queries.listUnfinished(ctx.db).some(({ number }) => number === report.number)) return;
+    if (!expectedProblem(error)) logFault(error);
+    await giveUp(ctx, report, expectedProblem(error) ?? new Problem('server_fault'));
+  }
+  await work((share) => progress.set(report.id, share))
+    .catch(fail)
+    .catch(logFault);
+  progress.delete(report.id);
+}
+
+export const startReading = (ctx, report) =>
+  runJob(ctx, report, (onProgress) => ctx.workers.job(ctx, READ, report, onProgress));
+
+/** An organisation publishes one report at a time, so that none builds on outlets or products that may be taken out. */
+export async function startPublishing(ctx, report, choices) {
+  if (!publishingTurns.has(report.orgId)) publishingTurns.set(report.orgId, createTurns());
+  const endTurn = await publishingTurns.get(report.orgId)();
+  await runJob(ctx, report, async (onProgress) => {
+    // A full disk can stop even the clearing up after a failure.
+    const isLeftOver = ({ orgId, number }) => orgId === report.orgId && number !== report.number;
+    for (const other of queries.listUnfinished(ctx.db).filter(isLeftOver)) await purgeBatch(ctx.db, other);
+    await ctx.workers.job(ctx, PUBLISH, { report, choices }, onProgress);
+    await ctx.media.remove(report.rowsKey);
+  });
+  endTurn();
+}
+
+export async function clearAbandoned(ctx) {
+  for (const report of queries.listUnfinished(ctx.db)) await giveUp(ctx, report, new Problem('report_interrupted'));
+}
