@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDownload } from '../../hooks/useDownload';
+import { errorText } from '../../utils/errorText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Option } from '../Option';
+import { Row } from '../Row';
+import { Table } from '../Table';
+
+const FIRST_ROWS = 5;
+
+/** The first `rows` of the `count` that cannot be read, a download of them all from `path`, and the choice to skip them. */
+export function BadRows({ count, rows, path, skipped, onSkip }) {
+  const { t } = useTranslation();
+  const download = useDownload(path);
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const title = t('reports.importing.badRows.title', { count });
+  const columns = [
+    { key: 'row', title: t('reports.importing.badRows.row'), width: 64 },
+    { key: 'cause', title: t('reports.importing.badRows.cause'), render: (problem) => errorText(t, problem) },
+  ];
+
+  return (
+    <Card title={title} note={t('reports.importing.badRows.note', { count })}>
+      <Table label={title} columns={columns} rows={rows} keyOf={({ row }) => row} limit={limit} />
+      <Row wrap>
+        <Button
+          small
+          variant="secondary"
+          icon="download-outline"
+          label={t('reports.importing.badRows.download')}
+          busy={download.isPending}
+          onPress={download.mutate}
+        />
+        {rows.length > limit && (
+          <Button
+            small
+            variant="quiet"
+            label={t('reports.importing.badRows.more', { count: rows.length - limit })}
+            onPress={() => setLimit(Infinity)}
+          />
+        )}
+      </Row>
+      <Option label={t('reports.importing.badRows.skip', { count })} value={skipped} onChange={onSkip} />
+    </Card>
+  );
+}

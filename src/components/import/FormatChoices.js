@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, UNITS } from '../../../domain/tables/formats';
+import { useLayout } from '../../hooks/useLayout';
+import { Card } from '../Card';
+import { Grid } from '../Grid';
+import { Select } from '../Select';
+import { settingText } from './settingText';
+
+/** The settings of `format` that a file needs, besides its columns. `onChange` gets the one that changed. */
+export function FormatChoices({ format, sheets, onChange }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const choices = { sheet: sheets, unit: UNITS, dateOrder: DATE_ORDERS, decimal: DECIMAL_MARKS, encoding: ENCODINGS };
+  const settings = Object.keys(choices).filter((setting) => format[setting] && choices[setting].length > 1);
+  if (settings.length === 0) return null;
+
+  return (
+    <Card title={t('reports.importing.format')}>
+      <Grid columns={isPhone ? 1 : 2}>
+        {settings.map((setting) => (
+          <Select
+            key={setting}
+            label={t(`reports.importing.settings.${setting}`)}
+            options={choices[setting].map((value) => ({ value, label: settingText(t, setting, value) }))}
+            value={format[setting]}
+            onChange={(value) => onChange({ [setting]: value })}
+          />
+        ))}
+      </Grid>
+    </Card>
+  );
+}

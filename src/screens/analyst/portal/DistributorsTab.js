@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
+import { useDistributors } from '../../../hooks/useDistributors';
+import { AddDistributorDialog } from './AddDistributorDialog';
+import { DistributorList } from './DistributorList';
+
+export function DistributorsTab() {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const add = () => setAdding(true);
+
+  return (
+    <>
+      <Loaded query={useDistributors()}>
+        {({ distributors, thisMonth }) =>
+          distributors.length > 0 ? (
+            <DistributorList distributors={distributors} thisMonth={thisMonth} onAdd={add} />
+          ) : (
+            <EmptyState
+              icon="business-outline"
+              title={t('portal.empty.title')}
+              message={t('portal.empty.message')}
+              action={{ label: t('portal.empty.action'), onPress: add }}
+            />
+          )
+        }
+      </Loaded>
+      {adding && <AddDistributorDialog onClose={() => setAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/Column';
+import { DataTable } from '../../../components/DataTable';
+import { NameWithDetail } from '../../../components/NameWithDetail';
+import { Row } from '../../../components/Row';
+import { RowCard } from '../../../components/RowCard';
+import { Text } from '../../../components/Text';
+import { firstDayOf, lastDayOf, monthOf } from '../../../../domain/calendar';
+import { formatDayRange, formatInstant, formatNumber, formatPeriod, NO_VALUE } from '../../../utils/format';
+import { ReportBadge } from './ReportBadge';
+
+function coverOf({ fromDay, toDay }) {
+  if (!fromDay) return null;
+  const [from, to] = [monthOf(fromDay), monthOf(toDay)];
+  const wholeMonths = fromDay === firstDayOf(from) && toDay === lastDayOf(to);
+  return wholeMonths ? formatPeriod(from, to) : formatDayRange(fromDay, toDay);
+}
+
+const unitsOf = ({ kind, rows, qty }) => (kind === 'outlets' || rows === 0 ? null : qty);
+
+export function ReportTable({ reports, ...list }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = ({ id }) => navigation.navigate('Report', { id });
+  const kindOf = ({ kind }) => t(`reports.kinds.${kind}`);
+
+  const columns = [
+    { key: 'file', flex: 3, render: (one) => <NameWithDetail name={one.distributorName} detail={one.fileName} /> },
+    {
+      key: 'covers',
+      flex: 2,
+      render: (one) => <NameWithDetail name={coverOf(one) ?? NO_VALUE} detail={kindOf(one)} />,
+    },
+    { key: 'rows', numeric: true, render: ({ rows }) => formatNumber(rows || null) },
+    { key: 'units', numeric: true, render: (one) => formatNumber(unitsOf(one)) },
+    { key: 'state', width: 168, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
+    {
+      key: 'uploaded',
+      flex: 2,
+      render: (one) => <NameWithDetail name={one.uploadedBy} detail={formatInstant(one.uploadedAt)} />,
+    },
+  ].map((column) => ({ ...column, title: t(`reports.list.${column.key}`) }));
+
+  const card = (report) => (
+    <RowCard
+      title={report.distributorName}
+      detail={[kindOf(report), coverOf(report), unitsOf(report) && t('reports.units', { count: report.qty })]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={() => open(report)}
+    >
+      <Row gap="md">
+        <Column grow>
+          <Text variant="caption" color="secondary" lines={1}>
+            {report.fileName}
+          </Text>
+          <Text variant="caption" color="secondary" lines={1}>
+            {[report.uploadedBy, formatInstant(report.uploadedAt)].join(' · ')}
+          </Text>
+        </Column>
+        <ReportBadge state={report.state} />
+      </Row>
+    </RowCard>
+  );
+
+  return (
+    <DataTable
+      label={t('portal.tabs.reports')}
+      columns={columns}
+      rows={reports}
+      onPressRow={open}
+      renderCard={card}
+      {...list}
+    />
+  );
+}
