@@ -1,9 +1,9 @@
 import { addDays, dayNumber, earlier, firstDayOf, lastDayOf, later, monthOf, monthRange } from './calendar.js';
 import { coverageOf, monthStatus } from './coverage.js';
-import { sum } from './lists.js';
+import { indexBy, sum } from './lists.js';
 
 export const LOW_COVER_DAYS = 14;
-export const OLD_STOCK_DAYS = 45;
+const OLD_STOCK_DAYS = 45;
 
 const SHORTEST_WINDOW_DAYS = 28;
 
@@ -50,3 +50,19 @@ export function coverLevel(row) {
 export const isRunningLow = (row) => ['out', 'low'].includes(coverLevel(row));
 
 export const isOldStock = (day, today) => addDays(day, OLD_STOCK_DAYS) < today;
+
+// The screen and its export narrow the same rows in the same way.
+export const stockSearchText = (row) => `${row.sku} ${row.name} ${row.distributor}`;
+
+export const narrowStock = (rows, { distributorId, cover }) =>
+  rows.filter((row) => (!distributorId || row.distributorId === distributorId) && (!cover || isRunningLow(row)));
+
+/** Joins the rows of a stock reply to their products and distributors, which it names only once each. */
+export function nameStock({ rows, products, distributors }) {
+  const productOf = indexBy(products, ({ number }) => number);
+  const distributorOf = indexBy(distributors, ({ id }) => id);
+  return rows.map((row) => {
+    const { sku, name, unitsPerCase } = productOf.get(row.productNumber);
+    return { ...row, sku, name, unitsPerCase, distributor: distributorOf.get(row.distributorId).name };
+  });
+}

@@ -90,13 +90,13 @@ export function listImages(ctx, { distributors, fromDay, toDay, categoryId, chai
   );
 }
 
-/** One image's day, labels and file keys, if the distributor shares it. The keys are not for replies. */
-export function findImage(ctx, distributor, photoId) {
-  const own =
-    distributor.sharesImages &&
-    ctx.db.get(
-      `SELECT day, category_id, chain_id, remote_key, thumbnail_key FROM photos WHERE ${SHARED} AND id = :photoId`,
-      { ...linkOf(distributor), photoId },
-    );
-  return own && { ...own, ...labelled(loadLabels(ctx, [distributor]), own) };
-}
+/** One image's day, distributor and file keys, if the acting supplier may see it. The keys are not for replies. */
+export const findImage = ({ db, actor }, { linkId, photoId }) =>
+  db.get(
+    `SELECT p.day, o.name AS distributor, p.remote_key, p.thumbnail_key FROM supply_links l
+     JOIN organisations o ON o.id = l.distributor_org_id
+     JOIN photos p ON p.org_id = o.id AND p.id = :photoId
+     JOIN link_photo_categories shared ON shared.link_id = l.id AND shared.category_id = p.category_id
+     WHERE l.id = :linkId AND l.supplier_org_id = :orgId AND l.state = 'active' AND l.shares_images`,
+    { linkId, photoId, orgId: actor.orgId },
+  );

@@ -74,5 +74,9 @@ export const browserDevice = {
     return listen({ online: report, offline: report });
   },
 
+  /** Calls the handler named after each key that is pressed on its own. Gives the function that stops it. */
+  watchKeys: (handlers) =>
+    listen({ keydown: ({ key, altKey, ctrlKey, metaKey }) => !(altKey || ctrlKey || metaKey) && handlers[key]?.() }),
+
   askBeforeClosing: () => listen({ beforeunload: (event) => event.preventDefault() }),
 };

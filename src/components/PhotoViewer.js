@@ -1,0 +1,92 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../context/DeviceContext';
+import { useDownload } from '../hooks/useDownload';
+import { useLayout } from '../hooks/useLayout';
+import { usePicture } from '../hooks/usePicture';
+import { colors, space } from '../styles/theme';
+import { Button } from './Button';
+import { Column } from './Column';
+import { ErrorNotice } from './ErrorNotice';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { PhotoStage } from './PhotoStage';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const HAND_OVER =
+  Platform.OS === 'web'
+    ? { text: 'photos.download', icon: 'download-outline' }
+    : { text: 'photos.share', icon: 'share-outline' };
+
+/** Shows `photos[index]` over the screen, and asks with `onShow(photo)` for a neighbour. Photos are a PhotoGrid's. */
+export function PhotoViewer({ photos, index, total, onShow, onClose }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const { height } = useWindowDimensions();
+  const { watchKeys } = useDevice();
+  const photo = photos[index];
+  const share = useDownload(photo.path);
+  const move = (by) => photos[index + by] && onShow(photos[index + by]);
+  // Fetched now, so that it is there when it is asked for.
+  usePicture(photos[index + 1]?.path, 'full');
+
+  useEffect(() => watchKeys?.({ ArrowLeft: () => move(-1), ArrowRight: () => move(1) }));
+
+  return (
+    <Overlay label={t('photos.viewer')} docked={isPhone} onClose={onClose} style={[styles.panel, { height }]}>
+      <Row align="flex-start" style={styles.header}>
+        <Column grow>
+          <Text variant="section" heading={2} lines={2}>
+            {photo.title}
+          </Text>
+          <Text variant="small" color="secondary" lines={3}>
+            {photo.details.join(isPhone ? '\n' : ' · ')}
+          </Text>
+        </Column>
+        <Button
+          small
+          variant="secondary"
+          iconOnly={isPhone}
+          icon={HAND_OVER.icon}
+          label={t(HAND_OVER.text)}
+          busy={share.isPending}
+          onPress={share.mutate}
+        />
+        <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+      </Row>
+      <ErrorNotice error={share.error} />
+      <View style={styles.dark}>
+        <PhotoStage photo={photo} onSwipe={move} />
+      </View>
+      <Row justify="center" style={styles.footer}>
+        <IconButton
+          variant="secondary"
+          icon="chevron-back"
+          label={t('photos.previous')}
+          disabled={index === 0}
+          onPress={() => move(-1)}
+        />
+        <Text variant="small" color="secondary" align="center" aria-live="polite" style={styles.position}>
+          {t('photos.position', { position: index + 1, total })}
+        </Text>
+        <IconButton
+          variant="secondary"
+          icon="chevron-forward"
+          label={t('photos.next')}
+          disabled={index + 1 >= total}
+          onPress={() => move(1)}
+        />
+      </Row>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxWidth: 1120 },
+  header: { padding: space.md, paddingLeft: space.gutter },
+  dark: { backgroundColor: colors.darkBar, flex: 1 },
+  footer: { padding: space.sm },
+  position: { minWidth: 120 },
+});

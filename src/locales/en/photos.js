@@ -1,0 +1,9 @@
+export const photos = {
+  viewer: 'Photo viewer',
+  position: '{{position, number}} of {{total, number}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  share: 'Share',
+  download: 'Download',
+  notLoaded: 'Not loaded',
+};

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { PhotoGrid } from '../../../components/PhotoGrid';
+import { Text } from '../../../components/Text';
+import { sharedPhotoPath, useGallery } from '../../../hooks/useSupply';
+import { formatDay } from '../../../utils/format';
+import { GalleryFilters } from './GalleryFilters';
+import { LoadedWhileLinked } from './LoadedWhileLinked';
+import { NothingLeft } from './NothingLeft';
+import { NothingShared } from './NothingShared';
+import { useFilters } from './useFilters';
+
+export function PhotosTab() {
+  const { t } = useTranslation();
+  const { filters, change, clear } = useFilters(['from', 'to', 'distributorId', 'categoryId', 'chainId']);
+  const { query, loadMore } = useGallery(filters);
+  const noChain = t('supply.gallery.noChain');
+
+  const captioned = (photo) => ({
+    path: sharedPhotoPath(photo),
+    title: photo.category,
+    details: [photo.chain ?? noChain, `${formatDay(photo.day)} · ${photo.distributor}`],
+  });
+
+  const renderHeader = (gallery) => (
+    <>
+      <GalleryFilters gallery={gallery} filters={filters} onChange={change} />
+      <Text variant="small" color="secondary">
+        <Text variant="label">{t('supply.gallery.count', { count: gallery.total })}</Text>
+        {gallery.countedOnly > 0 && ` · ${t('supply.gallery.countedOnly', { count: gallery.countedOnly })}`}
+      </Text>
+    </>
+  );
+
+  const renderGallery = (gallery) =>
+    gallery.hasImages ? (
+      <PhotoGrid
+        photos={gallery.items.map(captioned)}
+        total={gallery.total}
+        header={renderHeader(gallery)}
+        empty={
+          <NothingLeft icon="images-outline" {...t('supply.gallery.none', { returnObjects: true })} onClear={clear} />
+        }
+        onEndReached={loadMore}
+      />
+    ) : (
+      <NothingShared icon="images-outline" texts="supply.gallery.empty" />
+    );
+
+  return (
+    <LoadedWhileLinked query={query} onClear={clear}>
+      {renderGallery}
+    </LoadedWhileLinked>
+  );
+}
