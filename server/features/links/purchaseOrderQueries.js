@@ -8,7 +8,8 @@ export const listMisfiledLines = (db, orgId) =>
      JOIN products p ON p.org_id = line.org_id AND p.id = line.product_id
      LEFT JOIN supply_links l ON l.id = p.link_id
      LEFT JOIN organisations s ON s.id = l.supplier_org_id
-     WHERE o.org_id = :orgId AND o.state = 'draft' AND o.link_id IS NOT p.link_id`,
+     WHERE o.org_id = :orgId AND o.state = 'draft' AND o.link_id IS NOT p.link_id
+     ORDER BY line.position`,
     { orgId },
   );
 
@@ -29,8 +30,10 @@ export const insertDraft = (db, draft) =>
 
 export function moveLine(db, line) {
   db.run(
-    `INSERT INTO purchase_order_lines (org_id, purchase_order_id, product_id, qty, price)
-     VALUES (:orgId, :toId, :productId, :qty, :price) ON CONFLICT DO UPDATE SET qty = qty + excluded.qty`,
+    `INSERT INTO purchase_order_lines (org_id, purchase_order_id, product_id, qty, price, position)
+     SELECT :orgId, :toId, :productId, :qty, :price, coalesce(max(position) + 1, 0) FROM purchase_order_lines
+     WHERE org_id = :orgId AND purchase_order_id = :toId
+     ON CONFLICT DO UPDATE SET qty = qty + excluded.qty`,
     line,
   );
   db.run(

@@ -1,0 +1,40 @@
+import { recordOrder } from '../../dev/sample/fieldWork.js';
+import { newOutlet, newProduct } from '../../domain/schemas/catalogue.js';
+import { addOutlet, addProduct, ensureNamed } from '../../server/features/catalogue/service.js';
+import { serverFor } from './server.js';
+
+export const NOW = '2025-06-15T12:00:00Z';
+
+const write = (org, work) => org.admin.ctx.db.write(() => work(org.admin.ctx));
+
+export const giveProduct = (org, sku, details) =>
+  write(org, (ctx) => addProduct(ctx, newProduct.parse({ sku, name: `Product ${sku}`, ...details })).id);
+
+export const giveOutlet = (org, details) =>
+  write(org, (ctx) => addOutlet(ctx, { ...newOutlet.parse(details), origin: 'list' }).id);
+
+export const giveName = (org, kind, name) => write(org, (ctx) => ensureNamed(ctx, kind, name));
+
+/** An approved order of `{productId, qty}` lines at a new outlet. */
+export async function giveSale(distributor, lines, at = NOW) {
+  const agent = await distributor.addMember('agent');
+  const outletId = await giveOutlet(distributor, { name: 'Shop' });
+  await write(distributor, () => recordOrder(agent.ctx, distributor.supervisor.ctx, { outletId, lines, at }));
+}
+
+/** Links two organisations over the API, with the supplier inviting. Gives the link's id. */
+export async function linkByMail(supplier, distributor, offer, answer) {
+  const { id } = await supplier.admin.post('/links', { email: distributor.admin.user.email, ...offer });
+  await distributor.admin.post(`/link-invitations/${id}/accept`, answer);
+  return id;
+}
+
+/** A supplier with two products and a distributor, not yet linked. */
+export async function partnersFor(t) {
+  const server = await serverFor(t, { now: NOW });
+  const supplier = await server.addSupplier({ name: 'Fizz' });
+  const distributor = await server.addDistributor({ name: 'Vans' });
+  const cola = await giveProduct(supplier, 'COLA', { barcode: '012345678905', price: 100, unitsPerCase: 24 });
+  const tea = await giveProduct(supplier, 'TEA', { price: 200 });
+  return { server, supplier, distributor, cola, tea };
+}
