@@ -80,6 +80,7 @@ export function loadOutlook(ctx) {
   const lastHistoryMonth = past.at(-1) ?? null;
   const next = lastHistoryMonth ? addMonths(lastHistoryMonth, 1) : monthOf(dayIn(ctx.actor.org.timeZone, ctx.now));
   return {
+    hasSales: distributors.some(({ firstDay }) => firstDay),
     lastHistoryMonth,
     partlyReportedMonth: partlyReportedMonth(distributors, lastHistoryMonth),
     months: monthRange(next, addMonths(next, LONG_HORIZON - 1)),

@@ -24,8 +24,8 @@ export function listForecasts(ctx) {
     const figure = { next: next?.qty ?? null, isOwn: Boolean(next?.own), error: pastError(replay(method)) };
     return { sku: product.sku, name: product.name, method, ...figure };
   });
-  const { lastHistoryMonth, partlyReportedMonth, months } = forecasts;
-  return { lastHistoryMonth, partlyReportedMonth, nextMonth: months[0], skus };
+  const { hasSales, lastHistoryMonth, partlyReportedMonth, months } = forecasts;
+  return { hasSales, lastHistoryMonth, partlyReportedMonth, nextMonth: months[0], skus };
 }
 
 /** The past error of all SKUs together: by the methods that they have now, and if all had the same one. */
@@ -36,9 +36,6 @@ export function compareMethods(ctx) {
     error: pastError(chosen.flatMap(({ replay, method }) => replay(method))),
     next: sum(chosen.map((sku) => finalFigures(sku)[0]?.qty ?? 0)),
   });
-  const methods = byMethod((method) => ({
-    ...totalOf(skus.map((sku) => ({ ...sku, method }))),
-    usedBy: skus.filter((sku) => sku.method === method).length,
-  }));
-  return { skus: skus.length, nextMonth: forecasts.months[0], now: totalOf(skus), methods };
+  const methods = byMethod((method) => totalOf(skus.map((sku) => ({ ...sku, method }))));
+  return { nextMonth: forecasts.months[0], now: totalOf(skus), methods };
 }
