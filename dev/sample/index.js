@@ -1,14 +1,25 @@
-import { addOrganisation } from './actors.js';
+import { SUPPLIERS, FILE_DISTRIBUTORS, LINKED_DISTRIBUTORS } from './cast.js';
+import { addFileReports } from './fileReports.js';
+import { addLinkedDistributor, addSupplier } from './organisations.js';
+import { addPastOrders } from './pastOrders.js';
+import { addPlans } from './plans.js';
+import { addWarehouse } from './warehouse.js';
+import { createWorld } from './world.js';
 
+/** Fills an empty server with an invented trade that runs up to today, all through the real services. */
 export async function addSampleTrade(services) {
-  const ctx = { ...services, now: services.clock() };
-  const place = { timeZone: 'Europe/London', currency: 'GBP' };
-  await ctx.db.write(() =>
-    addOrganisation(ctx, {
-      email: 'marta.reyes@brightwell.example',
-      name: 'Brightwell Drinks',
-      kind: 'supplier',
-      ...place,
-    }),
-  );
+  const world = createWorld(services);
+  const { db } = services;
+
+  const suppliers = {};
+  for (const [key, supplier] of Object.entries(SUPPLIERS))
+    suppliers[key] = await db.write(() => addSupplier(world, supplier));
+
+  for (const cast of LINKED_DISTRIBUTORS) {
+    const distributor = await addLinkedDistributor(world, cast, suppliers);
+    await addPastOrders(world, distributor);
+    await db.write(() => addWarehouse(world, distributor));
+  }
+  for (const cast of FILE_DISTRIBUTORS) await addFileReports(world, cast, suppliers);
+  for (const supplier of Object.values(suppliers)) await addPlans(world, supplier);
 }
