@@ -2,6 +2,8 @@ import { percentOf } from '../distribution.js';
 import { bestPlace, FEWEST_ACTIVE_OUTLETS, FEWEST_OUTLETS, stakeOf } from './places.js';
 
 const FEWEST_POINTS = 10;
+// Among thousands of cells some are always low by chance, so a gap must be this many standard deviations wide.
+const DEVIATIONS = 3;
 
 const percentElsewhere = (sku, cell) => percentOf(sku.outlets - cell.outlets, sku.activeOutlets - cell.activeOutlets);
 
@@ -10,7 +12,8 @@ function outletsShort(sku, cell) {
   const usual = percentElsewhere(sku, cell);
   const farBelow = cell.percent <= usual / 2 && usual - cell.percent >= FEWEST_POINTS;
   const short = Math.round((usual * cell.activeOutlets) / 100) - cell.outlets;
-  return farBelow && short >= FEWEST_OUTLETS ? short : 0;
+  const byChance = (DEVIATIONS * Math.sqrt(cell.activeOutlets * usual * (100 - usual))) / 100;
+  return farBelow && short >= Math.max(FEWEST_OUTLETS, byChance) ? short : 0;
 }
 
 /** Each SKU's widest gap: a distributor or chain where it has at most half the distribution that it has elsewhere. */

@@ -12,7 +12,7 @@ const byStake = (a, b) => (b.volume ?? 0) - (a.volume ?? 0) || b.qty - a.qty;
  *
  * A finding is `{kind, sku, name, place, qty, volume}`. What is at stake is `qty` in units and `volume` in the
  * dashboard's measure (null where that leaves the SKU out). `place` is `{kind, id, name}` or null. Further, by kind:
- * - 'loss' and 'gain': the net `outlets`, and the place's `gained` and `lost`;
+ * - 'loss' and 'gain': the net `outlets`, the SKU's `percent` now, and the place's `gained` and `lost`;
  * - 'gap': the `outlets` that closing it would bring, the place's `percent` and the `usualPercent` elsewhere;
  * - 'stock': the `days` that the distributor's stock will last, from the `day` that it is of.
  */

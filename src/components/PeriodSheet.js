@@ -16,7 +16,7 @@ const REACH = LIMITS.periodMonths - 1;
 // Presets count back from the latest month with data, not from today, so that they suit an old file too.
 function presetsOf(t, firstMonth, latestMonth) {
   const year = Number(latestMonth.slice(0, 4));
-  return [
+  const presets = [
     ...LENGTHS.map((count) => ({
       label: t('period.latest', { count }),
       from: addMonths(latestMonth, 1 - count),
@@ -24,7 +24,9 @@ function presetsOf(t, firstMonth, latestMonth) {
     })),
     { label: t('period.yearToDate', { year }), from: `${year}-01`, to: latestMonth },
     { label: t('period.wholeYear', { year: year - 1 }), from: `${year - 1}-01`, to: `${year - 1}-12` },
-  ].filter((preset) => preset.to >= firstMonth);
+  ];
+  const isRepeat = (preset) => preset !== presets.find(({ from, to }) => from === preset.from && to === preset.to);
+  return presets.filter((preset) => preset.to >= firstMonth && !isRepeat(preset));
 }
 
 /** The choice behind a PeriodSelect: a preset in one tap, or a first and a last month. */

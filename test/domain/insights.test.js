@@ -70,6 +70,7 @@ test('the pool of smallest chains is never named', () => {
 test('too few outlets make no finding', () => {
   assert.deepEqual(told({ products: { cola: { lost: [2, 0, 0] } } }), []);
   assert.deepEqual(told({ active: [4, 2, 2], products: { cola: { outlets: [0, 0, 0], lost: [4, 2, 2] } } }), []);
+  assert.deepEqual(told({ active: [12, 100, 100], products: { cola: { outlets: [1, 45, 45] } } }), []);
   assert.deepEqual(told({ active: [9, 100, 100], products: { cola: { outlets: [0, 90, 90] } } }), []);
 });
 

@@ -10,12 +10,14 @@ import { PlacesCard } from './PlacesCard';
 import { SellInCard } from './SellInCard';
 import { SkuCard } from './SkuCard';
 import { TrendCard } from './TrendCard';
+import { tellingGrids } from './views';
 
 /** Every card of a view. Memoised, so that the old figures are not drawn again while new ones load. */
 export const Figures = memo(function Figures(props) {
   const { isDesktop } = useLayout();
   const { figures } = props;
   const oneSku = figures.skus.length === 1;
+  const twoGrids = !oneSku && figures.photos.total > 0 && tellingGrids(figures).length > 0;
   const [sellIn, findings] = [<SellInCard key="sellIn" {...props} />, <FindingsCard key="findings" {...props} />];
 
   return (
@@ -28,7 +30,7 @@ export const Figures = memo(function Figures(props) {
         {oneSku ? <PlacesCard {...props} /> : <SkuCard {...props} />}
         <TrendCard {...props} />
       </Grid>
-      <Grid columns={1}>
+      <Grid columns={isDesktop && twoGrids ? [3, 2] : 1}>
         {!oneSku && <PlacesCard {...props} />}
         <PhotoCard {...props} />
       </Grid>

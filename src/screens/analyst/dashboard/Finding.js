@@ -22,7 +22,7 @@ const LOOKS = {
 
 function sentenceOf(t, finding) {
   const { kind, place, outlets, days, usualPercent } = finding;
-  const subject = { product: productName(t, finding), outlets };
+  const subject = { product: productName(t, finding), outlets, reach: formatPercent(finding.percent) };
   if (!place) return t(`dashboard.findings.${kind}`, subject);
   return t(`dashboard.findings.${kind}At`, {
     ...subject,

@@ -25,37 +25,39 @@ export function Headline({ figures }) {
   const { sellIn, distribution, buyingOutlets, skusPerOutlet } = figures.headline;
   const words = (key, values) => t(`dashboard.headline.${key}`, values);
 
-  const changeOf = ({ change }, formatChange) =>
-    change === null
-      ? { changeNote: words('noComparison') }
-      : { change: <Change value={change} format={formatChange} />, changeNote: words('likeForLike') };
+  // The earlier figure is given only where the change was worked out from the very figure on the card.
+  function figureOf(value, { change, compared }, formatValue, formatChange = formatValue) {
+    if (change === null) return { value: formatValue(value), changeNote: words('noComparison') };
+    return {
+      value: formatValue(value),
+      change: <Change value={change} format={formatChange} />,
+      changeNote:
+        compared.now === value ? words('from', { before: formatValue(compared.before) }) : words('likeForLike'),
+    };
+  }
 
   return (
     <>
       <Grid columns={isPhone ? 2 : 4}>
         <StatCard
           label={words('sellIn')}
-          value={format(soldVolume(figures).volume)}
-          {...changeOf(sellIn, formatPercent)}
+          {...figureOf(soldVolume(figures).volume, sellIn, format, formatPercent)}
           note={words(`sold.${figures.measure}`, sellIn)}
         />
         <StatCard
           label={words('distribution')}
-          value={formatPercent(distribution.percent)}
-          {...changeOf(distribution, (points) => formatPoints(t, points))}
-          note={words(figures.skus.length === 1 ? 'boughtIt' : 'boughtAny', distribution)}
+          {...figureOf(distribution.percent, distribution, formatPercent, (points) => formatPoints(t, points))}
+          note={words('bought', { ...distribution, count: figures.skus.length })}
         />
         <StatCard
           label={words('buyingOutlets')}
-          value={formatNumber(buyingOutlets.outlets)}
-          {...changeOf(buyingOutlets, formatNumber)}
+          {...figureOf(buyingOutlets.outlets, buyingOutlets, formatNumber)}
           note={words(buyingOutlets.compared ? 'ofActiveWithMoves' : 'ofActive', buyingOutlets)}
         />
         <StatCard
           label={words('skusPerOutlet')}
-          value={formatTenths(skusPerOutlet.value)}
-          {...changeOf(skusPerOutlet, formatTenths)}
-          note={words('range', { count: skusPerOutlet.outlets, skus: figures.skus.length })}
+          {...figureOf(skusPerOutlet.value, skusPerOutlet, formatTenths)}
+          note={words('range', { count: figures.skus.filter(({ outlets }) => outlets > 0).length })}
         />
       </Grid>
       <Text variant="caption" color="secondary">

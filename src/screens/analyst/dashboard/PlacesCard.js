@@ -7,6 +7,7 @@ import { space } from '../../../styles/theme';
 import { FigureCard } from './FigureCard';
 import { PlaceRanking } from './PlaceRanking';
 import { SkuHeatGrid } from './SkuHeatGrid';
+import { tellingGrids } from './views';
 import { placeName, productName } from './wording';
 
 function noteOf(t, skus, { columns }) {
@@ -23,8 +24,7 @@ export function PlacesCard({ figures, onNarrow }) {
   const [preferred, setPreferred] = useState('distributor');
   const { grids, skus } = figures;
 
-  // A breakdown with one column would only repeat the totals.
-  const telling = Object.keys(grids).filter((one) => grids[one].columns.length > 1);
+  const telling = tellingGrids(figures);
   const kind = telling.includes(preferred) ? preferred : (telling[0] ?? 'distributor');
   const breakdown = { figures, kind, onNarrow };
 

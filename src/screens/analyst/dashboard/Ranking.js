@@ -29,9 +29,9 @@ function columnsOf(t, { subject, isPhone, compared, withPoints }) {
     key: 'name',
     title: subject,
     sortBy: (row) => row.name,
-    render: (row) => <NameWithDetail name={row.name} detail={row.sku} />,
+    render: (row) => <NameWithDetail name={row.name} detail={row.sku} lines={4} />,
   };
-  const reach = figure('percent', isPhone ? 88 : 140, (row) => <ReachBar {...row} stacked={isPhone} />);
+  const reach = figure('percent', isPhone ? 88 : 152, (row) => <ReachBar {...row} stacked={isPhone} />);
   const moves = [figure('gained', 54, gainedText), figure('lost', 44, lostText)];
   const points = figure('change', 80, (row) =>
     row.change === null ? (

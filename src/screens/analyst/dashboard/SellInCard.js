@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { MonthChart } from '../../../components/charts/MonthChart';
 import { useLayout } from '../../../hooks/useLayout';
-import { chartColors } from '../../../styles/theme';
+import { chartColors, colors } from '../../../styles/theme';
 import { FigureCard } from './FigureCard';
 import { monthBars, monthMarks } from './monthMarks';
 import { soldVolume, useVolume } from './useVolume';
 import { periodName } from './wording';
 
-const LINES = { lastYear: chartColors.comparison, shipments: chartColors.second };
+const LINES = { lastYear: colors.darkBar, shipments: chartColors.second };
 
 export function SellInCard({ figures, onNarrow }) {
   const { t } = useTranslation();

@@ -5,3 +5,6 @@ export const OPENING_VIEW = { ...UNFILTERED, from: undefined, to: undefined, mea
 
 /** `kind` is 'distributor' or 'chain'. */
 export const placeView = (kind, id) => ({ [`${kind}Id`]: id });
+
+/** The kinds of place that a view can still be narrowed by. A grid of one column would only repeat the totals. */
+export const tellingGrids = ({ grids }) => Object.keys(grids).filter((kind) => grids[kind].columns.length > 1);
