@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ruleBelow, space, surface } from '../styles/theme';
+import { colors, ruleAbove, ruleBelow, space, surface } from '../styles/theme';
 import { NoMatches } from './NoMatches';
 import { Option } from './Option';
 import { Row } from './Row';
@@ -36,8 +36,8 @@ export function CheckList({ label, rows, total = rows.length, ticks, renderUnder
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
-        renderItem={({ item }) => (
-          <View>
+        renderItem={({ item, index }) => (
+          <View style={index > 0 && styles.ruled}>
             <Option
               label={item.label}
               detail={item.detail}
@@ -58,6 +58,7 @@ const LABEL_INDENT = 50;
 const styles = StyleSheet.create({
   card: { ...surface, flexShrink: 1, marginBottom: space.lg, overflow: 'hidden' },
   head: { ...ruleBelow, paddingRight: space.lg },
+  ruled: { ...ruleAbove, borderTopColor: colors.quiet },
   all: { flex: 1, paddingVertical: space.md },
   option: { borderRadius: 0, outlineOffset: -2, paddingHorizontal: space.lg, paddingVertical: space.sm },
   under: { paddingLeft: LABEL_INDENT, paddingRight: space.xs },

@@ -23,8 +23,8 @@ export function useSignOutEverywhere() {
   return useWrite(signOutEverywhere);
 }
 
-/** Creates an organisation and enters it: a supplier as its analyst, a distributor as the admin who sets it up. */
-export function useCreateOrganisation() {
+/** Creates an organisation and enters it in `role`, or else a supplier as its analyst, a distributor as its admin. */
+export function useCreateOrganisation(role) {
   const { selectOrg } = useSession();
   // If only entering it fails, a second try must not create a second one.
   const created = useRef(null);
@@ -32,7 +32,7 @@ export function useCreateOrganisation() {
   async function create(api, org) {
     created.current ??= { ...org, ...(await api.post('/orgs', org)) };
     const { id, kind } = created.current;
-    await selectOrg({ orgId: id, role: kind === 'supplier' ? FOUNDER_ROLE.supplier : 'admin' });
+    await selectOrg({ orgId: id, role: role ?? (kind === 'supplier' ? FOUNDER_ROLE.supplier : 'admin') });
   }
   return useWrite(create, { inline: true });
 }

@@ -11,7 +11,7 @@ export const useLink = (id) => useRead(`/links/${id}`);
 
 export const useReceivedInvitations = () => useRead('/link-invitations');
 
-export const useReceivedInvitation = (id) => useRead(`/link-invitations/${id}`);
+export const useReceivedInvitation = (id) => useRead(`/link-invitations/${encodeURIComponent(id)}`);
 
 /** This side's terms and what it can choose from: of a link, a received invitation or, with no id, a new one. */
 export const useLinkTerms = (id) => useRead('/link-terms', { id }, ONCE);

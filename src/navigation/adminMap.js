@@ -1,5 +1,4 @@
 import { AcceptScreen } from '../screens/admin/links/AcceptScreen';
-import { InvitationScreen } from '../screens/admin/links/InvitationScreen';
 import { InviteScreen } from '../screens/admin/links/InviteScreen';
 import { LinkScreen } from '../screens/admin/links/LinkScreen';
 import { TermsScreen } from '../screens/admin/links/TermsScreen';
@@ -9,8 +8,7 @@ export const adminMap = {
   tabs: [{ name: 'Settings', path: 'settings', icon: 'settings', component: SettingsScreen }],
   screens: [
     { name: 'InviteToLink', path: 'settings/links/new', tab: 'Settings', component: InviteScreen },
-    { name: 'LinkInvitation', path: 'link-invitations/:id', tab: 'Settings', component: InvitationScreen },
-    { name: 'AcceptLink', path: 'link-invitations/:id/accept', tab: 'Settings', component: AcceptScreen },
+    { name: 'AcceptLink', path: 'settings/invitations/:id', tab: 'Settings', component: AcceptScreen },
     { name: 'Link', path: 'settings/links/:id', tab: 'Settings', component: LinkScreen },
     { name: 'LinkTerms', path: 'settings/links/:id/:part', tab: 'Settings', component: TermsScreen },
   ],

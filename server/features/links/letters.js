@@ -15,7 +15,7 @@ export function invitationLetter({ publicUrl }, link) {
     subject: `${from} invites you to link on Shelfward`,
     title: `Link with ${from}`,
     body: `${link.inviterName} (${link.inviterEmail}) invites your company to be a ${kind} of ${from}. ${OFFERS[kind]}`,
-    action: { label: 'See the invitation', url: `${publicUrl}/link-invitations/${link.id}` },
+    action: { label: 'See the invitation', url: `${publicUrl}/account?invitation=${link.id}` },
     footnote:
       `Sign in as ${link.invitedEmail}. You can accept as the admin of a ${kind} that works in ${link.currency}, ` +
       'or create one if you are new. Nothing is shared until you accept.',

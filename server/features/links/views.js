@@ -48,7 +48,7 @@ export function describeLink(ctx, { id }) {
 }
 
 function summariseInvitation(invitation) {
-  const { id, inviterName, inviterEmail, currency, skuCount } = invitation;
+  const { id, inviterName, inviterEmail, currency } = invitation;
   return {
     id,
     from: inviterOf(invitation),
@@ -56,7 +56,6 @@ function summariseInvitation(invitation) {
     inviterName,
     inviterEmail,
     currency,
-    skuCount,
   };
 }
 
@@ -73,5 +72,5 @@ export function describeInvitation(ctx, { id }) {
     .map(({ id: orgId, role }) => findMembership(db, { orgId, role, personId: actor.personId }))
     .map((org) => ({ id: org.id, name: org.name, obstacle: obstacleTo(db, invitation, org) }));
   const sharing = invitation.distributorOrgId ? sharingOf(db, invitation) : null;
-  return { ...summariseInvitation(invitation), orgs, sharing };
+  return { ...summariseInvitation(invitation), orgs, sharing, products: terms.listSkus(db, id) };
 }

@@ -12,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useMe, useOrganisations, useSaveProfile, useSignOutEverywhere } from '../../hooks/useAccount';
+import { ReceivedInvitations } from '../admin/links/ReceivedInvitations';
 import { MembershipList } from './MembershipList';
 
 export function AccountScreen() {
@@ -42,6 +43,7 @@ export function AccountScreen() {
       ) : (
         <Skeleton height={90} />
       )}
+      <ReceivedInvitations />
       <Section title={t('account.switchTo')}>
         <Loaded query={organisations} skeleton={<Skeleton count={2} />}>
           {({ orgs }) => <MembershipList orgs={orgs} />}

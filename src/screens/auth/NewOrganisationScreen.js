@@ -14,13 +14,16 @@ import { useCreateOrganisation, useRegions } from '../../hooks/useAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 
-export function NewOrganisationScreen() {
+/** An invitation to link names, as params, the `kind` and `currency` that it needs and the `role` that can accept it. */
+export function NewOrganisationScreen({ route }) {
   const { t } = useTranslation();
+  const { kind, currency = '', role } = route.params ?? {};
   const regions = useRegions();
-  const create = useCreateOrganisation();
+  const create = useCreateOrganisation(role);
   const form = useSchemaForm(newOrganisation, {
     name: '',
-    currency: '',
+    kind,
+    currency,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   useUnsavedGuard(form.formState.isDirty);

@@ -4,6 +4,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe, useOrganisations } from '../../hooks/useAccount';
+import { ReceivedInvitations } from '../admin/links/ReceivedInvitations';
 import { MembershipList } from './MembershipList';
 
 export function OrganisationsScreen({ navigation }) {
@@ -13,6 +14,7 @@ export function OrganisationsScreen({ navigation }) {
 
   return (
     <Screen title={t('account.picker.title')} subtitle={me?.email} width="form">
+      <ReceivedInvitations />
       <Loaded query={organisations}>
         {({ orgs }) =>
           orgs.length === 0 ? (

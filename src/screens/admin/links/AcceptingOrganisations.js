@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/RowCard';
@@ -8,9 +7,8 @@ import { useSelectOrg } from '../../../hooks/useAccount';
 import { errorText } from '../../../utils/errorText';
 
 /** The organisations for which the person could accept an invitation. `acting` is the one they are in as its admin. */
-export function AcceptingOrganisations({ invitation: { orgs, side, currency, inviterName }, acting }) {
+export function AcceptingOrganisations({ invitation: { orgs, side, currency, inviterName }, acting, onCreate }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const select = useSelectOrg();
 
   function rowFor({ id, obstacle }) {
@@ -30,7 +28,7 @@ export function AcceptingOrganisations({ invitation: { orgs, side, currency, inv
           icon="add"
           title={t('links.received.newOrg', { context: side })}
           detail={t('links.received.newOrgDetail', { currency })}
-          onPress={() => navigation.navigate('NewOrganisation', { kind: side, currency })}
+          onPress={onCreate}
         />
       )}
       {orgs.length === 0 && (

@@ -1,24 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { RowCard } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
+import { useLayout } from '../../../hooks/useLayout';
 import { formatMonth } from '../../../utils/format';
-import { ListedSkusSheet } from './ListedSkusSheet';
+import { ListedSkus } from './ListedSkus';
 import { Sight } from './Sight';
 
 /** What an open link or invitation holds, with a way to change each part that is this side's. */
 export function LinkTerms({ link: { id, side, state, products, sharing, continues, waiting } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [showingSkus, setShowingSkus] = useState(false);
+  const { isPhone } = useLayout();
   const change = (part) => () => navigation.navigate('LinkTerms', { id, part });
-  const skus = {
-    icon: 'cube-outline',
-    title: t('links.skus.title'),
-    detail: t('links.skuCount', { count: products.length }),
-  };
 
   return (
     <Section title={t('links.terms')}>
@@ -32,7 +27,7 @@ export function LinkTerms({ link: { id, side, state, products, sharing, continue
       )}
       {side === 'supplier' ? (
         <>
-          <RowCard {...skus} onPress={change('skus')} />
+          <ListedSkus products={products} onChange={change('skus')} />
           <RowCard
             icon="document-text-outline"
             title={t('links.handover.title')}
@@ -46,9 +41,7 @@ export function LinkTerms({ link: { id, side, state, products, sharing, continue
         </>
       ) : (
         <>
-          {state === 'active' && (
-            <RowCard {...skus} onPress={products.length > 0 ? () => setShowingSkus(true) : undefined} />
-          )}
+          {state === 'active' && <ListedSkus products={products} />}
           <RowCard
             icon="images-outline"
             title={t('links.sharing.title')}
@@ -57,8 +50,7 @@ export function LinkTerms({ link: { id, side, state, products, sharing, continue
           />
         </>
       )}
-      {sharing && <Sight side={side} sharing={sharing} />}
-      {showingSkus && <ListedSkusSheet products={products} onClose={() => setShowingSkus(false)} />}
+      {sharing && <Sight side={side} sharing={sharing} columns={isPhone ? 1 : 2} />}
     </Section>
   );
 }

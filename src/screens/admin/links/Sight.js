@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
+import { Grid } from '../../../components/Grid';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -31,30 +32,24 @@ function factsOf({ categories, sharesImages, sharesStock }) {
 const MARKS = { can: { name: 'eye-outline', color: 'success' }, cannot: { name: 'lock-closed-outline' } };
 
 /** What the supplier can and cannot see under `sharing`, in plain words for a reader on `side`. */
-export function Sight({ side, sharing }) {
+export function Sight({ side, sharing, columns = 1 }) {
   const { t } = useTranslation();
   const names = sharing.categories.join(', ');
 
   return (
-    <Card>
-      <Column gap="gutter">
-        {Object.entries(factsOf(sharing)).map(([verdict, facts]) => {
-          const title = t(`links.sight.${verdict}`, { context: side });
-          return (
-            <Column key={verdict} gap="sm" role="group" aria-label={title}>
-              <Text variant="row" heading={2}>
-                {title}
-              </Text>
-              {facts.filter(Boolean).map((fact) => (
-                <Row key={fact} gap="md" align="flex-start">
-                  <Icon {...MARKS[verdict]} />
-                  <Text variant="small">{t(`links.sight.${fact}`, { names })}</Text>
-                </Row>
-              ))}
-            </Column>
-          );
-        })}
-      </Column>
-    </Card>
+    <Grid columns={columns}>
+      {Object.entries(factsOf(sharing)).map(([verdict, facts]) => (
+        <Card key={verdict} fill title={t(`links.sight.${verdict}`, { context: side })}>
+          <Column gap="sm">
+            {facts.filter(Boolean).map((fact) => (
+              <Row key={fact} gap="md" align="flex-start">
+                <Icon {...MARKS[verdict]} />
+                <Text variant="small">{t(`links.sight.${fact}`, { names })}</Text>
+              </Row>
+            ))}
+          </Column>
+        </Card>
+      ))}
+    </Grid>
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chosenName } from '../../../../domain/schemas/names';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormDialog } from '../../../components/FormDialog';
 import { Loaded } from '../../../components/Loaded';
@@ -10,6 +9,7 @@ import { SearchCheckList } from '../../../components/SearchCheckList';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useChangeMerges, useMergeNames, useNames } from '../../../hooks/useNames';
+import { ListAction } from './ListAction';
 import { MergedNames } from './MergedNames';
 
 const toRow = (t, kind, { id, name, count, distributors, merged }) => ({
@@ -47,7 +47,7 @@ export function NameList({ frame, kind, emptyAction }) {
   }
 
   const footer = rows.length > 0 && (
-    <Button
+    <ListAction
       label={ids.length < 2 ? t('names.merge.needsTwo') : t('names.merge.actionFor', { count: ids.length })}
       disabled={ids.length < 2}
       onPress={() => setNaming(true)}

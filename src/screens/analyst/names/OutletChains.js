@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { CheckList } from '../../../components/CheckList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
@@ -12,6 +11,7 @@ import { useNames, useOutletChains, useRestoreChains, useSetOutletsChain } from 
 import { useSearchTicks } from '../../../hooks/useSearchTicks';
 import { useSettled } from '../../../hooks/useSettled';
 import { ChainSheet } from './ChainSheet';
+import { ListAction } from './ListAction';
 import { OutletFilters } from './OutletFilters';
 
 const NO_CHAINS = [];
@@ -64,7 +64,7 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
 
   const action = ticks.count > 0 ? t('names.outlets.set', { count: ticks.count }) : t('names.outlets.needsOne');
   const footer = (
-    <Button
+    <ListAction
       label={action}
       disabled={ticks.count === 0 || query.isPlaceholderData}
       busy={setChain.isPending}
