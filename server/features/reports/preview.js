@@ -11,7 +11,7 @@ import { assess } from './assess.js';
 import { loadContents } from './contents.js';
 import * as queries from './queries.js';
 
-const LISTED = { codes: 500, badRows: 100, totalsRows: 20 };
+const LISTED = { codes: 5000, badRows: 100, totalsRows: 20 };
 
 const describeProduct = ({ id, sku, name }) => ({ id, sku, name });
 
