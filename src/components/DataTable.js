@@ -11,7 +11,7 @@ const PINNED_HEAD = [0];
 
 /**
  * A list of any length, filling a Screen with `scroll={false}`: a table with a Table's `columns` where there is room,
- * and `renderCard(row)` on a phone. `header` stands above it.
+ * and `renderCard(row)` on a phone. `header` stands above it, and `afterCards` ends the phone's list.
  */
 export function DataTable({
   label,
@@ -22,13 +22,21 @@ export function DataTable({
   onPressRow,
   renderCard,
   header,
+  afterCards,
   empty = <NoMatches />,
   onEndReached,
 }) {
   const { isPhone } = useLayout();
   const { sorted, sort, onSort } = useSort(rows, columns, initialSort);
 
-  if (isPhone) return <CardList rows={sorted} {...{ keyOf, renderCard, header, empty, onEndReached }} />;
+  if (isPhone)
+    return (
+      <CardList
+        rows={sorted}
+        ListFooterComponent={afterCards}
+        {...{ keyOf, renderCard, header, empty, onEndReached }}
+      />
+    );
   return (
     <>
       {header}

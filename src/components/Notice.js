@@ -18,7 +18,7 @@ export function Notice({ tone = 'info', icon = ICONS[tone] ?? 'information-circl
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <Row align="flex-start" style={styles.words}>
+      <Row align="flex-start" style={[styles.words, title && message && styles.manyWords]}>
         <Icon name={icon} color={color} />
         <Column grow>
           {Boolean(title) && (
@@ -41,5 +41,6 @@ export function Notice({ tone = 'info', icon = ICONS[tone] ?? 'information-circl
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.card, padding: space.md },
   words: { flexBasis: 190, flexGrow: 1, flexShrink: 1 },
+  manyWords: { flexBasis: 280 },
   action: { marginRight: -space.xs, marginVertical: -space.xs },
 });
