@@ -1,3 +1,4 @@
+import { knownVolume } from '../../../domain/knownVolume.js';
 import { toMajor } from '../../../domain/money.js';
 import { DASHBOARD_CARDS } from '../../../domain/schemas/dashboardExport.js';
 import { Download } from '../../http/download.js';
@@ -20,7 +21,8 @@ function fileName(title, { period, filters: { distributor, chain, sku } }) {
 
 function cardSheet(figures, card, currency) {
   const { name, rows } = CARD_TABLES[card];
-  const amount = (volume) => (figures.measure === 'value' ? volume && toMajor(volume, currency) : volume);
+  const amount = (volume) =>
+    knownVolume(figures, volume && figures.measure === 'value' ? toMajor(volume, currency) : volume);
   return { name, rows: rows(figures, { unit: unitName(figures.measure, currency), amount }) };
 }
 

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { knownVolume } from '../../../../domain/knownVolume';
 import { Change } from '../../../components/Change';
 import { Grid } from '../../../components/Grid';
 import { StatCard } from '../../../components/StatCard';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatNumber, formatPercent, formatPeriod, formatTenths } from '../../../utils/format';
-import { soldVolume, useVolume } from './useVolume';
+import { useVolume } from './useVolume';
 import { distributorMonths, formatPoints } from './wording';
 
 function comparisonText(t, { period, previous, notCompared, headline }) {
@@ -41,7 +42,7 @@ export function Headline({ figures }) {
       <Grid columns={isPhone ? 2 : 4}>
         <StatCard
           label={words('sellIn')}
-          {...figureOf(soldVolume(figures).volume, sellIn, format, formatPercent)}
+          {...figureOf(knownVolume(figures, sellIn.volume), sellIn, format, formatPercent)}
           note={words(`sold.${figures.measure}`, sellIn)}
         />
         <StatCard

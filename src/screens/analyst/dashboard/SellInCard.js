@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { knownVolume } from '../../../../domain/knownVolume';
 import { Button } from '../../../components/Button';
 import { MonthChart } from '../../../components/charts/MonthChart';
 import { useLayout } from '../../../hooks/useLayout';
 import { chartColors, colors } from '../../../styles/theme';
 import { FigureCard } from './FigureCard';
 import { monthBars, monthMarks } from './monthMarks';
-import { soldVolume, useVolume } from './useVolume';
+import { useVolume } from './useVolume';
 import { periodName } from './wording';
 
 const LINES = { lastYear: colors.darkBar, shipments: chartColors.second };
@@ -15,10 +16,12 @@ export function SellInCard({ figures, onNarrow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPhone, isDesktop } = useLayout();
-  const { inWords, ...formats } = useVolume(figures.measure);
-  const { months, period, skus } = figures;
+  const { months, period, skus, headline } = figures;
+  const volume = knownVolume(figures, headline.sellIn.volume);
+  const inUnits = volume === null;
+  const { inWords, ...formats } = useVolume(inUnits ? 'units' : figures.measure);
 
-  const lines = Object.entries(LINES)
+  const lines = Object.entries(inUnits ? {} : LINES)
     .map(([figure, color]) => ({
       label: t(`dashboard.sellIn.${figure}`),
       kind: 'line',
@@ -44,14 +47,17 @@ export function SellInCard({ figures, onNarrow }) {
     <FigureCard
       card="sellIn"
       figures={figures}
-      note={t('dashboard.sellIn.note', { amount: inWords(soldVolume(figures)), period: periodName(t, period) })}
+      note={t('dashboard.sellIn.note', {
+        amount: inWords({ ...headline.sellIn, volume }),
+        period: periodName(t, period),
+      })}
       action={forecast}
     >
       <MonthChart
         {...formats}
         {...monthMarks(t, months, onNarrow)}
         height={isDesktop ? 250 : 180}
-        series={[monthBars(t('dashboard.sellIn.series'), months, 'volume'), ...lines]}
+        series={[monthBars(t('dashboard.sellIn.series'), months, inUnits ? 'qty' : 'volume'), ...lines]}
       />
     </FigureCard>
   );

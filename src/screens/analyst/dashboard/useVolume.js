@@ -34,8 +34,3 @@ export function useVolume(measure) {
         : t(`dashboard.amount.${measure}`, { count: volume, amount: formats.format(volume) }),
   };
 }
-
-/** A view's sell-in. Where the measure leaves out all that was sold, its volume is unknown rather than zero. */
-export function soldVolume({ headline: { sellIn }, leftOut }) {
-  return { qty: sellIn.qty, volume: sellIn.volume === 0 && leftOut.length > 0 ? null : sellIn.volume };
-}
