@@ -64,9 +64,6 @@ export const usePublishReport = (id) =>
 export const useSetReportRange = (id) =>
   useWrite((api, { fromDay, toDay }) => api.put(`/reports/${id}/range`, { fromDay, toDay }), { inline: true });
 
-export const useDecideCodes = (id) =>
-  useWrite((api, decisions) => api.put(`/reports/${id}/codes`, decisions), { inline: true });
-
 export const useUndoReport = (id) => useWrite((api) => api.post(`/reports/${id}/undo`));
 
 export const useDiscardReport = (id) => useWrite((api) => api.delete(`/reports/${id}`));

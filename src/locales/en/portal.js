@@ -11,13 +11,15 @@ export const portal = {
   product: 'Product',
   forget: 'Forget',
   names: 'Chains and categories',
+  namesDetail: 'Merge names, and set outlets’ chains',
   search: 'Search distributors',
   gridLabel: 'Sales reports by distributor and month',
-  linkHint: 'An admin links distributors that work in Shelfward, in Settings.',
+  linkHint: 'Does a distributor work in Shelfward? Your admin can link it in Settings.',
   kinds: { file: 'Sends files', linked: 'Linked' },
   empty: {
     title: 'No distributors yet',
-    message: 'Add one that sends you spreadsheets. An admin links those that work in Shelfward, in Settings.',
+    message:
+      'Add one that sends you spreadsheets. If it works in Shelfward, your admin can link it in Settings instead.',
     action: 'Add first distributor',
   },
   add: {
@@ -34,6 +36,7 @@ export const portal = {
   standing: {
     owes_one: 'Owes {{month}}',
     owes_other: 'Owes {{count, number}} months',
+    silent: 'Nothing since {{month}}',
     until: 'Until {{month}}',
     upToDate: 'Up to date',
     nothingYet: { file: 'No sales reports yet', linked: 'No sales yet' },

@@ -13,7 +13,7 @@ import { MonthStrip } from './MonthStrip';
 import { standingText } from './standingText';
 
 /** Distributor by month: what is in, and what is owed. */
-export function CoverageGrid({ distributors, months, header }) {
+export function CoverageGrid({ distributors, months, ...list }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = ({ id }) => navigation.navigate('Distributor', { id });
@@ -43,7 +43,7 @@ export function CoverageGrid({ distributors, months, header }) {
       label={t('portal.gridLabel')}
       columns={columns}
       rows={distributors}
-      header={header}
+      {...list}
       renderCard={(distributor) => (
         <RowCard
           title={distributor.name}

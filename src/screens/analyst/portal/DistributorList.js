@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { hasGoneSilent, openingMonth } from '../../../../domain/arrears';
 import { earlier } from '../../../../domain/calendar';
 import { month as monthSchema } from '../../../../domain/schemas/common';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
+import { RowCard } from '../../../components/RowCard';
 import { SearchField } from '../../../components/SearchField';
+import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { CoverageGrid } from './CoverageGrid';
@@ -23,6 +26,7 @@ const nameOf = ({ name }) => name;
 export function DistributorList({ distributors, thisMonth, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isPhone } = useLayout();
   const [{ until }, setParams] = useViewParams();
   const { query, setQuery, matches } = useSearch(distributors, nameOf);
 
@@ -31,14 +35,32 @@ export function DistributorList({ distributors, thisMonth, onAdd }) {
   // One question at a time: the next appears once this one is answered.
   const silent = distributors.find(hasGoneSilent);
 
+  const openNames = () => navigation.navigate('Names');
+  const linkHint = (
+    <Text variant="small" color="secondary">
+      {t('portal.linkHint')}
+    </Text>
+  );
+  const afterCards = (
+    <Column gap="md">
+      <RowCard
+        icon="git-merge-outline"
+        title={t('portal.names')}
+        detail={t('portal.namesDetail')}
+        onPress={openNames}
+      />
+      {linkHint}
+    </Column>
+  );
   const header = (
     <>
-      <Row wrap gap="md">
-        <CoverageSummary distributors={distributors} style={styles.summary} />
-        <Row wrap>
-          <Button small variant="secondary" icon="add" label={t('portal.add.title')} onPress={onAdd} />
-          <Button small variant="secondary" label={t('portal.names')} onPress={() => navigation.navigate('Names')} />
-        </Row>
+      <Row>
+        <Column grow>
+          <CoverageSummary distributors={distributors} />
+          {!isPhone && linkHint}
+        </Column>
+        {!isPhone && <Button small variant="secondary" label={t('portal.names')} onPress={openNames} />}
+        <Button small variant="secondary" icon="add" iconOnly={isPhone} label={t('portal.add.title')} onPress={onAdd} />
       </Row>
       {silent && <SilenceNotice key={silent.id} distributor={silent} />}
       {distributors.length > LONGEST_LIST_WITHOUT_SEARCH && (
@@ -50,9 +72,5 @@ export function DistributorList({ distributors, thisMonth, onAdd }) {
       </Row>
     </>
   );
-  return <CoverageGrid distributors={matches} months={months} header={header} />;
+  return <CoverageGrid distributors={matches} months={months} header={header} afterCards={afterCards} />;
 }
-
-const styles = StyleSheet.create({
-  summary: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
-});

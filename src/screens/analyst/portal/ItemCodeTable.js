@@ -77,7 +77,7 @@ export function ItemCodeTable({ distributorId, codes }) {
           ignorable
           code={changing.code}
           value={changing.productId}
-          onChange={(productId) => change.mutate({ code: changing.code, productId })}
+          onChange={(product) => change.mutate({ code: changing.code, productId: product?.id ?? null })}
           onClose={() => setChanging(null)}
         />
       )}

@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useProducts } from '../../../hooks/useProducts';
 
 /** Finds the product that a distributor's `code` stands for. With `ignorable`, null says that it stands for none. */
-export function ProductSheet({ code, ignorable, onClose, ...choice }) {
+export function ProductSheet({ code, ignorable, value, onChange, onClose }) {
   const { t } = useTranslation();
   const query = useProducts();
   const title = t('portal.codes.which', { code });
@@ -16,7 +16,9 @@ export function ProductSheet({ code, ignorable, onClose, ...choice }) {
     return products && ignorable ? [none, ...products] : products;
   }, [query.data, ignorable, t]);
 
-  if (options) return <SearchSheet title={title} options={options} onClose={onClose} {...choice} />;
+  const choose = (id) => onChange(query.data.products.find((product) => product.id === id) ?? null);
+
+  if (options) return <SearchSheet {...{ title, options, value, onClose }} onChange={choose} />;
   return (
     <Sheet title={title} scroll={false} onClose={onClose}>
       <Loaded query={query}>{() => null}</Loaded>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REPORT_TABLES } from '../../../../domain/tables/reportTables';
-import { Button } from '../../../components/Button';
 import { ColumnChoices, missingGroups } from '../../../components/import/ColumnChoices';
 import { FormatChoices } from '../../../components/import/FormatChoices';
+import { StepFooter } from '../../../components/import/StepFooter';
 import { useSetReportFormat } from '../../../hooks/useReports';
 import { ReportFrame } from './ReportFrame';
 
@@ -32,9 +32,9 @@ export function ColumnsStep({ query, onStay, onDone }) {
       query={query}
       step="format"
       footer={
-        <Button
+        <StepFooter
           label={t('reports.confirmColumns')}
-          disabled={missingGroups(table, format.columns).length > 0}
+          blocker={missingGroups(table, format.columns).length > 0 && t('reports.blockers.columns')}
           busy={setFormat.isPending}
           onPress={confirm}
         />
@@ -45,8 +45,9 @@ export function ColumnsStep({ query, onStay, onDone }) {
         headings={report.headings}
         columns={format.columns}
         onChange={(columns) => change({ columns })}
-      />
-      <FormatChoices format={format} sheets={report.sheets} onChange={change} />
+      >
+        <FormatChoices format={format} sheets={report.sheets} onChange={change} />
+      </ColumnChoices>
     </ReportFrame>
   );
 }

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { BadRows } from '../../../components/import/BadRows';
 import { formatSummary } from '../../../components/import/settingText';
+import { StepFooter } from '../../../components/import/StepFooter';
 import { Notice } from '../../../components/Notice';
 import { RowCard } from '../../../components/RowCard';
-import { Text } from '../../../components/Text';
 import { usePublishReport } from '../../../hooks/useReports';
-import { errorText } from '../../../utils/errorText';
-import { formatInstant } from '../../../utils/format';
+import { formatMonth } from '../../../utils/format';
+import { DuplicateNotice } from './DuplicateNotice';
 import { OverlapCard } from './OverlapCard';
 import { publishBlocker } from './publishBlocker';
 import { RangeCard } from './RangeCard';
@@ -20,8 +19,8 @@ import { UnknownCodesCard } from './UnknownCodesCard';
 export function PreviewStep({ query, month, onColumns }) {
   const { t } = useTranslation();
   const report = query.data;
-  const { id, preview, badRows, problem } = report;
-  const { duplicateOf, totalsRows } = preview;
+  const { id, preview, badRows } = report;
+  const { duplicateOf, pastEndMonth, totalsRows } = preview;
   const publish = usePublishReport(id);
   const [addUnknownProducts, setAddUnknownProducts] = useState(false);
   // Consent holds for what was in view when it was given: a new range has other bad rows and overlaps other days.
@@ -32,32 +31,19 @@ export function PreviewStep({ query, month, onColumns }) {
   const blocker = publishBlocker(report, choices);
 
   const footer = (
-    <>
-      {blocker && (
-        <Text variant="small" color="secondary" align="center" role="status">
-          {t(`reports.blockers.${blocker}`)}
-        </Text>
-      )}
-      <Button
-        label={t('reports.publish')}
-        disabled={Boolean(blocker)}
-        busy={publish.isPending}
-        onPress={() => publish.mutate(choices, { onError: () => query.refetch() })}
-      />
-    </>
+    <StepFooter
+      label={t('reports.publish')}
+      blocker={blocker && t(`reports.blockers.${blocker}`)}
+      busy={publish.isPending}
+      onPress={() => publish.mutate(choices, { onError: () => query.refetch() })}
+    />
   );
 
   return (
     <ReportFrame query={query} step="preview" footer={footer}>
-      {problem && <Notice tone="danger" title={t('reports.notPublished')} message={errorText(t, problem)} />}
-      {duplicateOf && (
-        <Notice
-          tone="warning"
-          message={t('reports.duplicate', {
-            fileName: duplicateOf.fileName,
-            at: formatInstant(duplicateOf.publishedAt),
-          })}
-        />
+      {duplicateOf && <DuplicateNotice report={report} />}
+      {pastEndMonth && (
+        <Notice tone="warning" message={t('reports.pastEnd', { month: formatMonth(pastEndMonth, 'long') })} />
       )}
       <ReportTotals report={report} />
       {totalsRows.length > 0 && (

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
-import { WizardProgress } from '../../../components/WizardProgress';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useDiscardReport } from '../../../hooks/useReports';
 import { REPORT_STATES } from './reportStates';
-
-const STEPS = ['file', 'format', 'preview'];
+import { StepCount } from './StepCount';
 
 /** What every step of a report has around it. `query` is the report's read. */
 export function ReportFrame({ query, step, width = 'reading', footer, children }) {
@@ -41,7 +39,7 @@ export function ReportFrame({ query, step, width = 'reading', footer, children }
         )
       }
     >
-      {step && <WizardProgress step={STEPS.indexOf(step) + 1} steps={STEPS.length} />}
+      {step && <StepCount step={step} />}
       <Loaded query={query}>{() => children}</Loaded>
     </Screen>
   );

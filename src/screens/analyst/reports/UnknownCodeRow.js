@@ -9,7 +9,12 @@ import { ruleBelow, space } from '../../../styles/theme';
 
 const ACTIONS = ['match', 'add', 'ignore'];
 
-export function UnknownCodeRow({ unknown: { code, name, qty, action, product, suggestions }, onDecide, onSearch }) {
+export function UnknownCodeRow({
+  unknown: { code, name, qty, suggestions },
+  decision: { action, product },
+  onDecide,
+  onSearch,
+}) {
   const { t } = useTranslation();
   const foundBySearch = product && !suggestions.some(({ id }) => id === product.id);
   const candidates = foundBySearch ? [product, ...suggestions] : suggestions;
@@ -28,13 +33,15 @@ export function UnknownCodeRow({ unknown: { code, name, qty, action, product, su
           style={styles.actions}
         />
       </Row>
-      {candidates.map(({ id, sku, name: productName }) => (
+      {candidates.map((candidate) => (
         <Option
-          key={id}
-          label={productName}
-          detail={t(id === product?.id ? 'reports.codes.matched' : 'reports.codes.suggested', { sku })}
-          value={id === product?.id}
-          onChange={(same) => onDecide(same ? { action: 'match', productId: id } : { action: null })}
+          key={candidate.id}
+          label={candidate.name}
+          detail={t(candidate.id === product?.id ? 'reports.codes.matched' : 'reports.codes.suggested', {
+            sku: candidate.sku,
+          })}
+          value={candidate.id === product?.id}
+          onChange={(same) => onDecide(same ? { action: 'match', product: candidate } : { action: null })}
         />
       ))}
     </Column>

@@ -30,10 +30,11 @@ export function UnknownCodesCard({ report, addAll, onAddAll }) {
 
   return (
     <Card title={title} note={t('reports.codes.note', { count })}>
+      {count > 0 && <Option label={t('reports.codes.addAll', { count })} value={addAll} onChange={onAddAll} />}
+      {lookalikes > 0 && <Notice message={t('reports.codes.lookalikes', { count: lookalikes })} />}
       {undecided.length > 0 && (
         <Table label={title} columns={columns} rows={undecided} keyOf={({ code }) => code} limit={FIRST_CODES} />
       )}
-      {lookalikes > 0 && <Notice message={t('reports.codes.lookalikes', { count: lookalikes })} />}
       <Row>
         <Button
           small
@@ -43,7 +44,6 @@ export function UnknownCodesCard({ report, addAll, onAddAll }) {
           onPress={() => setReviewing(true)}
         />
       </Row>
-      {count > 0 && <Option label={t('reports.codes.addAll', { count })} value={addAll} onChange={onAddAll} />}
       {reviewing && <UnknownCodesSheet report={report} onClose={() => setReviewing(false)} />}
     </Card>
   );

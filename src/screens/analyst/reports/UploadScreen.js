@@ -4,6 +4,7 @@ import { month } from '../../../../domain/schemas/common';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useDistributors } from '../../../hooks/useDistributors';
+import { StepCount } from './StepCount';
 import { UploadForm } from './UploadForm';
 
 export function UploadScreen({ route: { params = {} } }) {
@@ -15,6 +16,7 @@ export function UploadScreen({ route: { params = {} } }) {
   };
   return (
     <Screen back title={t('reports.upload.title')} width="form">
+      <StepCount step="file" />
       <Loaded query={useDistributors()}>
         {({ distributors }) => (
           <UploadForm senders={distributors.filter(({ kind }) => kind === 'file')} wanted={wanted} />
