@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { createRandom } from '../../dev/sample/random.js';
+import { addDays, addMonths, monthOf } from '../../domain/calendar.js';
+import { gridCell } from '../../domain/distribution.js';
+import { MEASURES, NO_CHAIN } from '../../domain/schemas/analytics.js';
+import { EVENTS } from '../support/figures/events.js';
+import { figuresBySql } from '../support/figures/oracle.js';
+import { randomTrade } from '../support/figures/randomTrade.js';
+import { serverFor } from '../support/server.js';
+
+const keyOf = ({ name }) => name?.toLowerCase() ?? NO_CHAIN;
+
+/** A reply in the form that the SQL gives: keyed by SKU and place, whatever their order. */
+function comparable({ hasData, headline, months, skus, grids, missing, photos }) {
+  const cellsOf = (grid, column) => Object.fromEntries(skus.map(({ sku }, row) => [sku, gridCell(grid, row, column)]));
+  const byPlace = (grid, key) =>
+    Object.fromEntries(
+      grid.columns.map(({ id, name, ...reach }, column) => [
+        key({ id, name }),
+        { ...reach, cells: cellsOf(grid, column) },
+      ]),
+    );
+  const nameIn = (list, id) => keyOf(list.find((each) => each.id === id));
+  return {
+    hasData,
+    headline,
+    months: months.map(({ inPeriod, soFar, incomplete, ...figures }) => figures),
+    skus: Object.fromEntries(skus.map(({ sku, name, qtyPerBuyer, volumePerBuyer, ...figures }) => [sku, figures])),
+    grids: { distributor: byPlace(grids.distributor, ({ id }) => id), chain: byPlace(grids.chain, keyOf) },
+    missing: missing.flatMap(({ id, months: owed }) => owed.map(({ month }) => `${id} ${month}`)).sort(),
+    photos: Object.fromEntries(
+      photos.cells.map(({ categoryId, chainId, ...share }) => [
+        `${nameIn(photos.categories, categoryId)} ${nameIn(photos.chains, chainId)}`,
+        share,
+      ]),
+    ),
+  };
+}
+
+async function randomQuery(analyst, { random, today }) {
+  const { distributors, chains, skus } = await analyst.get('/analytics/filters');
+  const sometimes = (choices) => (random.chance(0.25) ? random.pick(choices) : undefined);
+  const to = addMonths(monthOf(today), random.pick([1, 0, 0, 0, -1, -1, -2, -4, -9]));
+  const chain = sometimes([...chains, { id: NO_CHAIN }]);
+  return {
+    from: addMonths(to, 1 - random.pick([1, 1, 2, 3, 3, 6, 14])),
+    to,
+    measure: random.pick(MEASURES),
+    distributorId: sometimes(distributors)?.id,
+    sku: sometimes(skus)?.sku,
+    chainId: chain?.id,
+    chain: chain && keyOf(chain),
+  };
+}
+
+async function assertEqualToSql(analyst, trade) {
+  const { chain, ...query } = await randomQuery(analyst, trade);
+  const expected = figuresBySql(trade.ctx.db.file, {
+    ...query,
+    chain,
+    supplier: analyst.user.orgId,
+    today: trade.today,
+  });
+  assert.deepEqual(comparable(await analyst.get('/analytics/dashboard', query)), expected);
+
+  const reachOf = ({ sku, outlets, activeOutlets, percent }) =>
+    activeOutlets > 0 ? `${sku} ${outlets} ${activeOutlets} ${percent}` : [];
+  assert.deepEqual(
+    (await analyst.get('/analytics/distribution', query)).skus.flatMap(reachOf).sort(),
+    Object.entries(expected.skus).flatMap(([sku, figures]) => reachOf({ sku, ...figures })),
+  );
+  assert.deepEqual(
+    (await analyst.get('/analytics/sellin', query)).months,
+    expected.months.filter(({ month }) => month >= query.from).map(({ month, qty }) => ({ month, qty: qty ?? 0 })),
+  );
+}
+
+async function startTrade(server, seed) {
+  const random = createRandom(seed);
+  const today = addDays('2024-01-20', random.integer(0, 100));
+  server.setNow(`${today}T12:00:00Z`);
+  const { analyst } = await server.addSupplier();
+  return { analyst, trade: await server.db.write(() => randomTrade(analyst.ctx, random, today)) };
+}
+
+const seeds = fc.noShrink(fc.noBias(fc.nat()));
+const events = fc.array(fc.constantFrom(...Object.keys(EVENTS)), { minLength: 1, maxLength: 4 });
+
+test('every panel equals plain SQL over the raw rows, whatever happens to a trade between requests', async (t) => {
+  const server = await serverFor(t);
+  const property = fc.asyncProperty(seeds, fc.array(events, { minLength: 6, maxLength: 6 }), async (seed, rounds) => {
+    const { analyst, trade } = await startTrade(server, seed);
+    for (const names of rounds) {
+      await server.db.write(() => names.forEach((name) => EVENTS[name](trade)));
+      server.setNow(`${trade.today}T12:00:00Z`);
+      await assertEqualToSql(analyst, trade);
+    }
+  });
+  await fc.assert(property, { seed: 4, numRuns: 25, endOnFailure: true });
+});
+
+test('an index rebuilt from the rows gives the same dashboard', async (t) => {
+  const server = await serverFor(t);
+  const property = fc.asyncProperty(seeds, events, async (seed, names) => {
+    const { analyst, trade } = await startTrade(server, seed);
+    await server.db.write(() => names.forEach((name) => EVENTS[name](trade)));
+    const query = { from: '2023-06', to: '2024-05' };
+    const before = await analyst.get('/analytics/dashboard', query);
+    await server.db.write(() => EVENTS.rebuildIndex(trade));
+    assert.ok(before.hasData);
+    assert.deepEqual(await analyst.get('/analytics/dashboard', query), before);
+  });
+  await fc.assert(property, { seed: 4, numRuns: 8 });
+});
