@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { inMeasure } from '../../../../domain/plans';
+import { Text } from '../../../components/Text';
+import { space } from '../../../styles/theme';
+import { formatNumber, formatSigned } from '../../../utils/format';
+
+const LONG_FIGURE = 8;
+const withDecimal = (value) => formatNumber(value, Math.abs(value) < 1000 ? 1 : 0);
+
+/** Lines a plan's heading and total up with the digits inside its box. */
+export const insetFor = (name) => name === 'qty' && styles.inset;
+
+/** The figure `name` of a `cell`: a SKU's, in units, or with no `sku` a total that is already in the measure. */
+export function Figure({ cell, name, sku, measure }) {
+  const value = sku ? inMeasure(cell[name], sku, measure) : cell[name];
+  const text = name === 'gap' ? formatSigned(value, withDecimal) : withDecimal(value);
+  const warns = cell.isShort && ['gap', 'actual', 'closing'].includes(name);
+  const color = warns ? 'danger' : value === null || name === 'forecast' ? 'onQuiet' : 'text';
+
+  return (
+    <Text
+      variant={text.length > LONG_FIGURE ? 'caption' : 'small'}
+      align="right"
+      color={color}
+      bold={warns || !sku}
+      style={insetFor(name)}
+    >
+      {name === 'actual' && cell.incomplete ? `${text}*` : text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingRight: space.sm + 1 },
+});

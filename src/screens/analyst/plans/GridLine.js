@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../styles/theme';
+
+/**
+ * The columns that the grid's headings, totals and rows share: `name`, `start` (if `hasStart`), each month's cells and
+ * `end`. Where the grid is narrow, a line is `stacked`: its name stands over its figures.
+ */
+export function GridLine({ name, start, months, end, shape: { stacked, hasStart }, heading, style }) {
+  const cell = (content, layout, key) => (
+    <View key={key} role={heading && content ? 'columnheader' : 'cell'} style={[styles.cell, layout]}>
+      {content}
+    </View>
+  );
+
+  return (
+    <View role="row" style={[!stacked && styles.across, style]}>
+      {cell(name, [styles.name, !stacked && styles.nameBeside])}
+      <View style={[styles.across, stacked ? styles.figuresBelow : styles.figures]}>
+        {hasStart && cell(start, styles.start)}
+        {months.map((figures, month) => (
+          <View key={month} style={styles.month}>
+            {figures.map((figure, at) => cell(figure, at === 1 && hasStart ? styles.plan : styles.figure, at))}
+          </View>
+        ))}
+        {cell(end, styles.end)}
+      </View>
+    </View>
+  );
+}
+
+const ruled = { borderLeftColor: colors.hairline, borderLeftWidth: 1 };
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row' },
+  cell: { justifyContent: 'center' },
+  name: { paddingLeft: space.lg },
+  nameBeside: { flex: 1 },
+  figures: { flex: 3.8 },
+  figuresBelow: { flexGrow: 1 },
+  start: { paddingHorizontal: space.sm, width: 100 },
+  month: { ...ruled, flex: 1, flexDirection: 'row', gap: 6, paddingRight: space.sm },
+  figure: { flex: 1 },
+  plan: { flex: 1.2 },
+  end: { ...ruled, paddingRight: space.md, width: 100 },
+});

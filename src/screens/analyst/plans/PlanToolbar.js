@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { Segments } from '../../../components/Segments';
+import { useLayout } from '../../../hooks/useLayout';
+import { ExportDialog } from './ExportDialog';
+import { FillDialog } from './FillDialog';
+import { MonthPager } from './MonthPager';
+
+export function PlanToolbar({ skus, search, view, editor }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+  const measures = ['units', 'cases'].map((value) => ({ value, label: t(`measures.${value}`) }));
+
+  return (
+    <Row wrap justify="space-between">
+      <MonthPager view={view} />
+      <Chip label={t('plans.shortOnly')} chosen={view.shortOnly} onPress={() => view.showShortOnly(!view.shortOnly)} />
+      <Row style={styles.searchLine}>
+        <SearchField label={t('plans.search')} {...search} style={styles.grow} />
+        <Segments label={t('measures.label')} options={measures} value={view.measure} onChange={view.showMeasure} />
+      </Row>
+      <Row style={isPhone && styles.wide}>
+        <Button
+          small
+          icon="color-wand-outline"
+          label={t('plans.fill.open')}
+          disabled={view.page.isPast || skus.length === 0}
+          onPress={() => setDialog('fill')}
+          style={isPhone && styles.grow}
+        />
+        <Button
+          small
+          variant="secondary"
+          icon="download-outline"
+          label={t('actions.export')}
+          onPress={() => setDialog('export')}
+        />
+      </Row>
+      {dialog === 'fill' && <FillDialog skus={skus} page={view.page} editor={editor} onClose={close} />}
+      {dialog === 'export' && <ExportDialog view={view} editor={editor} onClose={close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchLine: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  grow: { flex: 1 },
+  wide: { width: '100%' },
+});

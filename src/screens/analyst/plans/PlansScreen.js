@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { useTroubles } from '../../../hooks/useCellEditor';
+import { usePlanEditor, usePlanGrid } from '../../../hooks/usePlans';
+import { PlanBoard } from './PlanBoard';
+import { SaveStatus } from './SaveStatus';
+import { TroubleBar } from './TroubleBar';
+
+export function PlansScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = usePlanGrid();
+  const editor = usePlanEditor();
+  const troubles = useTroubles(editor);
+
+  return (
+    <Screen
+      title={t('tabs.Plans')}
+      scroll={false}
+      actions={<SaveStatus editor={editor} />}
+      footer={query.data && troubles.length > 0 && <TroubleBar troubles={troubles} grid={query.data} editor={editor} />}
+    >
+      <Loaded query={query}>
+        {(grid) =>
+          grid.skus.length > 0 ? (
+            <PlanBoard grid={grid} editor={editor} />
+          ) : (
+            <EmptyState
+              icon="calendar-outline"
+              title={t('plans.empty.title')}
+              message={t('plans.empty.message')}
+              action={{ label: t('plans.empty.action'), onPress: () => navigation.navigate('Upload') }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
