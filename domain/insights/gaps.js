@@ -17,9 +17,12 @@ function outletsShort(sku, cell) {
 }
 
 /** Each SKU's widest gap: a distributor or chain where it has at most half the distribution that it has elsewhere. */
-export function findGaps({ skus, grids }) {
+export function findGaps({ skus, grids, missing }) {
+  // A distributor that owes reports only looks weak.
+  const late = new Set(missing.map(({ id }) => id));
+
   return skus.flatMap((sku, row) => {
-    const place = bestPlace(grids, row, (cell) => outletsShort(sku, cell));
+    const place = bestPlace(grids, row, (cell, id) => (late.has(id) ? 0 : outletsShort(sku, cell)));
     if (!place) return [];
     return {
       kind: 'gap',

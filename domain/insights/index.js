@@ -18,7 +18,13 @@ const byStake = (a, b) => (b.volume ?? 0) - (a.volume ?? 0) || b.qty - a.qty;
  */
 export function findInsights(figures) {
   const kinds = [findMoves(figures, 'loss'), findMoves(figures, 'gain'), findGaps(figures), findShortages(figures)];
-  const chosen = kinds.flatMap((findings) => findings.sort(byStake).slice(0, 1));
+  const chosen = [];
+  // A chain that drops a SKU is both a loss and a gap, and another gap says more than the same story twice.
+  const isNews = ({ sku, place }) => !chosen.some((told) => told.sku === sku && told.place?.id === place?.id);
+
+  for (const findings of kinds.filter(({ length }) => length > 0)) {
+    chosen.push(findings.sort(byStake).find((finding) => finding.kind !== 'gap' || isNews(finding)) ?? findings[0]);
+  }
   for (const finding of kinds.flat().sort(byStake)) {
     if (chosen.length === MOST_FINDINGS) break;
     if (!chosen.some(({ sku }) => sku === finding.sku)) chosen.push(finding);

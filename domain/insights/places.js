@@ -7,15 +7,16 @@ export const FEWEST_ACTIVE_OUTLETS = 10;
 export const FEWEST_OUTLETS = 3;
 
 /**
- * The distributor or chain whose heat grid cell for the SKU in `row` gets the highest `score` above zero, as that cell
- * with the place's `kind`, `id` and `name`; or null. The pool of smallest chains has no view to open, so is passed over.
+ * The distributor or chain whose heat grid cell for the SKU in `row` gets the highest `score(cell, id)` above zero, as
+ * that cell with the place's `kind`, `id` and `name`; or null. The pool of smallest chains has no view to open, so it
+ * is passed over.
  */
 export function bestPlace(grids, row, score) {
   let [best, highest] = [null, 0];
   for (const [kind, grid] of Object.entries(grids)) {
     grid.columns.forEach(({ id, name }, column) => {
       const cell = gridCell(grid, row, column);
-      const points = id !== null && cell.activeOutlets >= FEWEST_ACTIVE_OUTLETS ? score(cell) : 0;
+      const points = id !== null && cell.activeOutlets >= FEWEST_ACTIVE_OUTLETS ? score(cell, id) : 0;
       if (points > highest) [best, highest] = [{ kind, id, name, ...cell }, points];
     });
   }

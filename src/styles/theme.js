@@ -19,6 +19,7 @@ export const chartColors = {
   comparison: colors.outline,
   second: '#0D9488',
   marked: '#D97706',
+  markedSoft: '#F0B866',
 };
 
 /** A heat grid's fills from least to most, each with the name of a text colour that can be read on it. */

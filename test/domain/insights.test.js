@@ -4,7 +4,14 @@ import { findInsights } from '../../domain/insights/index.js';
 import { sum } from '../../domain/lists.js';
 
 /** One distributor's figures, with `active` outlets in each chain. A SKU's outlets, gains and losses are by chain too. */
-function figuresOf({ active = [100, 100, 300], products = {}, stock = [], chain = null, ids = ['A', 'B', 'C'] }) {
+function figuresOf({
+  active = [100, 100, 300],
+  products = {},
+  stock = [],
+  missing = [],
+  chain = null,
+  ids = ['A', 'B', 'C'],
+}) {
   const none = active.map(() => 0);
   const rows = Object.entries(products).map(([sku, product]) => ({
     ...{ sku, name: sku, outlets: active.map((count) => count / 2), gained: none, lost: none },
@@ -28,6 +35,7 @@ function figuresOf({ active = [100, 100, 300], products = {}, stock = [], chain 
     })),
     grids: { distributor: gridOf(['North'], (counts) => [sum(counts)]), chain: gridOf(ids, (counts) => counts) },
     stock,
+    missing,
   };
 }
 
@@ -61,6 +69,18 @@ test('a gap is worth the outlets that would bring it level with the rest', () =>
 
 test('a little below, or rare everywhere, is no gap', () => {
   assert.deepEqual(told({ products: { cola: { outlets: [60, 31, 180] }, tonic: { outlets: [8, 1, 24] } } }), []);
+});
+
+test('a place that owes reports is not called a gap', () => {
+  assert.deepEqual(told({ products: { cola: { outlets: [60, 10, 180] } }, missing: [{ id: 'B' }] }), []);
+});
+
+test('a dropped SKU is not told again as a gap while there is another', () => {
+  const products = { cola: { outlets: [60, 0, 180], lost: [0, 60, 0] }, tonic: { outlets: [0, 30, 90] } };
+  assert.deepEqual(told({ products }), [
+    ['loss', 'cola', 'B', 600],
+    ['gap', 'tonic', 'A', 300],
+  ]);
 });
 
 test('the pool of smallest chains is never named', () => {

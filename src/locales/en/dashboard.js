@@ -123,6 +123,7 @@ export const dashboard = {
   },
   places: {
     by: 'Break down by',
+    incomplete: 'Incomplete',
     note: '{{place}} has the widest reach: {{outlets, number}} of {{activeOutlets, number}} active outlets bought any SKU',
     noteOne: '{{product}} is in {{outlets, number}} of {{activeOutlets, number}} active outlets',
     cell: '{{product}} at {{place}}: {{percent}}, {{outlets, number}} of {{activeOutlets, number}} active outlets',

@@ -26,14 +26,18 @@ export function Headline({ figures }) {
   const { sellIn, distribution, buyingOutlets, skusPerOutlet } = figures.headline;
   const words = (key, values) => t(`dashboard.headline.${key}`, values);
 
-  // The earlier figure is given only where the change was worked out from the very figure on the card.
+  // The earlier figure is given only where whole periods are compared, so that it agrees with the charts.
+  const wholly = !figures.period.soFar && figures.notCompared.length === 0;
+
   function figureOf(value, { change, compared }, formatValue, formatChange = formatValue) {
     if (change === null) return { value: formatValue(value), changeNote: words('noComparison') };
     return {
       value: formatValue(value),
       change: <Change value={change} format={formatChange} />,
       changeNote:
-        compared.now === value ? words('from', { before: formatValue(compared.before) }) : words('likeForLike'),
+        wholly && compared.now === value
+          ? words('from', { before: formatValue(compared.before) })
+          : words('likeForLike'),
     };
   }
 

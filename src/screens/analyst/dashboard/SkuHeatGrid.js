@@ -39,7 +39,9 @@ export function SkuHeatGrid({ figures, kind, onNarrow }) {
         columns={grid.columns.map((place) => ({
           key: String(place.id),
           title: placeName(t, place),
-          detail: t('dashboard.outlets', { count: place.activeOutlets }),
+          detail: figures.missing.some(({ id }) => id === place.id)
+            ? t('dashboard.places.incomplete')
+            : t('dashboard.outlets', { count: place.activeOutlets }),
           onPress: opening(place),
         }))}
         rows={page.map((product, index) => ({

@@ -11,7 +11,7 @@ export function monthMarks(t, months, onNarrow) {
     marked: { from: months.findIndex(({ inPeriod }) => inPeriod), to: months.length - 1 },
     tags: months.map(({ soFar }) => soFar && t('dashboard.soFar')),
     notes: months.map(noteOf),
-    legend: owed ? [{ label: t('dashboard.months.incomplete'), color: chartColors.marked }] : [],
+    legend: owed ? [{ label: t('dashboard.months.incomplete'), color: chartColors.markedSoft }] : [],
     onPressMonth: (month) => onNarrow({ from: month, to: month }),
   };
 }
@@ -22,5 +22,5 @@ export const monthBars = (label, months, figure) => ({
   kind: 'bar',
   color: chartColors.main,
   values: months.map((month) => month[figure]),
-  colors: months.map(({ inPeriod, incomplete }) => chartColors[incomplete ? 'marked' : inPeriod ? 'main' : 'soft']),
+  colors: months.map(({ inPeriod, incomplete }) => chartColors[incomplete ? 'markedSoft' : inPeriod ? 'main' : 'soft']),
 });
