@@ -15,6 +15,7 @@ const BARE = {
   yAxisExtraHeight: 0,
   endSpacing: 0,
   disableScroll: true,
+  disablePress: true,
 };
 
 function barLayers({ values, color, colors: pointColors }, place, count, { scale, width, height, slot }) {
