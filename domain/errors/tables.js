@@ -16,7 +16,9 @@ export const tableErrors = {
   which_date_order: [409, 'The date {{value}} in row {{row}} can be read more than one way. Which is the date order?'],
   which_decimal: [409, 'The number {{value}} in row {{row}} can be read two ways. Which is the decimal mark?'],
 
-  row_misshapen: [400, 'The row has more cells than there are headings. A name may hold an unquoted separator.'],
+  row_too_short: [400, 'The row has fewer cells than the others, so they may be under the wrong headings.'],
+  row_is_note: [400, 'The row has a single cell, so it looks like a note.'],
+  row_too_wide: [400, 'The row has more cells than there are headings. A name may hold an unquoted separator.'],
   cell_empty: [400, '{{heading}} is empty.'],
   cell_not_date: [400, '{{heading}}: "{{value}}" is not a date as this file writes them.'],
   cell_not_number: [400, '{{heading}}: "{{value}}" is not a number as this file writes them.'],
@@ -24,6 +26,7 @@ export const tableErrors = {
   cell_not_pack: [400, '{{heading}}: "{{value}}" is not a number of units in a case.'],
   cell_not_coordinate: [400, '{{heading}}: "{{value}}" is not a coordinate in degrees.'],
   cell_not_status: [400, '{{heading}}: "{{value}}" is neither active nor closed.'],
+  cell_not_measure: [400, '{{heading}}: "{{value}}" is neither units nor cases.'],
   cell_rounded: [400, '{{heading}}: a spreadsheet has rounded "{{value}}". Save that column as text.'],
   cell_formula_error: [400, '{{heading}}: "{{value}}" is a spreadsheet error.'],
   cell_too_long: [400, '{{heading}}: "{{value}}" is too long.'],

@@ -48,7 +48,11 @@ const codeChoice = z
   })
   .refine(({ action, productId }) => action !== 'match' || productId, problem('required', {}, ['productId']));
 
-export const reportCodes = z.object({ id, codes: z.array(codeChoice).max(5000) });
+export const reportCodes = z.object({
+  id,
+  codes: z.array(codeChoice).max(5000).default([]),
+  rest: z.enum(['add', 'ignore']).nullish(),
+});
 
 export const publishChoices = z.object({
   id,

@@ -53,8 +53,14 @@ function readPrice(number) {
 }
 
 function readCoordinate(cell, { largest }) {
-  const degrees = Number(String(cell).replace(',', '.').replace('−', '-').replace('°', ''));
-  return Math.abs(degrees) <= largest ? degrees : fault('cell_not_coordinate');
+  const degrees = numberReadings(String(cell).replace(',', '.').replace('°', ''))['.'];
+  return degrees !== null && Math.abs(degrees) <= largest ? degrees : fault('cell_not_coordinate');
+}
+
+function readMeasure(cell) {
+  const { meanings } = understand(String(cell));
+  if (meanings.includes('case')) return 'cases';
+  return meanings.includes('unit') ? 'units' : fault('cell_not_measure');
 }
 
 function readStatus(cell, { heading }) {
@@ -76,6 +82,7 @@ export const CELL_TYPES = {
   code: { read: readCode, isTypical: (text) => /^\S*\d\S*$/.test(text) },
   barcode: { read: readBarcode, isTypical: (digits) => digits.length >= 11 },
   status: { read: readStatus },
+  measure: { read: readMeasure },
   coordinate: { read: readCoordinate, isFigure: true },
   date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: (date) => date },
   quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },

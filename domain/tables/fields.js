@@ -2,7 +2,7 @@
  * The fields that imports are made of. Each has:
  * - `title`: its heading in templates and messages;
  * - `type`: how its cells are read (cells.js), with `longest` for text and `largest` for coordinates;
- * - `headings`: patterns of meanings (vocabulary.js), the best first;
+ * - `headings`: patterns of meanings (vocabulary.js), the best first, with `exact` if no other word may stand by;
  * - `vague`: patterns that count only when every word of the heading is known and the values suit the field.
  */
 export const FIELDS = {
@@ -45,6 +45,12 @@ export const FIELDS = {
     ],
     vague: ['pack sold', 'volume', 'sold'],
   },
+  measure: {
+    title: 'Unit of measure',
+    type: 'measure',
+    headings: ['measure unit? qty? sold?'],
+    vague: ['unit qty? sold?'],
+  },
   unitsPerCase: {
     title: 'Units per case',
     type: 'pack',
@@ -54,7 +60,13 @@ export const FIELDS = {
   price: {
     title: 'Unit price',
     type: 'price',
-    headings: ['price unit per? sold? currency? state?', 'price item? sold? currency?'],
+    // An unknown word could be the one that makes it a cost or a line's total.
+    exact: true,
+    headings: [
+      'price unit per? sold? currency? retail?',
+      'price item? sold? currency? retail?',
+      'retail unit per? currency? state?',
+    ],
   },
 };
 

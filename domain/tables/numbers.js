@@ -2,15 +2,15 @@ const LONGEST_NUMBER = 40;
 
 // Groups of two are India's: 1,25,000.
 const SPELLINGS = {
-  '.': /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?$/,
-  ',': /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?$/,
+  '.': /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?(e[+-]\d\d?)?$/i,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?(e[+-]\d\d?)?$/i,
 };
 const NEGATIVE = /^\((.*)\)$|^-(.*)$|^(.*)-$/;
 const CURRENCY = /[A-Z]{0,2}\p{Sc}|^[a-z]{3}(?![a-z])|(?<![a-z])[a-z]{3}$|zł|kč|kr\.?|руб\.?|грн\.?/giu;
 
 function readWith(mark, digits, sign) {
-  const [, whole, fraction = ''] = (/\d/.test(digits) && SPELLINGS[mark].exec(digits)) || [];
-  return whole === undefined ? null : sign * Number(`0${whole.replace(/\D/g, '')}.${fraction}`) + 0;
+  const [, whole, fraction = '', exponent = ''] = (/^[.,]?\d/.test(digits) && SPELLINGS[mark].exec(digits)) || [];
+  return whole === undefined ? null : sign * Number(`0${whole.replace(/\D/g, '')}.${fraction}${exponent}`) + 0;
 }
 
 /** The number that a cell means with each decimal mark, as `{'.': …, ',': …}`, with null where it means none. */

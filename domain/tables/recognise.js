@@ -23,7 +23,7 @@ const countsRows = ({ heading, cells }) =>
 
 function score(field, column, isRequired) {
   const understood = understand(column.heading);
-  const clear = rankIn(field.headings, understood);
+  const clear = field.exact && understood.unknownWords > 0 ? -1 : rankIn(field.headings, understood);
   const vague = understood.unknownWords > 0 ? -1 : rankIn(field.vague, understood);
   if ((clear < 0 && vague < 0) || countsRows(column)) return 0;
 
@@ -60,7 +60,7 @@ export function recogniseColumns({ fields, required }, columns, settled = {}) {
       columns.map((column) => ({ name, column, points: score(field, column, required.flat().includes(name)) })),
     )
     .filter(({ points }) => points > 0)
-    .sort((a, b) => b.points - a.points);
+    .sort((a, b) => b.points - a.points || a.column.heading.localeCompare(b.column.heading, 'en'));
   for (const { name, column } of candidates) {
     if (!(name in chosen) && isFree(column)) chosen[name] = column.heading;
   }

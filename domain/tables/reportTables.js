@@ -6,7 +6,7 @@ const PRODUCT = ['sku', 'barcode', 'productName'];
 /** What each kind of report holds. A file, and each of its rows, needs one field of every `required` group. */
 export const REPORT_TABLES = {
   sales: {
-    fields: pickFields('date', ...OUTLET, 'address', 'chain', ...PRODUCT, 'unitsPerCase', 'price', 'qty'),
+    fields: pickFields('date', ...OUTLET, 'address', 'chain', ...PRODUCT, 'unitsPerCase', 'price', 'qty', 'measure'),
     required: [['date'], OUTLET, PRODUCT, ['qty']],
   },
   stock: {
@@ -17,6 +17,7 @@ export const REPORT_TABLES = {
         headings: ['stock qty? unit? total?', 'stock case qty?', 'qty unit? total?', 'unit total?', 'case qty?'],
         vague: ['volume'],
       },
+      measure: FIELDS.measure,
     },
     required: [PRODUCT, ['qty']],
   },

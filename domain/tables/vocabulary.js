@@ -4,10 +4,10 @@
 export const WORDS = {
   date: 'date dated day dt datetime timestamp datum tag fecha dia jour data giorno dzień дата день',
   period: 'month period week monat zeitraum mes periodo mois période mese maand miesiąc okres месяц период місяць',
-  document: `invoice inv order document doc transaction txn trans delivery posting billing ship shipment report
+  document: `invoice inv order ordered document doc transaction txn trans delivery posting billing ship shipment report
     rechnung rechnungs beleg liefer buchungs factura pedido albarán facture commande livraison fattura documento
     factuur faktury dokumentu dostawy документа отгрузки накладной заказа`,
-  sold: `sold sale sales selling sellout delivered shipped invoiced billed ordered verkauf verkaufs verkauft verkaufte
+  sold: `sold sale sales selling sellout delivered shipped invoiced billed verkauf verkaufs verkauft verkaufte
     absatz venta ventas vendida vendidas vendidos vente ventes vendue vendues vendita venduta venda vendas verkocht
     sprzedaż sprzedaży sprzedana продажи продаж продано продажу`,
   stock: `stock stocks inventory onhand soh balance available closing bestand lagerbestand existencias inventario
@@ -31,14 +31,17 @@ export const WORDS = {
     descrição naam omschrijving nazwa opis наименование название назва найменування`,
   qty: `qty quantity quantities count menge anzahl stückzahl cantidad cant quantité qté quantità qta quantidade qtd qtde
     aantal ilość liczba количество кількість`,
-  unit: `unit units pcs pc piece pieces each eaches ea bottle bottles cans stück stk einzel einheiten flaschen unidad
-    unidades uds piezas unitario unité unités unitaire pezzi stuks szt sztuk sztuki jednostkowa jedn шт штук ед`,
-  case: `case cases cs box boxes carton cartons ctn ctns crate crates karton kartons kiste kisten caja cajas caisse
+  unit: `unit units pcs pc piece pieces each eaches ea bottle bottles btl can cans st un ud pz stück stk einzel einheiten flaschen unidad
+    unidades uds piezas unitario unité unités unitaire pezzi stuks szt sztuk sztuki jednostka jednostkowa jedn
+    шт штук ед единица`,
+  case: `case cases cs box boxes carton cartons ctn ctns crate crates karton kartons kiste kisten kt krt caja cajas caisse
     caisses colis cartoni colli caixa caixas dozen kartony kartonów kartonie коробки коробок коробке ящиков`,
   pack: 'pack packs packing vpe gebinde pcb colisage embalaje opakowanie opakowaniu упаковка упаковке',
+  measure: 'uom measure einheit mengeneinheit me um medida mesure misura eenheid jm miary изм измерения',
   size: 'size größe',
   per: 'per pro je por par za за',
-  price: 'price retail rrp preis precio pvp prix prezzo preço prijs cena цена ціна',
+  retail: 'retail wholesale',
+  price: 'price rrp preis precio pvp prix prezzo preço prijs cena цена ціна',
   currency: 'usd eur gbp pln rub uah mxn brl chf dollars euro euros zł руб грн',
   volume: 'volume amount volumen объем',
   status: 'status estado statut stato situação статус',

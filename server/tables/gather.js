@@ -1,13 +1,8 @@
 import { Problem } from '../../domain/errors/index.js';
 import { LIMITS } from '../../domain/limits.js';
-import { CELL_TYPES } from '../../domain/tables/cells.js';
 import { withoutTime } from '../../domain/tables/dates.js';
 import { checkWidth, isFilled, trimCell } from './layout.js';
-
-const TOTAL =
-  '(grand |sub-? ?|sous-)?total(s|e|es)?( g[eé]n[eé]ral)?|sum|(gesamt|zwischen)?summe|gesamt(ergebnis)?|totaal|razem|suma|ogółem|итого?|всего|разом|всього';
-const IS_TOTAL = new RegExp(`^(${TOTAL}) ?:?$`, 'i');
-const MENTIONS_TOTAL = new RegExp(`^(${TOTAL})[ :]|(^| )(${TOTAL}):?$`, 'i');
+import { shapeTest, totalsTest } from './shapes.js';
 
 function createIntegerList() {
   let items = new Int32Array(1024);
@@ -43,20 +38,9 @@ function createColumn(field) {
   };
 }
 
-/** A totals row has a label and figures, and nothing else. A sale to a filling station named Total has more. */
-function totalsTest(fields, required) {
-  const indexOf = (name) => fields.find((field) => field.name === name)?.index;
-  const groups = required.map((group) => group.map(indexOf).filter((index) => index !== undefined));
-  const texts = fields.filter((field) => !CELL_TYPES[field.type].isFigure).map((field) => field.index);
-  return (cells) => {
-    const isComplete = groups.every((group) => group.some((index) => isFilled(cells[index])));
-    const isLabel = (cell) => (isComplete ? IS_TOTAL : MENTIONS_TOTAL).test(trimCell(cell));
-    return texts.every((index) => !isFilled(cells[index]) || isLabel(cells[index])) && cells.some(isLabel);
-  };
-}
-
 /** Reads the rows under a layout's headings into one column for each field, leaving out those that hold no record. */
-export async function gatherRows({ sheet, headingRow, columns, chosen }, table, onProgress) {
+export async function gatherRows(layout, table, onProgress) {
+  const { sheet, headingRow, columns, chosen } = layout;
   const fields = Object.keys(table.fields)
     .filter((name) => chosen[name])
     .map((name) => {
@@ -66,9 +50,10 @@ export async function gatherRows({ sheet, headingRow, columns, chosen }, table, 
     });
   const gathered = fields.map(createColumn);
   const rowNumbers = createIntegerList();
-  const misshapen = new Set();
+  const misshapen = new Map();
   const totalsRows = [];
   const isTotals = totalsTest(fields, table.required);
+  const faultOfShape = shapeTest(layout);
   const repeatsHeadings = (cells) => fields.every(({ index }) => trimCell(cells[index]) === headingRow.cells[index]);
   const tooManyRows = () => new Problem('too_many_rows', { limit: LIMITS.tableRows });
 
@@ -83,8 +68,8 @@ export async function gatherRows({ sheet, headingRow, columns, chosen }, table, 
     }
     const count = rowNumbers.push(number);
     if (count > LIMITS.tableRows) throw tooManyRows();
-    const overflows = cells.length > columns.length && cells.slice(headingRow.cells.length).some(isFilled);
-    if (overflows && sheet.cellsCanShift) misshapen.add(count - 1);
+    const fault = faultOfShape(cells);
+    if (fault) misshapen.set(count - 1, fault);
     for (let at = 0; at < fields.length; at += 1) gathered[at].add(trimCell(cells[fields[at].index]));
   }
 

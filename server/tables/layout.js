@@ -1,8 +1,7 @@
 import { Problem } from '../../domain/errors/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { nameKey, tidyName } from '../../domain/names.js';
-import { understand, unitOf } from '../../domain/tables/headings.js';
-import { recogniseColumns } from '../../domain/tables/recognise.js';
+import { chooseColumns } from '../../domain/tables/columns.js';
 
 const SAMPLE_ROWS = 250;
 const ROWS_ABOVE_HEADINGS = 50;
@@ -56,43 +55,6 @@ function nameColumns(headingCells, body) {
   });
 }
 
-/** `wanted` as this file spells its headings, without the fields whose heading it lacks. */
-function locate(wanted, table, columns) {
-  const find = (heading) => columns.find((column) => nameKey(column.heading) === nameKey(heading))?.heading;
-  return Object.fromEntries(
-    Object.entries(wanted)
-      .map(([field, heading]) => [field, heading ? find(heading) : null])
-      .filter(([field, heading]) => field in table.fields && heading !== undefined),
-  );
-}
-
-function chooseColumns({ table, given, remembered }, columns) {
-  const stated = locate(given.columns ?? {}, table, columns);
-  const recalled = locate(remembered.columns ?? {}, table, columns);
-  const isSameLayout =
-    Boolean(remembered.columns) && Object.keys(remembered.columns).every((field) => field in recalled);
-  const stillApplies = ([, heading]) => (heading ? !Object.values(stated).includes(heading) : isSameLayout);
-  const settled = { ...Object.fromEntries(Object.entries(recalled).filter(stillApplies)), ...stated };
-  const chosen = recogniseColumns(table, columns, settled);
-
-  const notFound = Object.keys(given.columns ?? {}).filter((field) => field in table.fields && !(field in stated));
-  for (const field of notFound) delete chosen[field];
-  const unfilled = table.required.filter((group) => !group.some((field) => chosen[field] || notFound.includes(field)));
-
-  const usualUnit = chosen.qty && ((chosen.qty === recalled.qty && remembered.unit) || unitOf(chosen.qty));
-  const unit = given.unit ?? usualUnit ?? null;
-  // Beside a quantity in cases, a plain "Price" may well be a case's.
-  const isUnitPrice = () => 'price' in settled || understand(chosen.price).meanings.includes('unit');
-  if (unit === 'cases' && chosen.price && !isUnitPrice()) delete chosen.price;
-
-  return {
-    chosen,
-    unit,
-    missing: [...notFound.map((field) => [field]), ...unfilled],
-    isRemembered: isSameLayout && Object.keys(chosen).every((field) => chosen[field] === (recalled[field] ?? null)),
-  };
-}
-
 /** Looks at the top of a sheet for its headings and the field that each holds. Null if the sheet is blank. */
 export async function findLayout(sheet, request) {
   const rows = await firstRows(sheet);
@@ -101,5 +63,5 @@ export async function findLayout(sheet, request) {
   const body = rows.filter((row) => row.number > headingRow.number);
   const columns = nameColumns(headingRow.cells, body);
   const hasHeadings = headingRow.known > 0 || !headingRow.cells.some((cell) => /^[\d\s.,/-]+$/.test(cell));
-  return { sheet, headingRow, hasHeadings, hasRows: body.length > 0, columns, ...chooseColumns(request, columns) };
+  return { sheet, headingRow, hasHeadings, body, columns, ...chooseColumns(request, columns) };
 }

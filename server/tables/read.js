@@ -30,7 +30,7 @@ async function chooseSheet(sheets, request) {
   const layouts = [];
   for (const sheet of sheets.filter(({ name, isHidden }) => (wanted ? name === wanted : !isHidden))) {
     const layout = await findLayout(sheet, request);
-    if (layout?.hasRows) layouts.push(layout);
+    if (layout?.body.length > 0) layouts.push(layout);
   }
   if (layouts.length === 0) throw new Problem('table_empty');
   const complete = layouts.filter((layout) => layout.missing.length === 0);
@@ -105,7 +105,8 @@ export async function readTable({ path, table, given = {}, remembered = {}, onPr
 }
 
 /** What to pass as `remembered` for the sender's next file. A setting that this one had no use for is kept. */
-export function formatToRemember({ format, sheets }, remembered) {
+export function formatToRemember({ format, sheets, headings }, remembered) {
   const used = Object.entries(format).filter(([, value]) => value !== null);
-  return { ...remembered, ...Object.fromEntries(used), ...(format.sheet && { sheets }) };
+  const seen = { headings: headings.map(({ heading }) => heading), ...(format.sheet && { sheets }) };
+  return { ...remembered, ...Object.fromEntries(used), ...seen };
 }

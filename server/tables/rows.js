@@ -23,7 +23,7 @@ export function cellFault({ columns }, name, index, code) {
 
 /** `{code, details}` for the first thing that is wrong with a faulty row. */
 export function faultAt(rows, index) {
-  if (rows.misshapen.has(index)) return { code: 'row_misshapen', details: {} };
+  if (rows.misshapen.has(index)) return { code: rows.misshapen.get(index), details: {} };
   for (const name in rows.columns) {
     const { faults, places } = rows.columns[name];
     if (faults.has(places[index])) return cellFault(rows, name, index, faults.get(places[index]));

@@ -39,7 +39,7 @@ function markFaulty({ rowNumbers, columns, required, misshapen }) {
   const mark = (isFaulty) => {
     for (let index = 0; index < faulty.length; index += 1) if (isFaulty(index)) faulty[index] = 1;
   };
-  for (const index of misshapen) faulty[index] = 1;
+  for (const index of misshapen.keys()) faulty[index] = 1;
   for (const { faults, places } of Object.values(columns)) {
     if (faults.size > 0) mark((index) => faults.has(places[index]));
   }

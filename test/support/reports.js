@@ -20,3 +20,25 @@ export async function publishCsv(analyst, distributorId, text, { kind, name, for
   assert.equal(report.state, 'published', report.message);
   return report;
 }
+
+/** A new supplier with one file distributor, and the calls above bound to them. */
+export async function addReporter(server) {
+  const { analyst } = await server.addSupplier();
+  const { id: distributorId } = await analyst.post('/distributors', { name: 'Wholesale' });
+  return {
+    analyst,
+    distributorId,
+    upload: (file, options) => uploadReport(analyst, distributorId, file, options),
+    publish: (file, options) => publishCsv(analyst, distributorId, file, options),
+    undo: ({ id }) => analyst.post(`/reports/${id}/undo`),
+    attemptToPublish: ({ id }, choices) => analyst.attempt.post(`/reports/${id}/publish`, choices),
+    async change({ id }, part, answer) {
+      await analyst.put(`/reports/${id}/${part}`, answer);
+      return settled(analyst, id);
+    },
+    async finish({ id }, choices) {
+      await analyst.post(`/reports/${id}/publish`, choices);
+      return settled(analyst, id);
+    },
+  };
+}

@@ -13,6 +13,7 @@ CREATE TABLE reports (
   bad_rows_key TEXT, -- the download of the rows that publishing skipped
   answers TEXT NOT NULL DEFAULT '{}', -- JSON: what the user has said of its format
   code_choices TEXT NOT NULL DEFAULT '[]', -- JSON: what the user has decided about unknown item codes
+  other_codes TEXT CHECK (other_codes IN ('add', 'ignore')), -- and about all the others
   findings TEXT, -- JSON: its headings, sheets and format
   problem TEXT, -- JSON: the question that it waits on, or why it failed
   preview TEXT, -- JSON: as it was when published
@@ -22,6 +23,7 @@ CREATE TABLE reports (
   from_day TEXT, -- before publishing, set only if the user chose the range
   to_day TEXT,
   overlap TEXT CHECK (overlap IN ('replace', 'add')),
+  names_chains INTEGER NOT NULL DEFAULT 0 CHECK (names_chains IN (0, 1)),
   publish_order INTEGER, -- among its distributor's reports
   uploaded_by TEXT NOT NULL REFERENCES people,
   uploaded_at TEXT NOT NULL,
@@ -32,6 +34,8 @@ CREATE TABLE reports (
   FOREIGN KEY (org_id, distributor_id) REFERENCES file_distributors
 ) STRICT;
 CREATE INDEX reports_by_distributor ON reports (org_id, distributor_id, state);
+CREATE INDEX reports_with_chains ON reports (org_id, distributor_id, kind, publish_order DESC) WHERE names_chains;
+CREATE INDEX unfinished_reports ON reports (state) WHERE state IN ('reading', 'publishing');
 
 -- Outlet and product numbers are those of the report's organisation.
 CREATE TABLE report_sales (

@@ -14,7 +14,7 @@ function resolveItems(db, report, items, products) {
   const byId = indexBy(products, (product) => product.id);
   const choices = indexBy(report.codeChoices, (choice) => nameKey(choice.code));
 
-  function asChosen({ action = null, productId } = {}) {
+  function asChosen({ action = report.otherCodes, productId } = {}) {
     const product = action === 'match' ? byId.get(productId) : undefined;
     const isGone = action === 'match' && !product;
     return { isUnknown: true, action: isGone ? null : action, product, isIgnored: action === 'ignore' };
@@ -61,7 +61,6 @@ export function assess({ db, now, actor }, report, contents) {
   for (const date of dates) date.day = later(date.fromDay, range.fromDay);
   const known = matchOutlets(contents.outlets, queries.listOutlets(db, report));
   const outlets = contents.outlets.map((named, at) => ({ named, known: known[at], isKept: false, firstDay: null }));
-  const inCases = report.findings.format.unit === 'cases';
 
   /** A readable row's units, or the code of what stands in its way. */
   function judge(index) {
@@ -70,6 +69,7 @@ export function assess({ db, now, actor }, report, contents) {
     if (date && (date.toDay < range.fromDay || date.fromDay > range.toDay)) return 'row_outside_range';
     if (report.kind === 'outlets') return 0;
     const { product, unitsPerCase } = items[itemAt[index]];
+    const inCases = (valueAt(rows, 'measure', index) ?? report.findings.format.unit) === 'cases';
     const pack = inCases ? (valueAt(rows, 'unitsPerCase', index) ?? product?.unitsPerCase ?? unitsPerCase) : 1;
     return toUnits(valueAt(rows, 'qty', index), pack);
   }

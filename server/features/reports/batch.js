@@ -51,7 +51,7 @@ export function outletDetails({ outletCode, outletName, address, lat, lng }) {
 
 function writeOutlets(ctx, { report, outlets }, onProgress) {
   const { db } = ctx;
-  const { number, distributorId, kind } = report;
+  const { number, distributorId } = report;
   const earlierChains = new Set(queries.listChainIds(db, report));
   const chainIds = new Map([[null, null]]);
 
@@ -69,7 +69,7 @@ function writeOutlets(ctx, { report, outlets }, onProgress) {
     const stored = known ?? addOutlet(ctx, { ...outletDetails(named), chainId, distributorId, origin: 'report' });
     if (!known) queries.noteAddition(db, report, 'outlets', stored.id);
     outlet.number = stored.number;
-    const closed = kind === 'outlets' ? Number(named.status === 'closed') : null;
+    const closed = named.status && Number(named.status === 'closed');
     queries.insertNamedOutlet(db, { number, outlet: stored.number, firstDay, closed, chainId });
   }
   const named = outlets.filter((outlet) => outlet.isKept);

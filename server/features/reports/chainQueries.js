@@ -5,8 +5,9 @@ const REPORTED_CHAIN = `(
   SELECT chains.id FROM reports r
   CROSS JOIN report_outlets said ON said.report_number = r.number AND said.outlet_number = outlets.number
   CROSS JOIN chains ON chains.org_id = r.org_id AND chains.id = iif(r.state = 'published', said.chain_id, said.chain_by_hand)
-  WHERE r.org_id = :orgId AND r.distributor_id = :distributorId
-  ORDER BY r.kind = 'outlets' DESC, r.publish_order DESC LIMIT 1)`;
+  WHERE r.org_id = :orgId AND r.distributor_id = :distributorId AND r.names_chains
+  ORDER BY r.kind, r.publish_order DESC -- 'outlets' sorts before 'sales'
+  LIMIT 1)`;
 
 const GIVEN_A_CHAIN = `named.report_number = :number AND named.chain_id IS NOT NULL
   AND outlets.org_id = :orgId AND outlets.number = named.outlet_number`;

@@ -4,12 +4,14 @@ import { expectedProblem } from '../../faults.js';
 import { task } from '../../workers/pools.js';
 import { purgeBatch } from './purge.js';
 import * as queries from './queries.js';
+import { withdrawReport } from './undoing.js';
 
 const READ = task(import.meta.url, './reading.js', 'readReport');
 const PUBLISH = task(import.meta.url, './publishing.js', 'publishRows');
 const PREVIEW = task(import.meta.url, './preview.js', 'previewReport');
 const BAD_ROWS = task(import.meta.url, './reading.js', 'listBadRows');
-// Above this, a look at a report would hold up the thread that answers everyone's dashboards.
+const UNDO = task(import.meta.url, './undoing.js', 'withdrawReport');
+// Above this, work on a report would hold up the threads that answer everyone else.
 const SMALL_REPORT_ROWS = 20_000;
 
 const progress = new Map();
@@ -17,13 +19,16 @@ const publishingTurns = new Map();
 
 export const progressOf = (report) => progress.get(report.id) ?? 0;
 
-function look(ctx, target, report) {
-  const isSmall = report.rowCount + report.badRowCount <= SMALL_REPORT_ROWS;
-  return isSmall ? ctx.workers.read(ctx, target, report) : ctx.workers.job(ctx, target, report);
-}
+const isSmall = (report) => report.rowCount + report.badRowCount <= SMALL_REPORT_ROWS;
+
+const look = (ctx, target, report) =>
+  isSmall(report) ? ctx.workers.read(ctx, target, report) : ctx.workers.job(ctx, target, report);
 
 export const previewOf = (ctx, report) => look(ctx, PREVIEW, report);
 export const badRowsOf = (ctx, report) => look(ctx, BAD_ROWS, report);
+
+export const undo = (ctx, report) =>
+  isSmall(report) || !report.namesChains ? withdrawReport(ctx, report) : ctx.workers.job(ctx, UNDO, report);
 
 async function giveUp({ db }, report, problem) {
   await purgeBatch(db, report);

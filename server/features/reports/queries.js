@@ -82,21 +82,29 @@ export const markPublishing = (db, { number }) =>
 export const markPublished = (db, report, { preview, ...outcome }) =>
   db.run(
     `UPDATE reports SET state = 'published', from_day = :fromDay, to_day = :toDay, overlap = :overlap, preview = :preview,
-       rows_key = NULL, bad_rows_key = :badRowsKey, published_at = :publishedAt,
+       rows_key = NULL, bad_rows_key = :badRowsKey, published_at = :publishedAt, names_chains = :chains > 0,
        publish_order = (SELECT coalesce(max(publish_order), 0) + 1 FROM reports
                         WHERE org_id = :orgId AND distributor_id = :distributorId)
      WHERE number = :number`,
-    { ...report, ...outcome, preview: JSON.stringify(preview) },
+    { ...report, ...outcome, chains: preview.chains, preview: JSON.stringify(preview) },
   );
 
 export const markUndone = (db, params) =>
-  db.run(`UPDATE reports SET state = 'undone', undone_by = :personId, undone_at = :at WHERE number = :number`, params);
+  db.run(
+    `UPDATE reports SET state = 'undone', undone_by = :personId, undone_at = :at
+     WHERE number = :number AND state = 'published'`,
+    params,
+  );
 
 export const saveRange = (db, params) =>
   db.run('UPDATE reports SET from_day = :fromDay, to_day = :toDay WHERE number = :number', params);
 
-export const saveCodeChoices = (db, { number }, choices) =>
-  db.run('UPDATE reports SET code_choices = :json WHERE number = :number', { number, json: JSON.stringify(choices) });
+export const saveCodeChoices = (db, { number }, choices, rest) =>
+  db.run('UPDATE reports SET code_choices = :json, other_codes = :rest WHERE number = :number', {
+    number,
+    rest,
+    json: JSON.stringify(choices),
+  });
 
 export function findFormat(db, report) {
   const sql =

@@ -27,7 +27,7 @@ export const endpoints = [
     handle: service.publishReport,
     transaction: false,
   },
-  { route: 'POST /reports/:id/undo', schema: byId, handle: service.undoReport },
+  { route: 'POST /reports/:id/undo', schema: byId, handle: service.undoReport, transaction: false },
   { route: 'GET /reports/:id/file', schema: byId, handle: service.downloadOriginal },
   { route: 'GET /reports/:id/bad-rows', schema: byId, handle: service.downloadBadRows, transaction: false },
   {

@@ -4,8 +4,7 @@ import { found, Problem } from '../../../domain/errors/index.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { Download } from '../../http/download.js';
-import { applyReportedChains, listMovedByUndoing } from './chainQueries.js';
-import { badRowsOf, previewOf, progressOf, startPublishing, startReading } from './jobs.js';
+import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
 
@@ -110,13 +109,13 @@ export function changeRange(ctx, { id, fromDay, toDay }) {
   return { id };
 }
 
-export function chooseCodes(ctx, { id, codes }) {
+export function chooseCodes(ctx, { id, codes, rest }) {
   const report = readyReport(ctx, id);
   const productIds = new Set(queries.listProducts(ctx.db, report).map((product) => product.id));
   for (const { action, productId } of codes) if (action === 'match') found(productIds.has(productId));
   const choices = indexBy([...report.codeChoices, ...codes], (choice) => nameKey(choice.code));
   const decided = [...choices.values()].filter((choice) => choice.action);
-  queries.saveCodeChoices(ctx.db, report, decided);
+  queries.saveCodeChoices(ctx.db, report, decided, rest === undefined ? report.otherCodes : rest);
   return { id };
 }
 
@@ -131,12 +130,8 @@ export async function publishReport(ctx, { id, ...choices }) {
   return { id };
 }
 
-export function undoReport(ctx, { id }) {
-  const { db, actor, now } = ctx;
-  const report = reportIn(ctx, id, ['published'], 'report_not_published');
-  const moved = listMovedByUndoing(db, report);
-  queries.markUndone(db, { number: report.number, personId: actor.personId, at: now.toISOString() });
-  applyReportedChains(ctx, report, moved);
+export async function undoReport(ctx, { id }) {
+  await undo(ctx, ownReport(ctx, id));
   return { id };
 }
 

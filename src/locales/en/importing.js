@@ -36,6 +36,7 @@ export const importing = {
     unitsPerCase: 'Units per case',
     price: 'Price',
     qty: 'Quantity',
+    measure: 'Unit of measure',
   },
   columns: {
     main: 'Are these the right columns?',

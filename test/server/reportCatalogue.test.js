@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { REPORT_KINDS } from '../../domain/schemas/reports.js';
+import { REPORT_TABLES } from '../../domain/tables/reportTables.js';
+import { assertRefused } from '../support/client.js';
+import { addReporter } from '../support/reports.js';
+import { startServer } from '../support/server.js';
+
+const server = await startServer({ now: '2024-05-10T12:00:00Z' });
+after(() => server.stop());
+
+const MARCH = `Date,Outlet code,SKU,Barcode,Product name,Pack,Price,Qty
+2024-03-01,S1,A1,012345678905,Cola 330 ml,24,1.15,6
+2024-03-31,S2,B2,,Lemon Soda 1 l,,,4`;
+
+async function withMarch() {
+  const reporter = await addReporter(server);
+  await reporter.publish(MARCH);
+  return reporter;
+}
+
+const outletsOf = ({ distributorId }) =>
+  server.db.all(
+    `SELECT o.name, c.name AS chain FROM outlets o LEFT JOIN chains c ON c.org_id = o.org_id AND c.id = o.chain_id
+     WHERE o.distributor_id = :distributorId ORDER BY o.number`,
+    { distributorId },
+  );
+
+test('added products take what the file gives, and no more', async () => {
+  const { products } = await (await withMarch()).analyst.get('/products');
+  assert.deepEqual(
+    products.map(({ sku, name, barcode, price, unitsPerCase }) => [sku, name, barcode, price, unitsPerCase]),
+    [
+      ['A1', 'Cola 330 ml', '012345678905', 115, 24],
+      ['B2', 'Lemon Soda 1 l', '', null, null],
+    ],
+  );
+});
+
+test('a barcode matches without its leading zero, and 4E+12 is a bad row', async () => {
+  const { upload } = await withMarch();
+  const { qty, preview } = await upload('Date,Outlet code,EAN,Qty\n2024-04-01,S1,12345678905,3\n2024-04-01,S1,4E+12,1');
+  assert.deepEqual([qty, preview.unknownCount, preview.badRowCauses], [3, 0, [{ code: 'cell_rounded', count: 1 }]]);
+});
+
+test('unknown codes are matched, added or ignored, and are known the next time', async () => {
+  const { analyst, upload, change, attemptToPublish, finish } = await withMarch();
+  const file = (day) =>
+    ['Date,Outlet code,Item no,Description,Qty', '900,LEM. SODA 1L,5', '901,Tonic,7', '902,Rival beer,100']
+      .map((line, index) => (index > 0 ? `${day},S1,${line}` : line))
+      .join('\n');
+  const report = await upload(file('2024-04-01'));
+  await assertRefused(attemptToPublish(report), 409, 'unknown_products');
+  const suggested = report.preview.unknownCodes.map(({ suggestions }) => suggestions);
+  assert.deepEqual(
+    suggested.map((products) => products.map(({ sku }) => sku)),
+    [['B2'], [], []],
+  );
+
+  const match = { code: '900', action: 'match', productId: suggested[0][0].id };
+  await assertRefused(
+    analyst.attempt.put(`/reports/${report.id}/codes`, { codes: [{ ...match, productId: 'x' }] }),
+    404,
+    'not_found',
+  );
+  await change(report, 'codes', { codes: [match], rest: 'ignore' });
+  await change(report, 'codes', { codes: [{ code: '901', action: 'add' }] });
+  await finish(report);
+  assert.deepEqual(
+    (await analyst.get('/products')).products.map(({ sku }) => sku),
+    ['901', 'A1', 'B2'],
+  );
+  assert.equal(
+    (await analyst.get('/analytics/sellin', { from: '2024-04', to: '2024-04', sku: 'B2' })).months[0].qty,
+    5,
+  );
+
+  const { qty, preview } = await upload(file('2024-05-01'));
+  assert.deepEqual([qty, preview.ignoredRows, preview.unknownCodes], [12, 1, []]);
+});
+
+test('cases become units by the pack, for the whole file or row by row, and never by a guess', async () => {
+  const { upload } = await withMarch();
+  const cases = await upload(
+    'Date,Outlet code,SKU,Unit,Cases,Price\n2024-04-01,S1,A1,can,1.5,20\n2024-04-01,S1,B2,bottle,2,9',
+  );
+  assert.deepEqual(
+    [cases.qty, cases.preview.badRowList[0].code, cases.format.columns.price],
+    [36, 'row_without_pack', undefined],
+  );
+  const mixed = await upload('Date,Outlet code,SKU,Qty,UOM\n2024-04-01,S1,A1,2,CS\n2024-04-01,S1,A1,2,EA');
+  assert.equal(mixed.qty, 50);
+});
+
+test('a stock report sums a product over its rows, as of its latest date or else today', async () => {
+  const { analyst, publish, undo } = await withMarch();
+  const levels = async () => (await analyst.get('/supply/stock')).rows.map(({ qty, day }) => [qty, day]);
+  const dated = 'Date,Warehouse,SKU,On hand\n2024-04-30,N,A1,10\n2024-04-30,S,A1,5\n2024-03-31,N,A1,99';
+  await publish(dated, { kind: 'stock', skipBadRows: true });
+  const undated = await publish('SKU,Stock (cases)\nA1,2', { kind: 'stock' });
+  assert.deepEqual(await levels(), [[48, '2024-05-10']]);
+  await undo(undated);
+  assert.deepEqual(await levels(), [[15, '2024-04-30']]);
+});
+
+test('an outlet list adds, names and closes outlets, and undoing it restores the figures', async () => {
+  const reporter = await withMarch();
+  await reporter.publish('Date,Outlet code,SKU,Qty\n2024-04,S1,A1,1');
+  const percentInApril = async () =>
+    (await reporter.analyst.get('/analytics/distribution', { from: '2024-04', to: '2024-04', sku: 'A1' })).skus[0]
+      .percent;
+  const file = 'Code,Name,Status\nS1,One,open\nS2,Two,closed\nS3,Three,open\nS4,Four,\nS5,Five,A';
+  const list = await reporter.publish(file, { kind: 'outlets' });
+  assert.deepEqual([list.preview.newOutlets, outletsOf(reporter)[0].name, await percentInApril()], [3, 'One', 25]);
+  await reporter.undo(list);
+  assert.equal(await percentInApril(), 50);
+});
+
+test('undoing lists in any order puts chains back, and a chain set by hand outlives them', async () => {
+  const reporter = await addReporter(server);
+  const { analyst, publish, undo } = reporter;
+  const chain = () => outletsOf(reporter)[0].chain;
+  const list = (name) => publish(`Code,Chain\nS1,${name}`, { kind: 'outlets' });
+  const sell = (month, name) => publish(`Date,Outlet code,Chain,SKU,Qty\n2024-${month},S1,${name},A1,1`);
+
+  const [first, second] = [await list('First'), await list('Second')];
+  await sell('01', 'Sold');
+  await undo(first);
+  assert.equal(chain(), 'Second');
+  await undo(second);
+  assert.equal(chain(), 'Sold');
+
+  await analyst.post('/outlet-chains', { name: 'By hand' });
+  await sell('02', 'Sold again');
+  assert.equal(chain(), 'By hand');
+  const [third, fourth] = [await list('Third'), await list('Fourth')];
+  await undo(third);
+  assert.equal(chain(), 'Fourth');
+  await undo(fourth);
+  assert.equal(chain(), 'By hand');
+
+  const fifth = await list('Fifth');
+  await analyst.post('/outlet-chains', { name: 'Corrected' });
+  await undo(fifth);
+  assert.equal(chain(), 'Corrected');
+});
+
+test('every column of every template is recognised', async () => {
+  const { analyst, upload } = await addReporter(server);
+  const cells = { date: '2024-04-01', outletCode: 'S1', sku: 'A1', qty: '1' };
+  for (const kind of REPORT_KINDS) {
+    const fields = Object.entries(REPORT_TABLES[kind].fields);
+    const template = await analyst.get(`/report-templates/${kind}`);
+    const { format } = await upload(template + fields.map(([name]) => cells[name]).join(), { kind });
+    assert.deepEqual(format.columns, Object.fromEntries(fields.map(([name, { title }]) => [name, title])));
+    const workbook = await analyst.get(`/report-templates/${kind}`, { type: 'xlsx' });
+    assert.equal((await upload(workbook, { kind })).problem.code, 'table_empty');
+  }
+});

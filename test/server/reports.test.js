@@ -1,0 +1,175 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../support/client.js';
+import { addReporter, settled } from '../support/reports.js';
+import { startServer } from '../support/server.js';
+
+const server = await startServer({ now: '2024-05-10T12:00:00Z' });
+after(() => server.stop());
+
+/** Takes units by day of 2024, such as `{'03-01': 5}`. */
+const sales = (units) =>
+  ['Date,Outlet,SKU,Qty', ...Object.entries(units).map(([day, qty]) => `2024-${day},Shop,A1,${qty}`)].join('\n');
+
+async function marchAndApril(analyst) {
+  const { months } = await analyst.get('/analytics/sellin', { from: '2024-03', to: '2024-04' });
+  return months.map(({ qty }) => qty);
+}
+
+test('nothing counts until it is published, and two weekly files both stay', async () => {
+  const { analyst, upload, publish, finish } = await addReporter(server);
+  const first = await upload(sales({ '03-04': 10, '03-10': -2 }));
+  assert.deepEqual([first.state, first.rows, first.badRows, first.qty, first.preview.returns], ['ready', 2, 0, 8, 1]);
+  assert.deepEqual([await marchAndApril(analyst), (await analyst.get('/products')).products], [[0, 0], []]);
+
+  await finish(first, { addUnknownProducts: true });
+  await publish(`${sales({ '03-11': 5, '03-17': 7 })}\n2024-03-17,Shop,A1,7`);
+  assert.deepEqual(await marchAndApril(analyst), [27, 0]);
+});
+
+test("April's file with a credit note dated 3 March never wipes March unasked", async () => {
+  const { analyst, upload, publish, attemptToPublish, finish } = await addReporter(server);
+  await publish(sales({ '03-01': 10, '03-31': 90 }));
+  const april = await upload(sales({ '03-03': -4, '04-30': 50 }));
+  const { fromDay, toDay, publishedQty, replaceQty, addQty } = april.preview.overlap;
+  assert.deepEqual([fromDay, toDay, publishedQty, replaceQty, addQty], ['2024-03-03', '2024-03-31', 90, 46, 136]);
+  await assertRefused(attemptToPublish(april), 409, 'overlap_choice_needed');
+  await finish(april, { overlap: 'add' });
+  assert.deepEqual(await marchAndApril(analyst), [96, 50]);
+});
+
+test('an original, its correction and an addition can be undone in any order', async () => {
+  const marchWith = { '012': 124, '01': 120, '02': 114, 12: 24, 0: 110, 1: 20, 2: 4, '': 0 };
+  for (const order of ['012', '021', '102', '120', '201', '210']) {
+    const { analyst, publish, undo } = await addReporter(server);
+    const reports = [
+      await publish(sales({ '03-01': 100, '03-20': 10 })),
+      await publish(sales({ '03-15': 12, '03-25': 8 }), { overlap: 'replace' }),
+      await publish(sales({ '03-20': 4 }), { overlap: 'add' }),
+    ];
+    let standing = '012';
+    assert.deepEqual(await marchAndApril(analyst), [marchWith[standing], 0]);
+    for (const undone of order) {
+      await undo(reports[undone]);
+      standing = standing.replace(undone, '');
+      assert.deepEqual(await marchAndApril(analyst), [marchWith[standing], 0], `${order}: ${standing}`);
+    }
+  }
+});
+
+test('the very same file is never added twice, even when sent twice at once', async () => {
+  const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
+  const file = sales({ '03-01': 10 });
+  const twins = [await upload(file), await upload(file)];
+  await Promise.all(
+    [...twins, ...twins].map((twin) => attemptToPublish(twin, { addUnknownProducts: true, overlap: 'add' })),
+  );
+  const outcomes = await Promise.all(twins.map(({ id }) => settled(analyst, id)));
+  assert.equal(outcomes.filter(({ state }) => state === 'published').length, 1);
+
+  const again = await upload(file, { name: 'copy.csv' });
+  assert.equal(again.preview.duplicateOf.fileName, 'file.csv');
+  await assertRefused(attemptToPublish(again, { overlap: 'add' }), 409, 'duplicate_report');
+  await finish(again, { overlap: 'replace' });
+  assert.deepEqual(await marchAndApril(analyst), [10, 0]);
+});
+
+test('the range is first to last date, and can be widened to whole months or narrowed', async () => {
+  const { analyst, upload, change } = await addReporter(server);
+  const report = await upload(sales({ '03-08': 1, '04-28': 2, '05-11': 4 }));
+  assert.deepEqual([report.fromDay, report.toDay], ['2024-03-08', '2024-04-28']);
+  assert.deepEqual(report.preview.badRowCauses, [{ code: 'row_in_future', count: 1 }]);
+  assert.deepEqual(report.preview.wholeMonths, { months: ['2024-03'], fromDay: '2024-03-01', toDay: '2024-04-28' });
+  assert.equal((await change(report, 'range', report.preview.wholeMonths)).preview.wholeMonths, null);
+
+  const narrowed = await change(report, 'range', { fromDay: '2024-04-01', toDay: '2024-04-30' });
+  assert.deepEqual([narrowed.qty, narrowed.preview.badRowList[0].code], [2, 'row_outside_range']);
+  const tooLate = { fromDay: '2024-04-01', toDay: '2024-05-11' };
+  await assertRefused(analyst.attempt.put(`/reports/${report.id}/range`, tooLate), 400, 'range_in_future');
+});
+
+test('rows dated by month alone cover whole months, up to today', async () => {
+  const { analyst, publish } = await addReporter(server);
+  const report = await publish(sales({ '03': 5, '04': 6, '05': 7 }));
+  assert.deepEqual([report.fromDay, report.toDay, await marchAndApril(analyst)], ['2024-03-01', '2024-05-10', [5, 6]]);
+});
+
+test('bad rows stop publishing until they are skipped, and can be downloaded before and after', async () => {
+  const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
+  const report = await upload(sales({ '03-01': 5, '03-02': '=1+1', '03-32': -2, '03-04': 1.5 }));
+  await assertRefused(attemptToPublish(report, { addUnknownProducts: true }), 409, 'bad_rows');
+  const download = async () =>
+    String(await analyst.get(`/reports/${report.id}/bad-rows`))
+      .trim()
+      .split('\r\n');
+  const listed = await download();
+  assert.deepEqual(
+    listed.map((line) => line.split(',')[0]),
+    ['Row', '3', '4', '5'],
+  );
+  assert.match(listed[1], /is not a number.*,"'=1\+1"$/);
+
+  const published = await finish(report, { addUnknownProducts: true, skipBadRows: true });
+  assert.deepEqual([published.rows, published.badRows, await marchAndApril(analyst)], [1, 3, [5, 0]]);
+  assert.deepEqual(await download(), listed);
+  await assertRefused(
+    attemptToPublish(await upload(sales({ '13-13': 1 })), { skipBadRows: true }),
+    409,
+    'nothing_to_publish',
+  );
+});
+
+test('each question is asked once and remembered for that distributor', async () => {
+  const { analyst, upload, change, finish } = await addReporter(server);
+  const file = (date) => Buffer.from(`Date;Wohin;SKU;Pack;Qty\n${date};Café;A1;6;1.000`, 'latin1');
+  const answers = { encoding: 'windows-1252', columns: { outletName: 'wohin' }, dateOrder: 'DMY', decimal: ',' };
+  let report = await upload(file('01/03/2024'), { format: { unit: 'cases' } });
+  for (const [setting, answer] of Object.entries(answers)) {
+    assert.deepEqual([report.state, report.question.setting], ['needsInput', setting]);
+    report = await change(report, 'format', { [setting]: answer });
+  }
+  assert.equal(report.remembered, false);
+  await finish(report, { addUnknownProducts: true });
+
+  const next = await upload(file('02/04/2024'));
+  assert.equal(next.remembered, true);
+  await finish(next);
+  assert.deepEqual(await marchAndApril(analyst), [6000, 6000]);
+  const otherLayout = await upload('Day,Customer,SKU,Units\n2024-05-01,Shop,A1,5');
+  assert.deepEqual([otherLayout.remembered, otherLayout.qty], [false, 5]);
+});
+
+test('the history says who loaded what, keeps the original, and lets only unpublished uploads go', async () => {
+  const { analyst, upload, publish, undo } = await addReporter(server);
+  const file = sales({ '03-01': 5 });
+  const published = await publish(file, { name: 'März.csv' });
+  const waiting = await upload('');
+  await assertRefused(analyst.attempt.post(`/reports/${waiting.id}/undo`), 409, 'report_not_published');
+  await assertRefused(analyst.attempt.delete(`/reports/${published.id}`), 409, 'report_locked');
+  await analyst.delete(`/reports/${waiting.id}`);
+  await undo(published);
+
+  const { reports } = await analyst.get('/reports');
+  const { name } = analyst.user;
+  assert.deepEqual(
+    reports.map((report) => [report.fileName, report.state, report.uploadedBy, report.undoneBy, report.qty]),
+    [['März.csv', 'undone', name, name, 5]],
+  );
+  assert.equal(String(await analyst.get(`/reports/${published.id}/file`)), file);
+});
+
+test("another supplier's reports and distributors are not found, and a broken format is refused", async () => {
+  const { upload, distributorId, analyst: owner } = await addReporter(server);
+  const { attempt } = (await addReporter(server)).analyst;
+  const file = sales({ '03-01': 5 });
+  const path = `/reports/${(await upload(file)).id}`;
+  const calls = [
+    ...['', '/file', '/bad-rows'].map((part) => attempt.get(path + part)),
+    ...['/publish', '/undo'].map((part) => attempt.post(path + part)),
+    ...['/format', '/codes'].map((part) => attempt.put(path + part)),
+    attempt.delete(path),
+    attempt.upload('/reports', { distributorId, file }),
+  ];
+  for (const call of calls) await assertRefused(call, 404, 'not_found');
+  await assertRefused(owner.attempt.upload('/reports', { distributorId, file, format: '{' }), 400, 'invalid_input');
+});
