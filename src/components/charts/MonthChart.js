@@ -21,6 +21,8 @@ import { Plot } from './Plot';
  *
  * `tags` are a word under a month ("so far"), `notes` a sentence in its tooltip, and `marked` the `{from, to}`
  * positions of months to shade.
+ *
+ * Series are drawn in their order. `listed` gives legend and tooltip another order, and `tabled` the table other columns.
  */
 export function MonthChart({
   unit,
@@ -28,11 +30,14 @@ export function MonthChart({
   formatTick = formatCompact,
   height = 200,
   legend = [],
+  series,
+  listed = series,
+  tabled = listed,
   ...plot
 }) {
   const { t } = useTranslation();
   const [asTable, setAsTable] = useState(false);
-  const { months, series, notes, tags } = plot;
+  const { months, notes, tags } = plot;
 
   function textAt({ kind, values, lows }, index) {
     if (!Number.isFinite(values[index])) return null;
@@ -40,7 +45,7 @@ export function MonthChart({
       ? t('chart.range', { low: format(lows[index]), high: format(values[index]) })
       : format(values[index]);
   }
-  const linesAt = (index) => series.map((one) => ({ ...one, text: textAt(one, index) })).filter(({ text }) => text);
+  const linesAt = (index) => listed.map((one) => ({ ...one, text: textAt(one, index) })).filter(({ text }) => text);
 
   const columns = [
     {
@@ -48,7 +53,7 @@ export function MonthChart({
       title: t('chart.month'),
       render: (index) => <NameWithDetail name={formatMonth(months[index])} detail={tags?.[index] || notes?.[index]} />,
     },
-    ...series.map((one) => ({
+    ...tabled.map((one) => ({
       key: one.label,
       title: one.label,
       numeric: true,
@@ -64,10 +69,10 @@ export function MonthChart({
       {asTable ? (
         <Table label={unit} columns={columns} rows={[...months.keys()]} keyOf={String} />
       ) : (
-        <Plot {...plot} height={height} formatTick={formatTick} linesAt={linesAt} />
+        <Plot {...plot} series={series} height={height} formatTick={formatTick} linesAt={linesAt} />
       )}
       <Row justify="space-between" style={styles.foot}>
-        <Legend entries={asTable ? [] : [...series, ...legend]} />
+        <Legend entries={asTable ? [] : [...listed, ...legend]} />
         <IconButton
           icon={asTable ? 'bar-chart-outline' : 'list-outline'}
           label={t(asTable ? 'chart.showChart' : 'chart.showTable')}

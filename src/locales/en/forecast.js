@@ -37,6 +37,7 @@ export const forecast = {
     unit: 'Units a month',
     sales: 'Sales',
     forecast: 'Forecast',
+    final: 'Sales or forecast',
     range: 'Likely range',
     lastYear: 'Last year',
     own: 'Your figure',
@@ -46,7 +47,7 @@ export const forecast = {
     missingFor: 'Not reported by {{names}}',
   },
   notices: {
-    estimatedFor: '{{name}} has not fully reported {{months}}, so its usual sales stand in as an estimate.',
+    estimatedFor: '{{name}} has not fully reported {{months}}, so its share is estimated.',
     missingFor:
       '{{name}} is over three months behind, so nothing is estimated for it in {{months}}. Upload its reports, or give it an end month.',
     partlyReported: '{{month}} is only partly reported, so it does not count as history yet.',
@@ -80,8 +81,8 @@ export const forecast = {
   method: {
     title: 'Method',
     note_zero: 'Past errors show once this SKU has a fourth reported month.',
-    note_one: 'Each was tried on the last reported month, knowing only the months before it.',
-    note_other: 'Each was tried on {{count, number}} recent months, knowing only the months before.',
+    note_one: 'Each was tried on one recent month, a month ahead.',
+    note_other: 'Each was tried on {{count, number}} recent months, a month ahead.',
     option: '{{method}}: {{next, number}} in {{month}}',
     forOne: 'For this SKU',
     compare: 'Compare',
@@ -97,7 +98,7 @@ export const forecast = {
     now: 'With the methods chosen now, the last twelve months were off by {{percent}} across all SKUs, and {{month}} comes to {{next, number}} units.',
     nowUnchecked:
       'There are too few months to check the methods against. {{month}} now comes to {{next, number}} units.',
-    detail: '{{error}}. {{next, number}} units in {{month}}.',
+    detail: '{{error}}\n{{next, number}} units in {{month}}',
     hint: 'This replaces the choices made for single SKUs, and holds for new ones. Your own figures stay.',
     apply: 'Use {{method}} for all',
     done: 'All SKUs now use {{method}}',

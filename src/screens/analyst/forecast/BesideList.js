@@ -6,13 +6,14 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { space } from '../../../styles/theme';
 
 /** A `list` and its chosen item side by side, each scrolling by itself. */
-export function BesideList({ list, children }) {
+export function BesideList({ list, scrollRef, children }) {
   const refresh = usePullToRefresh();
   return (
     <Row grow align="stretch" style={styles.panes}>
       <Card style={styles.list}>{list}</Card>
       <Column grow>
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl {...refresh} />}
           contentContainerStyle={styles.detail}

@@ -9,7 +9,10 @@ function noteOf(t, entry) {
   return lists.map((list) => t(`forecast.chart.${list}`, { names: entry[list].join(', ') })).join('. ');
 }
 
-function chartOf(t, { history, forecast }) {
+const ownQty = ({ own }) => own?.qty ?? null;
+const withFigures = (series) => series.filter(({ values }) => values.some(Number.isFinite));
+
+function chartOf(t, { history, forecast }, isPhone) {
   const entries = [...history, ...forecast];
   const past = (valueOf) => [...history.map(valueOf), ...forecast.map(() => null)];
   const coming = (valueOf) => [...history.map(() => null), ...forecast.map(valueOf)];
@@ -17,25 +20,22 @@ function chartOf(t, { history, forecast }) {
   const field = (name) => (entry) => entry[name];
   const leadIn = history.at(-1).qty;
 
-  const series = [
-    { ...line('range', chartColors.faint, coming(field('high'))), kind: 'range', lows: coming(field('low')), leadIn },
-    { ...line('lastYear', chartColors.comparison, entries.map(field('lastYear'))), thin: true },
-    { ...line('forecast', chartColors.main, coming(field('computed'))), dashed: true, leadIn },
-    {
-      ...line('sales', chartColors.main, past(field('qty'))),
-      colors: past(({ estimated }) => (estimated ? chartColors.marked : null)),
-    },
-    line(
-      'own',
-      chartColors.second,
-      coming(({ own }) => own?.qty ?? null),
-    ),
-  ];
+  const marks = past(({ estimated }) => (estimated ? chartColors.marked : null));
+  const sales = { ...line('sales', chartColors.main, past(field('qty'))), colors: marks };
+  const computed = { ...line('forecast', chartColors.main, coming(field('computed'))), dashed: true, leadIn };
+  const own = line('own', chartColors.second, coming(ownQty));
+  const band = { kind: 'range', lows: coming(field('low')), leadIn };
+  const range = { ...line('range', chartColors.faint, coming(field('high'))), ...band };
+  const lastYear = { ...line('lastYear', chartColors.comparison, entries.map(field('lastYear'))), thin: true };
+  // A phone's table has room for three columns of figures.
+  const narrowTable = [line('final', chartColors.main, entries.map(field('qty'))), range, lastYear];
   const estimates = { label: t('forecast.chart.estimate'), color: chartColors.marked };
 
   return {
     months: entries.map(field('month')),
-    series: series.filter(({ values }) => values.some(Number.isFinite)),
+    series: withFigures([range, lastYear, computed, sales, own]),
+    listed: withFigures([sales, computed, own, range, lastYear]),
+    tabled: isPhone ? withFigures(narrowTable) : undefined,
     legend: history.some(field('estimated')) ? [estimates] : [],
     tags: entries.map(({ estimated }) => (estimated ? t('forecast.chart.estimateTag') : '')),
     notes: entries.map((entry) => noteOf(t, entry)),
@@ -45,6 +45,6 @@ function chartOf(t, { history, forecast }) {
 export function ForecastChart({ figures }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const chart = useMemo(() => chartOf(t, figures), [t, figures]);
+  const chart = useMemo(() => chartOf(t, figures, isPhone), [t, figures, isPhone]);
   return <MonthChart {...chart} unit={t('forecast.chart.unit')} height={isPhone ? 170 : 200} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LONG_HORIZON, SHORT_HORIZON } from '../../../../domain/schemas/forecast';
 import { EmptyState } from '../../../components/EmptyState';
@@ -25,10 +25,17 @@ export function ForecastScreen() {
   const list = skus.data;
   const sku = view.sku || list?.skus[0]?.sku;
   const forecast = useForecast(sku);
+  const scroller = useRef(null);
 
   const horizon = Number(view.months) === LONG_HORIZON ? LONG_HORIZON : SHORT_HORIZON;
   const setHorizon = (months) => setView({ months: months === SHORT_HORIZON ? undefined : String(months) });
-  const choose = useCallback((chosen) => setView({ sku: chosen }), [setView]);
+  const choose = useCallback(
+    (chosen) => {
+      setView({ sku: chosen });
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    },
+    [setView],
+  );
   const title = t('tabs.Forecast');
 
   if (list && !(list.hasSales && sku)) {
@@ -77,9 +84,11 @@ export function ForecastScreen() {
       actions={list && <ExportButton sku={sku} name={name} count={list.skus.length} horizon={horizon} />}
       tabs={list && !isDesktop && <SkuPicker list={list} sku={sku} name={name} onChoose={choose} />}
       scroll={!isDesktop}
+      scrollRef={scroller}
     >
       {isDesktop ? (
         <BesideList
+          scrollRef={scroller}
           list={list ? <SkuList list={list} chosen={sku} onChoose={choose} /> : <Skeleton count={8} height={44} />}
         >
           {detail}

@@ -11,7 +11,7 @@ import { workingSteps } from './workingSteps';
 export function WorkingCard({ figures }) {
   const { t } = useTranslation();
   return (
-    <Card fill title={t('forecast.working.title', { method: methodName(t, figures.method) })}>
+    <Card title={t('forecast.working.title', { method: methodName(t, figures.method) })}>
       {workingSteps(t, figures).map((step, index) => (
         <Row key={index} gap="md" align="flex-start">
           <Badge label={formatNumber(index + 1)} />

@@ -17,14 +17,24 @@ function changeStep(t, { changes, average, applied }) {
   );
 }
 
+/** As many decimals of the change as someone with a calculator needs to get the same figures. */
+function decimalsOf({ applied, steps }) {
+  const agrees = (decimals) => {
+    const factor = 1 + Number((applied * 100).toFixed(decimals)) / 100;
+    return steps.every(({ mean, qty }) => Math.round(mean * factor) === Math.round(qty));
+  };
+  return [1, 2, 3].find(agrees) ?? 4;
+}
+
 function standard(t, { working, forecast }) {
-  const { applied, steps } = working;
-  const [next, ...later] = steps.slice(0, forecast.length).map(({ month, mean, qty }) =>
+  const { applied } = working;
+  const steps = working.steps.slice(0, forecast.length);
+  const [next, ...later] = steps.map(({ month, mean, qty }) =>
     sentences(
       t('forecast.working.result', {
         mean: exact(mean),
         sign: applied < 0 ? '−' : '+',
-        change: formatPercent(Math.abs(applied) * 100),
+        change: formatPercent(Math.abs(applied) * 100, decimalsOf({ applied, steps })),
         qty: formatNumber(qty),
         month: formatMonthName(month, 'long'),
       }),
