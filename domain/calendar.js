@@ -3,10 +3,16 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 export const monthOf = (day) => day.slice(0, 7);
 export const firstDayOf = (month) => `${month}-01`;
-export const lastDayOf = (month) => addDays(firstDayOf(addMonths(month, 1)), -1);
+
+export function lastDayOf(month) {
+  const [year, number] = [Number(month.slice(0, 4)), Number(month.slice(5, 7))];
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  return `${monthOf(month)}-${number === 2 && isLeapYear ? 29 : MONTH_LENGTHS[number - 1]}`;
+}
 
 /** Days since 1 January 1970. */
 export const dayNumber = (day) => Date.parse(`${day}T00:00:00Z`) / DAY_MS;

@@ -14,6 +14,8 @@ export function reportsCountedOn(reports, day) {
 
 /** How far `{fromDay, toDay}` ranges cover a run of days: 'reported', 'partial' or 'missing'. */
 export function coverageOf(ranges, firstDay, lastDay) {
+  if (ranges.some(({ fromDay, toDay }) => toDay >= lastDay && fromDay <= firstDay)) return 'reported';
+
   const touching = ranges
     .filter(({ fromDay, toDay }) => fromDay <= lastDay && toDay >= firstDay)
     .map(({ fromDay, toDay }) => [dayNumber(fromDay), dayNumber(toDay)])

@@ -1,9 +1,9 @@
 import { dayNumber } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
 import { activeSpans } from '../../domain/outletActivity.js';
+import { DAY_BITS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
-import { openSales } from './sales.js';
-import { markBuyers } from './salesBlock.js';
+import { loadLedger, openSales } from './sales.js';
 
 const BYTES_PER_RECORD = 150;
 
@@ -14,6 +14,19 @@ const countNumbers = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM outlets WHERE org_id = :orgId', { orgId });
 
 const PUBLISHED = "r.org_id = :orgId AND r.distributor_id = :id AND r.state = 'published'";
+
+/** A Map from outlet number to the month in which it last bought. */
+function lastPurchases({ months, outlets, starts, days, quantities }) {
+  const monthOfOutlet = new Map();
+  outlets.forEach((outlet, at) => {
+    let last = -1;
+    for (let line = starts[at]; line < starts[at + 1]; line += 1) {
+      if (quantities[line] > 0) last = Math.max(last, days[line]);
+    }
+    if (last >= 0) monthOfOutlet.set(outlet, months[last >> DAY_BITS]);
+  });
+  return monthOfOutlet;
+}
 
 /** A Map from outlet number to what the distributor's published reports say of that outlet. */
 function readReported(db, distributor, sales) {
@@ -27,16 +40,13 @@ function readReported(db, distributor, sales) {
      WHERE ${PUBLISHED} AND r.kind = 'outlets' ORDER BY r.publish_order`,
     distributor,
   );
-  const lastSale = new Int32Array(countNumbers(db, distributor.orgId)).fill(-1);
-  if (listings.some(([, closed]) => closed)) {
-    sales.months.forEach((month, position) => markBuyers(sales.blockOf(month), lastSale, position));
-  }
+  const lastSales = listings.some(([, closed]) => closed) ? lastPurchases(loadLedger(db, sales)) : new Map();
 
   const reported = new Map(firstNamed.map(([number, day]) => [number, { firstNamed: day }]));
   for (const [number, closed] of listings) {
     const known = reported.get(number);
     const listedClosed = closed ?? known?.listedClosed;
-    reported.set(number, { ...known, listed: true, listedClosed, lastSaleMonth: sales.months[lastSale[number]] });
+    reported.set(number, { ...known, listed: true, listedClosed, lastSaleMonth: lastSales.get(number) });
   }
   return reported;
 }
@@ -55,19 +65,24 @@ function readSpans(db, distributor, reported) {
   );
 
   const [numbers, from, until] = [[], [], []];
-  for (const [number, id, origin, addedOn, closedOn] of outlets) {
+  const dayNumbers = {};
+  for (const [number, id, origin, addedOn, closedOn] of outlets.sort((a, b) => a[0] - b[0])) {
     const outlet = { origin, addedOn, closedOn, closures: closuresOf.get(id) ?? [] };
     for (const span of activeSpans(outlet, reported.get(number) ?? {}, firstDay)) {
       numbers.push(number);
-      from.push(dayNumber(span.from));
-      until.push(dayNumber(span.until));
+      from.push((dayNumbers[span.from] ??= dayNumber(span.from)));
+      until.push((dayNumbers[span.until] ??= dayNumber(span.until)));
     }
   }
   return { numbers: new Int32Array(numbers), from: new Int32Array(from), until: new Int32Array(until) };
 }
 
-/** When a distributor's outlets are active, for `activeOn`. `sales` is its `openSales`. */
-export function loadActivity(db, distributor, sales) {
+/**
+ * When the outlets of a distributor's `openSales` are active, as spans in order of outlet: the outlet `numbers[i]` is
+ * active from the day numbered `from[i]` up to, but not on, `until[i]`. An outlet's spans never overlap.
+ */
+export function loadActivity(db, sales) {
+  const { distributor } = sales;
   const { id, kind, orgId } = distributor;
   const lists = db.rows(
     `SELECT number FROM reports r WHERE ${PUBLISHED} AND kind = 'outlets' ORDER BY publish_order`,
@@ -91,19 +106,6 @@ export function loadActivity(db, distributor, sales) {
   });
 }
 
-/** The numbers of the outlets that are active on `day`, if any is given, and that have a 1 in `wanted`, if that is. */
-export function activeOn({ numbers, from, until }, day, wanted) {
-  if (!day) return new Int32Array();
-  const when = dayNumber(day);
-  const active = new Int32Array(numbers.length);
-  let count = 0;
-  for (let at = 0; at < numbers.length; at += 1) {
-    active[count] = numbers[at];
-    if (from[at] <= when && when < until[at]) count += wanted ? wanted[numbers[at]] : 1;
-  }
-  return active.subarray(0, count);
-}
-
 /** An organisation's outlets' present chains: the outlet of a number is in `chainIds[chainOf[number]]`, or null. */
 export function loadOutletChains(db, orgId) {
   function load() {
@@ -122,6 +124,10 @@ export function loadOutletChains(db, orgId) {
 
 /** A Map from each distributor's id to how many of its outlets are active today, or were when it ended. */
 export function countActiveOutlets({ db }, distributors) {
-  const count = (one) => activeOn(loadActivity(db, one, openSales(db, one)), one.lastDay).length;
+  function count(distributor) {
+    const { from, until } = loadActivity(db, openSales(db, distributor));
+    const day = dayNumber(distributor.lastDay);
+    return from.filter((first, span) => first <= day && day < until[span]).length;
+  }
   return new Map(distributors.map((distributor) => [distributor.id, count(distributor)]));
 }

@@ -2,11 +2,12 @@ import { hash } from 'node:crypto';
 import { earlier, later, monthOf } from '../../domain/calendar.js';
 import { reportsCountedOn } from '../../domain/coverage.js';
 import { groupBy } from '../../domain/lists.js';
-import { latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
+import { ENTRY_LENGTH, latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
+import { buildLedger, DAY_SLOTS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
-import { buildBlock, EMPTY_BLOCK } from './salesBlock.js';
 
 const BYTES_PER_DAY = 120;
+const RECENT_MONTHS = 36;
 
 /** The `{day, version}` parts of the sales index that count for a distributor: no hidden, undone or replaced report. */
 export function countedDays(db, distributor, { fromDay = distributor.firstDay, toDay = distributor.lastDay } = {}) {
@@ -18,50 +19,76 @@ export function countedDays(db, distributor, { fromDay = distributor.firstDay, t
 }
 
 /**
- * A distributor's sales as the supplier may see them:
- * - `months`, oldest first, in which it may have some;
- * - `blockOf(month, includesDay)`: a block (see salesBlock.js) of the month, or of the days that pass the test;
- * - `stamp`, which changes whenever they do.
+ * A distributor's sales as the supplier may see them: `daysByMonth`, oldest first, holds its counted days, and `stamp`
+ * changes whenever its sales do. `shown` changes with the products that the supplier may see.
  */
 export function openSales(db, distributor) {
   const { id, kind, bookId, firstDay, lastDay, reports, products } = distributor;
-  const visible = kind === 'linked' ? hash('sha1', products) : '';
+  const shown = kind === 'linked' ? hash('sha1', products) : '';
   const published = reports.map(({ number, fromDay, toDay, overlap }) => number + overlap + fromDay + toDay);
-  const stamp = [latestSalesVersion(db, bookId), firstDay, lastDay, visible, ...published].join();
-  const partOf = (days) => ({ days, stamp: visible + days.map(({ version }) => version).join() });
-
-  const parts = remember(db, {
+  const stamp = [latestSalesVersion(db, bookId), firstDay, lastDay, shown, ...published].join();
+  const daysByMonth = remember(db, {
     key: `days ${id}`,
     stamp,
-    load() {
-      const daysByMonth = groupBy(countedDays(db, distributor), ({ day }) => monthOf(day));
-      return new Map([...daysByMonth].map(([month, days]) => [month, partOf(days)]));
-    },
-    bytesOf: (months) => [...months.values()].reduce((bytes, { days }) => bytes + days.length * BYTES_PER_DAY, 0),
+    load: () => groupBy(countedDays(db, distributor), ({ day }) => monthOf(day)),
+    bytesOf: (months) => [...months.values()].flat().length * BYTES_PER_DAY,
   });
+  return { distributor, daysByMonth, stamp, shown };
+}
 
-  function blockOf(month, includesDay) {
-    const whole = parts.get(month);
-    const part = whole && includesDay ? partOf(whole.days.filter(({ day }) => includesDay(day))) : whole;
-    if (!part?.days.length) return EMPTY_BLOCK;
-    const load = () =>
-      buildBlock(
-        part.days.map(({ version }) => readSales(db, version)),
-        products,
-      );
-    const key = `sales ${id} ${month} ${part.days.length < whole.days.length ? 'part' : 'whole'}`;
-    return remember(db, { key, stamp: part.stamp, load, bytesOf: bytesOfArrays });
+/** A ledger (see ledger.js) that reaches back to `fromMonth` at least. Few requests need a long history's early years. */
+export function loadLedger(db, { distributor, daysByMonth, stamp }, fromMonth = '') {
+  const all = [...daysByMonth.keys()];
+  const isRecent = all.length > RECENT_MONTHS && fromMonth >= all.at(-RECENT_MONTHS);
+  const months = isRecent ? all.slice(-RECENT_MONTHS) : all;
+  const partsOf = (month, position) =>
+    daysByMonth.get(month).map(({ day, version }) => ({
+      day: position * DAY_SLOTS + Number(day.slice(8)),
+      entries: readSales(db, version),
+    }));
+  return remember(db, {
+    key: `${isRecent ? 'recent' : 'whole'} ledger ${distributor.id}`,
+    stamp,
+    load: () => buildLedger(months, months.flatMap(partsOf), distributor.products),
+    bytesOf: bytesOfArrays,
+  });
+}
+
+function sumByProduct(db, days, productOf) {
+  const totals = new Float64Array(productOf.reduce((highest, product) => Math.max(highest, product), -1) + 1);
+  const isSold = new Uint8Array(totals.length);
+  const products = [];
+  for (const { version } of days) {
+    const entries = readSales(db, version);
+    for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
+      const product = productOf[entries[at + 1]] ?? -1;
+      if (product < 0) continue;
+      if (!isSold[product]) products.push(product);
+      isSold[product] = 1;
+      totals[product] += entries[at + 2];
+    }
   }
+  return { products: new Int32Array(products), units: new Float64Array(products.map((product) => totals[product])) };
+}
 
-  return { months: [...parts.keys()], blockOf, stamp };
+/** The net `units[i]` of each product numbered `products[i]` that sold in a month, or on some of its counted days. */
+export function loadMonthTotals(db, { distributor, daysByMonth, shown }, month, days = daysByMonth.get(month)) {
+  return remember(db, {
+    key: `${days.length < daysByMonth.get(month).length ? 'part of' : 'whole'} ${month} ${distributor.id}`,
+    stamp: shown + days.map(({ version }) => version).join(),
+    load: () => sumByProduct(db, days, distributor.products),
+    bytesOf: bytesOfArrays,
+  });
 }
 
 /** A distributor's net units as a Map from month to a Map from the supplier's product number to units. */
 export function monthlySales(db, distributor, { fromDay = distributor.firstDay, toDay = distributor.lastDay } = {}) {
-  const { months, blockOf } = openSales(db, distributor);
+  const sales = openSales(db, distributor);
   const unitsByMonth = new Map();
-  for (const month of months) {
-    const { products, units } = blockOf(month, (day) => fromDay <= day && day <= toDay);
+  for (const [month, counted] of sales.daysByMonth) {
+    const days = counted.filter(({ day }) => fromDay <= day && day <= toDay);
+    if (days.length === 0) continue;
+    const { products, units } = loadMonthTotals(db, sales, month, days);
     const unitsOf = new Map();
     products.forEach((product, at) => unitsOf.set(product, units[at]));
     if (unitsOf.size > 0) unitsByMonth.set(month, unitsOf);

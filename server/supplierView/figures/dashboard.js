@@ -1,38 +1,17 @@
-import { monthRange } from '../../../domain/calendar.js';
 import { findInsights } from '../../../domain/insights/index.js';
 import { completePeriod, nearestPeriod, previousPeriod } from '../../../domain/periods.js';
-import { hasSales } from '../salesBlock.js';
-import { takeCensus, tallyBuyers } from './buyers.js';
-import { createGrids, presentGrid, readRow } from './grids.js';
+import { countSales } from './count.js';
+import { presentGrid } from './grids.js';
 import { presentHeadline } from './headline.js';
-import { createMeasure } from './measure.js';
-import { addBookToMonths, addShipments, emptyMonths, presentMonths } from './months.js';
+import { loadShipments, presentMonths } from './months.js';
 import { missingReports, uncomparedMonths } from './notices.js';
 import { photoShare } from './photoShare.js';
 import { lastSaleMonth, monthsWithSales, presentMonthOf } from './salesMonths.js';
-import { readOnce, resolveScope } from './scope.js';
-import { presentSku, rankProducts } from './skus.js';
+import { resolveScope } from './scope.js';
+import { leftOutSkus, presentSku, rankRows } from './skus.js';
 import { stockLevels } from './stockLevels.js';
-import { addBookToVolumes, emptyVolumes } from './volumes.js';
 
 const STOCK_ROWS = 20;
-
-/** Reads each distributor's months once, for all the panels that come from sales. */
-function scanSales(scope, period, measure) {
-  const censuses = scope.books.map((book) => takeCensus(book, period));
-  const grids = createGrids(scope, censuses);
-  const months = emptyMonths(period);
-  const volumes = emptyVolumes(scope.products);
-  let hasData = false;
-  for (const census of censuses) {
-    const blockOf = readOnce(census.book);
-    tallyBuyers(census, blockOf, scope.products, grids);
-    addBookToMonths(months, census.book, blockOf, measure);
-    addBookToVolumes(volumes, census, blockOf, measure);
-    hasData ||= monthRange(period.from, period.to).some((month) => hasSales(blockOf(month)));
-  }
-  return { censuses, grids, months, volumes, hasData };
-}
 
 const describeFilters = ({ distributor, chain, product }) => ({
   distributor: distributor && { id: distributor.id, name: distributor.name },
@@ -40,35 +19,52 @@ const describeFilters = ({ distributor, chain, product }) => ({
   sku: product && { sku: product.sku, name: product.name },
 });
 
-/** Every panel of the dashboard. docs/figures.md defines each figure. */
-export function readDashboard(ctx, query) {
+/** Every panel of the dashboard in full. docs/figures.md defines each figure. */
+export function workOutFigures(ctx, query) {
+  const { db } = ctx;
   const scope = resolveScope(ctx, query);
   const presentMonth = presentMonthOf(ctx);
   // The opening period ignores the filters, so that choosing one never moves it.
-  const period = completePeriod(query, () => lastSaleMonth(resolveScope(ctx, {}).books) ?? presentMonth);
-  const measure = createMeasure(query.measure, scope.products);
+  const period = completePeriod(query, () => lastSaleMonth(db, scope.everyDistributor) ?? presentMonth);
+  const counts = countSales(db, scope, period, query.measure);
+  const shipments = loadShipments(ctx, scope, counts.months);
+  const rows = rankRows(counts);
 
-  const { censuses, grids, months, volumes, hasData } = scanSales(scope, period, measure);
-  addShipments(ctx, months, scope, measure);
-  const ranked = rankProducts(scope, grids, volumes);
-  const rows = ranked.map(({ row }) => row);
-
-  const figures = {
+  return {
     period: { ...period, soFar: period.from <= presentMonth && presentMonth <= period.to },
     previous: previousPeriod(period),
     measure: query.measure,
     filters: describeFilters(scope),
-    hasData,
-    nearest: hasData ? null : nearestPeriod(period, monthsWithSales(scope.books)),
-    missing: missingReports(censuses),
-    notCompared: uncomparedMonths(censuses),
-    leftOut: measure.leftOut(),
-    headline: presentHeadline(ranked, readRow(grids, grids.anyRow), volumes),
-    months: presentMonths(months, { books: scope.books, period, presentMonth }),
-    skus: ranked.map((each) => presentSku(each, volumes, measure)),
-    grids: { distributor: presentGrid(grids, 'byDistributor', rows), chain: presentGrid(grids, 'byChain', rows) },
+    hasData: counts.hasData,
+    nearest: counts.hasData ? null : nearestPeriod(period, monthsWithSales(db, scope.books)),
+    missing: missingReports(counts.censuses),
+    notCompared: uncomparedMonths(counts.censuses),
+    leftOut: leftOutSkus(counts, shipments),
+    headline: presentHeadline(counts),
+    months: presentMonths(counts, shipments, presentMonth),
+    skus: rows.map((row) => presentSku(counts, row)),
+    grids: {
+      distributor: presentGrid(counts.grids, 'distributor', rows),
+      chain: presentGrid(counts.grids, 'chain', rows),
+    },
     photos: photoShare(ctx, scope, period),
-    stock: stockLevels(ctx, scope, measure),
+    stock: stockLevels(ctx, scope, counts.measure),
   };
-  return { ...figures, stock: figures.stock.slice(0, STOCK_ROWS), findings: findInsights(figures) };
+}
+
+/** The outlets gained and lost in each place are two thirds of a grid, and are shown only for a single SKU. */
+function lighten(grid) {
+  const { gained, lost, ...rest } = grid;
+  return grid.outlets.length > 1 ? rest : grid;
+}
+
+/** The figures with their findings, less the bulk that only the findings need. */
+export function readDashboard(ctx, query) {
+  const figures = workOutFigures(ctx, query);
+  return {
+    ...figures,
+    grids: { distributor: lighten(figures.grids.distributor), chain: lighten(figures.grids.chain) },
+    stock: figures.stock.slice(0, STOCK_ROWS),
+    findings: findInsights(figures),
+  };
 }

@@ -1,5 +1,5 @@
 import { differenceOf, percentOf, ratioOf, roundTo } from '../../../domain/distribution.js';
-import { readRow } from './grids.js';
+import { BEFORE, IN_PERIOD, STATES, totalIn } from './tally.js';
 
 /** The like-for-like distribution of a grid's row, in percent. */
 export const comparedPercents = ({ buyers, active }) => ({
@@ -15,25 +15,28 @@ export const distributionOf = ({ buyers, active }) => ({
 
 const reach = ({ buyers, active }) => ratioOf(buyers.outlets, active.outlets) ?? -1;
 
-/** The products worth a row, best distributed first. One that nobody bought stays, unless it is archived. */
-export function rankProducts(scope, grids, volumes) {
-  return scope.products
-    .map((product, row) => ({ product, row, qty: volumes.period.qtyOf[product.number], ...readRow(grids, row) }))
-    .filter(({ product, qty, buyers, active }) => {
-      const isOnOffer = active.outlets > 0 && (product === scope.product || product.active);
-      return isOnOffer || qty !== 0 || buyers.outlets > 0 || buyers.before > 0;
+/** The rows worth showing, best distributed first. A product that nobody bought stays, unless it is archived. */
+export function rankRows({ scope, rows, qtyByState }) {
+  const qtyOf = ({ row }) => totalIn(qtyByState, row, IN_PERIOD);
+  return rows
+    .filter((each) => {
+      const isOnOffer = each.active.outlets > 0 && (scope.product || each.product.active);
+      return isOnOffer || qtyOf(each) !== 0 || each.buyers.outlets > 0 || each.buyers.before > 0;
     })
-    .sort((a, b) => reach(b) - reach(a) || b.qty - a.qty);
+    .sort((a, b) => reach(b) - reach(a) || qtyOf(b) - qtyOf(a));
 }
 
-export function presentSku(ranked, volumes, measure) {
-  const { product, qty, buyers } = ranked;
-  const { now, before } = comparedPercents(ranked);
-  const qtyPerBuyer = ratioOf(qty, buyers.outlets) ?? ratioOf(volumes.before.qtyOf[product.number], buyers.before);
+export function presentSku({ qtyByState, measure }, { product, row, buyers, active }) {
+  const { now, before } = comparedPercents({ buyers, active });
+  const { outlets, activeOutlets, percent } = distributionOf({ buyers, active });
+  const qty = totalIn(qtyByState, row, IN_PERIOD);
+  const qtyPerBuyer = ratioOf(qty, outlets) ?? ratioOf(totalIn(qtyByState, row, BEFORE), buyers.before);
   return {
     sku: product.sku,
     name: product.name,
-    ...distributionOf(ranked),
+    outlets,
+    activeOutlets,
+    percent,
     change: differenceOf(now, before),
     gained: buyers.gained,
     lost: buyers.lost,
@@ -42,4 +45,13 @@ export function presentSku(ranked, volumes, measure) {
     qtyPerBuyer: roundTo(qtyPerBuyer, 2),
     volumePerBuyer: measure.volumeOf(product, qtyPerBuyer),
   };
+}
+
+/** The products with sales or shipments that are in no volume, for want of a pack or a price. */
+export function leftOutSkus({ rows, qtyByState, measure }, shipments) {
+  const shipped = new Set(shipments?.map(({ productNumber }) => productNumber));
+  const hasSold = (row) => qtyByState.subarray(row * STATES, (row + 1) * STATES).some(Boolean);
+  return rows
+    .filter(({ product, row }) => measure.leavesOut(product) && (hasSold(row) || shipped.has(product.number)))
+    .map(({ product: { sku, name } }) => ({ sku, name }));
 }

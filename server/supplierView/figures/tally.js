@@ -1,5 +1,5 @@
-// An outlet can count in three sets at once, so its state is three bits. Outlets are tallied by state, which gives every
-// set's size, and who was gained and lost, from one count.
+// A day, and so an outlet that buys on it, can count in three sets at once. Its state has a bit for each. Outlets are
+// tallied by state, which gives every set's size, and who was gained and lost, from one count.
 
 export const IN_PERIOD = 1;
 /** In the months of the period that compare like with like. */
@@ -10,20 +10,28 @@ export const STATES = 8;
 
 export const createTally = (cells) => new Int32Array(cells * STATES);
 
-/** One cell's `{outlets, now, before, gained, lost}`. */
-export function readTally(tally, cell) {
-  const at = cell * STATES;
-  const gained = tally[at + NOW] + tally[at + NOW + IN_PERIOD];
-  const lost = tally[at + BEFORE] + tally[at + BEFORE + IN_PERIOD];
-  const kept = tally[at + NOW + BEFORE] + tally[at + NOW + BEFORE + IN_PERIOD];
-  const inPeriod = at + IN_PERIOD;
-  const outlets = tally[inPeriod] + tally[inPeriod + NOW] + tally[inPeriod + BEFORE] + tally[inPeriod + NOW + BEFORE];
-  return { outlets, now: kept + gained, before: kept + lost, gained, lost };
+const inOrOutOfPeriod = (tally, at) => tally[at] + tally[at + IN_PERIOD];
+
+export const gainedIn = (tally, cell) => inOrOutOfPeriod(tally, cell * STATES + NOW);
+export const lostIn = (tally, cell) => inOrOutOfPeriod(tally, cell * STATES + BEFORE);
+
+/** A cell's total over the states that have the bit of `set`. */
+export function totalIn(tally, cell, set) {
+  let total = 0;
+  for (let state = set; state < STATES; state = (state + 1) | set) total += tally[cell * STATES + state];
+  return total;
 }
 
-/** The same for a whole row of a tally that is `width` cells wide. */
-export function readTallyRow(tally, row, width) {
-  const total = new Array(STATES).fill(0);
-  for (let at = row * width * STATES, end = at + width * STATES; at < end; at += 1) total[at % STATES] += tally[at];
-  return readTally(total, 0);
+export const readTally = (tally, cell) => ({
+  outlets: totalIn(tally, cell, IN_PERIOD),
+  now: totalIn(tally, cell, NOW),
+  before: totalIn(tally, cell, BEFORE),
+  gained: gainedIn(tally, cell),
+  lost: lostIn(tally, cell),
+});
+
+export function sumTallies(tallies, cells) {
+  const total = createTally(cells);
+  for (const tally of tallies) for (let at = 0; at < total.length; at += 1) total[at] += tally[at];
+  return total;
 }

@@ -1,0 +1,95 @@
+import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
+
+// A ledger is a distributor's sales in order of outlet, then product. A chain's are thus read without touching the rest,
+// a SKU's are found by bisection, and all that an outlet bought of a SKU lies together. `outlets[i]` has the lines from
+// `starts[i]` up to `starts[i + 1]`, and a line is:
+// - in `keys`, twice the supplier's product number, plus 1 on the outlet's last line of that product;
+// - in `days`, its month's position among `months` times DAY_SLOTS, plus its day of the month;
+// - in `quantities`, its units.
+
+export const DAY_BITS = 5;
+export const DAY_SLOTS = 2 ** DAY_BITS;
+
+/** Where each value's run would begin if `values` were sorted, with the end of the last run after them. */
+function startsOf(values) {
+  let highest = -1;
+  for (let at = 0; at < values.length; at += 1) highest = Math.max(highest, values[at]);
+  const starts = new Int32Array(highest + 2);
+  for (let at = 0; at < values.length; at += 1) starts[values[at] + 1] += 1;
+  for (let value = 0; value <= highest; value += 1) starts[value + 1] += starts[value];
+  return starts;
+}
+
+function visibleLines(parts, productOf) {
+  const most = parts.reduce((count, { entries }) => count + entries.length / ENTRY_LENGTH, 0);
+  const [outlets, products, quantities] = [new Int32Array(most), new Int32Array(most), new Int32Array(most)];
+  const days = new Uint16Array(most);
+  let count = 0;
+  for (const { entries, day } of parts) {
+    for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
+      outlets[count] = entries[at];
+      products[count] = productOf[entries[at + 1]] ?? -1;
+      quantities[count] = entries[at + 2];
+      days[count] = day;
+      if (products[count] >= 0) count += 1;
+    }
+  }
+  return { outlets: outlets.subarray(0, count), products: products.subarray(0, count), quantities, days };
+}
+
+/** The lines in order of one of their fields. Those that are equal in it keep their order. */
+function sortLines(lines, field) {
+  const by = lines[field];
+  const next = startsOf(by);
+  const [outlets, products, quantities] = [
+    new Int32Array(by.length),
+    new Int32Array(by.length),
+    new Int32Array(by.length),
+  ];
+  const days = new Uint16Array(by.length);
+  for (let from = 0; from < by.length; from += 1) {
+    const to = next[by[from]]++;
+    outlets[to] = lines.outlets[from];
+    products[to] = lines.products[from];
+    quantities[to] = lines.quantities[from];
+    days[to] = lines.days[from];
+  }
+  return { outlets, products, quantities, days };
+}
+
+/** From `{day, entries}` of the sales index. `productOf` leads to the supplier's numbers, or to -1 for what is hidden. */
+export function buildLedger(months, parts, productOf) {
+  const lines = sortLines(sortLines(visibleLines(parts, productOf), 'products'), 'outlets');
+  const { products: keys, days, quantities } = lines;
+  const [outlets, starts] = [[], [0]];
+  for (let line = 0; line < keys.length; line += 1) {
+    const endsOutlet = line + 1 === keys.length || lines.outlets[line + 1] !== lines.outlets[line];
+    keys[line] = keys[line] * 2 + Number(endsOutlet || keys[line + 1] !== keys[line]);
+    if (!endsOutlet) continue;
+    outlets.push(lines.outlets[line]);
+    starts.push(line + 1);
+  }
+  return { months, outlets: new Int32Array(outlets), starts: new Int32Array(starts), keys, days, quantities };
+}
+
+function firstLineFrom(keys, key, start, end) {
+  let [low, high] = [start, end];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (keys[middle] < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Calls `visit(outlet, start, end)`, in order of number, for each wanted outlet that has lines (of `product`, if given). */
+export function forEachOutlet({ outlets, starts, keys }, { chainOf, wantedChains, product }, visit) {
+  for (let at = 0; at < outlets.length; at += 1) {
+    if (wantedChains[chainOf[outlets[at]]] === 0) continue;
+    const last = starts[at + 1];
+    const start = product ? firstLineFrom(keys, product.number * 2, starts[at], last) : starts[at];
+    let end = product ? start : last;
+    while (end < last && keys[end] >> 1 === product.number) end += 1;
+    if (start < end) visit(outlets[at], start, end);
+  }
+}
