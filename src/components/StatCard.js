@@ -17,7 +17,7 @@ export function StatCard({ label, value, color, change, changeNote, note }) {
         {value}
       </Text>
       {Boolean(change || changeNote) && (
-        <Row wrap style={styles.change}>
+        <Row wrap gap="xs">
           {change}
           <Text variant="caption" color="secondary">
             {changeNote}
@@ -36,5 +36,4 @@ export function StatCard({ label, value, color, change, changeNote, note }) {
 const styles = StyleSheet.create({
   card: { gap: space.xs },
   longFigure: { fontSize: 18 },
-  change: { columnGap: space.xs, rowGap: 0 },
 });

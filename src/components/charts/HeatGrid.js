@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { useWidth } from '../../hooks/useWidth';
 import { heatSteps, space } from '../../styles/theme';
 import { Column } from '../Column';
 import { Row } from '../Row';
@@ -8,9 +9,16 @@ import { Text } from '../Text';
 import { HeatCell } from './HeatCell';
 import { HeatHeading } from './HeatHeading';
 
-const CELL_WIDTH = 68;
+const NARROWEST_CELL = 66;
 const ROW_HEIGHT = 52;
 const SEAM = 2;
+
+// Where the columns do not all fit, the last in sight is cut in half, which shows that there are more.
+function widthOfColumns(count, room) {
+  const fitting = room / NARROWEST_CELL;
+  if (count <= fitting || fitting < 1) return count * NARROWEST_CELL;
+  return (count * room) / (Math.floor(fitting - 0.5) + 0.5);
+}
 
 /**
  * Figures in a grid that is darker where they are larger. The row names stay in view while the columns scroll.
@@ -22,6 +30,7 @@ const SEAM = 2;
 export function HeatGrid({ label, rows, columns, format, hint }) {
   const { isPhone } = useLayout();
   const { fontScale } = useWindowDimensions();
+  const [room, onLayout] = useWidth();
   const [pointed, setPointed] = useState(null);
 
   const cells = rows.flatMap((row) => row.cells).filter(Boolean);
@@ -38,8 +47,8 @@ export function HeatGrid({ label, rows, columns, format, hint }) {
             <HeatHeading key={key} title={title} detail={detail} onPress={onPress} style={line} />
           ))}
         </View>
-        <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.fill}>
-          <View style={[styles.down, styles.fill, { width: columns.length * CELL_WIDTH }]}>
+        <ScrollView horizontal onLayout={onLayout} style={styles.scroller} contentContainerStyle={styles.fill}>
+          <View style={[styles.down, styles.fill, { width: widthOfColumns(columns.length, room) }]}>
             <View style={[styles.across, line]}>
               {columns.map(({ key, title, detail, onPress }) => (
                 <HeatHeading key={key} above title={title} detail={detail} onPress={onPress} />

@@ -38,8 +38,8 @@ export const dashboard = {
     sellIn: 'Sell-in',
     sold: {
       units: 'Units sold to outlets, less returns',
-      cases: 'Cases sold to outlets, of {{qty, number}} units in all',
-      value: 'At today’s list prices, of {{qty, number}} units in all',
+      cases: 'Cases sold to outlets, less returns',
+      value: 'Sold to outlets, at today’s list prices',
     },
     distribution: 'Numeric distribution',
     bought_other: '{{outlets, number}} of {{activeOutlets, number}} active outlets bought any SKU',
@@ -48,7 +48,7 @@ export const dashboard = {
     ofActive: 'Of {{activeOutlets, number}} active outlets',
     ofActiveWithMoves: 'Of {{activeOutlets, number}} active; {{gained, number}} gained, {{lost, number}} lost',
     skusPerOutlet: 'SKUs per outlet',
-    range_one: 'Only one SKU was sold in this view',
+    range_one: 'The average buyer took {{amount}} of the one SKU sold',
     range_other: 'What the average buyer took, of {{count, number}} SKUs sold',
     from: 'from {{before}}',
     likeForLike: 'like for like',
@@ -155,7 +155,7 @@ export const dashboard = {
   },
   export: {
     workbook: 'Whole view as Excel',
-    workbookNote: 'A sheet for each card, with every row and the filters stated.',
+    workbookNote: 'Every card in full, with the filters stated.',
     oneCard: 'One card as CSV',
     card: 'Export {{title}} as CSV',
   },

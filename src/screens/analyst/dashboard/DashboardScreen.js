@@ -2,6 +2,7 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
+import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useDashboard, useDashboardChoices } from '../../../hooks/useDashboard';
 import { useLayout } from '../../../hooks/useLayout';
@@ -10,7 +11,7 @@ import { DashboardSkeleton } from './DashboardSkeleton';
 import { ExportButton } from './ExportButton';
 import { Figures } from './Figures';
 import { FilterBar } from './FilterBar';
-import { MeasureSwitch } from './MeasureSwitch';
+import { FilterChips } from './FilterChips';
 import { NoData } from './NoData';
 import { OPENING_VIEW } from './views';
 import { placeName, productName } from './wording';
@@ -38,7 +39,7 @@ export function DashboardScreen() {
   const shown = dashboard.data;
   const neverSold = choices?.lastMonth === null;
   const brokenView = [400, 404].includes(dashboard.error?.status);
-  const measureSwitch = !neverSold && <MeasureSwitch view={view} onChange={setView} />;
+  const filters = { view, choices, onChange: setView };
 
   if (brokenView) {
     return (
@@ -57,16 +58,14 @@ export function DashboardScreen() {
       title={t('tabs.Dashboard')}
       subtitle={isPhone && shown && narrowedTo(t, shown.filters)}
       actions={shown?.hasData && <ExportButton figures={shown} />}
-      tabs={
-        !neverSold && (
-          <FilterBar view={view} period={shown?.period} choices={choices} onChange={setView}>
-            {!isPhone && measureSwitch}
-          </FilterBar>
-        )
-      }
+      tabs={!neverSold && <FilterBar {...filters} period={shown?.period} />}
       scrollRef={scroller}
     >
-      {isPhone && measureSwitch}
+      {isPhone && !neverSold && (
+        <Row wrap>
+          <FilterChips {...filters} />
+        </Row>
+      )}
       <Loaded query={dashboard} skeleton={<DashboardSkeleton />}>
         {(figures) =>
           figures.hasData ? (

@@ -22,8 +22,9 @@ function comparisonText(t, { period, previous, notCompared, headline }) {
 export function Headline({ figures }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const { format } = useVolume(figures.measure);
+  const { format, inWords } = useVolume(figures.measure);
   const { sellIn, distribution, buyingOutlets, skusPerOutlet } = figures.headline;
+  const sold = figures.skus.filter(({ outlets }) => outlets > 0);
   const words = (key, values) => t(`dashboard.headline.${key}`, values);
 
   // The earlier figure is given only where whole periods are compared, so that it agrees with the charts.
@@ -47,7 +48,7 @@ export function Headline({ figures }) {
         <StatCard
           label={words('sellIn')}
           {...figureOf(knownVolume(figures, sellIn.volume), sellIn, format, formatPercent)}
-          note={words(`sold.${figures.measure}`, sellIn)}
+          note={words(`sold.${figures.measure}`)}
         />
         <StatCard
           label={words('distribution')}
@@ -62,7 +63,10 @@ export function Headline({ figures }) {
         <StatCard
           label={words('skusPerOutlet')}
           {...figureOf(skusPerOutlet.value, skusPerOutlet, formatTenths)}
-          note={words('range', { count: figures.skus.filter(({ outlets }) => outlets > 0).length })}
+          note={words('range', {
+            count: sold.length,
+            amount: sold[0] && inWords({ volume: sold[0].volumePerBuyer, qty: sold[0].qtyPerBuyer }),
+          })}
         />
       </Grid>
       <Text variant="caption" color="secondary">

@@ -6,17 +6,19 @@ import { NameWithDetail } from '../../../components/NameWithDetail';
 import { Table } from '../../../components/Table';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
+import { useWidth } from '../../../hooks/useWidth';
 import { formatSigned, NO_VALUE } from '../../../utils/format';
 import { ReachBar } from './ReachBar';
 import { formatPoints } from './wording';
 
 const PAGE_SIZE = 7;
+const ROOM_FOR_ALL_COLUMNS = 560;
 const WIDEST_FIRST = { key: 'percent', descending: true };
 
 const gainedText = ({ gained }) => formatSigned(gained);
 const lostText = ({ lost }) => formatSigned(lost && -lost);
 
-function columnsOf(t, { subject, isPhone, compared, withPoints }) {
+function columnsOf(t, { subject, narrow, compared, withPoints }) {
   const figure = (key, width, render) => ({
     key,
     title: t(`dashboard.ranking.${key}`),
@@ -29,9 +31,9 @@ function columnsOf(t, { subject, isPhone, compared, withPoints }) {
     key: 'name',
     title: subject,
     sortBy: (row) => row.name,
-    render: (row) => <NameWithDetail name={row.name} detail={row.sku} lines={4} />,
+    render: (row) => <NameWithDetail name={row.name} detail={row.sku ?? row.note} lines={4} />,
   };
-  const reach = figure('percent', isPhone ? 88 : 152, (row) => <ReachBar {...row} stacked={isPhone} />);
+  const reach = figure('percent', narrow ? 88 : 152, (row) => <ReachBar {...row} stacked={narrow} />);
   const moves = [figure('gained', 54, gainedText), figure('lost', 44, lostText)];
   const points = figure('change', 80, (row) =>
     row.change === null ? (
@@ -39,7 +41,7 @@ function columnsOf(t, { subject, isPhone, compared, withPoints }) {
     ) : (
       <Column align="flex-end">
         <Change value={row.change} format={(change) => formatPoints(t, change)} />
-        {isPhone && (
+        {narrow && (
           <Text variant="caption" color="secondary" align="right">
             {t('dashboard.ranking.moves', { gained: gainedText(row), lost: lostText(row) })}
           </Text>
@@ -50,7 +52,7 @@ function columnsOf(t, { subject, isPhone, compared, withPoints }) {
 
   if (!compared) return [name, reach];
   if (!withPoints) return [name, reach, ...moves];
-  return isPhone ? [name, reach, points] : [name, reach, points, ...moves];
+  return narrow ? [name, reach, points] : [name, reach, points, ...moves];
 }
 
 /**
@@ -60,9 +62,15 @@ function columnsOf(t, { subject, isPhone, compared, withPoints }) {
 export function Ranking({ subject, compared, withPoints, ...table }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  const [width, onLayout] = useWidth();
+  const narrow = width > 0 ? width < ROOM_FOR_ALL_COLUMNS : isPhone;
   const columns = useMemo(
-    () => columnsOf(t, { subject, isPhone, compared, withPoints }),
-    [t, subject, isPhone, compared, withPoints],
+    () => columnsOf(t, { subject, narrow, compared, withPoints }),
+    [t, subject, narrow, compared, withPoints],
   );
-  return <Table columns={columns} initialSort={WIDEST_FIRST} pageSize={PAGE_SIZE} {...table} />;
+  return (
+    <Column gap="md" onLayout={onLayout}>
+      <Table columns={columns} initialSort={WIDEST_FIRST} pageSize={PAGE_SIZE} {...table} />
+    </Column>
+  );
 }

@@ -5,7 +5,7 @@ import { Pager } from '../../../components/Pager';
 import { usePages } from '../../../hooks/usePages';
 import { formatPercent } from '../../../utils/format';
 import { placeView } from './views';
-import { formatWholePercent, placeName, productName } from './wording';
+import { formatWholePercent, lateNote, placeName, productName } from './wording';
 
 const PAGE_SIZE = 8;
 
@@ -39,9 +39,7 @@ export function SkuHeatGrid({ figures, kind, onNarrow }) {
         columns={grid.columns.map((place) => ({
           key: String(place.id),
           title: placeName(t, place),
-          detail: figures.missing.some(({ id }) => id === place.id)
-            ? t('dashboard.places.incomplete')
-            : t('dashboard.outlets', { count: place.activeOutlets }),
+          detail: lateNote(t, figures.missing, place) ?? t('dashboard.outlets', { count: place.activeOutlets }),
           onPress: opening(place),
         }))}
         rows={page.map((product, index) => ({
