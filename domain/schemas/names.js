@@ -19,7 +19,7 @@ const outletFilter = z.object({
   chainId: id.optional(),
 });
 
-export const outletSearch = outletFilter.extend({ offset: z.coerce.number().int().min(0).default(0) });
+export const outletSearch = outletFilter.extend({ after: z.coerce.number().int().min(0).default(0) });
 
 /** For the outlets that the filter finds: `only` those numbers, or all `except` those. No `name` takes the chain off. */
 export const chainChange = outletFilter.extend({

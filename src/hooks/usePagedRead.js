@@ -3,16 +3,22 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { useReadKey } from './useRead';
 
-/** A useRead of a list that comes in pages, each naming the `offset` of the `next`. `loadMore` adds one to `data.pages`. */
+const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
+
+/**
+ * A read whose replies are pages of `items`, each with the `next` to send as `after`. The data of `query` is the first
+ * reply with all the items so far, and `loadMore()` adds a page if there is one.
+ */
 export function usePagedRead(path, params) {
   const { api } = useSession();
   const query = useInfiniteQuery({
     queryKey: useReadKey(path, params),
-    queryFn: ({ pageParam: offset, signal }) => api.get(path, { ...params, offset }, signal),
-    initialPageParam: 0,
+    queryFn: ({ pageParam: after, signal }) => api.get(path, { ...params, after }, signal),
+    initialPageParam: null,
     getNextPageParam: ({ next }) => next,
+    select: joinPages,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
   });
-  return { ...query, loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage() };
+  return { query, loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage() };
 }

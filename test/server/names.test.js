@@ -78,20 +78,20 @@ test('the chain is set for everything a search finds, past its first page, and c
     await giveOutlet(supplier, { name: `COOP #${count}`, address: count < 5 ? 'Leeds' : 'York', distributorId });
   }
   const first = await analyst.get('/outlet-chains', { search: 'coop' });
-  const second = await analyst.get('/outlet-chains', { search: 'coop', offset: first.next });
-  assert.deepEqual([first.total, first.outlets.length, second.outlets.length, second.next], [122, 100, 22, null]);
+  const second = await analyst.get('/outlet-chains', { search: 'coop', after: first.next });
+  assert.deepEqual([first.total, first.items.length, second.items.length, second.next], [122, 100, 22, null]);
   assert.equal((await analyst.get('/outlet-chains', { search: ' leeds  Coop ' })).total, 5);
   assert.equal((await analyst.get('/outlet-chains', { search: '%' })).total, 0);
 
-  const [{ number }] = first.outlets;
+  const [{ number }] = first.items;
   const { count, undo } = await analyst.post('/outlet-chains', { search: 'coop', except: [number], name: 'co-op' });
   assert.equal(count, 121);
   assert.equal((await countsOf(supplier))['Co-op'], 122);
-  assert.deepEqual((await analyst.get('/outlet-chains', { chainId: 'none' })).outlets, [first.outlets[0]]);
+  assert.deepEqual((await analyst.get('/outlet-chains', { chainId: 'none' })).items, [first.items[0]]);
 
   await analyst.put('/outlet-chains', { chains: undo });
-  assert.deepEqual(await analyst.get('/outlet-chains', { search: 'coop', offset: first.next }), second);
-  assert.equal((await analyst.post('/outlet-chains', { only: [second.outlets.at(-1).number], name: null })).count, 1);
+  assert.deepEqual(await analyst.get('/outlet-chains', { search: 'coop', after: first.next }), second);
+  assert.equal((await analyst.post('/outlet-chains', { only: [second.items.at(-1).number], name: null })).count, 1);
   assert.equal((await analyst.get('/outlet-chains', { chainId: 'none' })).total, 121);
 });
 

@@ -26,14 +26,14 @@ function findOutlets(ctx, { search, distributorId = null, chainId }) {
   return { rows, chainOf };
 }
 
-export function searchOutlets(ctx, { offset, ...filter }) {
+export function searchOutlets(ctx, { after: offset, ...filter }) {
   const { rows, chainOf } = findOutlets(ctx, filter);
   const end = offset + PAGE_LENGTH;
   const numbers = rows.slice(offset, end).map(([number]) => number);
   const outlets = queries
     .listOutlets(ctx.db, { orgId: ctx.actor.orgId, numbers })
     .map(({ chainId, ...outlet }) => ({ ...outlet, chain: chainOf(chainId)?.name ?? null }));
-  return { outlets, total: rows.length, next: end < rows.length ? end : null };
+  return { items: outlets, total: rows.length, next: end < rows.length ? end : null };
 }
 
 /** The numbers of the outlets that a change is for, grouped by the chain that they have now. */

@@ -30,11 +30,10 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
   const [typed, setTyped] = useState('');
   const [choosing, setChoosing] = useState(false);
   const filter = { ...narrowing, search: useSettled(typed) };
-  const query = useOutletChains(filter);
+  const { query, loadMore } = useOutletChains(filter);
   const chains = useNames('chain').data?.names ?? NO_CHAINS;
-  const pages = query.data?.pages;
-  const rows = useMemo(() => pages?.flatMap(({ outlets }) => outlets.map((outlet) => toRow(t, outlet))), [pages, t]);
-  const total = pages?.[0].total ?? 0;
+  const { items, total = 0 } = query.data ?? {};
+  const rows = useMemo(() => items?.map((outlet) => toRow(t, outlet)), [items, t]);
   const ticks = useSearchTicks(filter, total);
   const setChain = useSetOutletsChain();
   const restore = useRestoreChains();
@@ -81,13 +80,7 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
       <OutletFilters chains={chains} {...narrowing} onChange={onNarrow} />
       <Loaded query={query}>
         {() => (
-          <CheckList
-            label={t('names.tabs.outlets')}
-            rows={rows}
-            total={total}
-            ticks={ticks}
-            onEndReached={query.loadMore}
-          />
+          <CheckList label={t('names.tabs.outlets')} rows={rows} total={total} ticks={ticks} onEndReached={loadMore} />
         )}
       </Loaded>
       {choosing && <ChainSheet title={action} chains={chains} onChoose={choose} onClose={() => setChoosing(false)} />}
