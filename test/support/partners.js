@@ -1,25 +1,23 @@
 import { recordOrder } from '../../dev/sample/fieldWork.js';
-import { newOutlet, newProduct } from '../../domain/schemas/catalogue.js';
-import { addOutlet, addProduct, ensureNamed } from '../../server/features/catalogue/service.js';
+import { newOutlet } from '../../domain/schemas/catalogue.js';
+import { addOutlet, ensureNamed } from '../../server/features/catalogue/service.js';
+import { act, addProductAs } from './fieldTrade.js';
 import { serverFor } from './server.js';
 
-export const NOW = '2025-06-15T12:00:00Z';
+const NOW = '2025-06-15T12:00:00Z';
 
-const write = (org, work) => org.admin.ctx.db.write(() => work(org.admin.ctx));
+export const giveProduct = ({ admin }, sku, details) => addProductAs(admin, { sku, ...details });
 
-export const giveProduct = (org, sku, details) =>
-  write(org, (ctx) => addProduct(ctx, newProduct.parse({ sku, name: `Product ${sku}`, ...details })).id);
+export const giveOutlet = async ({ admin }, details) =>
+  (await act(admin, addOutlet, { ...newOutlet.parse(details), origin: 'list' })).id;
 
-export const giveOutlet = (org, details) =>
-  write(org, (ctx) => addOutlet(ctx, { ...newOutlet.parse(details), origin: 'list' }).id);
-
-export const giveName = (org, kind, name) => write(org, (ctx) => ensureNamed(ctx, kind, name));
+export const giveName = ({ admin }, kind, name) => act(admin, (ctx) => ensureNamed(ctx, kind, name));
 
 /** An approved order of `{productId, qty}` lines at a new outlet. */
-export async function giveSale(distributor, lines, at = NOW) {
+export async function giveSale(distributor, lines) {
   const agent = await distributor.addMember('agent');
   const outletId = await giveOutlet(distributor, { name: 'Shop' });
-  await write(distributor, () => recordOrder(agent.ctx, distributor.supervisor.ctx, { outletId, lines, at }));
+  await act(agent, (ctx) => recordOrder(ctx, distributor.supervisor.ctx, { outletId, lines, at: NOW }));
 }
 
 /** Links two organisations over the API, with the supplier inviting. Gives the link's id. */

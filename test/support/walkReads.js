@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import readXlsxFile from 'read-excel-file/node';
+import { z } from 'zod';
+import { endpoints } from '../../server/features/index.js';
+
+export const READS = endpoints.filter(({ route }) => route.startsWith('GET '));
+
+async function textOf({ headers, body }) {
+  if (!Buffer.isBuffer(body)) return JSON.stringify(body);
+  const isWorkbook = headers.get('Content-Type').includes('spreadsheetml');
+  return `${headers.get('Content-Disposition')}\n${isWorkbook ? JSON.stringify(await readXlsxFile(body)) : body}`;
+}
+
+/** Every combination of a read's required inputs, and each value of its optional ones alone. */
+function inputsOf({ route, schema }, valuesByName) {
+  const { properties = {}, required = [] } = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+  const choices = (name) => (properties[name].enum ?? valuesByName[name] ?? []).map((value) => ({ [name]: value }));
+  let bases = [{}];
+  for (const name of required) {
+    assert.ok(choices(name).length > 0, `Give the walk some values for "${name}" of ${route}`);
+    bases = bases.flatMap((base) => choices(name).map((choice) => ({ ...base, ...choice })));
+  }
+  return {
+    bases,
+    extras: Object.keys(properties)
+      .filter((name) => !required.includes(name))
+      .flatMap(choices),
+  };
+}
+
+async function ask(person, route, input) {
+  const path = route.split(' ')[1].replace(/:(\w+)/g, (_, name) => encodeURIComponent(input[name]));
+  const reply = await person.attempt.get(path, input);
+  const request = `${route} ${JSON.stringify(input)} as ${person.user.role}`;
+  assert.ok(reply.status < 429, `${request} answered ${reply.status}`);
+  return { route, request, status: reply.status, text: await textOf(reply) };
+}
+
+/**
+ * Asks every registered GET endpoint as each of `people`, taking inputs from `valuesByName` and from the schemas' own
+ * choices. Gives `{route, request, status, text}` for each reply, with refusals and the contents of files as text too.
+ */
+export async function walkReads(people, valuesByName) {
+  const replies = [];
+  for (const endpoint of READS) {
+    const { bases, extras } = inputsOf(endpoint, valuesByName);
+    for (const [person, base] of people.flatMap((each) => bases.map((input) => [each, input]))) {
+      const first = await ask(person, endpoint.route, base);
+      const more = first.status === 200 ? extras : [];
+      replies.push(
+        first,
+        ...(await Promise.all(more.map((extra) => ask(person, endpoint.route, { ...base, ...extra })))),
+      );
+    }
+  }
+  return replies;
+}
