@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, radius, size, space, type } from '../styles/theme';
+import { colors, size, space, type } from '../styles/theme';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
@@ -27,7 +27,8 @@ const inBrowser = Platform.OS === 'web';
 
 /**
  * A number that is edited in place, as in a spreadsheet. `state` is its draft's, and `typing` holds from the first
- * keystroke until `onLeave`. `onMove(direction)` answers whether there was a cell to move to.
+ * keystroke until `onLeave`. `onMove(direction)` answers whether there was a cell to move to. A `dense` cell is
+ * flat, for a table's column.
  */
 export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, onRevert, onUndo, onMove, ...props }) {
   const input = useRef(null);
@@ -74,12 +75,12 @@ export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, o
       enterKeyHint="next"
       autoComplete="off"
       autoCorrect={false}
-      boxStyle={[styles.box, mark?.tint && { backgroundColor: mark.tint }]}
-      style={[styles.text, dense && styles.dense, text.length > LONG_FIGURE && dense && styles.long]}
+      boxStyle={[styles.box, dense && styles.flat, mark?.tint && { backgroundColor: mark.tint }]}
+      style={[styles.text, dense && styles.dense, text.length > LONG_FIGURE && styles.long]}
       after={
         mark && (
           <View style={styles.mark}>
-            <Icon name={mark.name} color={mark.color} size={16} />
+            <Icon name={mark.name} color={mark.color} size={14} />
           </View>
         )
       }
@@ -91,15 +92,9 @@ export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, o
 
 const styles = StyleSheet.create({
   box: { gap: 0, minHeight: size.touch, paddingHorizontal: 0 },
+  flat: { backgroundColor: colors.accentTint, borderColor: colors.clear, borderRadius: 0 },
   text: { fontVariant: ['tabular-nums'], fontWeight: '600', paddingHorizontal: space.sm, textAlign: 'right' },
   dense: { fontSize: type.small.fontSize },
   long: { fontSize: type.caption.fontSize, paddingHorizontal: 2 },
-  mark: {
-    backgroundColor: colors.card,
-    borderRadius: radius.pill,
-    left: -6,
-    pointerEvents: 'none',
-    position: 'absolute',
-    top: -4,
-  },
+  mark: { left: 2, pointerEvents: 'none', position: 'absolute', top: 2 },
 });

@@ -18,7 +18,7 @@ async function paste(page, text) {
   await keys(page, 'ControlOrMeta+v');
 }
 
-test('a planner types, pastes and fills the grid without the mouse getting in the way', async ({ page, server }) => {
+test('a planner types, pastes and fills the grid, and takes it back', async ({ page, server }) => {
   const { analyst } = await addPlanningSupplier(server, { unsold: 200 });
   await openAs(page, analyst, '/plans');
 
@@ -107,8 +107,9 @@ test('on a phone a plan is entered on its card, and later stands beside what was
   await expect(page).toHaveURL(/portal\/upload/);
 
   const { analyst, report } = await addPlanningSupplier(server);
-  await openAs(page, analyst, '/plans');
+  await openAs(page, analyst, '/plans?sku=COLA');
   await planCell(page, 'COLA', 'Apr').fill('130');
+  await expect(planCell(page, 'TEA', 'Apr')).toHaveCount(0);
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await expectAccessible(page);
 
@@ -117,6 +118,5 @@ test('on a phone a plan is entered on its card, and later stands beside what was
   await page.reload();
   await expect(planCell(page, 'COLA', 'Jul')).toBeVisible();
   await button(page, 'Earlier months').click();
-  await page.getByRole('searchbox').fill('cola');
   await expect(page.getByRole('main')).toContainText('Apr121130150Plan − sold−20');
 });

@@ -5,6 +5,8 @@ import { listProducts } from '../catalogue/service.js';
 import { finalForecasts } from '../forecast/service.js';
 import { listPlans } from './queries.js';
 
+const naturalOrder = new Intl.Collator('en', { numeric: true });
+
 export const describeProduct = ({ sku, name, unitsPerCase }) => ({ sku, name, unitsPerCase });
 
 export const plansByProduct = ({ db, actor }, period) =>
@@ -17,9 +19,10 @@ export const qtyByMonth = (entries = []) => Object.fromEntries(entries.map(({ mo
 export async function loadBasis(ctx) {
   const { lastHistoryMonth, skus } = await finalForecasts(ctx);
   const forecasts = indexBy(skus, ({ productId }) => productId);
+  const products = listProducts(ctx).products.sort((a, b) => naturalOrder.compare(a.sku, b.sku));
   return {
     ...planningMonths(lastHistoryMonth, monthOf(dayIn(ctx.actor.org.timeZone, ctx.now))),
-    products: listProducts(ctx).products.map((product) => {
+    products: products.map((product) => {
       const { history = [], forecast } = forecasts.get(product.id) ?? {};
       return { ...product, history, forecast: qtyByMonth(forecast) };
     }),

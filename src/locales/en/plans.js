@@ -40,7 +40,7 @@ export const plans = {
     andMore: '{{skus}} and {{count, number}} more',
     carried:
       'The opening stock of {{skus}} is carried on from an earlier month, by plans and sales. Type over it to correct it.',
-    incomplete: '* A distributor still owes its report for this month.',
+    incomplete: 'Sales marked * are not complete: a distributor still owes its report for that month.',
   },
   empty: {
     title: 'Nothing to plan yet',

@@ -2,10 +2,14 @@ import { StyleSheet } from 'react-native';
 import { inMeasure } from '../../../../domain/plans';
 import { Text } from '../../../components/Text';
 import { space } from '../../../styles/theme';
-import { formatNumber, formatSigned } from '../../../utils/format';
+import { formatCompact, formatNumber, formatSigned } from '../../../utils/format';
 
-const LONG_FIGURE = 8;
-const withDecimal = (value) => formatNumber(value, Math.abs(value) < 1000 ? 1 : 0);
+const LONG_FIGURE = 7;
+
+function formatToFit(value) {
+  const size = Math.abs(value);
+  return size < 10_000_000 ? formatNumber(value, size < 1000 ? 1 : 0) : formatCompact(value);
+}
 
 /** Lines a plan's heading and total up with the digits inside its box. */
 export const insetFor = (name) => name === 'qty' && styles.inset;
@@ -13,7 +17,7 @@ export const insetFor = (name) => name === 'qty' && styles.inset;
 /** The figure `name` of a `cell`: a SKU's, in units, or with no `sku` a total that is already in the measure. */
 export function Figure({ cell, name, sku, measure }) {
   const value = sku ? inMeasure(cell[name], sku, measure) : cell[name];
-  const text = name === 'gap' ? formatSigned(value, withDecimal) : withDecimal(value);
+  const text = name === 'gap' ? formatSigned(value, formatToFit) : formatToFit(value);
   const warns = cell.isShort && ['gap', 'actual', 'closing'].includes(name);
   const color = warns ? 'danger' : value === null || name === 'forecast' ? 'onQuiet' : 'text';
 
@@ -23,7 +27,7 @@ export function Figure({ cell, name, sku, measure }) {
       align="right"
       color={color}
       bold={warns || !sku}
-      style={insetFor(name)}
+      style={[styles.figure, insetFor(name)]}
     >
       {name === 'actual' && cell.incomplete ? `${text}*` : text}
     </Text>
@@ -31,5 +35,7 @@ export function Figure({ cell, name, sku, measure }) {
 }
 
 const styles = StyleSheet.create({
+  // A long figure takes the gap beside it rather than break in two.
+  figure: { marginLeft: -space.sm },
   inset: { paddingRight: space.sm + 1 },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
-import { colors } from '../../../styles/theme';
+import { ruleBelow } from '../../../styles/theme';
 import { formatMonthName } from '../../../utils/format';
 import { GridLine } from './GridLine';
 import { skuCells } from './skuCells';
@@ -36,5 +36,5 @@ export const GridRow = memo(function GridRow({ sku, sheet, shape }) {
 });
 
 const styles = StyleSheet.create({
-  row: { borderBottomColor: colors.quiet, borderBottomWidth: 1 },
+  row: ruleBelow,
 });

@@ -7,7 +7,7 @@ import { size, space, surface } from '../../../styles/theme';
 import { GridHead } from './GridHead';
 import { GridRow } from './GridRow';
 
-const ROW_HEIGHT = 53;
+const ROW_HEIGHT = size.touch + 1;
 const WIDTH_FOR_ONE_LINE = 1000;
 
 function useShape({ isPast }) {

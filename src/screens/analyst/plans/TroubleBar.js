@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { Column } from '../../../components/Column';
+import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { TroubleLine } from './TroubleLine';
 import { usePlanView } from './usePlanView';
@@ -25,8 +27,10 @@ export function TroubleBar({ troubles, grid, editor }) {
   );
 
   return (
-    <Column gap="xs">
-      <Column role="alert">{line(troubles[0])}</Column>
+    <Row wrap justify="center">
+      <Column role="alert" style={styles.first}>
+        {line(troubles[0])}
+      </Column>
       {troubles.length > 1 && (
         <Button
           small
@@ -40,6 +44,10 @@ export function TroubleBar({ troubles, grid, editor }) {
           <CardList rows={troubles} keyOf={({ row, column }) => `${column} ${row}`} renderCard={line} />
         </Sheet>
       )}
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  first: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+});

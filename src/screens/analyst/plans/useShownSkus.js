@@ -1,12 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSearch } from '../../../hooks/useSearch';
 import { figuresOf } from './figures';
 
 const searchText = ({ name, sku }) => `${name} ${sku}`;
 
 /** The SKUs that the search and "short only" leave. One that is mended stays until the view changes, not to vanish mid-typing. */
-export function useShownSkus(skus, { page, shortOnly }) {
+export function useShownSkus(skus, { page, shortOnly, askedSku }) {
   const { query, setQuery, matches } = useSearch(skus, searchText);
+  useEffect(() => setQuery(askedSku), [askedSku, setQuery]);
+
   const scope = shortOnly ? page.from : null;
   const [held, setHeld] = useState({ scope, skus: new Set() });
 
