@@ -3,7 +3,8 @@ import { groupBy, sum } from '../../domain/lists.js';
 import { NO_CHAIN } from '../../domain/schemas/analytics.js';
 import { loadNames } from './names.js';
 
-const SHARED = `org_id = :orgId AND category_id IN (SELECT category_id FROM link_photo_categories WHERE link_id = :id)`;
+const IN_SHARED_CATEGORY = 'category_id IN (SELECT category_id FROM link_photo_categories WHERE link_id = :id)';
+const SHARED = `org_id = :orgId AND ${IN_SHARED_CATEGORY}`;
 
 const linkOf = ({ id, orgId }) => ({ id, orgId });
 const linked = (distributors) => distributors.filter(({ kind }) => kind === 'linked');
@@ -38,8 +39,11 @@ export function photoCounts(ctx, { distributors, fromDay, toDay }) {
   const counts = linked(distributors)
     .flatMap((distributor) =>
       ctx.db.all(
-        `SELECT category_id, chain_id, count(*) AS count FROM photos
-         WHERE ${SHARED} AND day BETWEEN :fromDay AND :toDay GROUP BY category_id, chain_id`,
+        // Counting each day first follows the index, and leaves far fewer rows to sort.
+        `SELECT category_id, chain_id, sum(count) AS count
+         FROM (SELECT category_id, chain_id, count(*) AS count FROM photos
+               WHERE org_id = :orgId AND day BETWEEN :fromDay AND :toDay GROUP BY day, category_id, chain_id)
+         WHERE ${IN_SHARED_CATEGORY} GROUP BY category_id, chain_id`,
         { ...linkOf(distributor), fromDay, toDay },
       ),
     )

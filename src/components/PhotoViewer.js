@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
 import { useDownload } from '../hooks/useDownload';
 import { useLayout } from '../hooks/useLayout';
+import { usePhotoGestures } from '../hooks/usePhotoGestures';
 import { usePicture } from '../hooks/usePicture';
-import { colors, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import { Button } from './Button';
 import { Column } from './Column';
 import { ErrorNotice } from './ErrorNotice';
@@ -29,6 +30,7 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
   const photo = photos[index];
   const share = useDownload(photo.path);
   const move = (by) => photos[index + by] && onShow(photos[index + by]);
+  const gestures = usePhotoGestures(photo.path, move);
   // Fetched now, so that it is there when it is asked for.
   usePicture(photos[index + 1]?.path, 'full');
 
@@ -45,22 +47,21 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
             {photo.details.join(isPhone ? '\n' : ' · ')}
           </Text>
         </Column>
-        <Button
-          small
-          variant="secondary"
-          iconOnly={isPhone}
-          icon={HAND_OVER.icon}
-          label={t(HAND_OVER.text)}
-          busy={share.isPending}
-          onPress={share.mutate}
-        />
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </Row>
       <ErrorNotice error={share.error} />
-      <View style={styles.dark}>
-        <PhotoStage photo={photo} onSwipe={move} />
-      </View>
-      <Row justify="center" style={styles.footer}>
+      <PhotoStage photo={photo} gestures={gestures} />
+      <Row style={styles.footer}>
+        <Row grow>
+          <Button
+            small
+            variant="secondary"
+            iconOnly={isPhone}
+            icon={gestures.zoomed ? 'contract-outline' : 'expand-outline'}
+            label={t(gestures.zoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+            onPress={gestures.toggleZoom}
+          />
+        </Row>
         <IconButton
           variant="secondary"
           icon="chevron-back"
@@ -78,6 +79,18 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
           disabled={index + 1 >= total}
           onPress={() => move(1)}
         />
+        <Row grow justify="flex-end">
+          {' '}
+          <Button
+            small
+            variant="secondary"
+            iconOnly={isPhone}
+            icon={HAND_OVER.icon}
+            label={t(HAND_OVER.text)}
+            busy={share.isPending}
+            onPress={share.mutate}
+          />
+        </Row>
       </Row>
     </Overlay>
   );
@@ -86,7 +99,6 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
 const styles = StyleSheet.create({
   panel: { maxWidth: 1120 },
   header: { padding: space.md, paddingLeft: space.gutter },
-  dark: { backgroundColor: colors.darkBar, flex: 1 },
-  footer: { padding: space.sm },
-  position: { minWidth: 120 },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  position: { minWidth: 96 },
 });

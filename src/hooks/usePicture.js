@@ -8,7 +8,10 @@ const CHUNK_BYTES = 8192;
 const caches = new WeakMap();
 
 function cacheFor(api) {
-  if (!caches.has(api)) caches.set(api, new QueryClient());
+  if (!caches.has(api)) {
+    caches.set(api, new QueryClient());
+    caches.get(api).mount();
+  }
   return caches.get(api);
 }
 
@@ -32,6 +35,7 @@ export function usePicture(path, size) {
       queryFn: async () => toImageSource(await api.download(path, { size })),
       enabled: Boolean(path),
       networkMode: 'always',
+      refetchOnReconnect: true,
       retry: false,
       staleTime: Infinity,
       gcTime: KEPT_MS,

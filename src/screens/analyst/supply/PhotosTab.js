@@ -18,7 +18,7 @@ export function PhotosTab() {
   const captioned = (photo) => ({
     path: sharedPhotoPath(photo),
     title: photo.category,
-    details: [photo.chain ?? noChain, `${formatDay(photo.day)} · ${photo.distributor}`],
+    details: [photo.chain ?? noChain, photo.distributor, formatDay(photo.day)],
   });
 
   const renderHeader = (gallery) => (

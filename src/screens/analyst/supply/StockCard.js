@@ -19,9 +19,9 @@ export function StockCard({ row, today }) {
 
   return (
     <RowCard title={row.name} detail={`${row.sku} · ${row.distributor}`} badge={<CoverBadge row={row} />}>
-      <Row wrap align="flex-start" justify="space-between">
+      <Row align="flex-start" gap="xs">
         {Object.entries(facts).map(([name, fact]) => (
-          <Column key={name}>
+          <Column key={name} grow={name === 'date' ? 1.3 : 1}>
             <Text variant="caption" color="secondary">
               {t(`supply.stock.${name}`)}
             </Text>
