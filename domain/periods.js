@@ -9,6 +9,8 @@ const CHART_MONTHS = 12;
 const lengthOf = ({ from, to }) => monthsBetween(from, to) + 1;
 const endingWith = (to, length) => ({ from: addMonths(to, 1 - length), to });
 
+export const dayOfMonth = (day) => Number(day.slice(8));
+
 export const previousPeriod = (period) => endingWith(addMonths(period.from, -1), lengthOf(period));
 
 /** The period, with enough months before it to show a year. */
@@ -46,12 +48,12 @@ export function countingDay(distributor, period) {
   return day <= distributor.lastDay && hasReported(distributor, period) ? day : null;
 }
 
-/** The day up to which the month in progress is reported, if it is. */
-function reportedSoFar({ kind, today, reports }) {
-  if (kind === 'linked') return today;
+/** How many days of the month in progress are reported: none if there is a gap among them. */
+export function daysReportedSoFar({ kind, today, reports }) {
+  if (kind === 'linked') return dayOfMonth(today);
   const first = firstDayOf(monthOf(today));
   const last = earlier(today, reports.map(({ toDay }) => toDay).reduce(later, ''));
-  return last >= first && coverageOf(reports, first, last) === 'reported' ? last : null;
+  return last >= first && coverageOf(reports, first, last) === 'reported' ? dayOfMonth(last) : 0;
 }
 
 /**
@@ -64,7 +66,7 @@ export function comparableMonths(distributor, period) {
     if (monthStatus(distributor, counterpart) !== 'reported') return [];
     const status = monthStatus(distributor, month);
     if (status === 'reported') return [{ month, counterpart }];
-    const lastDay = status === 'notDue' && reportedSoFar(distributor);
-    return lastDay ? [{ month, counterpart, days: Number(lastDay.slice(8)) }] : [];
+    const days = status === 'notDue' ? daysReportedSoFar(distributor) : 0;
+    return days > 0 ? [{ month, counterpart, days }] : [];
   });
 }

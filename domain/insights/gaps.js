@@ -20,8 +20,15 @@ function outletsShort(sku, cell) {
 export function findGaps({ skus, grids, missing }) {
   // A distributor that owes reports only looks weak.
   const late = new Set(missing.map(({ id }) => id));
+  const largestPlace = Math.max(
+    0,
+    ...Object.values(grids).flatMap(({ bases }) => bases.map((base) => Math.max(...base))),
+  );
 
   return skus.flatMap((sku, row) => {
+    const isRareEverywhere = sku.outlets * 100 < (FEWEST_POINTS - 1) * (sku.activeOutlets - largestPlace);
+    if (isRareEverywhere) return [];
+
     const place = bestPlace(grids, row, (cell, id) => (late.has(id) ? 0 : outletsShort(sku, cell)));
     if (!place) return [];
     return {

@@ -29,5 +29,8 @@ export function findInsights(figures) {
     if (chosen.length === MOST_FINDINGS) break;
     if (!chosen.some(({ sku }) => sku === finding.sku)) chosen.push(finding);
   }
-  return chosen.sort(byStake);
+  // Where a move happened does not change its rank, so it is looked up for the chosen few alone.
+  return chosen
+    .sort(byStake)
+    .map(({ findPlace, ...finding }) => (findPlace ? { ...finding, place: findPlace() } : finding));
 }

@@ -12,7 +12,7 @@ export function findMoves({ skus, grids }, kind) {
 
     // Only a move beyond a place's share of the outlets points to it, or the largest place would always be named.
     const beyondShare = (cell) => moved(cell) - (outlets * cell.activeOutlets) / sku.activeOutlets;
-    const place = bestPlace(grids, row, (cell) => (moved(cell) >= FEWEST_OUTLETS ? beyondShare(cell) : 0));
-    return { kind, ...stakeOf(sku, outlets), percent: sku.percent, place };
+    const findPlace = () => bestPlace(grids, row, (cell) => (moved(cell) >= FEWEST_OUTLETS ? beyondShare(cell) : 0));
+    return { kind, ...stakeOf(sku, outlets), percent: sku.percent, findPlace };
   });
 }

@@ -6,6 +6,7 @@ import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
 // - in `keys`, twice the supplier's product number, plus 1 on the outlet's last line of that product;
 // - in `days`, its month's position among `months` times DAY_SLOTS, plus its day of the month;
 // - in `quantities`, its units.
+// Its `totals` are lines of the same form for all outlets together, at most two for each product and month.
 
 export const DAY_BITS = 5;
 export const DAY_SLOTS = 2 ** DAY_BITS;
@@ -57,9 +58,36 @@ function sortLines(lines, field) {
   return { outlets, products, quantities, days };
 }
 
-/** From `{day, entries}` of the sales index. `productOf` leads to the supplier's numbers, or to -1 for what is hidden. */
-export function buildLedger(months, parts, productOf) {
-  const lines = sortLines(sortLines(visibleLines(parts, productOf), 'products'), 'outlets');
+/** Sums lines that are in order of product and day: a month's first `splitDay` days as its first, the rest as its last. */
+function sumLines({ products, days, quantities }, splitDay) {
+  const totals = { keys: [], days: [], quantities: [] };
+  let last = -1;
+  for (let line = 0; line < products.length; line += 1) {
+    const dayOfMonth = days[line] & (DAY_SLOTS - 1);
+    const day = days[line] - dayOfMonth + (dayOfMonth <= splitDay ? 1 : DAY_SLOTS - 1);
+    if (last < 0 || totals.keys[last] !== products[line] * 2 || totals.days[last] !== day) {
+      totals.keys.push(products[line] * 2);
+      totals.days.push(day);
+      totals.quantities.push(0);
+      last += 1;
+    }
+    totals.quantities[last] += quantities[line];
+  }
+  return {
+    keys: new Int32Array(totals.keys),
+    days: new Uint16Array(totals.days),
+    quantities: new Float64Array(totals.quantities),
+  };
+}
+
+/**
+ * From `{day, entries}` parts of the sales index, in order of day. `productOf` leads to the supplier's numbers, or to -1
+ * for what is hidden. `splitDay` is how many days of a month the month in progress is compared with.
+ */
+export function buildLedger({ months, parts, productOf, splitDay }) {
+  const byProduct = sortLines(visibleLines(parts, productOf), 'products');
+  const totals = sumLines(byProduct, splitDay);
+  const lines = sortLines(byProduct, 'outlets');
   const { products: keys, days, quantities } = lines;
   const [outlets, starts] = [[], [0]];
   for (let line = 0; line < keys.length; line += 1) {
@@ -69,7 +97,17 @@ export function buildLedger(months, parts, productOf) {
     outlets.push(lines.outlets[line]);
     starts.push(line + 1);
   }
-  return { months, outlets: new Int32Array(outlets), starts: new Int32Array(starts), keys, days, quantities };
+  const positionOf = new Map(months.map((month, position) => [month, position]));
+  return {
+    months,
+    positionOf,
+    outlets: new Int32Array(outlets),
+    starts: new Int32Array(starts),
+    keys,
+    days,
+    quantities,
+    totals,
+  };
 }
 
 function firstLineFrom(keys, key, start, end) {
@@ -82,14 +120,19 @@ function firstLineFrom(keys, key, start, end) {
   return low;
 }
 
+/** The `{start, end}` of a product's lines among some that are in order of product; all of them if none is given. */
+export function linesOfProduct(keys, product, first, last) {
+  const start = product ? firstLineFrom(keys, product.number * 2, first, last) : first;
+  let end = product ? start : last;
+  while (end < last && keys[end] >> 1 === product.number) end += 1;
+  return { start, end };
+}
+
 /** Calls `visit(outlet, start, end)`, in order of number, for each wanted outlet that has lines (of `product`, if given). */
 export function forEachOutlet({ outlets, starts, keys }, { chainOf, wantedChains, product }, visit) {
   for (let at = 0; at < outlets.length; at += 1) {
     if (wantedChains[chainOf[outlets[at]]] === 0) continue;
-    const last = starts[at + 1];
-    const start = product ? firstLineFrom(keys, product.number * 2, starts[at], last) : starts[at];
-    let end = product ? start : last;
-    while (end < last && keys[end] >> 1 === product.number) end += 1;
+    const { start, end } = linesOfProduct(keys, product, starts[at], starts[at + 1]);
     if (start < end) visit(outlets[at], start, end);
   }
 }

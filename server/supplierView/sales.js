@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { earlier, later, monthOf } from '../../domain/calendar.js';
 import { reportsCountedOn } from '../../domain/coverage.js';
 import { groupBy } from '../../domain/lists.js';
+import { dayOfMonth, daysReportedSoFar } from '../../domain/periods.js';
 import { ENTRY_LENGTH, latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
 import { buildLedger, DAY_SLOTS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
@@ -43,14 +44,17 @@ export function loadLedger(db, { distributor, daysByMonth, stamp }, fromMonth = 
   const months = isRecent ? all.slice(-RECENT_MONTHS) : all;
   const partsOf = (month, position) =>
     daysByMonth.get(month).map(({ day, version }) => ({
-      day: position * DAY_SLOTS + Number(day.slice(8)),
+      day: position * DAY_SLOTS + dayOfMonth(day),
       entries: readSales(db, version),
     }));
   return remember(db, {
     key: `${isRecent ? 'recent' : 'whole'} ledger ${distributor.id}`,
     stamp,
-    load: () => buildLedger(months, months.flatMap(partsOf), distributor.products),
-    bytesOf: bytesOfArrays,
+    load() {
+      const splitDay = daysReportedSoFar(distributor);
+      return buildLedger({ months, parts: months.flatMap(partsOf), productOf: distributor.products, splitDay });
+    },
+    bytesOf: (ledger) => bytesOfArrays(ledger) + bytesOfArrays(ledger.totals),
   });
 }
 

@@ -31,7 +31,7 @@ function layOut(places, active, rowCount) {
 
 const talliesByPlace = (columns) => new Map(columns.flatMap(({ members, tally }) => members.map((at) => [at, tally])));
 
-/** Empty grids of product by distributor and by chain, for `scanLedger` to fill. */
+/** Empty grids of product by distributor and by chain, for `countBuyers` to fill. */
 export function createGrids({ chains, books, anyRow }, censuses) {
   const everyone = tallyActive(censuses, () => true, chains);
   const columns = {
