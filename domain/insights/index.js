@@ -19,18 +19,17 @@ const byStake = (a, b) => (b.volume ?? 0) - (a.volume ?? 0) || b.qty - a.qty;
 export function findInsights(figures) {
   const kinds = [findMoves(figures, 'loss'), findMoves(figures, 'gain'), findGaps(figures), findShortages(figures)];
   const chosen = [];
+  // Where a move happened does not change its rank, so it is looked up for the chosen few alone.
+  const choose = ({ findPlace, ...finding }) => chosen.push(findPlace ? { ...finding, place: findPlace() } : finding);
   // A chain that drops a SKU is both a loss and a gap, and another gap says more than the same story twice.
   const isNews = ({ sku, place }) => !chosen.some((told) => told.sku === sku && told.place?.id === place?.id);
 
   for (const findings of kinds.filter(({ length }) => length > 0)) {
-    chosen.push(findings.sort(byStake).find((finding) => finding.kind !== 'gap' || isNews(finding)) ?? findings[0]);
+    choose(findings.sort(byStake).find((finding) => finding.kind !== 'gap' || isNews(finding)) ?? findings[0]);
   }
   for (const finding of kinds.flat().sort(byStake)) {
     if (chosen.length === MOST_FINDINGS) break;
-    if (!chosen.some(({ sku }) => sku === finding.sku)) chosen.push(finding);
+    if (!chosen.some(({ sku }) => sku === finding.sku)) choose(finding);
   }
-  // Where a move happened does not change its rank, so it is looked up for the chosen few alone.
-  return chosen
-    .sort(byStake)
-    .map(({ findPlace, ...finding }) => (findPlace ? { ...finding, place: findPlace() } : finding));
+  return chosen.sort(byStake);
 }
