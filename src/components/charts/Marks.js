@@ -99,11 +99,11 @@ function lineLayers(
   });
 }
 
-/** The bars, lines and ranges of a chart, in the order given. */
+/** The bars, lines and ranges of a chart, in the order given. They are inert, as the library adds tab stops. */
 export const Marks = memo(function Marks({ series, ...plot }) {
   const bars = series.filter(({ kind }) => kind === 'bar');
   return series.map((one) => (
-    <View key={one.label} aria-hidden style={[StyleSheet.absoluteFill, styles.marks]}>
+    <View key={one.label} aria-hidden inert style={[StyleSheet.absoluteFill, styles.marks]}>
       {one.kind === 'bar' ? barLayers(one, bars.indexOf(one), bars.length, plot) : lineLayers(one, plot)}
     </View>
   ));

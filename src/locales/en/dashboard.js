@@ -48,6 +48,7 @@ export const dashboard = {
     ofActive: 'Of {{activeOutlets, number}} active outlets',
     ofActiveWithMoves: 'Of {{activeOutlets, number}} active; {{gained, number}} gained, {{lost, number}} lost',
     skusPerOutlet: 'SKUs per outlet',
+    range_zero: 'No outlet bought in this view',
     range_one: 'The average buyer took {{amount}} of the one SKU sold',
     range_other: 'What the average buyer took, of {{count, number}} SKUs sold',
     from: 'from {{before}}',

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { formatPeriod } from '../../../utils/format';
+import { Figures } from './Figures';
 import { MissingNotice } from './MissingNotice';
 import { PhotoCard } from './PhotoCard';
 import { UNFILTERED } from './views';
@@ -10,7 +12,7 @@ import { UNFILTERED } from './views';
 export function NoData({ figures, onNarrow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { nearest, filters, missing, photos } = figures;
+  const { nearest, filters, missing, photos, headline } = figures;
 
   function wayOn() {
     if (nearest) {
@@ -24,6 +26,15 @@ export function NoData({ figures, onNarrow }) {
   }
   const [message, label, onPress] = wayOn();
 
+  // That outlets which have reported bought none of a SKU is an answer in itself, and is where a gap leads.
+  if (filters.sku && headline.distribution.activeOutlets > 0) {
+    return (
+      <>
+        <Notice title={t('dashboard.empty.title')} message={message} action={{ label, onPress }} />
+        <Figures figures={figures} onNarrow={onNarrow} />
+      </>
+    );
+  }
   return (
     <>
       <MissingNotice missing={missing} />
