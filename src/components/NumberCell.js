@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   flat: { backgroundColor: colors.accentTint, borderColor: colors.clear, borderRadius: 0 },
   text: { fontVariant: ['tabular-nums'], fontWeight: '600', paddingHorizontal: space.sm, textAlign: 'right' },
   dense: { fontSize: type.small.fontSize },
-  long: { fontSize: type.caption.fontSize, paddingHorizontal: 2 },
+  long: { fontSize: type.caption.fontSize, paddingLeft: 0, paddingRight: space.xs },
   mark: { left: 2, pointerEvents: 'none', position: 'absolute', top: 2 },
 });

@@ -35,9 +35,3 @@ export function numberReader(locale) {
 }
 
 export const readTypedNumber = numberReader();
-
-/** The rows of cells in what a spreadsheet puts on the clipboard. */
-export function readPastedBlock(text) {
-  const lines = text.replace(/(\r\n|\r|\n)$/, '').split(/\r\n|\r|\n/);
-  return lines.map((line) => line.split('\t'));
-}

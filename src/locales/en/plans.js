@@ -68,7 +68,8 @@ export const plans = {
     done_one: 'Pasted {{count, number}} cell.',
     done_other: 'Pasted {{count, number}} cells.',
     beyond: 'They run on to {{month}}.',
-    leftOut: '{{count, number}} did not fit in the grid.',
+    leftOut: '{{count, number}} had no SKU or month in the grid.',
+    headings: 'Nothing was pasted. Copy the figures without their headings, or with their SKUs.',
   },
   undo: {
     last: 'Undo last change',

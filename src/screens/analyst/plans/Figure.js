@@ -6,10 +6,12 @@ import { formatCompact, formatNumber, formatSigned } from '../../../utils/format
 
 const LONG_FIGURE = 7;
 
-function formatToFit(value) {
+function formatToFit(value, compactFrom = 10_000_000) {
   const size = Math.abs(value);
-  return size < 10_000_000 ? formatNumber(value, size < 1000 ? 1 : 0) : formatCompact(value);
+  return size < compactFrom ? formatNumber(value, size < 1000 ? 1 : 0) : formatCompact(value);
 }
+
+const formatGap = (gap) => formatSigned(gap, (value) => formatToFit(value, 1_000_000));
 
 /** Lines a plan's heading and total up with the digits inside its box. */
 export const insetFor = (name) => name === 'qty' && styles.inset;
@@ -17,7 +19,7 @@ export const insetFor = (name) => name === 'qty' && styles.inset;
 /** The figure `name` of a `cell`: a SKU's, in units, or with no `sku` a total that is already in the measure. */
 export function Figure({ cell, name, sku, measure }) {
   const value = sku ? inMeasure(cell[name], sku, measure) : cell[name];
-  const text = name === 'gap' ? formatSigned(value, formatToFit) : formatToFit(value);
+  const text = name === 'gap' ? formatGap(value) : formatToFit(value);
   const warns = cell.isShort && ['gap', 'actual', 'closing'].includes(name);
   const color = warns ? 'danger' : value === null || name === 'forecast' ? 'onQuiet' : 'text';
 

@@ -2,39 +2,50 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { later, monthRange } from '../../../../domain/calendar';
 import { useDevice } from '../../../context/DeviceContext';
+import { useFeedback } from '../../../context/FeedbackContext';
 import { formatMonth } from '../../../utils/format';
+import { placeBlock, readPastedBlock } from '../../../utils/pastedBlock';
 import { isStockColumn, monthOfColumn, readEntry } from '../../../utils/planCells';
-import { readPastedBlock } from '../../../utils/typedNumber';
 import { useBulkEntry } from './useBulkEntry';
 
-/** Spreads a pasted block from the focused cell: down the SKUs shown, and on into later months. */
+function entriesFor(lines, corner, { lastMonth, measure }) {
+  const months = monthRange(monthOfColumn(corner.column), lastMonth);
+  const columns = isStockColumn(corner.column) ? [corner.column, ...months] : months;
+  return lines.flatMap(({ sku, texts }) => {
+    const fitting = sku ? texts.slice(0, columns.length) : [];
+    return fitting.map((text, at) => ({ row: sku.sku, column: columns[at], ...readEntry(text, sku, measure) }));
+  });
+}
+
+/** Spreads a pasted block from the focused cell: over the SKUs shown, and on into later months. */
 export function usePasting({ skus, view, editor, focus }) {
   const { t } = useTranslation();
   const { watchPaste } = useDevice();
+  const { toast } = useFeedback();
   const { enter } = useBulkEntry(editor);
+
+  function spread(lines, corner) {
+    const entries = entriesFor(lines, corner, view);
+    const leftOut = lines.flatMap(({ texts }) => texts).length - entries.length;
+    const lastMonth = entries.map(({ column }) => monthOfColumn(column)).reduce(later, view.page.to);
+    const said = [
+      t('plans.paste.done', { count: entries.length }),
+      lastMonth > view.page.to && t('plans.paste.beyond', { month: formatMonth(lastMonth) }),
+      leftOut > 0 && t('plans.paste.leftOut', { count: leftOut }),
+    ];
+    editor.leave(corner);
+    enter(entries, said.filter(Boolean).join(' '));
+  }
 
   const paste = useEffectEvent((pasted) => {
     const corner = focus.focused();
     const block = corner ? readPastedBlock(pasted) : [];
-    const cellCount = block.flat().length;
-    if (cellCount <= 1) return false;
+    if (block.flat().length <= 1) return false;
 
-    const months = monthRange(monthOfColumn(corner.column), view.lastMonth);
-    const columns = isStockColumn(corner.column) ? [corner.column, ...months] : months;
     const top = skus.findIndex(({ sku }) => sku === corner.row);
-    const entries = skus.slice(top, top + block.length).flatMap((sku, line) => {
-      const texts = block[line].slice(0, columns.length);
-      return texts.map((text, at) => ({ row: sku.sku, column: columns[at], ...readEntry(text, sku, view.measure) }));
-    });
-
-    const lastMonth = entries.map(({ column }) => monthOfColumn(column)).reduce(later);
-    const said = [
-      t('plans.paste.done', { count: entries.length }),
-      lastMonth > view.page.to && t('plans.paste.beyond', { month: formatMonth(lastMonth) }),
-      cellCount > entries.length && t('plans.paste.leftOut', { count: cellCount - entries.length }),
-    ];
-    editor.leave(corner);
-    enter(entries, said.filter(Boolean).join(' '));
+    const lines = placeBlock(block, skus, top);
+    if (lines) spread(lines, corner);
+    else toast(t('plans.paste.headings'), { tone: 'danger' });
     return true;
   });
 
