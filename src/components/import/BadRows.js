@@ -7,6 +7,7 @@ import { Card } from '../Card';
 import { Option } from '../Option';
 import { Row } from '../Row';
 import { Table } from '../Table';
+import { Text } from '../Text';
 
 const FIRST_ROWS = 5;
 
@@ -18,7 +19,11 @@ export function BadRows({ count, rows, path, skipped, onSkip }) {
   const title = t('reports.importing.badRows.title', { count });
   const columns = [
     { key: 'row', title: t('reports.importing.badRows.row'), width: 64 },
-    { key: 'cause', title: t('reports.importing.badRows.cause'), render: (problem) => errorText(t, problem) },
+    {
+      key: 'cause',
+      title: t('reports.importing.badRows.cause'),
+      render: (problem) => <Text variant="small">{errorText(t, problem)}</Text>,
+    },
   ];
 
   return (

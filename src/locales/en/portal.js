@@ -36,7 +36,7 @@ export const portal = {
   standing: {
     owes_one: 'Owes {{month}}',
     owes_other: 'Owes {{count, number}} months',
-    silent: 'Nothing since {{month}}',
+    silent: 'Last report {{month}}',
     until: 'Until {{month}}',
     upToDate: 'Up to date',
     nothingYet: { file: 'No sales reports yet', linked: 'No sales yet' },
@@ -57,7 +57,7 @@ export const portal = {
   },
   silence: {
     title: 'Does {{name}} still sell for you?',
-    message: 'Its reports stop in {{month}}. Upload the later ones, or set the month in which it ended.',
+    message: 'It owes three months or more, and last reported for {{month}}. Upload them, or say when it ended.',
   },
   end: {
     action: 'Set end month',

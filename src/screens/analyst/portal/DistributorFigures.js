@@ -56,6 +56,7 @@ export function DistributorFigures({ distributor }) {
                 unit={t('measures.units')}
                 height={isDesktop ? 300 : 180}
                 {...monthMarks(t, months, openDashboard)}
+                marked={undefined}
                 series={[monthBars(t('portal.overview.units'), months, 'qty')]}
               />
             </Card>

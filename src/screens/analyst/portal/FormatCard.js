@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { REPORT_TABLES } from '../../../../domain/tables/reportTables';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { formatSummary } from '../../../components/import/settingText';
@@ -12,7 +13,9 @@ export function FormatCard({ distributorId, kind, format }) {
   const { confirm } = useFeedback();
   const forget = useForgetFormat(distributorId);
   const title = t(`reports.kinds.${kind}`);
-  const rows = Object.entries(format.columns ?? {}).flatMap(([id, heading]) => (heading ? [{ id, heading }] : []));
+  const rows = Object.keys(REPORT_TABLES[kind].fields)
+    .map((id) => ({ id, heading: format.columns?.[id] }))
+    .filter(({ heading }) => heading);
   const columns = [
     { key: 'id', title: t('portal.formats.field'), render: ({ id }) => t(`reports.importing.fields.${id}`) },
     { key: 'heading', title: t('portal.formats.heading') },

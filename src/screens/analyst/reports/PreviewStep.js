@@ -23,11 +23,11 @@ export function PreviewStep({ query, month, onColumns }) {
   const { duplicateOf, pastEndMonth, totalsRows } = preview;
   const publish = usePublishReport(id);
   const [addUnknownProducts, setAddUnknownProducts] = useState(false);
-  // Consent holds for what was in view when it was given: a new range has other bad rows and overlaps other days.
-  const range = `${report.fromDay} ${report.toDay}`;
+  // Consent to skip or replace holds only for the rows and days that were in view when it was given.
+  const inView = `${report.fromDay} ${report.toDay} ${badRows}`;
   const [consents, setConsents] = useState({});
-  const consent = (choice) => setConsents({ [range]: { ...consents[range], ...choice } });
-  const choices = { addUnknownProducts, ...consents[range] };
+  const consent = (choice) => setConsents({ [inView]: { ...consents[inView], ...choice } });
+  const choices = { addUnknownProducts, ...consents[inView] };
   const blocker = publishBlocker(report, choices);
 
   const footer = (

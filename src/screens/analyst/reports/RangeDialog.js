@@ -4,6 +4,7 @@ import { addMonths, earlier, later, monthOf } from '../../../../domain/calendar'
 import { DaySelect } from '../../../components/DaySelect';
 import { Dialog } from '../../../components/Dialog';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Notice } from '../../../components/Notice';
 import { useDistributors } from '../../../hooks/useDistributors';
 import { useSetReportRange } from '../../../hooks/useReports';
 
@@ -21,6 +22,7 @@ export function RangeDialog({ report, onClose }) {
     to: earlier(thisMonth, addMonths(lastMonth, MONTHS_AROUND)),
   };
   const oneDay = report.kind === 'stock';
+  const backwards = !oneDay && toDay < fromDay;
 
   return (
     <Dialog
@@ -30,12 +32,14 @@ export function RangeDialog({ report, onClose }) {
       onClose={onClose}
       action={{
         label: t('actions.save'),
+        disabled: backwards,
         busy: setRange.isPending,
         onPress: () => setRange.mutate({ fromDay: oneDay ? toDay : fromDay, toDay }, { onSuccess: onClose }),
       }}
     >
       {!oneDay && <DaySelect label={t('reports.range.from')} {...months} value={fromDay} onChange={setFromDay} />}
       <DaySelect label={t(oneDay ? 'chart.month' : 'reports.range.to')} {...months} value={toDay} onChange={setToDay} />
+      {backwards && <Notice tone="warning" message={t('inputs.period_order')} />}
       <ErrorNotice error={setRange.error} />
     </Dialog>
   );

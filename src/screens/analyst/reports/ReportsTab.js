@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REPORT_KINDS } from '../../../../domain/schemas/reports';
+import { REPORT_KINDS, reportFilter } from '../../../../domain/schemas/reports';
 import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
@@ -12,6 +12,7 @@ import { useViewParams } from '../../../hooks/useViewParams';
 import { ReportTable } from './ReportTable';
 
 const PAGE = 200;
+const LONGEST_HISTORY = reportFilter.shape.limit.unwrap().maxValue;
 
 export function ReportsTab() {
   const { t } = useTranslation();
@@ -63,7 +64,7 @@ export function ReportsTab() {
           <ReportTable
             reports={reports}
             empty={empty}
-            onEndReached={() => reports.length < total && setLimit(reports.length + PAGE)}
+            onEndReached={() => reports.length < total && setLimit(Math.min(LONGEST_HISTORY, reports.length + PAGE))}
           />
         )}
       </Loaded>
