@@ -12,7 +12,7 @@ test('an analyst reads stock, opens a purchase order and shares a photo', async 
 
   await pressFirst('Purchase orders');
   await pressFirst(/^PO-\d+/);
-  expect(await screen.findByText('Amount')).toBeOnTheScreen();
+  expect(await screen.findByText('Units ordered')).toBeOnTheScreen();
   fireEvent.press(screen.getByLabelText('Close'));
 
   await pressFirst('Photos');

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { coverLevel } from '../../../../domain/stockCover';
 import { Badge } from '../../../components/Badge';
 
+const YEAR_DAYS = 365;
+
 const LOOKS = {
   out: { text: 'supply.stock.out', tone: 'danger', icon: 'alert-circle' },
   low: { text: 'supply.stock.days', tone: 'warning', icon: 'warning' },
@@ -12,5 +14,6 @@ const LOOKS = {
 export function CoverBadge({ row }) {
   const { t } = useTranslation();
   const { text, ...look } = LOOKS[coverLevel(row)];
-  return <Badge label={t(text, { count: row.daysOfCover ?? 0 })} {...look} />;
+  const count = row.daysOfCover ?? 0;
+  return <Badge label={t(count > YEAR_DAYS ? 'supply.stock.overAYear' : text, { count })} {...look} />;
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { NO_CHAIN } from '../../../../domain/schemas/analytics';
-import { ChipRow } from '../../../components/ChipRow';
 import { PeriodSelect } from '../../../components/PeriodSelect';
+import { Row } from '../../../components/Row';
 import { DistributorFilter } from './DistributorFilter';
 import { NameFilter } from './NameFilter';
 
 export function GalleryFilters({ gallery, filters, onChange }) {
   const { t } = useTranslation();
   return (
-    <ChipRow>
+    <Row wrap>
       <PeriodSelect {...gallery.period} onChange={onChange} />
       <DistributorFilter distributors={gallery.distributors} />
       <NameFilter
@@ -25,6 +25,6 @@ export function GalleryFilters({ gallery, filters, onChange }) {
         value={filters.chainId}
         onChange={(chainId) => onChange({ chainId })}
       />
-    </ChipRow>
+    </Row>
   );
 }

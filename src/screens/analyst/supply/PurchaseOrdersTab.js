@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SENT_STATES } from '../../../../domain/procurement';
 import { Chip } from '../../../components/Chip';
 import { DataTable } from '../../../components/DataTable';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSettled } from '../../../hooks/useSettled';
 import { useInbox, useInboxExport } from '../../../hooks/useSupply';
 import { DistributorFilter } from './DistributorFilter';
@@ -22,7 +23,8 @@ export function PurchaseOrdersTab() {
   const [opened, setOpened] = useState(null);
   const { query, loadMore } = useInbox({ ...filters, search: useSettled(search) });
   const download = useInboxExport();
-  const columns = useMemo(() => orderColumns(t), [t]);
+  const { isDesktop: wide } = useLayout();
+  const columns = useMemo(() => orderColumns(t, { wide }), [t, wide]);
 
   function showAll() {
     setSearch('');

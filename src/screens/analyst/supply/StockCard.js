@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
@@ -19,9 +20,9 @@ export function StockCard({ row, today }) {
 
   return (
     <RowCard title={row.name} detail={`${row.sku} · ${row.distributor}`} badge={<CoverBadge row={row} />}>
-      <Row align="flex-start" gap="xs">
+      <Row wrap align="flex-start" justify="space-between">
         {Object.entries(facts).map(([name, fact]) => (
-          <Column key={name} grow={name === 'date' ? 1.3 : 1}>
+          <Column key={name} style={styles[name]}>
             <Text variant="caption" color="secondary">
               {t(`supply.stock.${name}`)}
             </Text>
@@ -32,3 +33,9 @@ export function StockCard({ row, today }) {
     </RowCard>
   );
 }
+
+// Wide enough that the facts line up from card to card.
+const styles = StyleSheet.create({
+  units: { minWidth: 52 },
+  date: { minWidth: 88 },
+});

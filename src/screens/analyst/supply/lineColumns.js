@@ -4,31 +4,30 @@ import { formatMoney, formatNumber } from '../../../utils/format';
 import { Figure } from './Figure';
 import { Units } from './Units';
 
-/** The columns of a purchase order's lines. Where it is `narrow`, figures stand in pairs, one over the other. */
+/** The columns of a purchase order's lines. Where it is `narrow`, the same figures fold into two. */
 export function lineColumns(t, { currency, narrow }) {
   const figure = (key, render) => ({ key, title: t(`supply.orders.${key}`), numeric: true, render });
   const money = (minor) => formatMoney(minor, currency);
-  const product = {
+  const product = (flex, detailOf) => ({
     key: 'name',
     title: t('supply.product'),
-    flex: narrow ? 1.6 : 2.4,
-    render: (line) => <NameWithDetail name={line.name} detail={line.sku} />,
-  };
+    flex,
+    render: (line) => <NameWithDetail name={line.name} detail={detailOf(line)} />,
+  });
 
   if (narrow) {
-    const received = ({ receivedQty: count }) => count > 0 && t('supply.orders.receivedUnits', { count });
-    const each = ({ price }) => price !== null && t('supply.orders.each', { price: money(price) });
+    const cost = (line) =>
+      line.price !== null && t('supply.orders.cost', { amount: money(lineAmount(line)), price: money(line.price) });
     return [
-      product,
-      figure('ordered', (line) => <Figure value={formatNumber(line.qty)} note={received(line)} />),
-      figure('amount', (line) => <Figure value={money(lineAmount(line))} note={each(line)} />),
+      product(1.5, ({ sku, receivedQty: count }) => (count > 0 ? t('supply.orders.skuReceived', { sku, count }) : sku)),
+      figure('ordered', (line) => <Figure variant="label" value={formatNumber(line.qty)} note={cost(line)} />),
     ];
   }
   return [
-    product,
+    product(2.2, (line) => line.sku),
     figure('ordered', (line) => <Units qty={line.qty} unitsPerCase={line.unitsPerCase} />),
     figure('received', (line) => formatNumber(line.receivedQty)),
     figure('price', (line) => money(line.price)),
-    figure('amount', (line) => money(lineAmount(line))),
+    { ...figure('amount', (line) => money(lineAmount(line))), flex: 1.3 },
   ];
 }

@@ -3,7 +3,7 @@ import { formatDay, formatNumber } from '../../../utils/format';
 import { OrderBadge } from './OrderBadge';
 import { OrderTotal } from './OrderTotal';
 
-export function orderColumns(t) {
+export function orderColumns(t, { wide }) {
   const count = (key, title, flex) => ({
     key,
     title: t(title),
@@ -21,9 +21,9 @@ export function orderColumns(t) {
     { key: 'distributor', title: t('supply.distributor'), flex: 2.4 },
     { key: 'day', title: t('supply.orders.sent'), flex: 1.4, render: (order) => formatDay(order.day) },
     { key: 'state', title: t('supply.orders.state'), width: 108, render: (order) => <OrderBadge order={order} /> },
-    count('lineCount', 'supply.orders.lines', 0.7),
+    wide && count('lineCount', 'supply.orders.lines', 0.7),
     count('qty', 'supply.orders.ordered', 1.1),
-    count('receivedQty', 'supply.orders.received', 1.1),
+    wide && count('receivedQty', 'supply.orders.received', 1.1),
     {
       key: 'total',
       title: t('supply.orders.total'),
@@ -31,5 +31,5 @@ export function orderColumns(t) {
       numeric: true,
       render: (order) => <OrderTotal order={order} />,
     },
-  ];
+  ].filter(Boolean);
 }

@@ -19,7 +19,7 @@ export function stockColumns(t, today) {
     figure('day', 'supply.stock.date', '13%', (row) => <StockDate day={row.day} today={today} />),
     figure('qty', 'supply.stock.inStock', '11%', (row) => <Units qty={row.qty} unitsPerCase={row.unitsPerCase} />),
     figure('dailyRate', 'supply.stock.rate', '8%', (row) => formatRate(row.dailyRate)),
-    figure('onOrder', 'supply.stock.onOrder', '8%', (row) => formatNumber(row.onOrder)),
-    figure('daysOfCover', 'supply.stock.cover', 124, (row) => <CoverBadge row={row} />),
+    figure('onOrder', 'supply.stock.onOrder', '10%', (row) => formatNumber(row.onOrder)),
+    figure('daysOfCover', 'supply.stock.cover', 112, (row) => <CoverBadge row={row} />),
   ].map((column) => ({ ...column, sortBy: (row) => row[column.key] }));
 }
