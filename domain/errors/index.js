@@ -1,12 +1,28 @@
 import { accountErrors } from './accounts.js';
 import { catalogueErrors } from './catalogue.js';
 import { generalErrors } from './general.js';
+import { planErrors } from './plans.js';
+import { forecastErrors } from './forecast.js';
+import { stockErrors } from './stock.js';
+import { fieldWorkErrors } from './fieldWork.js';
+import { linkErrors } from './links.js';
+import { distributorErrors } from './distributors.js';
+import { reportErrors } from './reports.js';
+import { tableErrors } from './tables.js';
 
 /** Every error that Shelfward gives, as `code: [HTTP status, message]`. The app shows these same texts. */
 export const ERRORS = {
   ...generalErrors,
   ...accountErrors,
   ...catalogueErrors,
+  ...planErrors,
+  ...forecastErrors,
+  ...stockErrors,
+  ...fieldWorkErrors,
+  ...linkErrors,
+  ...distributorErrors,
+  ...reportErrors,
+  ...tableErrors,
 };
 
 export function fillText(text, details) {
