@@ -3,7 +3,7 @@ import { owesMonth } from './coverage.js';
 
 // What a supplier is waiting for. Distributors are as in coverage.js.
 
-const SILENT_MONTHS = 3;
+export const SILENT_MONTHS = 3;
 
 export function owedMonths(distributor) {
   if (!distributor.firstDay) return [];

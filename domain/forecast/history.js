@@ -1,10 +1,10 @@
+import { SILENT_MONTHS } from '../arrears.js';
 import { addMonths, earlier, later, monthOf, monthRange } from '../calendar.js';
 import { monthStatus, owesMonth } from '../coverage.js';
 import { LIMITS } from '../limits.js';
 import { mean } from '../lists.js';
 
 const MONTHS_BEHIND_ESTIMATE = 3;
-const MOST_ESTIMATES_RUNNING = 3;
 
 /** The months from the first that any distributor has reported on to the latest complete one that any has reported. */
 export function historyMonths(distributors) {
@@ -43,7 +43,7 @@ function withEstimates({ distributor, sales }, months) {
     if (monthStatus(distributor, month) === 'reported') reported.push(received);
     if (owedRunning === 0) return { units: received };
 
-    const estimated = owedRunning <= MOST_ESTIMATES_RUNNING;
+    const estimated = owedRunning <= SILENT_MONTHS;
     const units = new Map(received);
     for (const [product, usual] of usualUnits(reported.slice(-MONTHS_BEHIND_ESTIMATE))) {
       const cameIn = received.get(product) ?? 0;
@@ -67,12 +67,12 @@ export function buildHistories(sources, months) {
   months.forEach((_, index) => {
     sources.forEach(({ distributor }, source) => {
       const { units, namedIn } = filled[source][index];
-      for (const [product, qty] of units) {
+      units.forEach((qty, product) => {
         if (!histories.has(product)) histories.set(product, blankFrom(index));
         const entry = histories.get(product).at(index - months.length);
         entry.qty += qty;
         if (namedIn) entry[namedIn].push(distributor.name);
-      }
+      });
     });
   });
   return histories;

@@ -1,7 +1,7 @@
 import { mean } from '../lists.js';
 
 // Four misses in five are smaller than this many average misses.
-const MISSES_TO_COVER = 1.52;
+const MISSES_TO_COVER = 1.56;
 const FEWEST_TRUSTED_MISSES = 6;
 const ASSUMED_MISS_SHARE = 0.25;
 

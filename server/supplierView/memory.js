@@ -33,7 +33,7 @@ export function createMemory(budgetBytes) {
   };
 }
 
-/** The reader thread's copies of stored data, for all tenants together. No figure that a request asks for is kept. */
+/** The reader thread's copies of stored sales, and the forecasts made from them, for all tenants together. */
 export const remember = createMemory(BUDGET_BYTES);
 
 export const bytesOfArrays = (record) =>

@@ -7,7 +7,7 @@ import { YEAR } from './year.js';
 const SHARE_OF_POOLED = 0.35;
 
 // A month in which returns outweigh sales shows no demand.
-const demandOf = (history) => history.map((qty) => Math.max(0, qty));
+const demandOf = (history) => (history.some((qty) => qty < 0) ? history.map((qty) => Math.max(0, qty)) : history);
 
 /** Learns what a supplier's SKUs have in common, and gives the function that forecasts any one of them. */
 export function learnSeasonal(histories) {

@@ -9,10 +9,8 @@ const LOWEST_SHARE_AT_EDGE = 0.25;
  * The first and last six months have no such year, so the nearest one is carried out to them at its rate of growth.
  */
 export function yearlyLevels(history) {
-  const years = [totalOf(history, 0, YEAR) / YEAR];
-  for (let end = YEAR; end < history.length; end += 1) {
-    years.push(years[end - YEAR] + (history[end] - history[end - YEAR]) / YEAR);
-  }
+  const years = [];
+  for (let end = YEAR; end <= history.length; end += 1) years.push(totalOf(history, end - YEAR, end) / YEAR);
   const last = years.length - 1;
   const span = Math.min(YEAR, last);
   const overall = slopeOf(history);

@@ -36,11 +36,14 @@ export function fitLeastError(examples) {
       for (let row = 0; row < size; row += 1) {
         const equation = equations[row];
         const scaled = pull * inputs[row];
-        for (let column = 0; column < size; column += 1) equation[column] += scaled * inputs[column];
+        for (let column = row; column < size; column += 1) equation[column] += scaled * inputs[column];
         equation[size] += scaled * outcome;
       }
     }
-    for (let row = 0; row < size; row += 1) equations[row][row] += RIDGE;
+    equations.forEach((equation, row) => {
+      equation[row] += RIDGE;
+      for (let column = 0; column < row; column += 1) equation[column] = equations[column][row];
+    });
     coefficients = solve(equations);
   }
   return coefficients;

@@ -1,8 +1,9 @@
 import { mean, sum } from '../../lists.js';
 import { yearlyLevels } from './levels.js';
-import { NO_SEASON, slotOf, YEAR } from './year.js';
+import { NO_SEASON, YEAR } from './year.js';
 
-const MONTHLY_DISCOUNT = 0.65 ** (1 / YEAR);
+const YEARLY_DISCOUNT = 0.65;
+const DISCOUNT_IN_LAST_YEAR = NO_SEASON.map((_, slot) => YEARLY_DISCOUNT ** (1 - slot / YEAR));
 // Until a few months have come round twice, nothing tells a season from chance.
 const MONTHS_TO_JUDGE_NOISE = YEAR + 4;
 const MOST_TRUST_IN_ONE_YEAR = 0.75;
@@ -16,12 +17,19 @@ function aroundOne(pattern) {
 /** Each calendar month's ratio of sales to level, and the variance that chance alone would give those ratios. */
 function measure(sales, levels) {
   const pattern = [...NO_SEASON];
-  let [scatter, freedom, concentration] = [0, 0, 0];
-  for (let first = 0; first < YEAR; first += 1) {
-    let [total, totalSquared, ratios, ratiosSquared] = [0, 0, 0, 0];
-    for (let index = first; index < sales.length; index += YEAR) {
-      if (levels[index] <= 0) continue;
-      const weight = levels[index] * MONTHLY_DISCOUNT ** (sales.length - index);
+  let scatter = 0;
+  let freedom = 0;
+  let concentration = 0;
+  for (let slot = 0; slot < YEAR; slot += 1) {
+    let total = 0;
+    let totalSquared = 0;
+    let ratios = 0;
+    let ratiosSquared = 0;
+    let discount = DISCOUNT_IN_LAST_YEAR[slot];
+    for (let index = sales.length - YEAR + slot; index >= 0; index -= YEAR) {
+      const weight = levels[index] * discount;
+      discount *= YEARLY_DISCOUNT;
+      if (weight <= 0) continue;
       const ratio = sales[index] / levels[index];
       total += weight;
       totalSquared += weight * weight;
@@ -29,7 +37,7 @@ function measure(sales, levels) {
       ratiosSquared += weight * ratio * ratio;
     }
     if (total === 0) continue;
-    pattern[slotOf(first, sales.length)] = ratios / total;
+    pattern[slot] = ratios / total;
     scatter += Math.max(0, ratiosSquared - (ratios * ratios) / total);
     freedom += total - totalSquared / total;
     concentration += totalSquared / (total * total) / YEAR;

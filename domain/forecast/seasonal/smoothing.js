@@ -16,7 +16,10 @@ const SMALLEST_FACTOR = 0.02;
  * `error` on the way. Sales and factors are smoothed apart, so a month that is nearly out of season cannot upset it.
  */
 export function smooth(history, factors, rate) {
-  let [sales, exposure, time, error] = [history[0], factors[0], 0, 0];
+  let sales = history[0];
+  let exposure = factors[0];
+  let time = 0;
+  let error = 0;
   for (let index = 1; index < history.length; index += 1) {
     error += Math.abs(history[index] - (sales / exposure) * factors[index]);
     sales = sales * (1 - rate) + history[index];

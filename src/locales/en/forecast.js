@@ -121,7 +121,7 @@ export const forecast = {
     gaps: 'A SKU that sells now and then gets its recent average, and one that has stopped selling gets zero.',
   },
   export: {
-    message: 'A CSV file with twelve months of sales and {{count, number}} of forecast.',
+    message: 'A CSV file with 12 months of sales and {{count, number}} of forecast.',
     title: 'Export the forecast',
     action: 'Export CSV',
     one: 'This SKU',
