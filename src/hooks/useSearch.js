@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { keyMatcher, nameKey } from '../../domain/names';
 
 /** Narrows `items` as the user types. `textOf` gives an item's searchable text, and must not change between renders. */
-export function useSearch(items, textOf) {
-  const [query, setQuery] = useState('');
+export function useSearch(items, textOf, firstQuery = '') {
+  const [query, setQuery] = useState(firstQuery);
   const settledQuery = useDeferredValue(query);
   const keys = useMemo(() => items.map((item) => nameKey(textOf(item))), [items, textOf]);
   const matches = useMemo(() => {

@@ -75,7 +75,9 @@ test('nothing typed is lost to a colleague, a bad value or a lost connection', a
   await planCell(page, 'COLA', 'Apr').fill('x');
   await colleague.put('/plans', { plans: [{ sku: 'COLA', month: '2026-04', qty: 200 }] });
   await keys(page, 'Backspace', '150', 'Tab');
-  await expect(page.getByRole('alert')).toContainText(/Ada Okafor changed this to 200 units .* You entered 150 units/);
+  await expect(page.getByRole('alert')).toContainText(
+    /Ada Okafor changed this .*, to 200 units. You entered 150 units/,
+  );
   await expectAccessible(page);
   await expectStored(analyst, { 'COLA 2026-04': 200 });
   await button(page, 'Use mine').click();

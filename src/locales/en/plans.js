@@ -83,7 +83,7 @@ export const plans = {
     place: '{{column}} · {{sku}} · {{name}}',
     invalid: '“{{text}}” is not saved. {{problem}}',
     failed: 'Your change to {{mine}} is not saved yet. {{problem}}',
-    conflict: '{{by}} changed this to {{theirs}} {{age}}. You entered {{mine}}.',
+    conflict: '{{by}} changed this {{age}}, to {{theirs}}. You entered {{mine}}.',
     nothing: 'an empty cell',
     units: '{{qty}} units',
     cases: '{{qty}} cases',

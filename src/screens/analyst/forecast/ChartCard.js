@@ -40,7 +40,7 @@ export function ChartCard({ figures, onChangeHorizon }) {
           icon="hourglass-outline"
           title={t('forecast.notEnough.title')}
           message={t('forecast.notEnough.message', { count: history.length })}
-          action={{ label: t('forecast.notEnough.action'), onPress: () => navigation.navigate('Plans') }}
+          action={{ label: t('forecast.notEnough.action'), onPress: () => navigation.navigate('Plans', { sku }) }}
         />
       )}
       {history.length > 0 && <ForecastChart figures={figures} />}

@@ -18,15 +18,30 @@ export function PlanToolbar({ skus, search, view, editor }) {
   const close = () => setDialog(null);
   const measures = ['units', 'cases'].map((value) => ({ value, label: t(`measures.${value}`) }));
 
+  const shortOnly = (
+    <Chip label={t('plans.shortOnly')} chosen={view.shortOnly} onPress={() => view.showShortOnly(!view.shortOnly)} />
+  );
+  const exporter = (
+    <Button
+      small
+      variant="secondary"
+      icon="download-outline"
+      iconOnly={isPhone}
+      label={t('actions.export')}
+      onPress={() => setDialog('export')}
+    />
+  );
+
   return (
     <Row wrap justify="space-between">
       <MonthPager view={view} />
-      <Chip label={t('plans.shortOnly')} chosen={view.shortOnly} onPress={() => view.showShortOnly(!view.shortOnly)} />
+      {isPhone ? exporter : shortOnly}
       <Row style={styles.searchLine}>
         <SearchField label={t('plans.search')} {...search} style={styles.grow} />
         <Segments label={t('measures.label')} options={measures} value={view.measure} onChange={view.showMeasure} />
       </Row>
       <Row style={isPhone && styles.wide}>
+        {isPhone && shortOnly}
         <Button
           small
           icon="color-wand-outline"
@@ -35,13 +50,7 @@ export function PlanToolbar({ skus, search, view, editor }) {
           onPress={() => setDialog('fill')}
           style={isPhone && styles.grow}
         />
-        <Button
-          small
-          variant="secondary"
-          icon="download-outline"
-          label={t('actions.export')}
-          onPress={() => setDialog('export')}
-        />
+        {!isPhone && exporter}
       </Row>
       {dialog === 'fill' && <FillDialog skus={skus} page={view.page} editor={editor} onClose={close} />}
       {dialog === 'export' && <ExportDialog view={view} editor={editor} onClose={close} />}

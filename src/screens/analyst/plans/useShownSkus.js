@@ -6,7 +6,7 @@ const searchText = ({ name, sku }) => `${name} ${sku}`;
 
 /** The SKUs that the search and "short only" leave. One that is mended stays until the view changes, not to vanish mid-typing. */
 export function useShownSkus(skus, { page, shortOnly, askedSku }) {
-  const { query, setQuery, matches } = useSearch(skus, searchText);
+  const { query, setQuery, matches } = useSearch(skus, searchText, askedSku);
   useEffect(() => setQuery(askedSku), [askedSku, setQuery]);
 
   const scope = shortOnly ? page.from : null;
