@@ -56,17 +56,22 @@ export function daysReportedSoFar({ kind, today, reports }) {
   return last >= first && coverageOf(reports, first, last) === 'reported' ? dayOfMonth(last) : 0;
 }
 
+/** A file of monthly totals puts all of a month on its first or last day, so nobody knows what its first days sold. */
+const isOneTotal = (month, days) =>
+  days.length > 0 && [firstDayOf(month), lastDayOf(month)].some((edge) => days.every((day) => day === edge));
+
 /**
  * The period's months that compare like with like, as `{month, counterpart, days}`. `days` is set for the month in
- * progress: only that many days of each side count.
+ * progress: only that many days of each side count. `saleDaysOf(month)` gives the days on which it has sales.
  */
-export function comparableMonths(distributor, period) {
+export function comparableMonths(distributor, period, saleDaysOf) {
   return monthRange(period.from, earlier(period.to, monthOf(distributor.today))).flatMap((month) => {
     const counterpart = addMonths(month, -lengthOf(period));
     if (monthStatus(distributor, counterpart) !== 'reported') return [];
     const status = monthStatus(distributor, month);
     if (status === 'reported') return [{ month, counterpart }];
     const days = status === 'notDue' ? daysReportedSoFar(distributor) : 0;
-    return days > 0 ? [{ month, counterpart, days }] : [];
+    if (days === 0 || (distributor.kind === 'file' && isOneTotal(counterpart, saleDaysOf(counterpart)))) return [];
+    return [{ month, counterpart, days }];
   });
 }

@@ -21,41 +21,44 @@ function startsOf(values) {
   return starts;
 }
 
+const createLines = (count) => ({
+  outlets: new Int32Array(count),
+  products: new Int32Array(count),
+  quantities: new Int32Array(count),
+  days: new Uint16Array(count),
+});
+
 function visibleLines(parts, productOf) {
-  const most = parts.reduce((count, { entries }) => count + entries.length / ENTRY_LENGTH, 0);
-  const [outlets, products, quantities] = [new Int32Array(most), new Int32Array(most), new Int32Array(most)];
-  const days = new Uint16Array(most);
   let count = 0;
+  for (const { entries } of parts) {
+    for (let at = 0; at < entries.length; at += ENTRY_LENGTH) if (productOf[entries[at + 1]] >= 0) count += 1;
+  }
+  const lines = createLines(count);
+  let line = 0;
   for (const { entries, day } of parts) {
     for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
-      outlets[count] = entries[at];
-      products[count] = productOf[entries[at + 1]] ?? -1;
-      quantities[count] = entries[at + 2];
-      days[count] = day;
-      if (products[count] >= 0) count += 1;
+      const product = productOf[entries[at + 1]] ?? -1;
+      if (product < 0) continue;
+      lines.outlets[line] = entries[at];
+      lines.products[line] = product;
+      lines.quantities[line] = entries[at + 2];
+      lines.days[line] = day;
+      line += 1;
     }
   }
-  return { outlets: outlets.subarray(0, count), products: products.subarray(0, count), quantities, days };
+  return lines;
 }
 
-/** The lines in order of one of their fields. Those that are equal in it keep their order. */
-function sortLines(lines, field) {
-  const by = lines[field];
+/** Copies lines into `sorted` in order of one of their arrays. Those that are equal in it keep their order. */
+function sortLines(lines, by, sorted) {
   const next = startsOf(by);
-  const [outlets, products, quantities] = [
-    new Int32Array(by.length),
-    new Int32Array(by.length),
-    new Int32Array(by.length),
-  ];
-  const days = new Uint16Array(by.length);
   for (let from = 0; from < by.length; from += 1) {
     const to = next[by[from]]++;
-    outlets[to] = lines.outlets[from];
-    products[to] = lines.products[from];
-    quantities[to] = lines.quantities[from];
-    days[to] = lines.days[from];
+    sorted.outlets[to] = lines.outlets[from];
+    sorted.products[to] = lines.products[from];
+    sorted.quantities[to] = lines.quantities[from];
+    sorted.days[to] = lines.days[from];
   }
-  return { outlets, products, quantities, days };
 }
 
 /** Sums lines that are in order of product and day: a month's first `splitDay` days as its first, the rest as its last. */
@@ -85,9 +88,12 @@ function sumLines({ products, days, quantities }, splitDay) {
  * for what is hidden. `splitDay` is how many days of a month the month in progress is compared with.
  */
 export function buildLedger({ months, parts, productOf, splitDay }) {
-  const byProduct = sortLines(visibleLines(parts, productOf), 'products');
+  const lines = visibleLines(parts, productOf);
+  const byProduct = createLines(lines.days.length);
+  sortLines(lines, lines.products, byProduct);
   const totals = sumLines(byProduct, splitDay);
-  const lines = sortLines(byProduct, 'outlets');
+  sortLines(byProduct, byProduct.outlets, lines);
+
   const { products: keys, days, quantities } = lines;
   const [outlets, starts] = [[], [0]];
   for (let line = 0; line < keys.length; line += 1) {

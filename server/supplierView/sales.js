@@ -11,7 +11,7 @@ const BYTES_PER_DAY = 120;
 const RECENT_MONTHS = 36;
 
 /** The `{day, version}` parts of the sales index that count for a distributor: no hidden, undone or replaced report. */
-export function countedDays(db, distributor, { fromDay = distributor.firstDay, toDay = distributor.lastDay } = {}) {
+function countedDays(db, distributor, { fromDay = distributor.firstDay, toDay = distributor.lastDay } = {}) {
   const { kind, bookId, firstDay, lastDay, reports } = distributor;
   if (!firstDay) return [];
   const days = listSalesDays(db, { bookId, fromDay: later(fromDay, firstDay), toDay: earlier(toDay, lastDay) });

@@ -16,7 +16,8 @@ const numberOf = (day) => (day ? dayNumber(day) : NEVER);
 export function takeCensus(book, { period, months, chains }) {
   const { distributor, chainOf, chainPositions, wantedChains } = book;
   const { numbers, from, until } = book.activity;
-  const pairs = comparableMonths(distributor, period);
+  const saleDaysOf = (month) => book.sales.daysByMonth.get(month)?.map((part) => part.day) ?? [];
+  const pairs = comparableMonths(distributor, period, saleDaysOf);
   const day = numberOf(countingDay(distributor, period));
   const isCompared = day !== NEVER && pairs.length > 0;
   const stateNow = isCompared ? IN_PERIOD | NOW : IN_PERIOD;

@@ -30,7 +30,9 @@ export function countSales(db, scope, period, measureName = 'units') {
   const censuses = scope.books.map((book) => takeCensus(book, { period, months, chains: scope.chains }));
   const grids = createGrids(scope, censuses);
   const measure = createMeasure(measureName, scope);
+  const firstMonth = earlier(months[0].yearBefore, previousPeriod(period).from);
   const counts = {
+    firstMonth,
     scope,
     period,
     months,
@@ -39,7 +41,6 @@ export function countSales(db, scope, period, measureName = 'units') {
     measure,
     qtyByState: new Float64Array(scope.anyRow * STATES),
   };
-  const firstMonth = earlier(months[0].yearBefore, previousPeriod(period).from);
 
   let hasData = false;
   for (const census of censuses) {

@@ -82,7 +82,10 @@ CREATE TEMP TABLE windows AS
 WITH pairs AS (
   SELECT now.*, before.month AS counterpart FROM asked, whole_months now JOIN whole_months before USING (seller)
   WHERE now.month BETWEEN from_month AND to_month AND before.month = strftime('%Y-%m', now.month || '-01',
-    -(SELECT count(*) FROM months WHERE month BETWEEN from_month AND to_month) || ' months'))
+    -(SELECT count(*) FROM months WHERE month BETWEEN from_month AND to_month) || ' months')
+    AND NOT (now.month = substr(today, 1, 7) AND (seller, before.month) IN (
+      SELECT seller, month FROM counted_rows JOIN months ON month = substr(day, 1, 7)
+      GROUP BY seller, month HAVING max(day) = first_day OR min(day) = last_day)))
 SELECT 'period' AS side, id AS seller, from_month || '-01' AS first_day, to_month || '-31' AS last_day FROM sellers, asked
 UNION ALL SELECT 'now', seller, month || '-01', month || '-' || days FROM pairs
 UNION ALL SELECT 'before', seller, counterpart || '-01', counterpart || '-' || days FROM pairs
