@@ -6,7 +6,7 @@ export class Download {
 
   sendTo(response) {
     const name = this.name.replace(/[\\/:*?"<>|\p{Cc}]+/gu, '-').toWellFormed();
-    if (this.path) response.download(this.path, name, { dotfiles: 'allow', cacheControl: false });
+    if (this.path) response.attachment(name).sendFile(this.path, { dotfiles: 'allow', cacheControl: false });
     else response.attachment(name).send(Buffer.from(this.body));
   }
 }

@@ -1,4 +1,5 @@
 import { dayIn } from '../../domain/calendar.js';
+import { RECEIVED } from '../features/purchasing/service.js';
 
 // A supplier sees the orders that were sent under a live link, and of those only the lines for SKUs that it still lists.
 
@@ -7,8 +8,6 @@ const LINES = `purchase_order_lines l
   CROSS JOIN link_skus listed ON listed.link_id = :linkId AND listed.product_id = copy.supplier_product_id`;
 const OF_ORDER = 'l.org_id = o.org_id AND l.purchase_order_id = o.id';
 const SENT = 'o.link_id = :linkId AND o.sent_at IS NOT NULL';
-const RECEIVED = `(SELECT coalesce(sum(r.qty), 0) FROM purchase_receipts r
-  WHERE r.org_id = l.org_id AND r.purchase_order_id = l.purchase_order_id AND r.product_id = l.product_id)`;
 
 /** Units that linked distributors received, as `{distributorId, month, productNumber, qty}` with the supplier's numbers. */
 export function monthlyShipments({ db }, { distributors, fromDay, toDay }) {

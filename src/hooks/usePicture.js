@@ -1,18 +1,21 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 
-const KEPT_MS = 2 * 60_000;
+const KEPT = { thumbnail: 300, full: 12 };
 const CHUNK_BYTES = 8192;
 
 // Pictures have a cache of their own, in memory and for one token, so that they never push out the reads kept for offline.
 const caches = new WeakMap();
 
 function cacheFor(api) {
-  if (!caches.has(api)) {
-    caches.set(api, new QueryClient());
-    caches.get(api).mount();
-  }
+  if (!caches.has(api)) caches.set(api, new QueryClient());
   return caches.get(api);
+}
+
+function forgetOldest(client, size) {
+  const cache = client.getQueryCache();
+  for (const query of cache.findAll({ queryKey: [size], type: 'inactive' }).slice(0, -KEPT[size])) cache.remove(query);
 }
 
 function toImageSource({ mimeType, bytes }) {
@@ -29,17 +32,28 @@ function toImageSource({ mimeType, bytes }) {
  */
 export function usePicture(path, size) {
   const { api } = useSession();
+  const client = cacheFor(api);
+
+  // A mounted client hears of the connection coming back, and then fetches what had failed.
+  useEffect(() => {
+    client.mount();
+    return () => {
+      client.unmount();
+      forgetOldest(client, size);
+    };
+  }, [client, path, size]);
+
   return useQuery(
     {
-      queryKey: [path, size],
+      queryKey: [size, path],
       queryFn: async () => toImageSource(await api.download(path, { size })),
       enabled: Boolean(path),
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: false,
       staleTime: Infinity,
-      gcTime: KEPT_MS,
+      gcTime: Infinity,
     },
-    cacheFor(api),
+    client,
   );
 }

@@ -97,6 +97,8 @@ test('the gallery shows only shared images of shared categories, by period, dist
 
   const widthOf = async (size) =>
     (await sharp(await analyst.get(`${PHOTOS}/${north.linkId}/${photos.kiosk}`, { size })).metadata()).width;
+  const { headers } = await analyst.attempt.get(`${PHOTOS}/${north.linkId}/${photos.kiosk}`);
+  assert.equal(headers.get('Content-Type'), 'image/jpeg');
   assert.deepEqual([await widthOf(), await widthOf('thumbnail')], [640, 480]);
   for (const withheld of [
     `${north.linkId}/${photos.rivals}`,

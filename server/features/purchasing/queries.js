@@ -1,4 +1,5 @@
-const RECEIVED = `(SELECT coalesce(sum(r.qty), 0) FROM purchase_receipts r
+/** SQL for the units that have arrived of the purchase order line `l`. */
+export const RECEIVED = `(SELECT coalesce(sum(r.qty), 0) FROM purchase_receipts r
   WHERE r.org_id = l.org_id AND r.purchase_order_id = l.purchase_order_id AND r.product_id = l.product_id)`;
 
 /** Whom a product is bought from, and at what price: the supplier's for a linked one, its cost for a private one. */

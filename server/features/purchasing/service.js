@@ -6,6 +6,7 @@ import { outstandingQty, supplierKey } from '../../../domain/procurement.js';
 import { moveStock } from '../stock/service.js';
 import * as queries from './queries.js';
 
+export { RECEIVED } from './queries.js';
 export { suggestPurchases } from './suggestions.js';
 
 // Each step gives the purchase order as it then stands, and changes nothing when it is repeated.
