@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { newOutlet } from '../../domain/schemas/catalogue.js';
+import { addOutlet } from '../../server/features/catalogue/service.js';
 import { assertRefused } from '../support/client.js';
 import { giveName, giveOutlet, linkByMail, partnersFor } from '../support/partners.js';
 
@@ -105,4 +107,16 @@ test('a linked distributor’s outlets can be neither found nor changed', async 
 
   assert.equal((await analyst.post('/outlet-chains', { name: 'Everything' })).count, 3);
   assert.equal((await countsOf(supplier))['Co-op'], 1);
+});
+
+test('thousands of outlets get their chain, and get their own back', async (t) => {
+  const { server, supplier, distributorId } = await tradeFor(t);
+  const outlet = newOutlet.parse({ name: 'Kiosk', distributorId });
+  await server.db.write(() => Array.from({ length: 2500 }, () => addOutlet(supplier.admin.ctx, outlet)));
+  const atFirst = await countsOf(supplier);
+
+  const { undo } = await supplier.analyst.post('/outlet-chains', { name: 'Cooperative' });
+  assert.equal((await countsOf(supplier)).Cooperative, 2503);
+  await supplier.analyst.put('/outlet-chains', { chains: undo });
+  assert.deepEqual(await countsOf(supplier), atFirst);
 });

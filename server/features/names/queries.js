@@ -29,9 +29,14 @@ export const listOutlets = (db, { orgId, numbers }) =>
 export const hasChain = (db, params) =>
   db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND id = :chainId', params);
 
-export const setChain = (db, { numbers, ...params }) =>
-  db.run(
-    `UPDATE outlets SET chain_id = :chainId, updated_at = :at
-     WHERE org_id = :orgId AND number IN (SELECT value FROM json_each(:numbers))`,
-    { ...params, numbers: JSON.stringify(numbers) },
-  );
+/** Takes `[outlet number, chain id]` pairs. */
+export function setChains(db, { orgId, pairs, at }) {
+  for (const [number, chainId] of pairs) {
+    db.run('UPDATE outlets SET chain_id = :chainId, updated_at = :at WHERE org_id = :orgId AND number = :number', {
+      orgId,
+      number,
+      chainId,
+      at,
+    });
+  }
+}

@@ -21,7 +21,7 @@ export const names = {
   merge: {
     action: 'Merge',
     actionFor: 'Merge {{count, number}} names',
-    needsTwo: 'Tick two or more to merge',
+    needsTwo: 'Tick two or more names.',
     message: 'They become one in all your figures. Your distributors’ own names do not change.',
     name: 'Name to show',
     done: 'Merged into {{name}}',
@@ -38,7 +38,8 @@ export const names = {
     chain: 'Chain',
     allChains: 'All chains',
     noChain: 'No chain',
-    needsOne: 'Tick outlets to set their chain',
+    needsOne: 'Tick the outlets to change.',
+    set_zero: 'Set the chain',
     set_one: 'Set the chain of {{count, number}} outlet',
     set_other: 'Set the chain of {{count, number}} outlets',
     findChain: 'Search, or type a new chain',

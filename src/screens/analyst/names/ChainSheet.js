@@ -1,23 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { nameKey, tidyName } from '../../../../domain/names';
+import { keyMatcher, nameKey, tidyName } from '../../../../domain/names';
 import { Option } from '../../../components/Option';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
-import { useSearch } from '../../../hooks/useSearch';
-
-const textOf = ({ name }) => name;
 
 /** Gives `onChoose` the name of one of `chains`, a new name that was typed, or null for no chain. */
 export function ChainSheet({ title, chains, onChoose, onClose }) {
   const { t } = useTranslation();
-  const { query, setQuery, matches } = useSearch(chains, textOf);
+  const [query, setQuery] = useState('');
+  // Enter acts on these at once, so they must not lag behind the typing.
+  const isMatch = keyMatcher(query);
+  const matches = chains.filter(({ name }) => isMatch(nameKey(name)));
   const typed = tidyName(query);
   const typedKey = nameKey(typed);
-  const isNew = typedKey && !matches.some(({ name }) => nameKey(name) === typedKey);
+  const exact = matches.find(({ name }) => nameKey(name) === typedKey);
   const options = [
     ...matches.map(({ name }) => ({ key: `known ${name}`, name, label: name })),
-    isNew && { key: 'new', name: typed, label: t('names.outlets.addChain', { name: typed }) },
+    typedKey && !exact && { key: 'new', name: typed, label: t('names.outlets.addChain', { name: typed }) },
     !typedKey && { key: 'none', name: null, label: t('names.outlets.noChain') },
   ].filter(Boolean);
 
@@ -28,7 +29,7 @@ export function ChainSheet({ title, chains, onChoose, onClose }) {
         label={t('names.outlets.findChain')}
         value={query}
         onChange={setQuery}
-        onSubmitEditing={() => typedKey && onChoose(options[0].name)}
+        onSubmitEditing={() => typedKey && onChoose((exact ?? options[0]).name)}
       />
       <FlatList
         role="radiogroup"

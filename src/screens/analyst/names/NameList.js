@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { chosenName } from '../../../../domain/schemas/names';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormDialog } from '../../../components/FormDialog';
+import { StepFooter } from '../../../components/import/StepFooter';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { SearchCheckList } from '../../../components/SearchCheckList';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useChangeMerges, useMergeNames, useNames } from '../../../hooks/useNames';
-import { ListAction } from './ListAction';
 import { MergedNames } from './MergedNames';
 
 const toRow = (t, kind, { id, name, count, distributors, merged }) => ({
@@ -47,9 +47,9 @@ export function NameList({ frame, kind, emptyAction }) {
   }
 
   const footer = rows.length > 0 && (
-    <ListAction
-      label={ids.length < 2 ? t('names.merge.needsTwo') : t('names.merge.actionFor', { count: ids.length })}
-      disabled={ids.length < 2}
+    <StepFooter
+      label={ids.length < 2 ? t('names.merge.action') : t('names.merge.actionFor', { count: ids.length })}
+      blocker={ids.length < 2 && t('names.merge.needsTwo')}
       onPress={() => setNaming(true)}
     />
   );

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckList } from '../../../components/CheckList';
 import { EmptyState } from '../../../components/EmptyState';
+import { StepFooter } from '../../../components/import/StepFooter';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -11,7 +12,6 @@ import { useNames, useOutletChains, useRestoreChains, useSetOutletsChain } from 
 import { useSearchTicks } from '../../../hooks/useSearchTicks';
 import { useSettled } from '../../../hooks/useSettled';
 import { ChainSheet } from './ChainSheet';
-import { ListAction } from './ListAction';
 import { OutletFilters } from './OutletFilters';
 
 const NO_CHAINS = [];
@@ -61,10 +61,11 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
     );
   }
 
-  const action = ticks.count > 0 ? t('names.outlets.set', { count: ticks.count }) : t('names.outlets.needsOne');
+  const action = t('names.outlets.set', { count: ticks.count });
   const footer = (
-    <ListAction
+    <StepFooter
       label={action}
+      blocker={ticks.count === 0 && t('names.outlets.needsOne')}
       disabled={ticks.count === 0 || query.isPlaceholderData}
       busy={setChain.isPending}
       onPress={() => setChoosing(true)}
