@@ -57,12 +57,14 @@ test('a first file goes from an empty organisation to the dashboard, and the nex
     '04/03/2025,S2,Kiosk,TEA,Iced tea,5',
     '05/03/2025,S2,Kiosk,TEA,Iced tea,lots',
   );
-  await chooseFile(page, 'march.csv', first);
+  await chooseFile(page, 'march.csv', Buffer.from(first.replaceAll('Kiosk', 'Café'), 'latin1'));
   await page.getByLabel('Name', { exact: true }).fill('Northern');
   await button(page, 'Add').click();
 
+  await expect(page.getByText('It cannot be read as Unicode (UTF-8).')).toBeVisible();
+  await button(page, 'Western European (Windows)').click();
   await page.getByRole('button', { name: /Day first/ }).click();
-  await expect(page.getByText('Are these the right columns?')).toBeVisible();
+  await expect(page.getByText('Corner Shop · Café')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Confirm columns').click();
 

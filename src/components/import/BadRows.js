@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDownload } from '../../hooks/useDownload';
 import { errorText } from '../../utils/errorText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { DownloadButton } from '../DownloadButton';
 import { Option } from '../Option';
 import { Row } from '../Row';
 import { Table } from '../Table';
@@ -14,7 +14,6 @@ const FIRST_ROWS = 5;
 /** The first `rows` of the `count` that cannot be read, a download of them all from `path`, and the choice to skip them. */
 export function BadRows({ count, rows, path, skipped, onSkip }) {
   const { t } = useTranslation();
-  const download = useDownload(path);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const title = t('reports.importing.badRows.title', { count });
   const columns = [
@@ -30,14 +29,7 @@ export function BadRows({ count, rows, path, skipped, onSkip }) {
     <Card title={title} note={t('reports.importing.badRows.note', { count })}>
       <Table label={title} columns={columns} rows={rows} keyOf={({ row }) => row} limit={limit} />
       <Row wrap>
-        <Button
-          small
-          variant="secondary"
-          icon="download-outline"
-          label={t('reports.importing.badRows.download')}
-          busy={download.isPending}
-          onPress={download.mutate}
-        />
+        <DownloadButton path={path} label={t('reports.importing.badRows.download')} />
         {rows.length > limit && (
           <Button
             small

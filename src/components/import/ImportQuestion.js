@@ -21,15 +21,19 @@ const READINGS = {
 /** One question of the table reader, other than which columns. `onAnswer` gets a part of a format. */
 export function ImportQuestion({ question: { setting, choices, details }, onAnswer }) {
   const { t } = useTranslation();
+  const failed = setting === 'encoding' ? details.encoding : null;
+  const replace = { ...details, encoding: failed && settingText(t, setting, failed) };
+  const offered = choices.filter((choice) => choice !== failed);
+
   return (
     <Column gap="gutter">
       <Lead
         icon={ICONS[setting]}
-        title={t(`reports.importing.questions.${setting}.title`, { replace: details })}
-        message={t(`reports.importing.questions.${setting}.message`, { replace: details })}
+        title={t(`reports.importing.questions.${setting}.title`, { replace })}
+        message={t(`reports.importing.questions.${setting}.message`, { replace })}
       />
       <Column gap="sm">
-        {choices.map((choice) => {
+        {offered.map((choice) => {
           const name = settingText(t, setting, choice);
           const reading = READINGS[setting]?.(details.readings[choice]);
           return (

@@ -9,7 +9,7 @@ export const importing = {
   questions: {
     encoding: {
       title: 'Which encoding is the file in?',
-      message: 'Some of its letters could not be read. Choose by the language of the computer that saved it.',
+      message: 'It cannot be read as {{encoding}}. Choose by the language of the computer that saved it.',
     },
     sheet: { title: 'Which sheet should be read?', message: 'The workbook has several.' },
     dateOrder: {
@@ -52,7 +52,7 @@ export const importing = {
   values: {
     unit: { units: 'In units', cases: 'In cases' },
     dateOrder: { DMY: 'Day first', MDY: 'Month first', YMD: 'Year first' },
-    decimal: { '.': 'Decimal point', ',': 'Decimal comma' },
+    decimal: { '.': 'Written as 1,234.5', ',': 'Written as 1.234,5' },
     encoding: {
       'utf-8': 'Unicode (UTF-8)',
       'windows-1252': 'Western European (Windows)',

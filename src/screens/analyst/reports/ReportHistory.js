@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { Row } from '../../../components/Row';
 import { useFeedback } from '../../../context/FeedbackContext';
-import { useDownload } from '../../../hooks/useDownload';
 import { useUndoReport } from '../../../hooks/useReports';
 import { formatInstant } from '../../../utils/format';
 
@@ -12,8 +12,6 @@ import { formatInstant } from '../../../utils/format';
 export function ReportHistory({ report }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const original = useDownload(`/reports/${report.id}/file`);
-  const badRows = useDownload(`/reports/${report.id}/bad-rows`);
   const undo = useUndoReport(report.id);
   const events = [
     [report.uploadedAt, t('reports.history.uploaded', { name: report.uploadedBy })],
@@ -25,16 +23,6 @@ export function ReportHistory({ report }) {
     const question = { ...t('reports.undo', { returnObjects: true }), icon: 'arrow-undo-outline', tone: 'danger' };
     if (await confirm(question)) undo.mutate();
   }
-  const downloadButton = (download, label) => (
-    <Button
-      small
-      variant="secondary"
-      icon="download-outline"
-      label={label}
-      busy={download.isPending}
-      onPress={download.mutate}
-    />
-  );
 
   return (
     <Card title={t('reports.history.title')}>
@@ -42,8 +30,10 @@ export function ReportHistory({ report }) {
         <NameWithDetail key={text} name={text} detail={formatInstant(at)} />
       ))}
       <Row wrap>
-        {downloadButton(original, t('reports.history.original'))}
-        {report.badRows > 0 && downloadButton(badRows, t('reports.history.skipped'))}
+        <DownloadButton path={`/reports/${report.id}/file`} label={t('reports.history.original')} />
+        {report.badRows > 0 && (
+          <DownloadButton path={`/reports/${report.id}/bad-rows`} label={t('reports.history.skipped')} />
+        )}
         {report.state === 'published' && (
           <Button
             small

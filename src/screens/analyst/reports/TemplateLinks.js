@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { useDownload } from '../../../hooks/useDownload';
 
 export function TemplateLinks({ kind }) {
   const { t } = useTranslation();
-  const download = useDownload(`/report-templates/${kind}`);
   return (
     <Column gap="xs" align="center">
       <Text variant="small" color="secondary" align="center">
@@ -15,14 +13,12 @@ export function TemplateLinks({ kind }) {
       </Text>
       <Row wrap justify="center">
         {['xlsx', 'csv'].map((type) => (
-          <Button
+          <DownloadButton
             key={type}
-            small
             variant="quiet"
-            icon="download-outline"
             label={t(`reports.templates.${type}`)}
-            busy={download.isPending && download.variables.type === type}
-            onPress={() => download.mutate({ type })}
+            path={`/report-templates/${kind}`}
+            params={{ type }}
           />
         ))}
       </Row>
