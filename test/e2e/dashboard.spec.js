@@ -114,4 +114,5 @@ test('check 11: nothing of a distributor without a link appears on the dashboard
 
   await press(card(page, 'Photo reports'), /^Shelf at Fresh Mart/);
   await expect(page).toHaveURL(/portal\?tab=photos&from=2026-02&to=2026-03&chainId=[^&]+&categoryId=[^&]+$/);
+  await expect(page.getByText('1 photo', { exact: true })).toBeVisible();
 });

@@ -78,5 +78,5 @@ test('another supplier exports an empty view, and none of these distributors', a
 test('photo shares export by category and chain', async (t) => {
   const trade = await addSharedTrade(await serverFor(t, { now: SHARED_NOW }));
   const [, ...rows] = await csv({ card: 'photos', from: '2026-02', to: '2026-03' }, trade.analyst);
-  assert.deepEqual(rows.sort(), ['Shelf,Fresh Mart,2,66.7', 'Shelf,Independents,1,33.3']);
+  assert.deepEqual(rows.sort(), ['Shelf,Fresh Mart,2,66.7', 'Shelf,No chain,1,33.3']);
 });

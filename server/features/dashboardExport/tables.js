@@ -3,7 +3,7 @@ import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 
 const FINDINGS = { loss: 'Distribution lost', gain: 'Distribution gained', gap: 'Gap', stock: 'Stock running out' };
 
-export const placeName = ({ id, name }) => name ?? (id === NO_CHAIN ? 'Independents' : 'Other chains');
+export const placeName = ({ id, name }) => name ?? (id === NO_CHAIN ? 'No chain' : 'Other chains');
 export const unitName = (measure, currency) => (measure === 'value' ? `${currency} at list price` : measure);
 
 /** `columns` go from a heading to the name of an item's field, or to a function of the item. */

@@ -6,7 +6,8 @@ export const dashboard = {
   ofOutlets: '{{outlets, number}} of {{activeOutlets, number}}',
   outlets_one: '{{count, number}} outlet',
   outlets_other: '{{count, number}} outlets',
-  noChain: 'Independents',
+  noChain: 'No chain',
+  independents: 'independents',
   otherChains: 'Other chains',
   filters: {
     label: 'Filters',
@@ -92,6 +93,7 @@ export const dashboard = {
       stock: 'As of {{day}}; about {{amount}} short over {{days}} days',
     },
     none: 'Nothing stands out',
+    uncompared: 'No earlier period to compare with',
     noneHint: 'Losses, gains and gaps in distribution appear here once enough outlets show them.',
   },
   months: {
@@ -125,7 +127,7 @@ export const dashboard = {
   places: {
     by: 'Break down by',
     incomplete: 'Incomplete',
-    note: '{{place}} has the widest reach: {{outlets, number}} of {{activeOutlets, number}} active outlets bought any SKU',
+    note: 'Widest at {{place}}: {{outlets, number}} of {{activeOutlets, number}} active outlets bought any SKU',
     noteOne: '{{product}} is in {{outlets, number}} of {{activeOutlets, number}} active outlets',
     cell: '{{product}} at {{place}}: {{percent}}, {{outlets, number}} of {{activeOutlets, number}} active outlets',
     hint: 'A cell paler than its row is where to push. Choose one to look closer.',

@@ -11,7 +11,7 @@ import { colors, radius, space } from '../../../styles/theme';
 import { formatDay, formatPercent, formatSigned } from '../../../utils/format';
 import { useVolume } from './useVolume';
 import { placeView } from './views';
-import { placeName, productName } from './wording';
+import { placeInSentence, productName } from './wording';
 
 const LOOKS = {
   loss: { name: 'trending-down', tone: 'danger' },
@@ -27,7 +27,7 @@ function sentenceOf(t, finding) {
   return t(`dashboard.findings.${kind}At`, {
     ...subject,
     count: days,
-    place: placeName(t, place),
+    place: placeInSentence(t, place),
     moved: formatSigned(place.gained - place.lost),
     percent: formatPercent(place.percent),
     usual: formatPercent(usualPercent),

@@ -7,16 +7,16 @@ import { Finding } from './Finding';
 
 export function FindingsCard({ figures, onNarrow }) {
   const { t } = useTranslation();
-  const { findings, measure } = figures;
+  const { findings, measure, headline } = figures;
   const empty = findings.length === 0;
 
   return (
     <FigureCard card="findings" figures={figures} note={!empty && t('dashboard.findings.note')} empty={empty}>
       {empty ? (
         <EmptyState
-          icon="checkmark-outline"
+          icon="pulse-outline"
           tone="neutral"
-          title={t('dashboard.findings.none')}
+          title={t(headline.distribution.compared ? 'dashboard.findings.none' : 'dashboard.findings.uncompared')}
           message={t('dashboard.findings.noneHint')}
         />
       ) : (

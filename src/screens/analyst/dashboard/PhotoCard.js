@@ -8,7 +8,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { usePages } from '../../../hooks/usePages';
 import { formatPercent } from '../../../utils/format';
 import { FigureCard } from './FigureCard';
-import { placeName } from './wording';
+import { placeInSentence, placeName } from './wording';
 
 const PAGE_SIZE = 8;
 
@@ -27,7 +27,7 @@ export function PhotoCard({ figures, onNarrow }) {
 
   function cellOf(chain, category) {
     const { count = 0, percent = 0 } = cells.get(`${chain.id} ${category.id}`) ?? {};
-    const words = { category: category.name, place: placeName(t, chain), percent: formatPercent(percent) };
+    const words = { category: category.name, place: placeInSentence(t, chain), percent: formatPercent(percent) };
     return {
       value: percent,
       description: t('dashboard.photos.cell', { ...words, count, total }),

@@ -8,13 +8,16 @@ import { FigureCard } from './FigureCard';
 import { PlaceRanking } from './PlaceRanking';
 import { SkuHeatGrid } from './SkuHeatGrid';
 import { tellingGrids } from './views';
-import { placeName, productName } from './wording';
+import { placeInSentence, productName } from './wording';
 
 function noteOf(t, skus, { columns }) {
   if (skus.length === 1) return t('dashboard.places.noteOne', { ...skus[0], product: productName(t, skus[0]) });
   if (columns.length === 0) return null;
   const widest = columns.reduce((best, column) => (column.percent > best.percent ? column : best));
-  return t(`dashboard.places.${columns.length > 1 ? 'note' : 'single'}`, { ...widest, place: placeName(t, widest) });
+  return t(`dashboard.places.${columns.length > 1 ? 'note' : 'single'}`, {
+    ...widest,
+    place: placeInSentence(t, widest),
+  });
 }
 
 /** Distribution by distributor or chain: a heat grid of many SKUs, or a ranking of places for one. */

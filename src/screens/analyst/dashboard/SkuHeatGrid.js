@@ -5,7 +5,7 @@ import { Pager } from '../../../components/Pager';
 import { usePages } from '../../../hooks/usePages';
 import { formatPercent } from '../../../utils/format';
 import { placeView } from './views';
-import { formatWholePercent, lateNote, placeName, productName } from './wording';
+import { formatWholePercent, lateNote, placeInSentence, placeName, productName } from './wording';
 
 const PAGE_SIZE = 8;
 
@@ -20,7 +20,7 @@ export function SkuHeatGrid({ figures, kind, onNarrow }) {
     if (cell.percent === null) return null;
     const words = {
       product: productName(t, product),
-      place: placeName(t, place),
+      place: placeInSentence(t, place),
       percent: formatPercent(cell.percent),
     };
     return {

@@ -9,6 +9,9 @@ export const productName = (t, { sku, name }) => (name === sku ? sku : t('dashbo
 export const placeName = (t, { id, name }) =>
   name ?? t(id === NO_CHAIN ? 'dashboard.noChain' : 'dashboard.otherChains');
 
+export const placeInSentence = (t, place) =>
+  place.id === NO_CHAIN ? t('dashboard.independents') : placeName(t, place);
+
 /** Marks a distributor whose figures are low only because it is among those with `missing` reports. */
 export const lateNote = (t, missing, place) =>
   missing.some(({ id }) => id === place.id) ? t('dashboard.places.incomplete') : null;
