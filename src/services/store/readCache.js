@@ -16,7 +16,8 @@ export function createQueryClient() {
         staleTime: 5000,
         retry: (failures, error) => error.status >= 500 && failures < 1,
       },
-      mutations: { networkMode: 'always' },
+      // Nothing looks at a write once its screen has gone, so it is not kept for the usual five minutes.
+      mutations: { networkMode: 'always', gcTime: 200 },
     },
   });
 }
