@@ -44,6 +44,7 @@ function responder(services, endpoint, method) {
       const ctx = { ...services, now: services.clock(), actor: response.locals.actor };
       const result = await call(endpoint, method, ctx, file ? { ...input, file } : input);
       if (result instanceof Download) result.sendTo(response);
+      else if (typeof result === 'string') response.type('json').send(result);
       else response.json(result ?? {});
     } finally {
       if (file) await rm(file.path, { force: true });
@@ -56,7 +57,7 @@ function responder(services, endpoint, method) {
  * - `route`: such as 'POST /reports/:id/undo'.
  * - `permission`: one of domain/permissions.js, or 'public', 'signingIn' or 'signedIn', which need no role.
  * - `schema`: checks the path's parameters together with the query (GET) or the body.
- * - `handle(ctx, input)`: runs as one transaction, and returns the JSON reply or a Download.
+ * - `handle(ctx, input)`: runs as one transaction, and returns the reply (an object, or JSON text) or a Download.
  * - `transaction: false`: for a handler that awaits, and so calls `db.write()` itself.
  * - `uploadMegabytes`: takes a multipart body, and adds `file` to the input.
  */

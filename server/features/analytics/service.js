@@ -5,5 +5,6 @@ const inReader = (name) => (ctx, query) =>
 
 export const getFilters = inReader('readFilters');
 export const getDashboard = inReader('readDashboard');
+export const getDashboardJson = inReader('readDashboardJson');
 export const getDistribution = inReader('readDistribution');
 export const getSellIn = inReader('readSellIn');

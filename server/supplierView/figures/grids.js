@@ -83,6 +83,18 @@ export function readRows({ columns, everyone, anyRow, baseOf }, { products, firs
   };
 }
 
+function readCells(columns, row, zeros) {
+  const cells = { outlets: zeros.slice(), gained: zeros.slice(), lost: zeros.slice() };
+  for (let at = 0; at < columns.length; at += 1) {
+    const { tally } = columns[at];
+    // `| 0` keeps these arrays as small integers, which are much the quickest to write as JSON.
+    cells.outlets[at] = inPeriod(tally, row) | 0;
+    cells.gained[at] = gainedIn(tally, row);
+    cells.lost[at] = lostIn(tally, row);
+  }
+  return cells;
+}
+
 /** The grid of `rows` by 'distributor' or 'chain', in the form that `gridCell` reads. */
 export function presentGrid({ columns: byKind, everyone, anyRow }, kind, rows) {
   const columns = byKind[kind];
@@ -90,15 +102,17 @@ export function presentGrid({ columns: byKind, everyone, anyRow }, kind, rows) {
     columns.map(({ members }) => members.reduce((total, at) => total + inPeriod(base[kind], at), 0));
   const bases = new Map([...new Set(rows.map(({ base }) => base))].map((base, at) => [base, at]));
   const active = activeIn(everyone);
+  const zeros = Array.from(columns, () => 0);
+  const cells = rows.map(({ row }) => readCells(columns, row, zeros));
 
   return {
     columns: columns.map(({ id, name, tally }, at) => {
       const outlets = inPeriod(tally, anyRow);
       return { id, name, outlets, activeOutlets: active[at], percent: percentOf(outlets, active[at]) };
     }),
-    outlets: rows.map(({ row }) => columns.map(({ tally }) => inPeriod(tally, row))),
-    gained: rows.map(({ row }) => columns.map(({ tally }) => gainedIn(tally, row))),
-    lost: rows.map(({ row }) => columns.map(({ tally }) => lostIn(tally, row))),
+    outlets: cells.map((row) => row.outlets),
+    gained: cells.map((row) => row.gained),
+    lost: cells.map((row) => row.lost),
     bases: [...bases.keys()].map(activeIn),
     baseOf: rows.map(({ base }) => bases.get(base)),
   };

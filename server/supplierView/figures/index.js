@@ -1,12 +1,16 @@
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { countSales } from './count.js';
+import { readDashboard } from './dashboard.js';
 import { firstSaleMonth, lastSaleMonth, presentMonthOf } from './salesMonths.js';
 import { resolveScope } from './scope.js';
 import { distributionOf, rankRows } from './skus.js';
 
 // The tasks that the reader thread runs for the analytics routes.
 
-export { readDashboard } from './dashboard.js';
+export { readDashboard };
+
+/** Text crosses to the main thread far quicker than the grids' many small arrays, and leaves it nothing to do. */
+export const readDashboardJson = (ctx, query) => JSON.stringify(readDashboard(ctx, query));
 
 const collator = new Intl.Collator('en', { numeric: true });
 
