@@ -32,9 +32,9 @@ export function ReportTable({ reports, ...list }) {
       flex: 2,
       render: (one) => <NameWithDetail name={coverOf(one) ?? NO_VALUE} detail={kindOf(one)} />,
     },
-    { key: 'rows', numeric: true, render: ({ rows }) => formatNumber(rows || null) },
-    { key: 'units', numeric: true, render: (one) => formatNumber(unitsOf(one)) },
-    { key: 'state', width: 168, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
+    { key: 'rows', width: 72, numeric: true, render: ({ rows }) => formatNumber(rows || null) },
+    { key: 'units', width: 88, numeric: true, render: (one) => formatNumber(unitsOf(one)) },
+    { key: 'state', width: 140, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
     {
       key: 'uploaded',
       flex: 2,
