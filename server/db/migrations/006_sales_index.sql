@@ -9,3 +9,7 @@ CREATE TABLE sales_days (
   UNIQUE (book_id, day, source)
 ) STRICT;
 CREATE INDEX sales_days_by_version ON sales_days (book_id, version);
+
+-- Every figure starts from these, and in the table they lie behind each report's long preview.
+CREATE INDEX published_sales_reports ON reports (org_id, publish_order, distributor_id, from_day, to_day, overlap)
+WHERE kind = 'sales' AND state = 'published';
