@@ -18,13 +18,22 @@ function fromJson(text) {
   }
 }
 
+/** 'latin1' and 'UTF8' are other names for encodings of the list. */
+function standardEncoding(label) {
+  try {
+    return new TextDecoder(label).encoding;
+  } catch {
+    return label;
+  }
+}
+
 /** What a user can say about how a table is written. Whatever is left out is remembered or worked out. */
 export const tableFormat = z.object({
   columns: z.partialRecord(z.enum(Object.keys(FIELDS)), heading.nullable()).optional(),
   dateOrder: z.enum(DATE_ORDERS).nullish(),
   decimal: z.enum(DECIMAL_MARKS).nullish(),
   unit: z.enum(UNITS).nullish(),
-  encoding: z.string().toLowerCase().pipe(z.enum(ENCODINGS)).nullish(),
+  encoding: z.string().transform(standardEncoding).pipe(z.enum(ENCODINGS)).nullish(),
   sheet: heading.nullish(),
 });
 
@@ -48,11 +57,7 @@ const codeChoice = z
   })
   .refine(({ action, productId }) => action !== 'match' || productId, problem('required', {}, ['productId']));
 
-export const reportCodes = z.object({
-  id,
-  codes: z.array(codeChoice).max(5000).default([]),
-  rest: z.enum(['add', 'ignore']).nullish(),
-});
+export const reportCodes = z.object({ id, codes: z.array(codeChoice).max(10_000) });
 
 export const publishChoices = z.object({
   id,

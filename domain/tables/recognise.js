@@ -4,6 +4,7 @@ import { fitsPattern, understand } from './headings.js';
 
 const CLEAR = 100;
 const VAGUE = 40;
+const CLEARLY_MORE = 1.1;
 const TOLD_BY_VALUES = ['date', 'barcode', 'quantity'];
 
 /** The shares of a column's filled cells that a field can read, and that are typical of it. */
@@ -48,13 +49,32 @@ function byValuesAlone(field, columns) {
   return suited.length === 1 ? suited[0] : null;
 }
 
+/** Where a file names both customers and outlets or branches, the coarser of the two: an owner, or a depot. */
+function coarserColumns(columns) {
+  const fitting = (pattern) =>
+    columns.filter(
+      ({ heading }) => understand(heading).unknownWords === 0 && fitsPattern(understand(heading), pattern),
+    );
+  const variety = (some) =>
+    Math.max(0, ...some.map(({ cells }) => new Set(cells.filter((cell) => !isBlank(cell))).size));
+  const [outlets, customers] = [fitting('outlet code? name?'), fitting('customer code? name?')];
+  const namedCustomers = customers.filter(({ cells }) => !cells.every((cell) => isBlank(cell) || /\d/.test(cell)));
+  if (variety(outlets) > CLEARLY_MORE * variety(customers)) return customers;
+  if (variety(customers) > CLEARLY_MORE * variety(outlets)) {
+    // Beside customers' numbers alone, these are their names, which a chain's outlets share.
+    return outlets.filter((column) => namedCustomers.length > 0 || !fitting('outlet name').includes(column));
+  }
+  return outlets.length > 0 && fitting('outlet code').length === 0 ? namedCustomers : [];
+}
+
 /**
  * Gives each of a table's fields its heading, from `columns` of `{heading, isNamed, cells}`. `settled` holds those that
  * are known already, with null for a field that is to stay without.
  */
 export function recogniseColumns({ fields, required }, columns, settled = {}) {
   const chosen = { ...settled };
-  const isFree = (column) => !Object.values(chosen).includes(column.heading);
+  const coarser = coarserColumns(columns);
+  const isFree = (column) => !coarser.includes(column) && !Object.values(chosen).includes(column.heading);
   const candidates = Object.entries(fields)
     .flatMap(([name, field]) =>
       columns.map((column) => ({ name, column, points: score(field, column, required.flat().includes(name)) })),

@@ -23,8 +23,8 @@ export const REPORT_TABLES = {
   },
   outlets: {
     fields: {
-      outletCode: { ...FIELDS.outletCode, vague: ['outlet', 'code'] },
-      outletName: { ...FIELDS.outletName, vague: ['name', 'outlet'] },
+      outletCode: { ...FIELDS.outletCode, vague: [...FIELDS.outletCode.vague, 'code'] },
+      outletName: { ...FIELDS.outletName, vague: ['name', ...FIELDS.outletName.vague] },
       address: FIELDS.address,
       chain: { ...FIELDS.chain, vague: ['group name?'] },
       ...pickFields('status', 'lat', 'lng'),

@@ -12,10 +12,11 @@ export const WORDS = {
     sprzedaż sprzedaży sprzedana продажи продаж продано продажу`,
   stock: `stock stocks inventory onhand soh balance available closing bestand lagerbestand existencias inventario
     giacenza estoque voorraad stan zapas остаток остатки залишок`,
-  outlet: `outlet store shop customer cust client account acct retailer buyer pos branch venue site kunde kunden filiale
-    filial markt cliente tienda establecimiento pdv magasin negozio loja klant winkel klient klienta sklep sklepu
-    kontrahent kontrahenta odbiorca odbiorcy магазин магазина магазину клиент клиента клієнт клієнта точка точки тт
-    контрагент контрагента покупатель покупателя`,
+  outlet: `outlet store shop branch venue site filiale filial markt tienda establecimiento pdv magasin negozio loja
+    winkel sklep sklepu odbiorca odbiorcy магазин магазина магазину точка точки тт`,
+  // The outlet too, unless the file names both: one customer may have many.
+  customer: `customer cust client account acct retailer buyer kunde kunden cliente klant klient klienta kontrahent
+    kontrahenta клиент клиента клієнт клієнта контрагент контрагента покупатель покупателя`,
   chain:
     'chain banner network kette handelskette cadena enseigne chaîne catena insegna rede keten sieć сеть сети мережа',
   group: 'group parent gruppe grupo groupe gruppo groep grupa группа',
@@ -64,7 +65,9 @@ export const WORDS = {
 
 /** Runs of words, without their accents, that mean one word of the list above. */
 export const PHRASES = {
-  outlet: /\b((ship|sold) to( party)?|point of sale|punto (de venta|vendita)|point de vente|ponto de venda)\b/,
+  outlet: /\b(ship to( party)?|point of sale|punto (de venta|vendita)|point de vente|ponto de venda)\b/,
+  customer: /\b((sold|bill) to( party)?|raison sociale|razon social|ragione sociale)\b/,
+  measure: /^ ?[ju] m ?$/,
   barcode: /\b(bar code|code (a )?barres?|codigo (de )?barras|codice a barre|kod kreskowy)\b|штрих код/,
   chain: /\b(retail chain|key account)\b/,
   sku: /\b(stock code|part (no|number))\b/,

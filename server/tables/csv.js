@@ -7,8 +7,8 @@ import { groupBy } from '../../domain/lists.js';
 import { ENCODINGS } from '../../domain/tables/formats.js';
 import { Question } from './question.js';
 
-// Commas come last, so that they lose a tie: they are also found in names and numbers.
-const SEPARATORS = ['\t', ';', '|', ','];
+// Commas come late, so that they lose a tie: they are also found in names and numbers.
+const SEPARATORS = ['\t', ';', '|', ',', ', '];
 const CHUNK_BYTES = 64 * 1024;
 const LONGEST_ROW = 1_000_000;
 

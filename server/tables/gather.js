@@ -4,15 +4,18 @@ import { withoutTime } from '../../domain/tables/dates.js';
 import { checkWidth, isFilled, trimCell } from './layout.js';
 import { shapeTest, totalsTest } from './shapes.js';
 
+/** A growing list of whole numbers, at two bytes each until one needs four. */
 function createIntegerList() {
-  let items = new Int32Array(1024);
+  let Type = Uint16Array;
+  let items = new Type(1024);
   let length = 0;
   return {
     push(item) {
-      if (length === items.length) {
-        const smaller = items;
-        items = new Int32Array(length * 2);
-        items.set(smaller);
+      if (item > 0xffff) Type = Int32Array;
+      if (length === items.length || !(items instanceof Type)) {
+        const earlier = items.subarray(0, length);
+        items = new Type(2 * length + 1);
+        items.set(earlier);
       }
       items[length] = item;
       return (length += 1);

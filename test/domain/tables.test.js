@@ -95,6 +95,19 @@ test('a British ledger: costs, totals, volumes and other numbers are left alone'
   ]);
 });
 
+test('where a customer has several stores, the store is the outlet', () => {
+  const outletIn = (cellsByHeading) =>
+    recogniseColumns(
+      REPORT_TABLES.sales,
+      Object.entries(cellsByHeading).map(([heading, cells]) => ({ heading, cells })),
+    );
+  assert.deepEqual(outletIn({ 'Customer no': ['1', '1'], Store: ['Leeds', 'York'] }), { outletName: 'Store' });
+  assert.deepEqual(outletIn({ Retailer: ['Fresh', 'Daily'], Store: ['Leeds', 'York'] }), { outletName: 'Store' });
+  const sharedName = { 'Customer no': ['1', '2'], 'Store name': ['Fresh', 'Fresh'] };
+  assert.deepEqual(outletIn(sharedName), { outletCode: 'Customer no', outletName: 'Store name' });
+  assert.deepEqual(outletIn({ Branch: ['North', 'North'], Customer: ['Kiosk', 'Deli'] }), { outletName: 'Customer' });
+});
+
 test('a German export with compound words', () => {
   assertRecognised('sales', [
     ['Belegnummer', '70012'],

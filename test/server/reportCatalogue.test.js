@@ -63,7 +63,7 @@ test('unknown codes are matched, added or ignored, and are known the next time',
     404,
     'not_found',
   );
-  await change(report, 'codes', { codes: [match], rest: 'ignore' });
+  await change(report, 'codes', { codes: [match, { code: '902', action: 'ignore' }] });
   await change(report, 'codes', { codes: [{ code: '901', action: 'add' }] });
   await finish(report);
   assert.deepEqual(

@@ -162,6 +162,12 @@ test('a choice of sheet is remembered until the workbook gains one', async () =>
   assert.equal((await recalling(['March'])).question.code, 'which_sheet');
 });
 
+test('a column keeps more different values than two bytes can count', async () => {
+  const names = Array.from({ length: 66_000 }, (_, index) => `Shop ${index}`);
+  const list = readContent(['Name', ...names].join('\n'), { kind: 'outlets' });
+  assert.deepEqual(await valuesOf(list, 'outletName'), names);
+});
+
 test('a file that cannot be read says why', async () => {
   const workbook = await toXlsx([sheet('Sales', 1)]);
   assert.equal(await problemOf(''), 'table_empty');

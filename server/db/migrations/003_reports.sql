@@ -13,7 +13,6 @@ CREATE TABLE reports (
   bad_rows_key TEXT, -- the download of the rows that publishing skipped
   answers TEXT NOT NULL DEFAULT '{}', -- JSON: what the user has said of its format
   code_choices TEXT NOT NULL DEFAULT '[]', -- JSON: what the user has decided about unknown item codes
-  other_codes TEXT CHECK (other_codes IN ('add', 'ignore')), -- and about all the others
   findings TEXT, -- JSON: its headings, sheets and format
   problem TEXT, -- JSON: the question that it waits on, or why it failed
   preview TEXT, -- JSON: as it was when published

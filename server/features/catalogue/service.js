@@ -31,13 +31,15 @@ export function addProduct(ctx, product) {
   return storeProduct(ctx.db, ctx.actor.orgId, product);
 }
 
+export const outletSearchKey = ({ name, address, code }) => [name, address, code].map(nameKey).join(' ');
+
 export function addOutlet({ db, actor, now }, { id = randomUUID(), origin = 'app', ...outlet }) {
   return queries.insertOutlet(db, {
     ...outlet,
     id,
     origin,
     orgId: actor.orgId,
-    searchKey: [outlet.name, outlet.address, outlet.code].map(nameKey).join(' '),
+    searchKey: outletSearchKey(outlet),
     addedOn: dayIn(actor.org.timeZone, now),
     createdBy: actor.personId,
     updatedAt: now.toISOString(),

@@ -14,7 +14,7 @@ function resolveItems(db, report, items, products) {
   const byId = indexBy(products, (product) => product.id);
   const choices = indexBy(report.codeChoices, (choice) => nameKey(choice.code));
 
-  function asChosen({ action = report.otherCodes, productId } = {}) {
+  function asChosen({ action = null, productId } = {}) {
     const product = action === 'match' ? byId.get(productId) : undefined;
     const isGone = action === 'match' && !product;
     return { isUnknown: true, action: isGone ? null : action, product, isIgnored: action === 'ignore' };

@@ -8,7 +8,8 @@ import { appendSales, ENTRY_LENGTH } from '../salesIndex/service.js';
 import * as queries from './batchQueries.js';
 
 // Everyone else's writes wait for at most one turn.
-const TURN_MS = 20;
+const TURN_MS = 25;
+const ROWS_A_STATEMENT = 200;
 
 async function writeInTurns(db, records, write, onProgress) {
   let next = 0;
@@ -78,23 +79,28 @@ function writeOutlets(ctx, { report, outlets }, onProgress) {
 
 async function writeSales({ db }, assessment, onProgress) {
   const { report, rows, kept, units, items, itemAt, outlets, outletAt, dates, dateAt } = assessment;
+  const outletNumbers = Int32Array.from(outlets, (outlet) => outlet.number);
   const days = new Map();
   for (const [day, spellings] of groupBy(dates, (date) => date.day)) {
     const count = sum(spellings.map((date) => date.rows));
     if (count > 0) days.set(day, { entries: new Int32Array(count * ENTRY_LENGTH), filled: 0 });
   }
 
-  function writeRow(index) {
-    const { day } = dateAt(index);
-    const outlet = outlets[outletAt[index]].number;
-    const product = items[itemAt[index]].product.number;
-    const qty = units[index];
-    queries.insertSale(db, { number: report.number, row: rows.rowNumbers[index], day, outlet, product, qty });
-    const sales = days.get(day);
-    sales.entries.set([outlet, product, qty], sales.filled);
-    sales.filled += ENTRY_LENGTH;
+  function writeRowsFrom(start) {
+    const values = [];
+    for (const index of kept.subarray(start, start + ROWS_A_STATEMENT)) {
+      const { day } = dateAt(index);
+      const outlet = outletNumbers[outletAt[index]];
+      const product = items[itemAt[index]].product.number;
+      values.push(report.number, rows.rowNumbers[index], day, outlet, product, units[index]);
+      const sales = days.get(day);
+      sales.entries.set([outlet, product, units[index]], sales.filled);
+      sales.filled += ENTRY_LENGTH;
+    }
+    queries.insertSales(db, values);
   }
-  await writeInTurns(db, kept, writeRow, onProgress);
+  const starts = Array.from({ length: Math.ceil(kept.length / ROWS_A_STATEMENT) }, (_, at) => at * ROWS_A_STATEMENT);
+  await writeInTurns(db, starts, writeRowsFrom, onProgress);
   await writeInTurns(db, [...days], ([day, { entries }]) =>
     appendSales(db, { bookId: report.distributorId, day, source: report.number }, entries),
   );

@@ -1,7 +1,15 @@
 // The rows that publishing writes. `number` is the report's.
 
-export const insertSale = (db, sale) =>
-  db.run('INSERT INTO report_sales VALUES (:number, :row, :day, :outlet, :product, :qty)', sale);
+const SALE_COLUMNS = 6;
+
+/** Takes many rows' values in one flat list, which binds several times faster than a row at a time by name. */
+export function insertSales(db, values) {
+  const rows = Array(values.length / SALE_COLUMNS).fill('(?, ?, ?, ?, ?, ?)');
+  db.run(
+    `INSERT INTO report_sales (report_number, row_number, day, outlet_number, product_number, qty) VALUES ${rows}`,
+    values,
+  );
+}
 
 export const insertStock = (db, level) => db.run('INSERT INTO report_stock VALUES (:number, :product, :qty)', level);
 

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { deserialize, serialize } from 'node:v8';
 import { barcodeKey } from '../../../domain/barcodes.js';
+import { dayNumber } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
-import { valueAt } from '../../tables/rows.js';
 
 // A report's contents are its `rows`, the different `items` and `outlets` that they name, and each row's place among
 // those in `itemAt` and `outletAt` (-1 for none). They hang on the file alone, and so are worked out once.
@@ -19,27 +19,39 @@ function keysOf({ columns }, name, toKey = nameKey) {
   return (index) => keys[places[index]];
 }
 
-/** One record for each key. Where its rows differ in a field, the latest to fill it in is believed. */
+/** For each row, a number that grows with its date. Faulty rows come before all others. */
+function recencyOf({ columns: { date }, faulty }) {
+  const days = date?.values.map((day) => (day ? dayNumber(day) : 1));
+  return (index) => (faulty[index] ? 0 : (days?.[date.places[index]] ?? 1));
+}
+
+/** For each of `count` records, a column's value in the latest of its rows that fills it in. */
+function latestValues(rows, { values, places }, placeAt, count) {
+  const recency = recencyOf(rows);
+  const latest = new Int32Array(count);
+  const chosen = new Array(count).fill(null);
+  for (let index = 0; index < placeAt.length; index += 1) {
+    const [record, value] = [placeAt[index], values[places[index]]];
+    if (record < 0 || value === null || recency(index) < latest[record]) continue;
+    latest[record] = recency(index);
+    chosen[record] = value;
+  }
+  return chosen;
+}
+
+/** One record of `fields` for each different key, and each row's place among them. */
 function distinct(rows, fields, keyAt) {
-  const present = fields.filter((name) => name in rows.columns);
-  const blank = Object.fromEntries(fields.map((name) => [name, null]));
   const places = new Map();
-  const records = [];
-  const placeAt = rows.rowNumbers.map((_, index) => {
-    const key = keyAt(index);
-    if (!key || rows.misshapen.has(index)) return -1;
-    if (!places.has(key)) places.set(key, records.push({ ...blank, latest: '' }) - 1);
-    const place = places.get(key);
-    const record = records[place];
-    const date = valueAt(rows, 'date', index) ?? '';
-    const isLatest = !rows.faulty[index] && date >= record.latest;
-    if (isLatest) record.latest = date;
-    for (const name of present) {
-      if (isLatest || record[name] === null) record[name] = valueAt(rows, name, index) ?? record[name];
-    }
-    return place;
-  });
-  return [records, placeAt];
+  const placeAt = new Int32Array(rows.rowNumbers.length);
+  for (let index = 0; index < placeAt.length; index += 1) {
+    const key = rows.misshapen.has(index) ? '' : keyAt(index);
+    placeAt[index] = key ? (places.get(key) ?? places.set(key, places.size).size - 1) : -1;
+  }
+  const columns = fields.map(
+    (name) => rows.columns[name] && latestValues(rows, rows.columns[name], placeAt, places.size),
+  );
+  const recordAt = (_, place) => Object.fromEntries(fields.map((name, at) => [name, columns[at]?.[place] ?? null]));
+  return [Array.from({ length: places.size }, recordAt), placeAt];
 }
 
 function findItems(rows) {

@@ -1,6 +1,6 @@
-import { nameKey } from '../../../domain/names.js';
 import { formatToRemember } from '../../tables/read.js';
 import { badRowsCsv } from '../../tables/rows.js';
+import { outletSearchKey } from '../catalogue/service.js';
 import { assess } from './assess.js';
 import { outletDetails, writeBatch } from './batch.js';
 import { describeOutlet } from './batchQueries.js';
@@ -28,7 +28,7 @@ function fillInOutlets({ db, now }, { report, outlets }) {
     const address = known.address || given.address;
     const { lat, lng } = known.lat === null ? given : known;
     if (name === known.name && address === known.address && lat === known.lat) continue;
-    const searchKey = [name, address, known.code].map(nameKey).join(' ');
+    const searchKey = outletSearchKey({ name, address, code: known.code });
     const details = { name, address, lat, lng, searchKey, updatedAt: now.toISOString() };
     describeOutlet(db, { ...details, orgId: report.orgId, number: known.number });
   }

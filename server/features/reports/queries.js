@@ -99,12 +99,8 @@ export const markUndone = (db, params) =>
 export const saveRange = (db, params) =>
   db.run('UPDATE reports SET from_day = :fromDay, to_day = :toDay WHERE number = :number', params);
 
-export const saveCodeChoices = (db, { number }, choices, rest) =>
-  db.run('UPDATE reports SET code_choices = :json, other_codes = :rest WHERE number = :number', {
-    number,
-    rest,
-    json: JSON.stringify(choices),
-  });
+export const saveCodeChoices = (db, { number }, choices) =>
+  db.run('UPDATE reports SET code_choices = :json WHERE number = :number', { number, json: JSON.stringify(choices) });
 
 export function findFormat(db, report) {
   const sql =

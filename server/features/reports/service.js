@@ -109,13 +109,13 @@ export function changeRange(ctx, { id, fromDay, toDay }) {
   return { id };
 }
 
-export function chooseCodes(ctx, { id, codes, rest }) {
+export function chooseCodes(ctx, { id, codes }) {
   const report = readyReport(ctx, id);
   const productIds = new Set(queries.listProducts(ctx.db, report).map((product) => product.id));
   for (const { action, productId } of codes) if (action === 'match') found(productIds.has(productId));
   const choices = indexBy([...report.codeChoices, ...codes], (choice) => nameKey(choice.code));
   const decided = [...choices.values()].filter((choice) => choice.action);
-  queries.saveCodeChoices(ctx.db, report, decided, rest === undefined ? report.otherCodes : rest);
+  queries.saveCodeChoices(ctx.db, report, decided);
   return { id };
 }
 
