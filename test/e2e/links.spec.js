@@ -107,7 +107,7 @@ test('an analyst declines one invitation, and switches to admin for another', as
   await expect(page.getByRole('button', { name: 'Vans' })).toHaveCount(0);
 
   await press(page, 'Carts');
-  await press(page, 'Switch to it as admin');
+  await press(page, 'Continue as admin');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await press(page, 'Carts');
   await expect(page.getByRole('button', { name: 'Review and accept' })).toBeVisible();

@@ -49,6 +49,7 @@ export const links = {
     newOrgDetail: 'Create your company on Shelfward, with prices in {{currency}}.',
     notAdmin: 'Only an admin can accept. If your company already uses Shelfward, ask {{name}} to invite its admin.',
     accept: 'Review and accept',
+    asAdmin: 'Continue as admin',
     decline: 'Decline',
     declineTitle: 'Decline this invitation?',
     declineMessage: '{{name}} will be told, and can invite you again.',

@@ -3,19 +3,22 @@ import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useSelectOrg } from '../../../hooks/useAccount';
 import { errorText } from '../../../utils/errorText';
 
 /** The organisations for which the person could accept an invitation. `acting` is the one they are in as its admin. */
-export function AcceptingOrganisations({ invitation: { orgs, side, currency, inviterName }, acting, onCreate }) {
+export function AcceptingOrganisations({
+  invitation: { orgs, side, currency, inviterName },
+  acting,
+  onEnter,
+  onCreate,
+}) {
   const { t } = useTranslation();
-  const select = useSelectOrg();
 
   function rowFor({ id, obstacle }) {
     if (obstacle) return { tone: 'neutral', detail: errorText(t, obstacle) };
     if (id === acting?.id)
       return { badge: <Badge tone="success" icon="checkmark" label={t('account.picker.current')} /> };
-    return { detail: t('links.received.other'), onPress: () => select.mutate({ orgId: id, role: 'admin' }) };
+    return { detail: t('links.received.other'), onPress: () => onEnter({ id }) };
   }
 
   return (

@@ -8,8 +8,8 @@ import { Row } from '../../../components/Row';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useDecline } from '../../../hooks/useLinks';
 
-/** An invitation's buttons. With no `onAccept`, it can only be declined from here. */
-export function InvitationAnswer({ invitation: { id, from }, onAccept, onDeclined }) {
+/** An invitation's buttons: Decline, and the `next` step towards accepting it where there is just one. */
+export function InvitationAnswer({ invitation: { id, from }, next, onDeclined }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const decline = useDecline(id);
@@ -38,9 +38,9 @@ export function InvitationAnswer({ invitation: { id, from }, onAccept, onDecline
             onPress={() => setAsking(true)}
           />
         </Column>
-        {onAccept && (
+        {next && (
           <Column grow={2}>
-            <Button label={t('links.received.accept')} onPress={onAccept} />
+            <Button {...next} />
           </Column>
         )}
       </Row>

@@ -6,6 +6,7 @@ import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../context/SessionContext';
+import { useSelectOrg } from '../../../hooks/useAccount';
 import { useReceivedInvitation } from '../../../hooks/useLinks';
 import { AcceptingOrganisations } from './AcceptingOrganisations';
 import { InvitationAnswer } from './InvitationAnswer';
@@ -18,6 +19,7 @@ export function InvitationSheet({ id, onClose }) {
   const navigation = useNavigation();
   const { orgId, role } = useSession();
   const query = useReceivedInvitation(id);
+  const select = useSelectOrg();
   const frame = { title: t('links.received.title'), onClose };
 
   if (query.error?.code === 'not_found') {
@@ -37,16 +39,26 @@ export function InvitationSheet({ id, onClose }) {
     onClose();
     navigation.navigate(screen, params);
   }
-  const acting = query.data?.orgs.find((org) => org.id === orgId && role === 'admin' && !org.obstacle);
-  const accept = acting && (() => leaveFor('AcceptLink', { id }));
+  const { orgs = [], side, currency } = query.data ?? {};
+  const able = orgs.filter(({ obstacle }) => !obstacle);
+  const acting = able.find((org) => org.id === orgId && role === 'admin');
+  const enter = (org) => select.mutate({ orgId: org.id, role: 'admin' });
+  const create = () => leaveFor('NewOrganisation', { kind: side, currency, role: 'admin' });
+
+  function nextStep() {
+    if (acting) return { label: t('links.received.accept'), onPress: () => leaveFor('AcceptLink', { id }) };
+    if (able.length === 1)
+      return { label: t('links.received.asAdmin'), busy: select.isPending, onPress: () => enter(able[0]) };
+    return orgs.length === 0 && { label: t('actions.continue'), onPress: create };
+  }
 
   return (
     <Sheet
       {...frame}
-      footer={query.data && <InvitationAnswer invitation={query.data} onAccept={accept} onDeclined={onClose} />}
+      footer={query.data && <InvitationAnswer invitation={query.data} next={nextStep()} onDeclined={onClose} />}
     >
       <Loaded query={query}>
-        {({ from, side, currency, inviterName, inviterEmail, products, sharing }) => (
+        {({ from, inviterName, inviterEmail, products, sharing }) => (
           <>
             <Lead
               icon="link-outline"
@@ -57,11 +69,7 @@ export function InvitationSheet({ id, onClose }) {
               {t('links.received.from', { name: inviterName, email: inviterEmail })}
             </Text>
             {side === 'distributor' && <ListedSkus products={products} />}
-            <AcceptingOrganisations
-              invitation={query.data}
-              acting={acting}
-              onCreate={() => leaveFor('NewOrganisation', { kind: side, currency, role: 'admin' })}
-            />
+            <AcceptingOrganisations invitation={query.data} acting={acting} onEnter={enter} onCreate={create} />
             {sharing && <Sight side={side} sharing={sharing} />}
           </>
         )}
