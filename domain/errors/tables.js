@@ -5,6 +5,7 @@ export const tableErrors = {
   workbook_unreadable: [400, 'This file cannot be read as an XLSX workbook. Save it again as XLSX or CSV.'],
   quote_not_closed: [400, 'Row {{row}} opens a quotation mark that does not close, which hides the rows after it.'],
   too_many_rows: [413, 'The file has more than the limit of {{limit}} rows. Split it into several.'],
+  too_many_values: [413, '{{heading}} has more than the limit of {{limit}} different values.'],
   too_many_columns: [413, 'Row {{row}} has more than the limit of {{limit}} columns.'],
   row_too_long: [413, 'Row {{row}} is over the limit of {{limit}} characters. Look for an unclosed quotation mark.'],
   workbook_too_large: [413, 'The workbook is larger than the limit of {{megabytes}} MB. Save it as CSV.'],

@@ -5,6 +5,7 @@ const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'pt', 'nl', 'pl', 'ru', 'uk'];
 const FIRST_YEAR = 1990;
 const LAST_YEAR = 2099;
 const SERIAL_OF_1970 = 25_569;
+const SERIAL_WITH_TIME = /^(\d{5})[.,]\d+$/;
 const TIME =
   /(?:T|,? ?)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]\.?m\.?)?(?: ?(?:Z|UTC|GMT))?(?: ?[+-]\d\d(?::?\d\d)?)?$/i;
 
@@ -76,12 +77,13 @@ function fromDigits(digits) {
 }
 
 /** A date's text without the time of day after it. */
-export const withoutTime = (text) => (text.includes(':') ? text.replace(TIME, '') : text);
+export const withoutTime = (text) =>
+  text.includes(':') ? text.replace(TIME, '') : text.replace(SERIAL_WITH_TIME, '$1');
 
 /** The day (or month alone) that a cell means in each order, as `{DMY, MDY, YMD}`, with null where it means none. */
 export function dateReadings(cell) {
   const text = withoutTime(String(cell));
-  if (/^\d{5}([.,]\d+)?$/.test(text)) return fromNumbers(dayFromNumber(parseInt(text, 10) - SERIAL_OF_1970).split('-'));
+  if (/^\d{5}$/.test(text)) return fromNumbers(dayFromNumber(Number(text) - SERIAL_OF_1970).split('-'));
   if (/^\d+$/.test(text)) return fromDigits(text);
   if (typeof cell === 'number') return always(null);
 

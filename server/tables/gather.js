@@ -1,8 +1,12 @@
 import { Problem } from '../../domain/errors/index.js';
 import { LIMITS } from '../../domain/limits.js';
+import { CELL_TYPES } from '../../domain/tables/cells.js';
 import { withoutTime } from '../../domain/tables/dates.js';
 import { checkWidth, isFilled, trimCell } from './layout.js';
 import { shapeTest, totalsTest } from './shapes.js';
+
+// Each may become an outlet or a product, and all must fit in a worker's memory.
+const MOST_DIFFERENT_TEXTS = 250_000;
 
 /** A growing list of whole numbers, at two bytes each until one needs four. */
 function createIntegerList() {
@@ -28,6 +32,7 @@ function createIntegerList() {
 function createColumn(field) {
   const places = new Map();
   const rows = createIntegerList();
+  const limit = CELL_TYPES[field.type].setting ? Infinity : MOST_DIFFERENT_TEXTS;
   return {
     add(written) {
       const cell = field.type === 'date' && typeof written === 'string' ? withoutTime(written) : written;
@@ -35,6 +40,7 @@ function createColumn(field) {
       // The copy lets go of the piece of the file that the text was cut from.
       if (place === undefined)
         places.set(cell.length > 12 ? Buffer.from(cell).toString() : cell, (place = places.size));
+      if (place >= limit) throw new Problem('too_many_values', { heading: field.heading, limit });
       rows.push(place);
     },
     finish: () => ({ field, cells: [...places.keys()], places: rows.toArray() }),

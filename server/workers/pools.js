@@ -36,7 +36,12 @@ export function createWorkers({ db, media }) {
     });
   // One reader that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
   const readers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
-  const jobs = pool(false, { maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)), idleTimeout: 2000 });
+  const jobs = pool(false, {
+    maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
+    idleTimeout: 2000,
+    // A ceiling also has the garbage collected sooner, which keeps a large import's peak down.
+    resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 },
+  });
 
   async function run(threads, { now, actor }, message, options) {
     const { result, problem } = await threads.run({ ...message, now, actor }, options);

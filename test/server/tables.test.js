@@ -195,6 +195,8 @@ test('files past a limit are refused', async () => {
   assert.equal(await problemOf(await toXlsx([{ name: 'Wide', rows: [Array(201).fill('x')] }])), 'too_many_columns');
   assert.equal(await problemOf(lines('x;'.repeat(201))), 'too_many_columns');
   assert.equal(await problemOf(lines(`"${'x\n'.repeat(600_000)}`)), 'row_too_long');
+  const everyShop = Array.from({ length: 250_001 }, (_, index) => `Shop ${index}`).join('\n');
+  assert.equal((await readContent(`Name\n${everyShop}`, { kind: 'outlets' })).problem.code, 'too_many_values');
   const tooLong = await readContent(`Outlet\n${'A\n'.repeat(LIMITS.tableRows + 1)}`, { kind: 'outlets' });
   assert.equal(tooLong.problem.code, 'too_many_rows');
 });

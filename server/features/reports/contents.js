@@ -51,7 +51,7 @@ function distinct(rows, fields, keyAt) {
     (name) => rows.columns[name] && latestValues(rows, rows.columns[name], placeAt, places.size),
   );
   const recordAt = (_, place) => Object.fromEntries(fields.map((name, at) => [name, columns[at]?.[place] ?? null]));
-  return [Array.from({ length: places.size }, recordAt), placeAt];
+  return [Array.from({ length: places.size }, recordAt), places.size <= 0x7fff ? new Int16Array(placeAt) : placeAt];
 }
 
 function findItems(rows) {
