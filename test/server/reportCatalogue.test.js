@@ -114,6 +114,7 @@ test('an outlet list adds, names and closes outlets, and undoing it restores the
   assert.deepEqual([list.preview.newOutlets, outletsOf(reporter)[0].name, await percentInApril()], [3, 'One', 25]);
   await reporter.undo(list);
   assert.equal(await percentInApril(), 50);
+  assert.equal((await reporter.analyst.get('/outlet-chains')).total, 2);
 });
 
 test('undoing lists in any order puts chains back, and a chain set by hand outlives them', async () => {

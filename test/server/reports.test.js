@@ -166,7 +166,7 @@ test("another supplier's reports and distributors are not found, and a broken fo
   const calls = [
     ...['', '/file', '/bad-rows'].map((part) => attempt.get(path + part)),
     ...['/publish', '/undo'].map((part) => attempt.post(path + part)),
-    ...['/format', '/codes'].map((part) => attempt.put(path + part)),
+    ...['/format', '/codes'].map((part) => attempt.put(path + part, { codes: [] })),
     attempt.delete(path),
     attempt.upload('/reports', { distributorId, file }),
   ];
