@@ -1,3 +1,5 @@
+import { groupBy } from '../../../domain/lists.js';
+
 export const listMerges = (db, params) =>
   db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', params);
 
@@ -35,12 +37,11 @@ export const hasChain = (db, params) =>
 
 /** Takes `[outlet number, chain id]` pairs. */
 export function setChains(db, { orgId, pairs, at }) {
-  for (const [number, chainId] of pairs) {
-    db.run('UPDATE outlets SET chain_id = :chainId, updated_at = :at WHERE org_id = :orgId AND number = :number', {
-      orgId,
-      number,
-      chainId,
-      at,
-    });
+  for (const [chainId, members] of groupBy(pairs, ([, chain]) => chain)) {
+    db.run(
+      `UPDATE outlets SET chain_id = :chainId, updated_at = :at
+       WHERE org_id = :orgId AND number IN (SELECT value FROM json_each(:numbers))`,
+      { orgId, chainId, at, numbers: JSON.stringify(members.map(([number]) => number)) },
+    );
   }
 }
