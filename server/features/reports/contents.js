@@ -81,11 +81,24 @@ function findOutlets(rows) {
 
 export const contentsOf = (rows) => ({ rows, ...findItems(rows), ...findOutlets(rows) });
 
-export const saveContents = ({ media, actor }, contents) => media.save(actor.orgId, serialize(contents));
+// Reading, previewing and publishing follow each other closely. Each would otherwise add its own copy to the garbage.
+let lastUsed = {};
+
+function keepAtHand(rowsKey, contents) {
+  lastUsed = { rowsKey, contents: new WeakRef(contents) };
+  return contents;
+}
+
+export async function saveContents({ media, actor }, contents) {
+  const rowsKey = await media.save(actor.orgId, serialize(contents));
+  keepAtHand(rowsKey, contents);
+  return rowsKey;
+}
 
 export function loadContents({ media }, { rowsKey }) {
+  const atHand = lastUsed.rowsKey === rowsKey && lastUsed.contents.deref();
   try {
-    return deserialize(readFileSync(media.pathOf(rowsKey)));
+    return atHand || keepAtHand(rowsKey, deserialize(readFileSync(media.pathOf(rowsKey))));
   } catch (error) {
     // It has been published, discarded or read again since its row was looked at.
     throw error.code === 'ENOENT' ? new Problem('report_not_ready') : error;
