@@ -1,6 +1,10 @@
 import { accountErrors } from './accounts.js';
 import { catalogueErrors } from './catalogue.js';
 import { generalErrors } from './general.js';
+import { documentErrors } from './documents.js';
+import { routeErrors } from './routes.js';
+import { syncErrors } from './sync.js';
+import { userErrors } from './users.js';
 import { planErrors } from './plans.js';
 import { forecastErrors } from './forecast.js';
 import { stockErrors } from './stock.js';
@@ -15,6 +19,10 @@ export const ERRORS = {
   ...generalErrors,
   ...accountErrors,
   ...catalogueErrors,
+  ...documentErrors,
+  ...routeErrors,
+  ...syncErrors,
+  ...userErrors,
   ...planErrors,
   ...forecastErrors,
   ...stockErrors,

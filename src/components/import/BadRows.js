@@ -15,31 +15,31 @@ const FIRST_ROWS = 5;
 export function BadRows({ count, rows, path, skipped, onSkip }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const title = t('reports.importing.badRows.title', { count });
+  const title = t('importing.badRows.title', { count });
   const columns = [
-    { key: 'row', title: t('reports.importing.badRows.row'), width: 64 },
+    { key: 'row', title: t('importing.badRows.row'), width: 64 },
     {
       key: 'cause',
-      title: t('reports.importing.badRows.cause'),
+      title: t('importing.badRows.cause'),
       render: (problem) => <Text variant="small">{errorText(t, problem)}</Text>,
     },
   ];
 
   return (
-    <Card title={title} note={t('reports.importing.badRows.note', { count })}>
+    <Card title={title} note={t('importing.badRows.note', { count })}>
       <Table label={title} columns={columns} rows={rows} keyOf={({ row }) => row} limit={limit} />
       <Row wrap>
-        <DownloadButton path={path} label={t('reports.importing.badRows.download')} />
+        <DownloadButton path={path} label={t('importing.badRows.download')} />
         {rows.length > limit && (
           <Button
             small
             variant="quiet"
-            label={t('reports.importing.badRows.more', { count: rows.length - limit })}
+            label={t('importing.badRows.more', { count: rows.length - limit })}
             onPress={() => setLimit(Infinity)}
           />
         )}
       </Row>
-      <Option label={t('reports.importing.badRows.skip', { count })} value={skipped} onChange={onSkip} />
+      <Option label={t('importing.badRows.skip', { count })} value={skipped} onChange={onSkip} />
     </Card>
   );
 }

@@ -18,9 +18,9 @@ export const missingGroups = (table, columns) =>
 export function ColumnChoices({ table, headings, columns, onChange, children }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const labelOf = (field) => t(`reports.importing.fields.${field}`);
+  const labelOf = (field) => t(`importing.fields.${field}`);
   const options = [
-    { value: null, label: t('reports.importing.columns.none') },
+    { value: null, label: t('importing.columns.none') },
     ...headings.map(({ heading, samples }) => ({ value: heading, label: heading, detail: samples.join(' · ') })),
   ];
   const missing = missingGroups(table, columns);
@@ -46,8 +46,7 @@ export function ColumnChoices({ table, headings, columns, onChange, children }) 
           value={value}
           hint={options.find((option) => option.value === value)?.detail}
           error={
-            group &&
-            t('reports.importing.columns.missing', { count: group.length, fields: group.map(labelOf).join(', ') })
+            group && t('importing.columns.missing', { count: group.length, fields: group.map(labelOf).join(', ') })
           }
           onChange={(heading) => choose(field, heading)}
         />
@@ -56,7 +55,7 @@ export function ColumnChoices({ table, headings, columns, onChange, children }) 
   }
 
   const card = (part, fields) => (
-    <Card title={t(`reports.importing.columns.${part}`)} note={t(`reports.importing.columns.${part}Note`)}>
+    <Card title={t(`importing.columns.${part}`)} note={t(`importing.columns.${part}Note`)}>
       <Grid columns={isPhone ? 1 : 2}>{fields.map(choiceFor)}</Grid>
     </Card>
   );

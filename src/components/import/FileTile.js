@@ -22,18 +22,17 @@ export function FileTile({ file, onChange }) {
     if (chosen.size > megabytes * MEGABYTE) toast(t('errors.file_too_large', { megabytes }), { tone: 'danger' });
     else onChange(chosen);
   }
-  const pick = () =>
-    pickSpreadsheet().then(take, () => toast(t('reports.importing.file.unopened'), { tone: 'danger' }));
+  const pick = () => pickSpreadsheet().then(take, () => toast(t('importing.file.unopened'), { tone: 'danger' }));
   const { canDrop, hovering } = useFileDrop(take);
 
   return (
     <Touchable onPress={pick} activeColor={colors.accentTint} style={[styles.tile, hovering && styles.hovering]}>
       <IconDisc name={file ? 'document-text-outline' : 'cloud-upload-outline'} size={56} />
       <Text variant="row" align="center" lines={2}>
-        {file?.name ?? t(canDrop ? 'reports.importing.file.chooseOrDrop' : 'reports.importing.file.choose')}
+        {file?.name ?? t(canDrop ? 'importing.file.chooseOrDrop' : 'importing.file.choose')}
       </Text>
       <Text variant="small" color="onQuiet" align="center">
-        {t(file ? 'reports.importing.file.another' : 'reports.importing.file.types', LIMITS)}
+        {t(file ? 'importing.file.another' : 'importing.file.types', LIMITS)}
       </Text>
     </Touchable>
   );

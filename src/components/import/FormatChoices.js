@@ -15,12 +15,12 @@ export function FormatChoices({ format, sheets, onChange }) {
   if (settings.length === 0) return null;
 
   return (
-    <Card title={t('reports.importing.format')}>
+    <Card title={t('importing.format')}>
       <Grid columns={isPhone ? 1 : 2}>
         {settings.map((setting) => (
           <Select
             key={setting}
-            label={t(`reports.importing.settings.${setting}`)}
+            label={t(`importing.settings.${setting}`)}
             options={choices[setting].map((value) => ({ value, label: settingText(t, setting, value) }))}
             value={format[setting]}
             onChange={(value) => onChange({ [setting]: value })}

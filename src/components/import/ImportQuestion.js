@@ -29,8 +29,8 @@ export function ImportQuestion({ question: { setting, choices, details }, onAnsw
     <Column gap="gutter">
       <Lead
         icon={ICONS[setting]}
-        title={t(`reports.importing.questions.${setting}.title`, { replace })}
-        message={t(`reports.importing.questions.${setting}.message`, { replace })}
+        title={t(`importing.questions.${setting}.title`, { replace })}
+        message={t(`importing.questions.${setting}.message`, { replace })}
       />
       <Column gap="sm">
         {offered.map((choice) => {

@@ -1,8 +1,6 @@
 /** The value of one of a format's settings, in the user's words. */
 export function settingText(t, setting, value) {
-  return setting === 'sheet'
-    ? value
-    : (t(`reports.importing.values.${setting}`, { returnObjects: true })[value] ?? value);
+  return setting === 'sheet' ? value : (t(`importing.values.${setting}`, { returnObjects: true })[value] ?? value);
 }
 
 /** A format's settings, other than its columns, in one line. */

@@ -2,6 +2,19 @@ import { ERRORS } from '../../../domain/errors';
 import { INPUT_PROBLEMS } from '../../../domain/errors/inputs';
 import { account } from './account';
 import { common } from './common';
+import { importing } from './importing';
+import { procurement } from './procurement';
+import { approvals } from './approvals';
+import { team } from './team';
+import { camera } from './camera';
+import { orders } from './orders';
+import { outlets } from './outlets';
+import { visit } from './visit';
+import { today } from './today';
+import { sync } from './sync';
+import { catalogue } from './catalogue';
+import { company } from './company';
+import { users } from './users';
 import { settings } from './settings';
 import { supply } from './supply';
 import { photos } from './photos';
@@ -16,6 +29,19 @@ import { dashboard } from './dashboard';
 export const en = {
   ...common,
   account,
+  importing,
+  procurement,
+  approvals,
+  team,
+  camera,
+  orders,
+  outlets,
+  visit,
+  today,
+  sync,
+  catalogue,
+  company,
+  users,
   settings,
   supply,
   photos,

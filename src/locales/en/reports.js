@@ -1,7 +1,4 @@
-import { importing } from './importing';
-
 export const reports = {
-  importing,
   title: 'Report',
   kinds: { sales: 'Sales', stock: 'Stock', outlets: 'Outlet list' },
   states: {

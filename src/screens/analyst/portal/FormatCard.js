@@ -17,7 +17,7 @@ export function FormatCard({ distributorId, kind, format }) {
     .map((id) => ({ id, heading: format.columns?.[id] }))
     .filter(({ heading }) => heading);
   const columns = [
-    { key: 'id', title: t('portal.formats.field'), render: ({ id }) => t(`reports.importing.fields.${id}`) },
+    { key: 'id', title: t('portal.formats.field'), render: ({ id }) => t(`importing.fields.${id}`) },
     { key: 'heading', title: t('portal.formats.heading') },
   ];
 
