@@ -4,6 +4,7 @@ import { LIMITS, MEGABYTE } from '../../../domain/limits.js';
 import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from '../../../domain/visits.js';
 
 const THUMBNAIL_LONG_EDGE = 480;
+const LOGO_LONG_EDGE = 480;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
 function unreadable(cause) {
@@ -11,16 +12,16 @@ function unreadable(cause) {
 }
 
 // sharp writes no EXIF, XMP, IPTC, comment or colour profile unless it is asked to.
+const fitted = (bytes, longEdge) =>
+  sharp(bytes).autoOrient().resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true });
+
 const encode = (bytes, longEdge) =>
-  sharp(bytes)
-    .autoOrient()
-    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+  fitted(bytes, longEdge)
     .flatten({ background: 'white' })
     .jpeg({ quality: PHOTO_QUALITY * 100 })
     .toBuffer();
 
-/** Gives `[picture, thumbnail]` as upright JPEGs that hold only pixels: no position, time, device or author. */
-export async function cleanImages(bytes) {
+async function checkImage(bytes) {
   const { imageMegabytes: megabytes, imageMegapixels: megapixels } = LIMITS;
   if (bytes.length > megabytes * MEGABYTE) throw new Problem('file_too_large', { megabytes });
   if (bytes.length === 0) unreadable();
@@ -28,5 +29,16 @@ export async function cleanImages(bytes) {
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   if (!FORMATS.includes(format)) unreadable();
   if (width * height > megapixels * 1e6) throw new Problem('image_too_large', { megapixels });
+}
+
+/** Gives `[picture, thumbnail]` as upright JPEGs that hold only pixels: no position, time, device or author. */
+export async function cleanImages(bytes) {
+  await checkImage(bytes);
   return Promise.all([encode(bytes, PHOTO_LONG_EDGE), encode(bytes, THUMBNAIL_LONG_EDGE)]).catch(unreadable);
+}
+
+/** Gives a logo as an upright 8-bit PNG, which a PDF can embed with its transparency. */
+export async function cleanLogo(bytes) {
+  await checkImage(bytes);
+  return fitted(bytes, LOGO_LONG_EDGE).png().toBuffer().catch(unreadable);
 }

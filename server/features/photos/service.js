@@ -6,6 +6,8 @@ import { findOwnVisit } from '../visits/service.js';
 import { cleanImages } from './images.js';
 import * as queries from './queries.js';
 
+export { cleanLogo } from './images.js';
+
 // These write files as well as rows, so each takes its own turn to write.
 
 function findOwnPhoto(ctx, id) {
