@@ -20,3 +20,16 @@ export const newOutlet = z.object({
   lat: z.number().min(-90).max(90).nullable().default(null),
   lng: z.number().min(-180).max(180).nullable().default(null),
 });
+
+/** Half a position is none, so each coordinate needs the other. */
+const withWholePosition = (schema) =>
+  schema
+    .refine(({ lat, lng }) => lat !== null || lng === null, problem('required', {}, ['lat']))
+    .refine(({ lat, lng }) => lng !== null || lat === null, problem('required', {}, ['lng']));
+
+export const wholeOutlet = withWholePosition(newOutlet.extend({ id }));
+
+/** What an agent may say of an outlet: `outletDetails` in their form, and `agentOutlet` once it has its id. */
+const detailFields = newOutlet.omit({ code: true, distributorId: true });
+export const outletDetails = withWholePosition(detailFields);
+export const agentOutlet = withWholePosition(detailFields.extend({ id }));

@@ -24,17 +24,6 @@ export const insertProduct = (db, product) =>
     product,
   );
 
-export const insertOutlet = (db, outlet) =>
-  db.get(
-    `INSERT INTO outlets (org_id, id, number, distributor_id, code, name, address, search_key, chain_id, lat, lng,
-                          origin, added_on, created_by, updated_at)
-     VALUES (:orgId, :id, (SELECT coalesce(max(number) + 1, 0) FROM outlets WHERE org_id = :orgId),
-             :distributorId, :code, :name, :address, :searchKey, :chainId, :lat, :lng,
-             :origin, :addedOn, :createdBy, :updatedAt)
-     RETURNING id, number`,
-    outlet,
-  );
-
 export const findNamed = (db, kind, params) =>
   db.value(`SELECT id FROM ${NAME_TABLES[kind]} WHERE org_id = :orgId AND name_key = :nameKey`, params);
 

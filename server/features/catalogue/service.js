@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { barcodeKey } from '../../../domain/barcodes.js';
-import { dayIn } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
 import * as queries from './queries.js';
+
+export { addOutlet, findOutlet, outletSearchKey, saveOutlet } from './outlets.js';
 
 export function listProducts({ db, actor }) {
   const products = queries.listProducts(db, actor.orgId);
@@ -29,21 +30,6 @@ export function storeProduct(db, orgId, { linkId = null, supplierProductId = nul
 export function addProduct(ctx, product) {
   if (findProductBySku(ctx, product.sku)) throw new Problem('sku_taken', { sku: product.sku });
   return storeProduct(ctx.db, ctx.actor.orgId, product);
-}
-
-export const outletSearchKey = ({ name, address, code }) => [name, address, code].map(nameKey).join(' ');
-
-export function addOutlet({ db, actor, now }, { id = randomUUID(), origin = 'app', ...outlet }) {
-  return queries.insertOutlet(db, {
-    ...outlet,
-    id,
-    origin,
-    orgId: actor.orgId,
-    searchKey: outletSearchKey(outlet),
-    addedOn: dayIn(actor.org.timeZone, now),
-    createdBy: actor.personId,
-    updatedAt: now.toISOString(),
-  });
 }
 
 /** The id of the organisation's 'chain' or photo 'category' of this name, which is added if it is new. */
