@@ -10,6 +10,7 @@ export const LIMITS = {
   imageMegapixels: 40,
   bodyMegabytes: 5,
   periodMonths: 120,
+  routeStops: 200,
   requestsPerMinute: 1200,
   signInRequestsPerHour: 300,
 };

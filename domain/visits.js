@@ -1,4 +1,4 @@
-import { distanceM } from './geo.js';
+import { distanceM, isPlaced } from './geo.js';
 
 export const OFFSITE_LIMIT_M = 200;
 export const PHOTOS_PER_CATEGORY = 10;
@@ -18,8 +18,6 @@ export const VISIT_STATUSES = Object.keys(MOVES);
 export const canMoveVisit = (from, to) => MOVES[from].includes(to);
 
 export const hasBegun = (visit) => visit.status === 'inProgress' || visit.status === 'done';
-
-const isPlaced = ({ lat, lng }) => lat !== null && lng !== null;
 
 /** What a check-in at `position` records, in whole metres, and whether it needs a reason. Either place may be unknown. */
 export function judgeCheckIn(position, outlet) {

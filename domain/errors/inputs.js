@@ -20,6 +20,7 @@ export const INPUT_PROBLEMS = {
   currency: 'Choose a currency, such as EUR.',
   barcode: 'A barcode is up to 14 digits.',
   product_twice: 'List each product once.',
+  outlet_twice: 'List each outlet once.',
 };
 
 /** Options for a zod `refine` whose failure is this entry of the list above. */

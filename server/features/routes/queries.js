@@ -1,0 +1,31 @@
+const ROUTES = `
+  SELECT r.id, r.agent_id, r.date, r.updated_at,
+         (SELECT json_group_array(s.outlet_id ORDER BY s.position) FROM route_stops s
+          WHERE s.org_id = r.org_id AND s.route_id = r.id) AS outlet_ids
+  FROM route_plans r WHERE r.org_id = :orgId`;
+
+const toRoute = (row) => row && { ...row, outletIds: JSON.parse(row.outletIds) };
+
+export const findRoute = (db, key) => toRoute(db.get(`${ROUTES} AND r.id = :id`, key));
+
+export const isAgent = (db, params) =>
+  db.value(`SELECT 1 FROM memberships WHERE org_id = :orgId AND person_id = :agentId AND role = 'agent'`, params);
+
+export const countOutlets = (db, { orgId, outletIds }) =>
+  db.value('SELECT count(*) FROM json_each(:ids) j CROSS JOIN outlets o ON o.org_id = :orgId AND o.id = j.value', {
+    orgId,
+    ids: JSON.stringify(outletIds),
+  });
+
+export function storeRoute(db, { outletIds, ...route }) {
+  db.run(
+    `INSERT INTO route_plans (org_id, id, agent_id, date, updated_at) VALUES (:orgId, :id, :agentId, :date, :updatedAt)
+     ON CONFLICT (org_id, id) DO UPDATE SET updated_at = :updatedAt`,
+    route,
+  );
+  db.run('DELETE FROM route_stops WHERE org_id = :orgId AND route_id = :id', route);
+  db.run(
+    `INSERT INTO route_stops (org_id, route_id, position, outlet_id) SELECT :orgId, :id, key, value FROM json_each(:ids)`,
+    { ...route, ids: JSON.stringify(outletIds) },
+  );
+}
