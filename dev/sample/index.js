@@ -1,4 +1,5 @@
 import { SUPPLIERS, FILE_DISTRIBUTORS, LINKED_DISTRIBUTORS } from './cast.js';
+import { addCompanyDetails } from './company.js';
 import { addFileReports } from './fileReports.js';
 import { addLinkedDistributor, addSupplier } from './organisations.js';
 import { addPastOrders } from './pastOrders.js';
@@ -14,6 +15,7 @@ export async function addSampleTrade(services) {
   const suppliers = {};
   for (const [key, supplier] of Object.entries(SUPPLIERS))
     suppliers[key] = await db.write(() => addSupplier(world, supplier));
+  for (const { admin } of Object.values(suppliers)) await addCompanyDetails(admin);
 
   for (const cast of LINKED_DISTRIBUTORS) {
     const distributor = await addLinkedDistributor(world, cast, suppliers);

@@ -2,6 +2,7 @@ import { newOutlet, newProduct } from '../../domain/schemas/catalogue.js';
 import { addOutlet, addProduct, ensureNamed } from '../../server/features/catalogue/service.js';
 import { addMember, addOrganisation } from './actors.js';
 import { PLACE } from './cast.js';
+import { addCompanyDetails } from './company.js';
 import { linkedProductIds } from './fieldWork.js';
 import { linkOrganisations } from './link.js';
 import { inventOutlets } from './outlets.js';
@@ -38,6 +39,7 @@ function addTeamAndOutlets({ atStart, random }, cast) {
 /** Gives the distributor's people and outlets, and `ranges`: each supplier's products under the distributor's ids. */
 export async function addLinkedDistributor(world, cast, suppliers) {
   const distributor = await world.db.write(() => addTeamAndOutlets(world, cast));
+  await addCompanyDetails(distributor.admin);
   const ranges = [];
   for (const [key, { categories, ...sharing }] of Object.entries(cast.links)) {
     const categoryIds = categories.map((category) => distributor.categoryIds[category]);
