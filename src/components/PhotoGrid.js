@@ -13,6 +13,7 @@ const LOOK_AHEAD = 4;
 /**
  * Any number of thumbnails that open in a viewer, filling a Screen with `scroll={false}`. A photo is
  * `{path, title, details}`, with a few short lines as `details`; its API path takes a `size` of 'thumbnail' or 'full'.
+ * It may have an `action` for the viewer, and `local: {source(), file()}` to be read from this device instead.
  * Where they come in pages, `total` counts them all and `onEndReached` asks for more.
  */
 export function PhotoGrid({ photos, total = photos.length, header, empty, onEndReached }) {

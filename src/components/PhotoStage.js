@@ -9,8 +9,8 @@ import { Notice } from './Notice';
 /** One photo as large as there is room for, as its thumbnail until it has loaded. */
 export function PhotoStage({ photo, gestures: { stageProps, transform } }) {
   const { t } = useTranslation();
-  const full = usePicture(photo.path, 'full');
-  const thumbnail = usePicture(photo.path, 'thumbnail');
+  const full = usePicture(photo.path, 'full', photo.local);
+  const thumbnail = usePicture(photo.path, 'thumbnail', photo.local);
   const source = full.data ?? thumbnail.data;
 
   return (

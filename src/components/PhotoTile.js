@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 export function PhotoTile({ photo, onPress }) {
   const { t } = useTranslation();
-  const { data: source, isError } = usePicture(photo.path, 'thumbnail');
+  const { data: source, isError } = usePicture(photo.path, 'thumbnail', photo.local);
 
   return (
     <Touchable

@@ -28,11 +28,11 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
   const { height } = useWindowDimensions();
   const { watchKeys } = useDevice();
   const photo = photos[index];
-  const share = useDownload(photo.path);
+  const share = useDownload(photo.path, photo.local);
   const move = (by) => photos[index + by] && onShow(photos[index + by]);
   const gestures = usePhotoGestures(photo.path, move);
   // Fetched now, so that it is there when it is asked for.
-  usePicture(photos[index + 1]?.path, 'full');
+  usePicture(photos[index + 1]?.path, 'full', photos[index + 1]?.local);
 
   useEffect(() => watchKeys?.({ ArrowLeft: () => move(-1), ArrowRight: () => move(1) }));
 
@@ -47,6 +47,7 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
             {photo.details.join(isPhone ? '\n' : ' · ')}
           </Text>
         </Column>
+        {photo.action}
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </Row>
       <ErrorNotice error={share.error} />
@@ -80,7 +81,6 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
           onPress={() => move(1)}
         />
         <Row grow justify="flex-end">
-          {' '}
           <Button
             small
             variant="secondary"

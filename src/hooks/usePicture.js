@@ -29,8 +29,9 @@ function toImageSource({ mimeType, bytes }) {
 /**
  * Reads the 'full' or 'thumbnail' picture at an API `path`, as a source for expo-image. Given headers instead, the
  * browser's expo-image would fetch again for each new source object, keep every blob, and hide a 401.
+ * One that is also on this device comes from `local.source()`.
  */
-export function usePicture(path, size) {
+export function usePicture(path, size, local) {
   const { api } = useSession();
   const client = cacheFor(api);
 
@@ -45,8 +46,8 @@ export function usePicture(path, size) {
 
   return useQuery(
     {
-      queryKey: [size, path],
-      queryFn: async () => toImageSource(await api.download(path, { size })),
+      queryKey: [size, path, Boolean(local)],
+      queryFn: async () => (local ? local.source() : toImageSource(await api.download(path, { size }))),
       enabled: Boolean(path),
       networkMode: 'always',
       refetchOnReconnect: true,
