@@ -1,6 +1,8 @@
 import { distanceM, isPlaced } from './geo.js';
 
 export const OFFSITE_LIMIT_M = 200;
+export const FIX_WAIT_MS = 15_000;
+export const NOTES_LENGTH = 5000;
 export const PHOTOS_PER_CATEGORY = 10;
 export const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_QUALITY = 0.7;

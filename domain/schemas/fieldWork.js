@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { MAX_LINE_QTY, MAX_LINES } from '../orders.js';
-import { VISIT_STATUSES } from '../visits.js';
+import { NOTES_LENGTH, VISIT_STATUSES } from '../visits.js';
 import { newOutlet } from './catalogue.js';
 import { day, id, line, money, optionalLine } from './common.js';
 
@@ -19,11 +19,11 @@ const optionalReason = optionalLine(REASON_LENGTH)
   .transform((reason) => reason || null);
 
 /** Lines of `{productId, ...fields}`, at least one, with each product once. */
-export const productLines = (fields) =>
+export const productLines = (fields, maximum = MAX_LINES) =>
   z
     .array(z.object({ productId: id, ...fields }))
     .min(1)
-    .max(MAX_LINES)
+    .max(maximum)
     .refine((lines) => new Set(lines.map((one) => one.productId)).size === lines.length, problem('product_twice'));
 
 // These hold only what an agent may say. Organisation, agent, distance, chain, total and decisions are the server's.
@@ -39,7 +39,7 @@ export const agentVisit = z
     checkInLng: newOutlet.shape.lng,
     offsiteReason: optionalReason,
     skipReason: optionalReason,
-    notes: z.string().max(5000).default(''),
+    notes: z.string().max(NOTES_LENGTH).default(''),
     checkOutAt: eventInstant,
   })
   .refine(
@@ -47,6 +47,8 @@ export const agentVisit = z
     problem('invalid', {}, ['checkInLng']),
   )
   .refine((visit) => visit.status !== 'skipped' || visit.skipReason, problem('required', {}, ['skipReason']));
+
+export const visitReason = z.object({ reason: line(REASON_LENGTH) });
 
 export const agentOrder = z.object({
   id,

@@ -1,1 +1,71 @@
-export const visit = {};
+export const visit = {
+  title: 'Visit',
+  checkIn: 'Check in',
+  checkOut: 'Check out',
+  again: 'Visit again',
+  locating: 'Finding your position. This takes up to {{seconds}} seconds.',
+  before: 'Check in to take an order, add photos and write notes.',
+  since: 'Checked in at {{time}}',
+  span: '{{from}} – {{to}}',
+  fromOutlet: '{{distance}} from the outlet',
+  noGps: 'No GPS',
+  reason: 'Reason',
+  reasonHint: 'Tap one, or type your own',
+  givenReason: 'Reason: {{reason}}',
+  offsite: {
+    title: 'You are {{distance}} from the outlet',
+    message: 'Give a reason to check in from more than {{limit}} away.',
+    reasons: ['Outlet’s position is wrong', 'Order by phone', 'Met the owner elsewhere'],
+  },
+  unlocated: {
+    title: 'Check in without GPS?',
+    message: 'Give a reason. Your supervisor sees it with the visit.',
+    reasons: ['No GPS indoors', 'Location is off'],
+  },
+  locateAgain: 'Find my position again',
+  place: {
+    title: 'Are you at the outlet?',
+    message: '{{name}} has no position yet. Yours can be saved as its own.',
+    confirmLabel: 'Save position',
+    cancelLabel: 'Not now',
+  },
+  open: {
+    title: 'Visit in progress',
+    message: '{{name}}, since {{time}}',
+    resume: 'Return to visit',
+  },
+  leaveOther: {
+    title: 'Another visit is in progress',
+    message: 'Check out of {{name}} to check in here.',
+    confirmLabel: 'Check out there',
+  },
+  draftLeft: {
+    title: 'The order is not submitted',
+    message: 'The draft of {{total}} will wait under Orders. Nobody can approve it until you submit it.',
+    confirmLabel: 'Check out anyway',
+    cancelLabel: 'Stay',
+  },
+  checkedOut: 'Checked out of {{name}}',
+  notes: {
+    title: 'Notes',
+    label: 'Visit notes',
+    placeholder: 'What should be remembered next time?',
+    hint: 'Saved as you type',
+    full: 'Notes hold at most {{limit, number}} characters',
+    failed: 'These notes are not saved yet.',
+  },
+  position: {
+    off: { title: 'Location is switched off', message: 'Switch it on in the device’s settings, then try again.' },
+    noFix: { title: 'Your position was not found', message: 'Step outside or near a window, then try again.' },
+  },
+  permissions: {
+    location: {
+      title: 'Location is not allowed',
+      why: 'Your precise position confirms visits and orders your route. It is never read in the background.',
+    },
+    camera: { title: 'The camera is not allowed', why: 'Photos and barcode scans need it.' },
+    onPhone: 'Allow it in the settings.',
+    inBrowser: 'Allow it in the site settings beside the browser’s address.',
+    openSettings: 'Open settings',
+  },
+};

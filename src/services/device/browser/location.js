@@ -1,0 +1,12 @@
+import { getForegroundPermissionsAsync } from 'expo-location';
+import { findPosition } from '../location';
+
+const explain = (error) => (error.code === globalThis.GeolocationPositionError.PERMISSION_DENIED ? 'denied' : 'noFix');
+
+export const browserLocation = {
+  // A browser asks for permission as part of the first reading, so the question counts towards the wait.
+  async find(request) {
+    const mayRead = request.ask || (await getForegroundPermissionsAsync()).granted;
+    return mayRead ? findPosition(request, explain) : { problem: 'denied' };
+  },
+};
