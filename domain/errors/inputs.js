@@ -12,6 +12,8 @@ export const INPUT_PROBLEMS = {
   whole_number: 'Enter a whole number.',
   choice: 'Choose one of: {{choices}}.',
   email: 'Enter an e-mail address, such as name@company.com.',
+  email_in_list: '“{{text}}” is not an e-mail address.',
+  roles: 'Choose at least one role.',
   day: 'Enter a date as YYYY-MM-DD.',
   month: 'Enter a month as YYYY-MM.',
   period_order: 'The period must not end before it starts.',

@@ -27,6 +27,8 @@ export const newOrganisation = z.object({
     .refine((code) => /^[A-Z]{3}$/.test(code), problem('currency')),
 });
 
+export const organisationChange = newOrganisation.pick({ name: true, timeZone: true });
+
 export const profile = z.object({ name: line(120) });
 
 export const signOut = z.object({ everywhere: z.boolean().default(false) });

@@ -19,9 +19,11 @@ CREATE TABLE organisations (
   bank_account TEXT NOT NULL DEFAULT '',
   address TEXT NOT NULL DEFAULT '',
   logo_key TEXT,
+  checklist_hidden INTEGER NOT NULL DEFAULT 0 CHECK (checklist_hidden IN (0, 1)),
   created_at TEXT NOT NULL
 ) STRICT;
 
+-- A deactivated person keeps their rows, all inactive, so that reactivating gives back the same roles.
 CREATE TABLE memberships (
   org_id TEXT NOT NULL REFERENCES organisations,
   person_id TEXT NOT NULL REFERENCES people,
@@ -32,16 +34,26 @@ CREATE TABLE memberships (
 ) STRICT;
 CREATE INDEX memberships_by_person ON memberships (person_id);
 
+-- An invitation to join. It names an address and not a person, and is deleted when it is accepted or withdrawn.
 CREATE TABLE invitations (
   org_id TEXT NOT NULL REFERENCES organisations,
   id TEXT NOT NULL,
   email TEXT NOT NULL,
-  role TEXT NOT NULL CHECK (role IN ('agent', 'supervisor', 'analyst', 'admin')),
+  roles TEXT NOT NULL CHECK (json_array_length(roles) > 0),
   invited_by TEXT NOT NULL REFERENCES people,
   sent_at TEXT NOT NULL,
+  declined_at TEXT,
   PRIMARY KEY (org_id, id),
-  UNIQUE (email, org_id, role)
+  UNIQUE (email, org_id)
 ) STRICT;
+
+-- The last hour's mails. They are counted here, so that withdrawing an invitation makes no room under the limits.
+CREATE TABLE invitation_mails (
+  sent_by TEXT NOT NULL REFERENCES people,
+  email TEXT NOT NULL,
+  sent_at TEXT NOT NULL
+) STRICT;
+CREATE INDEX invitation_mails_by_sender ON invitation_mails (sent_by, email);
 
 -- One mailed code. Once it is verified, the row holds the short-lived grant that the app trades for a token.
 CREATE TABLE sign_in_requests (

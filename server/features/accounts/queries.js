@@ -12,6 +12,9 @@ export const insertOrganisation = (db, org) =>
     org,
   );
 
+export const updateOrganisation = (db, params) =>
+  db.run('UPDATE organisations SET name = :name, time_zone = :timeZone WHERE id = :orgId', params);
+
 export const upsertMembership = (db, membership) =>
   db.run(
     `INSERT INTO memberships (org_id, person_id, role, created_at) VALUES (:orgId, :personId, :role, :createdAt)

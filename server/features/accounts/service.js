@@ -41,6 +41,10 @@ export function createOrganisation(ctx, org) {
   return { id };
 }
 
+export function changeOrganisation({ db, actor }, change) {
+  queries.updateOrganisation(db, { ...change, orgId: actor.orgId });
+}
+
 export const listOrganisations = ({ db, actor }) => ({ orgs: queries.listMemberships(db, actor.personId) });
 
 export function describeActor({ actor: { personId, email, name, orgId, role, org } }) {

@@ -10,3 +10,28 @@ export const updateDetails = (db, details) =>
 
 export const updateLogo = (db, params) =>
   db.run('UPDATE organisations SET logo_key = :logoKey WHERE id = :orgId', params);
+
+export const countCatalogues = (db, orgId) =>
+  db.get(
+    `SELECT (SELECT count(*) FROM products WHERE org_id = :orgId AND active) AS products,
+            (SELECT count(*) FROM outlets WHERE org_id = :orgId AND closed_on IS NULL) AS outlets,
+            (SELECT count(*) FROM chains WHERE org_id = :orgId AND active) AS chains,
+            (SELECT count(*) FROM photo_categories WHERE org_id = :orgId AND active) AS categories`,
+    { orgId },
+  );
+
+/** Archived records and ended links count too, so that tidying up never brings the checklist back. */
+export const findProgress = (db, orgId) =>
+  db.get(
+    `SELECT checklist_hidden,
+            EXISTS (SELECT 1 FROM products WHERE org_id = :orgId) AS products,
+            EXISTS (SELECT 1 FROM outlets WHERE org_id = :orgId) AS outlets,
+            EXISTS (SELECT 1 FROM file_distributors WHERE org_id = :orgId)
+              OR EXISTS (SELECT 1 FROM supply_links
+                         WHERE supplier_org_id = :orgId AND state IN ('invited', 'active', 'ended')) AS distributors
+     FROM organisations WHERE id = :orgId`,
+    { orgId },
+  );
+
+export const hideChecklist = (db, orgId) =>
+  db.run('UPDATE organisations SET checklist_hidden = 1 WHERE id = :orgId', { orgId });

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { nothing } from '../../../domain/schemas/common.js';
 import { companyDetails } from '../../../domain/schemas/company.js';
+import { hideChecklist, readOverview } from './overview.js';
 import { downloadLogo, readCompanyDetails, removeLogo, saveCompanyDetails, uploadLogo } from './service.js';
 
 export const endpoints = [
@@ -15,4 +16,6 @@ export const endpoints = [
     uploadMegabytes: LIMITS.imageMegabytes,
   },
   { route: 'DELETE /company/logo', schema: nothing, handle: removeLogo, transaction: false },
-].map((endpoint) => ({ ...endpoint, permission: 'editCompany' }));
+  { route: 'GET /organisation', permission: 'administer', schema: nothing, handle: readOverview },
+  { route: 'POST /organisation/hide-checklist', permission: 'administer', schema: nothing, handle: hideChecklist },
+].map((endpoint) => ({ permission: 'editCompany', ...endpoint }));

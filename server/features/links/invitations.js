@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/calendar.js';
+import { HOUR_MS } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
+import { checkResendWait } from '../../../domain/invitations.js';
 import { invitationLetter } from './letters.js';
 import * as queries from './queries.js';
 import { ownLink } from './sides.js';
@@ -9,7 +10,6 @@ import { storeOwnTerms } from './terms.js';
 // Nothing here looks the address up, so no reply can tell whether it is known.
 
 const INVITATIONS_PER_HOUR = 50;
-const RESEND_MINUTES = 5;
 
 export function recordInvitation(ctx, { email, ...terms }) {
   const { db, now } = ctx;
@@ -49,9 +49,7 @@ export async function resendInvitation(ctx, { id }) {
   const { db, now } = ctx;
   const link = await db.write(() => {
     const open = ownLink(ctx, id, ['invited']);
-    if (now - new Date(open.sentAt) < RESEND_MINUTES * MINUTE_MS) {
-      throw new Problem('invitation_just_sent', { minutes: RESEND_MINUTES });
-    }
+    checkResendWait(open, now);
     queries.markResent(db, { id, at: now.toISOString() });
     return open;
   });

@@ -1,0 +1,2 @@
+export { recordJoinInvitation } from './invitations.js';
+export { deactivateUser, listUsers } from './members.js';
