@@ -3,6 +3,7 @@ export const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   csvMegabytes: 200,
   tableRows: 2_000_000,
+  importRows: 100_000,
   tableColumns: 200,
   xlsxMegabytes: 30,
   xlsxUnpackedMegabytes: 300,

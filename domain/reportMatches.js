@@ -8,8 +8,8 @@ const LEAST_LIKENESS = 0.5;
 // A word that this many products share says little about any of them.
 const COMMON_WORD_PRODUCTS = 500;
 
-const only = (candidates = []) => (candidates.length === 1 ? candidates[0] : null);
-const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
+export const only = (candidates = []) => (candidates.length === 1 ? candidates[0] : null);
+export const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
 
 /**
  * Gives a function from a report's item to `{product}`, `{isIgnored}`, or null if it is unknown.

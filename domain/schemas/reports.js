@@ -10,7 +10,7 @@ const kind = z.enum(REPORT_KINDS);
 const heading = z.string().max(300);
 const reportDay = day.refine((text) => text >= '1990', problem('day'));
 
-function fromJson(text) {
+export function fromJson(text) {
   try {
     return JSON.parse(text);
   } catch {

@@ -9,22 +9,31 @@ const LARGEST_PRICE = 100_000_000;
 const NOTHING = /^(-+|–|—|#?n\/a|null|nan|\(blank\))$/i;
 const SPREADSHEET_ERROR = /^#(ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?e\+\d+$/i;
+const FORMULA_OR_NUMBER = /^[=+\-@]|^\d+(\.0)?$/;
 
 const YES = /^(1|y|yes|true|x|ja|wahr|si|sim|oui|tak|да|так)$/;
 const NO = /^(0|n|no|false|nein|nee|falsch|nao|non|nie|нет|ні)$/;
 const OPEN =
   /^(a|o|live|trading|offen|(open|activ|actif|actief|aktiv|attiv|ativ|abiert|ouvert|aktywn|otwart|актив|открыт|работа)\p{L}*)$/u;
 const CLOSED =
-  /^(i|c|not active|(closed|inact|inakt|inattiv|inativ|geschlossen|gesloten|cerrad|baja|ferme|chius|fechad|nieaktywn|zamkni|не ?актив|закр)\p{L}*)$/u;
+  /^(i|c|not active|(closed|archiv|discontinu|delist|inact|inakt|inattiv|inativ|geschlossen|gesloten|cerrad|baja|ferme|chius|fechad|nieaktywn|zamkni|не ?актив|закр)\p{L}*)$/u;
 
 const fault = (code) => ({ fault: code });
 
 // Programs that hold every number as a fraction write the code 2191 as "2191.0"; ="007" keeps a spreadsheet's zeros.
 const codeText = (cell) => String(cell).replace(/^(\d+)\.0$|^="(.*)"$|^'(\d+)$/, '$1$2$3');
 
+/** As in a spreadsheet, an apostrophe marks as plain text what would be taken for a formula, a number or no value. */
+function isMarkedAsText(cell) {
+  if (cell[0] !== "'") return false;
+  const text = cell.replace(/^'+/, '');
+  return [FORMULA_OR_NUMBER, NOTHING, SPREADSHEET_ERROR, ROUNDED_BY_SPREADSHEET].some((pattern) => pattern.test(text));
+}
+
 function readText(cell, { longest }) {
-  const text = tidyName(String(cell));
-  if (SPREADSHEET_ERROR.test(text)) return fault('cell_formula_error');
+  const written = tidyName(String(cell));
+  if (SPREADSHEET_ERROR.test(written)) return fault('cell_formula_error');
+  const text = isMarkedAsText(written) ? written.slice(1) : written;
   if (text.length > longest) return fault('cell_too_long');
   return nameKey(text) ? text : null;
 }
@@ -88,6 +97,7 @@ export const CELL_TYPES = {
   quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },
   pack: { ...number, read: readPack, isTypical: (pack) => pack < 150 },
   price: { ...number, readings: amountReadings, read: readPrice },
+  amount: { ...number, readings: amountReadings, read: (amount) => (amount < 0 ? fault('cell_negative') : amount) },
 };
 
 export const isBlank = (cell) => cell === '' || NOTHING.test(cell);
@@ -101,3 +111,6 @@ export function readCell(cell, field, format = {}) {
   const meant = format[setting] ? choices[format[setting]] : Object.values(choices).find((value) => value !== null);
   return (meant ?? null) === null ? fault(unreadable) : read(meant, field);
 }
+
+/** The cell that reads back as exactly this name or code. */
+export const textCell = (text, field) => (readCell(text, field) === text ? text : `'${text}`);

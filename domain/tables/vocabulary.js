@@ -47,18 +47,23 @@ export const WORDS = {
   volume: 'volume amount volumen объем',
   status: 'status estado statut stato situação статус',
   open: 'active open aktiv activo actif attivo ativo actief aktywny активен активна',
-  closed: 'closed inactive geschlossen inaktiv cerrado inactivo fermé chiuso zamknięty закрыт закрыта',
+  closed:
+    'closed archived discontinued inactive geschlossen inaktiv cerrado inactivo fermé chiuso zamknięty закрыт закрыта',
   state: 'state',
   lat: 'latitude lat breitengrad latitud latitudine szerokość широта',
   lng: 'longitude lng lon long längengrad longitud longitudine długość долгота довгота',
   total: 'total totals subtotal sum summe gesamt totale totaal razem suma итого всего сумма разом всього',
-  // Headings that look like a field's but are not, such as "Vendor Number" and "Volume Sold (Liters)".
-  other: `vendor supplier distributor manufacturer brand category class type city town county country region zip postal
+  supplier: `vendor supplier manufacturer lieferant lieferanten proveedor fournisseur fornitore fornecedor leverancier
+    dostawca поставщик постачальник`,
+  distributor: 'distributor distribuidor distributeur distributore dystrybutor дистрибьютор',
+  cost: 'cost kosten ek einkaufs costo coste custo coût achat inkoop koszt zakupu себестоимость',
+  shelfward: 'shelfward',
+  // Headings that look like a field's but are not, such as "Route Number" and "Volume Sold (Liters)".
+  other: `brand category class type city town county country region zip postal
     postcode phone email mail rep agent salesman manager route warehouse batch lot line cost value revenue turnover tax
     vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns min max
-    reserved lieferant lieferanten ort plz umsatz wert betrag kosten rabatt ek einkaufs proveedor ciudad importe valor
-    costo coste fournisseur ville montant coût achat importo miasto wartość koszt zakupu поставщик город стоимость
-    себестоимость`,
+    reserved ort plz umsatz wert betrag rabatt ciudad importe valor
+    ville montant importo miasto wartość город стоимость`,
   filler: `of the in on at as is a net list netto neto ht de del du d la le di da do des der w na в на торговая торговой
     торгова`,
 };
@@ -72,6 +77,7 @@ export const PHRASES = {
   chain: /\b(retail chain|key account)\b/,
   sku: /\b(stock code|part (no|number))\b/,
   qty: /кол во|\b(no|number) of\b/,
+  cost: /\b(purchase|buying|buy) price\b/,
   onhand: /\bon hand\b/,
   sellout: /\bsell (out|in)\b/,
 };

@@ -64,7 +64,8 @@ export async function gatherRows(layout, table, onProgress) {
   const isTotals = totalsTest(fields, table.required);
   const faultOfShape = shapeTest(layout);
   const repeatsHeadings = (cells) => fields.every(({ index }) => trimCell(cells[index]) === headingRow.cells[index]);
-  const tooManyRows = () => new Problem('too_many_rows', { limit: LIMITS.tableRows });
+  const { mostRows = LIMITS.tableRows } = table;
+  const tooManyRows = () => new Problem('too_many_rows', { limit: mostRows });
 
   function addRow(cells, number) {
     // Leaves room for a blank row after each record.
@@ -76,7 +77,7 @@ export async function gatherRows(layout, table, onProgress) {
       return;
     }
     const count = rowNumbers.push(number);
-    if (count > LIMITS.tableRows) throw tooManyRows();
+    if (count > mostRows) throw tooManyRows();
     const fault = faultOfShape(cells);
     if (fault) misshapen.set(count - 1, fault);
     for (let at = 0; at < fields.length; at += 1) gathered[at].add(trimCell(cells[fields[at].index]));

@@ -38,6 +38,8 @@ export const describeBadRow = (rows, index, { code, details }) => ({
   ...new Problem(code, details).toJSON(),
 });
 
+export const badRowsName = (fileName) => `${fileName.replace(/\.\w+$/, '')} bad rows.csv`;
+
 /** A CSV file of the rows at `indexes`, each with its number, its cause from `faultOf(index)` and its cells. */
 export function badRowsCsv(rows, indexes, faultOf) {
   const columns = Object.values(rows.columns);

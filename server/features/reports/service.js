@@ -4,6 +4,7 @@ import { found, Problem } from '../../../domain/errors/index.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { Download } from '../../http/download.js';
+import { badRowsName } from '../../tables/rows.js';
 import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
@@ -151,7 +152,7 @@ export function downloadOriginal(ctx, { id }) {
 
 export async function downloadBadRows(ctx, { id }) {
   const report = ownReport(ctx, id);
-  const name = `${report.fileName.replace(/\.\w+$/, '')} bad rows.csv`;
+  const name = badRowsName(report.fileName);
   if (report.state === 'ready') return new Download({ name, body: await badRowsOf(ctx, report) });
   return new Download({ name, path: ctx.media.pathOf(found(report.badRowsKey)) });
 }
