@@ -4,13 +4,26 @@ import { nameKey } from './names.js';
 
 export const MAX_STOCK_QTY = 100_000_000;
 
+export const LEVELS = ['minStock', 'targetStock'];
+export const LEVELS_PER_SAVE = 2000;
+export const MAX_PURCHASE_LINES = 5000;
+
 /** The states in which a supplier may meet a purchase order. */
 export const SENT_STATES = ['sent', 'received', 'cancelled'];
+
+export const PURCHASE_STATES = ['draft', ...SENT_STATES];
 
 /** How much to buy, or 0 where nothing is suggested. */
 export function suggestedQty({ qty, minStock, targetStock, onOrder }) {
   return qty < minStock && targetStock > minStock ? Math.max(0, targetStock - qty - onOrder) : 0;
 }
+
+export const isLow = ({ qty, minStock }) => qty < minStock;
+
+/** A minimum without a target above it, which never leads to a suggestion. */
+export const lacksTarget = ({ minStock, targetStock }) => minStock > 0 && targetStock <= minStock;
+
+export const inWholeCases = (qty, unitsPerCase) => (unitsPerCase ? Math.ceil(qty / unitsPerCase) * unitsPerCase : qty);
 
 /** Products with the same key are bought on the same purchase order. */
 export const supplierKey = ({ linkId, supplierName }) => linkId ?? `private:${nameKey(supplierName)}`;
@@ -31,7 +44,7 @@ export function summariseLines(lines) {
   };
 }
 
-/** A purchase order's state as people speak of it: 'open', 'partReceived', 'received' or 'cancelled'. */
+/** A purchase order's state as people speak of it: 'draft', 'open', 'partReceived', 'received' or 'cancelled'. */
 export function purchaseProgress({ state, receivedQty }) {
   if (state !== 'sent') return state;
   return receivedQty > 0 ? 'partReceived' : 'open';

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../domain/calendar.js';
 import { parseInput } from '../../domain/schemas/common.js';
 import { agentOrder, agentPhoto, agentVisit, rejection } from '../../domain/schemas/fieldWork.js';
-import { purchaseDraft, purchaseReceipt, stockCount, stockLevels } from '../../domain/schemas/stock.js';
+import { purchaseDraft, purchaseReceipt, stockCount } from '../../domain/schemas/stock.js';
 import { approveOrders, deliverOrder, rejectOrder, saveOrder } from '../../server/features/orders/service.js';
 import { addPhoto } from '../../server/features/photos/service.js';
 import * as purchasing from '../../server/features/purchasing/service.js';
-import { countStock, setStockLevels } from '../../server/features/stock/service.js';
+import { countStock, storeLevels } from '../../server/features/stock/service.js';
 import { saveVisit } from '../../server/features/visits/service.js';
 import { drawShelfPhoto } from './shelfPhoto.js';
 
@@ -53,7 +53,7 @@ export function recordOrder(agentCtx, supervisorCtx, { outletId, visitId, at, li
 export function recordStock(supervisorCtx, { productId, qty, minStock = 0, targetStock = 0, at }) {
   const ctx = actingAt(supervisorCtx, at);
   countStock(ctx, parseInput(stockCount, { id: randomUUID(), productId, qty }));
-  setStockLevels(ctx, parseInput(stockLevels, { productId, minStock, targetStock }));
+  storeLevels(ctx, { productId, minStock, targetStock });
 }
 
 /** A purchase order taken as far as `state`. With `receivedLines`, only those arrive. Gives its id. */

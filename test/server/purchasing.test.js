@@ -81,8 +81,8 @@ test('a purchase order goes to one supplier, at that supplier’s price or a pri
   assert.deepEqual(
     suppliers.map(({ supplierName, lines }) => [supplierName, lines[0].price]),
     [
-      ['Drinks Co', 115],
       ['Bakery', 500],
+      ['Drinks Co', 115],
     ],
   );
 

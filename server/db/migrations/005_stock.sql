@@ -6,11 +6,14 @@ CREATE TABLE stock (
   min_stock INTEGER NOT NULL DEFAULT 0 CHECK (min_stock >= 0),
   target_stock INTEGER NOT NULL DEFAULT 0 CHECK (target_stock >= 0),
   moved_at TEXT,
+  levels_set_by TEXT REFERENCES people,
+  levels_set_at TEXT,
   PRIMARY KEY (org_id, product_id),
   FOREIGN KEY (org_id, product_id) REFERENCES products
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE stock_movements (
+  seq INTEGER PRIMARY KEY,
   org_id TEXT NOT NULL,
   product_id TEXT NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('receipt', 'delivery', 'count')),
@@ -18,9 +21,10 @@ CREATE TABLE stock_movements (
   qty INTEGER NOT NULL,
   moved_by TEXT NOT NULL REFERENCES people,
   moved_at TEXT NOT NULL,
-  PRIMARY KEY (org_id, product_id, kind, cause_id),
+  UNIQUE (org_id, kind, cause_id, product_id),
   FOREIGN KEY (org_id, product_id) REFERENCES products
 ) STRICT;
+CREATE INDEX stock_movements_in_order ON stock_movements (org_id, product_id, seq, qty);
 
 CREATE TABLE purchase_orders (
   org_id TEXT NOT NULL REFERENCES organisations,
@@ -36,6 +40,8 @@ CREATE TABLE purchase_orders (
 ) STRICT;
 CREATE INDEX purchase_orders_by_link ON purchase_orders (link_id, sent_at);
 CREATE INDEX purchase_orders_by_state ON purchase_orders (org_id, state);
+CREATE INDEX purchase_orders_by_supplier ON purchase_orders (org_id, link_id, supplier_name);
+CREATE INDEX purchase_orders_in_order ON purchase_orders (org_id, coalesce(sent_at, created_at) || id);
 
 CREATE TABLE purchase_order_lines (
   org_id TEXT NOT NULL,
@@ -48,6 +54,7 @@ CREATE TABLE purchase_order_lines (
   FOREIGN KEY (org_id, purchase_order_id) REFERENCES purchase_orders ON DELETE CASCADE,
   FOREIGN KEY (org_id, product_id) REFERENCES products
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX purchase_order_lines_by_product ON purchase_order_lines (org_id, product_id);
 
 -- What arrived for a line, and when. Suppliers see these as shipments.
 CREATE TABLE purchase_receipts (

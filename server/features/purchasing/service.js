@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { dayIn } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { indexBy } from '../../../domain/lists.js';
 import { exactTotal, sameLines } from '../../../domain/orders.js';
 import { outstandingQty, supplierKey } from '../../../domain/procurement.js';
-import { moveStock } from '../stock/service.js';
+import { loadStock, moveStock } from '../stock/service.js';
 import * as queries from './queries.js';
 
 export { RECEIVED } from './queries.js';
@@ -17,10 +18,14 @@ function findPurchase({ db, actor }, id) {
   return purchase && { ...purchase, lines: queries.listLines(db, key) };
 }
 
-function writeDraft({ db, actor, now }, { id, lines }) {
+export const loadPurchase = (ctx, { id }) => found(findPurchase(ctx, id));
+
+function writeDraft(ctx, { id, lines }) {
+  const { db, actor, now } = ctx;
   const key = { orgId: actor.orgId, id };
-  const sourceOf = (productId) => found(queries.findSource(db, { ...key, productId }));
-  const priced = lines.map(({ productId, qty }) => ({ productId, qty, ...sourceOf(productId) }));
+  const priced = lines.map(({ productId, qty }) => ({ ...loadStock(ctx, productId), qty }));
+  const archived = priced.find((line) => !line.active);
+  if (archived) throw new Problem('purchase_archived_product', { sku: archived.sku });
   const [first] = priced;
   const stray = priced.find((line) => supplierKey(line) !== supplierKey(first));
   if (stray) throw new Problem('mixed_suppliers', { sku: stray.sku });
@@ -50,13 +55,33 @@ export function savePurchase(ctx, draft) {
 }
 
 export function sendPurchase(ctx, { id }) {
-  const purchase = found(findPurchase(ctx, id));
+  const purchase = loadPurchase(ctx, { id });
   if (purchase.sentAt) return purchase;
   if (purchase.state !== 'draft') throw locked(purchase);
   // Prices and links may have changed since the draft was saved.
   writeDraft(ctx, purchase);
   queries.markSent(ctx.db, { orgId: ctx.actor.orgId, id, at: ctx.now.toISOString() });
   return findPurchase(ctx, id);
+}
+
+/** Saves a draft, and with `send` sends it in the same step. */
+export function placePurchase(ctx, { id = randomUUID(), lines, send }) {
+  const purchase = savePurchase(ctx, { id, lines });
+  if (purchase.state === 'cancelled') throw locked(purchase);
+  return send ? sendPurchase(ctx, { id }) : purchase;
+}
+
+export function deleteDraft(ctx, { id }) {
+  const key = { orgId: ctx.actor.orgId, id };
+  const purchase = found(queries.findPurchase(ctx.db, key));
+  if (purchase.state !== 'draft') throw locked(purchase);
+  queries.deletePurchase(ctx.db, key);
+}
+
+/** Whether `lines` say what the receipt that is `recorded` under their id said. */
+function isRepeat(purchase, recorded, lines) {
+  if (!lines) return purchase.state === 'received';
+  return lines.length === recorded.size && lines.every(({ productId, qty }) => recorded.get(productId) === qty);
 }
 
 function arrivals(purchase, lines) {
@@ -73,9 +98,11 @@ function arrivals(purchase, lines) {
 /** Adds what arrived to stock. The order stays sent until nothing is left to come. */
 export function receivePurchase(ctx, { id, receiptId, lines }) {
   const { db, actor, now } = ctx;
-  const purchase = found(findPurchase(ctx, id));
+  const purchase = loadPurchase(ctx, { id });
   const receipt = { orgId: actor.orgId, id, receiptId, day: dayIn(actor.org.timeZone, now) };
-  if (queries.hasReceipt(db, receipt) || (purchase.state === 'received' && !lines)) return purchase;
+  const recorded = new Map(queries.listReceipt(db, receipt));
+  if (isRepeat(purchase, recorded, lines)) return purchase;
+  if (recorded.size > 0) throw new Problem('receipt_differs');
   if (purchase.state !== 'sent') throw new Problem('purchase_not_open');
 
   for (const { productId, qty } of arrivals(purchase, lines)) {
@@ -88,7 +115,7 @@ export function receivePurchase(ctx, { id, receiptId, lines }) {
 
 /** Releases what is still on order. What has already arrived stays in stock. */
 export function cancelPurchase(ctx, { id }) {
-  const purchase = found(findPurchase(ctx, id));
+  const purchase = loadPurchase(ctx, { id });
   if (purchase.state === 'received') throw locked(purchase);
   return moveTo(ctx, purchase, 'cancelled');
 }

@@ -1,18 +1,40 @@
-import { groupBy } from '../../../domain/lists.js';
+import { createHash } from 'node:crypto';
+import { groupBy, sum } from '../../../domain/lists.js';
 import { suggestedQty, supplierKey } from '../../../domain/procurement.js';
-import { listStock } from '../stock/service.js';
+import { listPositions } from './position.js';
 import * as queries from './queries.js';
 
-/** What to buy, as one entry for each supplier. Each line has its `suggestedQty` and the figures behind it. */
+// Everyone is given the same id until an order takes it, so a suggestion that is sent twice is still one order.
+function nextOrderId(db, orgId, key, serial) {
+  const id = createHash('sha256').update(`${orgId} ${key} ${serial}`).digest('hex').slice(0, 32);
+  return queries.findPurchase(db, { orgId, id }) ? nextOrderId(db, orgId, key, serial + 1) : id;
+}
+
+const toLine = ({ linkId, supplierName, ...position }) => ({ ...position, suggestedQty: suggestedQty(position) });
+
+const rank = ({ lines, supplierName }) => (lines.length > 0 ? 0 : 2) + (supplierName ? 0 : 1);
+
+/**
+ * Every supplier, first those from whom something should be bought. Each has the `orderId` for its next order, any
+ * `draftId` that waits to be sent, and `lines` with their `suggestedQty` and the figures behind it.
+ */
 export function suggestPurchases(ctx) {
   const { db, actor } = ctx;
-  const onOrder = new Map(queries.listOnOrder(db, actor.orgId));
-  const lines = listStock(ctx)
-    .map((stock) => ({ ...stock, onOrder: onOrder.get(stock.productId) ?? 0 }))
-    .map((stock) => ({ ...stock, suggestedQty: suggestedQty(stock) }))
-    .filter((line) => line.suggestedQty > 0)
-    .map((line) => ({ ...line, ...queries.findSource(db, { orgId: actor.orgId, productId: line.productId }) }));
+  const { products } = listPositions(ctx);
+  const ordered = groupBy(queries.countBySupplier(db, actor.orgId), supplierKey);
+  const drafts = groupBy(queries.listDrafts(db, actor.orgId), supplierKey);
+  // A name's key is dear to make, so it is made once for each spelling.
+  const spellings = groupBy(products, ({ linkId, supplierName }) => linkId ?? ` ${supplierName}`).values();
 
-  const groups = [...groupBy(lines, supplierKey).values()];
-  return { suppliers: groups.map((own) => ({ linkId: own[0].linkId, supplierName: own[0].supplierName, lines: own })) };
+  const suppliers = [...groupBy(spellings, ([first]) => supplierKey(first))].map(([key, ranges]) => {
+    const [[{ linkId, supplierName }]] = ranges;
+    const orderId = nextOrderId(db, actor.orgId, key, sum((ordered.get(key) ?? []).map(({ count }) => count)));
+    const lines = ranges.flatMap((range) => range.filter(suggestedQty).map(toLine));
+    return { linkId, supplierName, orderId, draftId: drafts.get(key)?.[0].id ?? null, lines };
+  });
+  return {
+    suppliers: suppliers.sort((a, b) => rank(a) - rank(b) || a.supplierName.localeCompare(b.supplierName)),
+    hasLevels: products.some(({ minStock, targetStock }) => targetStock > minStock),
+    currency: actor.org.currency,
+  };
 }
