@@ -1,6 +1,7 @@
 import { ERRORS } from '../../../domain/errors';
 import { INPUT_PROBLEMS } from '../../../domain/errors/inputs';
 import { account } from './account';
+import { cells } from './cells';
 import { common } from './common';
 import { importing } from './importing';
 import { procurement } from './procurement';
@@ -29,6 +30,7 @@ import { dashboard } from './dashboard';
 export const en = {
   ...common,
   account,
+  cells,
   importing,
   procurement,
   approvals,

@@ -44,6 +44,7 @@ export const supply = {
     label: 'Purchase orders',
     search: 'Search number or product',
     number: 'PO-{{number}}',
+    unsent: 'Not sent',
     order: 'Order',
     sent: 'Sent',
     state: 'State',
@@ -62,11 +63,18 @@ export const supply = {
     unpriced_one: 'Without {{count, number}} unpriced line',
     unpriced_other: 'Without {{count, number}} unpriced lines',
     filters: {
+      draft: 'Drafts ({{count, number}})',
       sent: 'Open ({{count, number}})',
       received: 'Received ({{count, number}})',
       cancelled: 'Cancelled ({{count, number}})',
     },
-    progress: { open: 'Open', partReceived: 'Part received', received: 'Received', cancelled: 'Cancelled' },
+    progress: {
+      draft: 'Draft',
+      open: 'Open',
+      partReceived: 'Part received',
+      received: 'Received',
+      cancelled: 'Cancelled',
+    },
     empty: {
       title: 'No purchase orders yet',
       message: 'When a linked distributor sends you a purchase order, it arrives here with its lines.',

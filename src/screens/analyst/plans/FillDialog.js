@@ -8,9 +8,9 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Option } from '../../../components/Option';
 import { TextField } from '../../../components/TextField';
+import { useBulkEntry } from '../../../hooks/useBulkEntry';
 import { formatPeriod } from '../../../utils/format';
 import { readTypedNumber } from '../../../utils/typedNumber';
-import { useBulkEntry } from './useBulkEntry';
 
 function readMargin(text) {
   const { value, problem } = readTypedNumber(text.replace('%', ''));

@@ -1,32 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { NumberCell } from '../../../components/NumberCell';
+import { EditorCell } from '../../../components/cells/EditorCell';
 import { formatMonth } from '../../../utils/format';
 import { figureIn, formatEntry, isStockColumn, readEntry } from '../../../utils/planCells';
-import { useBulkEntry } from './useBulkEntry';
 
 /** A month's plan or the opening stock, to type in. `line` is from useSkuFigures. */
-export function PlanCell({ line: { sku, drafts }, column, sheet: { view, editor, focus, dense } }) {
+export function PlanCell({ line: { sku, drafts }, column, sheet }) {
   const { t } = useTranslation();
-  const { undo } = useBulkEntry(editor);
-  const cell = { row: sku.sku, column };
-  const draft = drafts[column];
+  const { measure } = sheet.view;
   const label = isStockColumn(column)
     ? t('plans.stockCell', { sku: sku.sku })
     : t('plans.planCell', { sku: sku.sku, month: formatMonth(column) });
 
   return (
-    <NumberCell
-      ref={(input) => focus.register(cell, input)}
+    <EditorCell
       label={label}
-      dense={dense}
-      text={draft?.open || draft?.problem ? draft.text : formatEntry(figureIn(sku, column), sku, view.measure)}
-      state={draft?.state}
-      typing={Boolean(draft?.open)}
-      onType={(text) => editor.type({ ...cell, ...readEntry(text, sku, view.measure) })}
-      onLeave={() => editor.leave(cell)}
-      onRevert={() => editor.revert(cell)}
-      onUndo={() => undo()}
-      onMove={(direction) => focus.move(cell, direction)}
+      sheet={sheet}
+      cell={{ row: sku.sku, column }}
+      draft={drafts[column]}
+      text={formatEntry(figureIn(sku, column), sku, measure)}
+      read={(text) => readEntry(text, sku, measure)}
     />
   );
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { SaveStatus } from '../../../components/cells/SaveStatus';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useTroubles } from '../../../hooks/useCellEditor';
 import { usePlanEditor, usePlanGrid } from '../../../hooks/usePlans';
 import { PlanBoard } from './PlanBoard';
-import { SaveStatus } from './SaveStatus';
-import { TroubleBar } from './TroubleBar';
+import { PlanTroubles } from './PlanTroubles';
 
 export function PlansScreen({ navigation }) {
   const { t } = useTranslation();
@@ -19,7 +19,9 @@ export function PlansScreen({ navigation }) {
       title={t('tabs.Plans')}
       scroll={false}
       actions={<SaveStatus editor={editor} />}
-      footer={query.data && troubles.length > 0 && <TroubleBar troubles={troubles} grid={query.data} editor={editor} />}
+      footer={
+        query.data && troubles.length > 0 && <PlanTroubles troubles={troubles} grid={query.data} editor={editor} />
+      }
     >
       <Loaded query={query}>
         {(grid) =>

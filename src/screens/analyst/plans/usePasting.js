@@ -1,12 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { later, monthRange } from '../../../../domain/calendar';
-import { useDevice } from '../../../context/DeviceContext';
-import { useFeedback } from '../../../context/FeedbackContext';
+import { useBlockPaste } from '../../../hooks/useBlockPaste';
+import { useBulkEntry } from '../../../hooks/useBulkEntry';
 import { formatMonth } from '../../../utils/format';
-import { placeBlock, readPastedBlock } from '../../../utils/pastedBlock';
 import { isStockColumn, monthOfColumn, readEntry } from '../../../utils/planCells';
-import { useBulkEntry } from './useBulkEntry';
 
 function entriesFor(lines, corner, { lastMonth, measure }) {
   const months = monthRange(monthOfColumn(corner.column), lastMonth);
@@ -20,8 +17,6 @@ function entriesFor(lines, corner, { lastMonth, measure }) {
 /** Spreads a pasted block from the focused cell: over the SKUs shown, and on into later months. */
 export function usePasting({ skus, view, editor, focus }) {
   const { t } = useTranslation();
-  const { watchPaste } = useDevice();
-  const { toast } = useFeedback();
   const { enter } = useBulkEntry(editor);
 
   function spread(lines, corner) {
@@ -37,17 +32,5 @@ export function usePasting({ skus, view, editor, focus }) {
     enter(entries, said.filter(Boolean).join(' '));
   }
 
-  const paste = useEffectEvent((pasted) => {
-    const corner = focus.focused();
-    const block = corner ? readPastedBlock(pasted) : [];
-    if (block.flat().length <= 1) return false;
-
-    const top = skus.findIndex(({ sku }) => sku === corner.row);
-    const lines = placeBlock(block, skus, top);
-    if (lines) spread(lines, corner);
-    else toast(t('plans.paste.headings'), { tone: 'danger' });
-    return true;
-  });
-
-  useEffect(() => watchPaste?.((pasted) => paste(pasted)), [watchPaste]);
+  useBlockPaste({ rows: skus, keyOf: ({ sku }) => sku, focus, spread });
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components/Loaded';
-import { NothingLeft } from './NothingLeft';
+import { NothingLeft } from '../../../components/NothingLeft';
 
 /** Loaded, for a read whose filters may name a distributor that has since gone. */
 export function LoadedWhileLinked({ query, onClear, children }) {

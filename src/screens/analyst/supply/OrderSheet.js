@@ -3,15 +3,15 @@ import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Loaded } from '../../../components/Loaded';
+import { PurchaseBadge } from '../../../components/purchase/PurchaseBadge';
+import { PurchaseLines } from '../../../components/purchase/PurchaseLines';
+import { PurchaseTotal } from '../../../components/purchase/PurchaseTotal';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { usePurchaseExport, useSentPurchase } from '../../../hooks/useSupply';
 import { size } from '../../../styles/theme';
 import { formatDay } from '../../../utils/format';
-import { OrderBadge } from './OrderBadge';
-import { OrderLines } from './OrderLines';
-import { OrderTotal } from './OrderTotal';
 
 /** One purchase order. What the list already knows of it, `summary`, shows while its lines load. */
 export function OrderSheet({ summary, onClose }) {
@@ -32,7 +32,7 @@ export function OrderSheet({ summary, onClose }) {
       />
       <Row gap="md" align="baseline">
         <Text color="secondary">{t('supply.orders.total')}</Text>
-        <OrderTotal order={order} variant="section" />
+        <PurchaseTotal order={order} variant="section" />
       </Row>
     </Row>
   );
@@ -49,14 +49,14 @@ export function OrderSheet({ summary, onClose }) {
           <Text variant="row" lines={2}>
             {order.distributor}
           </Text>
-          <OrderBadge order={order} />
+          <PurchaseBadge order={order} />
         </Row>
         <Text variant="small" color="secondary">
           {t('supply.orders.summary', { day: formatDay(order.day), received: order.receivedQty, qty: order.qty })}
         </Text>
       </Column>
       <ErrorNotice error={download.error} />
-      <Loaded query={query}>{(loaded) => <OrderLines order={loaded} />}</Loaded>
+      <Loaded query={query}>{(loaded) => <PurchaseLines order={loaded} />}</Loaded>
     </Sheet>
   );
 }

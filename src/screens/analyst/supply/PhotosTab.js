@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { NothingLeft } from '../../../components/NothingLeft';
 import { PhotoGrid } from '../../../components/PhotoGrid';
 import { Text } from '../../../components/Text';
+import { useFilters } from '../../../hooks/useFilters';
 import { sharedPhotoPath, useGallery } from '../../../hooks/useSupply';
 import { formatDay } from '../../../utils/format';
 import { GalleryFilters } from './GalleryFilters';
 import { LoadedWhileLinked } from './LoadedWhileLinked';
-import { NothingLeft } from './NothingLeft';
 import { NothingShared } from './NothingShared';
-import { useFilters } from './useFilters';
 
 export function PhotosTab() {
   const { t } = useTranslation();

@@ -1,20 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SENT_STATES } from '../../../../domain/procurement';
-import { Chip } from '../../../components/Chip';
 import { DataTable } from '../../../components/DataTable';
+import { ListTools } from '../../../components/ListTools';
+import { NothingLeft } from '../../../components/NothingLeft';
+import { PurchaseCard } from '../../../components/purchase/PurchaseCard';
+import { purchaseColumns } from '../../../components/purchase/purchaseColumns';
+import { PurchaseStateChips } from '../../../components/purchase/PurchaseStateChips';
+import { useFilters } from '../../../hooks/useFilters';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSettled } from '../../../hooks/useSettled';
 import { useInbox, useInboxExport } from '../../../hooks/useSupply';
 import { DistributorFilter } from './DistributorFilter';
-import { ListTools } from './ListTools';
 import { LoadedWhileLinked } from './LoadedWhileLinked';
-import { NothingLeft } from './NothingLeft';
 import { NothingShared } from './NothingShared';
-import { OrderCard } from './OrderCard';
-import { orderColumns } from './orderColumns';
 import { OrderSheet } from './OrderSheet';
-import { useFilters } from './useFilters';
 
 export function PurchaseOrdersTab() {
   const { t } = useTranslation();
@@ -24,7 +23,10 @@ export function PurchaseOrdersTab() {
   const { query, loadMore } = useInbox({ ...filters, search: useSettled(search) });
   const download = useInboxExport();
   const { isDesktop: wide } = useLayout();
-  const columns = useMemo(() => orderColumns(t, { wide }), [t, wide]);
+  const columns = useMemo(
+    () => purchaseColumns(t, { wide, party: { key: 'distributor', title: t('supply.distributor') } }),
+    [t, wide],
+  );
 
   function showAll() {
     setSearch('');
@@ -41,14 +43,7 @@ export function PurchaseOrdersTab() {
       }}
     >
       <DistributorFilter distributors={distributors} />
-      {SENT_STATES.map((state) => (
-        <Chip
-          key={state}
-          label={t(`supply.orders.filters.${state}`, { count: counts[state] })}
-          chosen={filters.state === state}
-          onPress={() => change({ state: filters.state === state ? undefined : state })}
-        />
-      ))}
+      <PurchaseStateChips counts={counts} value={filters.state} onChange={(state) => change({ state })} />
     </ListTools>
   );
 
@@ -61,7 +56,9 @@ export function PurchaseOrdersTab() {
         keyOf={(order) => `${order.distributorId} ${order.number}`}
         header={renderTools(inbox)}
         onPressRow={setOpened}
-        renderCard={(order) => <OrderCard order={order} onPress={() => setOpened(order)} />}
+        renderCard={(order) => (
+          <PurchaseCard order={order} party={order.distributor} onPress={() => setOpened(order)} />
+        )}
         empty={<NothingLeft onClear={showAll} />}
         onEndReached={loadMore}
       />

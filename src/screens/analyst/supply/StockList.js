@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { narrowStock, stockSearchText } from '../../../../domain/stockCover';
 import { Chip } from '../../../components/Chip';
 import { DataTable } from '../../../components/DataTable';
+import { ListTools } from '../../../components/ListTools';
+import { NothingLeft } from '../../../components/NothingLeft';
+import { useFilters } from '../../../hooks/useFilters';
 import { useSearch } from '../../../hooks/useSearch';
 import { useStockExport } from '../../../hooks/useSupply';
 import { DistributorFilter } from './DistributorFilter';
-import { ListTools } from './ListTools';
-import { NothingLeft } from './NothingLeft';
 import { StockCard } from './StockCard';
 import { stockColumns } from './stockColumns';
 import { StockNote } from './StockNote';
-import { useFilters } from './useFilters';
 
 const LOWEST_FIRST = { key: 'daysOfCover', descending: false };
 

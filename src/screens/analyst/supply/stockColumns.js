@@ -1,8 +1,8 @@
 import { NameWithDetail } from '../../../components/NameWithDetail';
+import { Units } from '../../../components/Units';
 import { formatNumber } from '../../../utils/format';
 import { CoverBadge } from './CoverBadge';
 import { StockDate } from './StockDate';
-import { Units } from './Units';
 
 export const formatRate = (rate) => formatNumber(rate, rate < 1 ? 2 : 1);
 

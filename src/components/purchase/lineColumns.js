@@ -1,8 +1,8 @@
-import { lineAmount } from '../../../../domain/procurement';
-import { NameWithDetail } from '../../../components/NameWithDetail';
-import { formatMoney, formatNumber } from '../../../utils/format';
-import { Figure } from './Figure';
-import { Units } from './Units';
+import { lineAmount } from '../../../domain/procurement';
+import { formatMoney, formatNumber } from '../../utils/format';
+import { Figure } from '../Figure';
+import { NameWithDetail } from '../NameWithDetail';
+import { Units } from '../Units';
 
 /** The columns of a purchase order's lines. Where it is `narrow`, the same figures fold into two. */
 export function lineColumns(t, { currency, narrow }) {

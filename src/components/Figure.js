@@ -1,5 +1,5 @@
-import { Column } from '../../../components/Column';
-import { Text } from '../../../components/Text';
+import { Column } from './Column';
+import { Text } from './Text';
 
 /** A table's figure over a grey note. */
 export function Figure({ value, note, variant = 'small' }) {

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { TableHead } from '../../../components/TableHead';
-import { TableRow } from '../../../components/TableRow';
-import { useLayout } from '../../../hooks/useLayout';
-import { space } from '../../../styles/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { space } from '../../styles/theme';
+import { TableHead } from '../TableHead';
+import { TableRow } from '../TableRow';
 import { lineColumns } from './lineColumns';
 
 const PINNED_HEAD = [0];
 
-export function OrderLines({ order: { lines, currency } }) {
+export function PurchaseLines({ order: { lines, currency } }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const columns = useMemo(() => lineColumns(t, { currency, narrow: isPhone }), [t, currency, isPhone]);

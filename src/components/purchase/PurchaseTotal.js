@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '../../../utils/format';
-import { Figure } from './Figure';
+import { formatMoney } from '../../utils/format';
+import { Figure } from '../Figure';
 
-export function OrderTotal({ order: { total, currency, unpricedLines }, variant = 'label' }) {
+export function PurchaseTotal({ order: { total, currency, unpricedLines }, variant = 'label' }) {
   const { t } = useTranslation();
   const note = total !== null && unpricedLines > 0 && t('supply.orders.unpriced', { count: unpricedLines });
   return <Figure variant={variant} value={formatMoney(total, currency)} note={note} />;

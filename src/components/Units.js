@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../../utils/format';
+import { formatNumber } from '../utils/format';
 import { Figure } from './Figure';
 
 /** A number of units, over the cases that they make where the pack is known. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from './EmptyState';
 
 /** What stands where the filters leave nothing, with the way out. */
 export function NothingLeft({ onClear, ...lead }) {

@@ -1,4 +1,4 @@
-import { useViewParams } from '../../../hooks/useViewParams';
+import { useViewParams } from './useViewParams';
 
 /** Those of the URL's params that a tab narrows by, with ways to change them and to clear them all. */
 export function useFilters(names) {

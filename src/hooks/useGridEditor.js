@@ -1,0 +1,32 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDevice } from '../context/DeviceContext';
+import { useSession } from '../context/SessionContext';
+import { createGridEditor } from '../services/store/gridEditor';
+import { useRead, useReadKey } from './useRead';
+
+const COLLEAGUES_CHANGES_MS = 30_000;
+
+export const useGrid = (grid) => useRead(grid.path, {}, { refetchInterval: COLLEAGUES_CHANGES_MS });
+
+/** A grid's cell editor. What it could not save is kept with the cached reads, and so outlives the app. */
+export function useGridEditor(grid) {
+  const { api } = useSession();
+  const { watchConnection } = useDevice();
+  const queryClient = useQueryClient();
+  const gridKey = useReadKey(grid.path);
+  const [unsavedKey] = useState(useReadKey(`unsaved ${grid.path}`));
+  const { data: unsaved } = useQuery({ queryKey: unsavedKey, queryFn: skipToken, notifyOnChangeProps: [] });
+  const [editor] = useState(() => createGridEditor(grid, { api, queryClient, gridKey, unsaved }));
+
+  useEffect(
+    () => editor.watchUnsaved((drafts) => queryClient.setQueryData(unsavedKey, drafts)),
+    [editor, queryClient, unsavedKey],
+  );
+  useEffect(() => editor.start(), [editor]);
+  useEffect(
+    () => watchConnection((online) => online && editor.status() === 'unsaved' && editor.retry()),
+    [editor, watchConnection],
+  );
+  return editor;
+}
