@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import { SIGN_IN } from '../domain/signIn.js';
@@ -8,12 +9,15 @@ import { answerErrors, notFound } from './http/errors.js';
 import { logRequests } from './http/requestLog.js';
 import { requireTls, securityHeaders } from './http/security.js';
 
+// At the default levels, packing a dashboard takes half as long as working it out.
+const QUICKEST = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 /** Builds the Express app. `browserApp` answers every address that is not the API or the sign-in page. */
 export function createApp(services, { browserApp = notFound, trustProxy = false } = {}) {
   const app = express();
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
-  app.use(securityHeaders(), requireTls(services.publicUrl), compression());
+  app.use(securityHeaders(), requireTls(services.publicUrl), compression(QUICKEST));
   app.use('/api', logRequests(services.log), createApi(services, endpoints), notFound);
   app.use(SIGN_IN.pagePath, signInPage());
   app.use(browserApp, notFound, answerErrors(services.log));

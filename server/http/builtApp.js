@@ -1,6 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import express from 'express';
+import servePrecompressed from 'express-static-gzip';
+
+const KEPT_FOR_GOOD = {
+  enableBrotli: true,
+  orderPreference: ['br'],
+  serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
+};
 
 export const NOT_BUILT = 'The browser app is not built. Run "npm run build", then start Shelfward again.';
 
@@ -14,8 +21,7 @@ export function serveBuiltApp(folder) {
   }
   // These files carry a hash of their content in their names.
   for (const hashed of ['_expo', 'assets']) {
-    const options = { immutable: true, maxAge: '1y', fallthrough: false };
-    router.use(`/${hashed}`, express.static(path.join(folder, hashed), options));
+    router.use(`/${hashed}`, servePrecompressed(path.join(folder, hashed), KEPT_FOR_GOOD));
   }
   router.use(express.static(folder));
   return router.get('/{*screen}', (request, response) => response.sendFile('index.html', { root: folder }));

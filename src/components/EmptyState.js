@@ -15,5 +15,5 @@ export function EmptyState({ action, ...lead }) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.xl },
 });
