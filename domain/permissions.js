@@ -15,6 +15,7 @@ const PERMISSIONS = {
   administer: ['admin'],
   supervise: ['supervisor'],
   sell: ['agent'],
+  handleOrders: ['agent', 'supervisor'],
   editCompany: ['admin', 'supervisor'],
 };
 

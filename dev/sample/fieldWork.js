@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../domain/calendar.js';
 import { parseInput } from '../../domain/schemas/common.js';
 import { agentOrder, agentPhoto, agentVisit, rejection } from '../../domain/schemas/fieldWork.js';
 import { purchaseDraft, purchaseReceipt, stockCount } from '../../domain/schemas/stock.js';
+import { readCompanyDetails, saveCompanyDetails } from '../../server/features/company/service.js';
 import { approveOrders, deliverOrder, rejectOrder, saveOrder } from '../../server/features/orders/service.js';
 import { addPhoto } from '../../server/features/photos/service.js';
 import * as purchasing from '../../server/features/purchasing/service.js';
@@ -25,6 +26,13 @@ const priceOf = ({ db, actor: { orgId } }, id) =>
 export const linkedProductIds = (db, linkId) =>
   new Map(db.rows('SELECT sku, id FROM products WHERE link_id = :linkId', { linkId }));
 
+/** Invents the company details that documents need, unless they are complete. */
+export function ensureCompanyDetails(ctx) {
+  if (readCompanyDetails(ctx).complete) return;
+  const details = { taxId: 'GB 000 1234 56', bankAccount: '00-11-22 33445566', address: '1 Depot Road, Eastfield' };
+  saveCompanyDetails(ctx, { ...details, legalName: `${ctx.actor.org.name} Ltd` });
+}
+
 /** A visit that begins at `at` at the outlet's door and is done, unless other fields of a visit are given. Gives its id. */
 export function recordVisit(agentCtx, { outletId, at = agentCtx.now, minutes = 12, ...fields }) {
   const place = placeOf(agentCtx, outletId);
@@ -44,7 +52,10 @@ export function recordOrder(agentCtx, supervisorCtx, { outletId, visitId, at, li
   });
   const { id } = saveOrder(actingAt(agentCtx, at), order);
   if (state === 'rejected') rejectOrder(actingAt(supervisorCtx, decidedAt), parseInput(rejection, { id, reason }));
-  if (state === 'approved' || state === 'delivered') approveOrders(actingAt(supervisorCtx, decidedAt), { ids: [id] });
+  if (state === 'approved' || state === 'delivered') {
+    ensureCompanyDetails(supervisorCtx);
+    approveOrders(actingAt(supervisorCtx, decidedAt), { ids: [id] });
+  }
   if (state === 'delivered') deliverOrder(actingAt(supervisorCtx, deliveredAt), { id });
   return id;
 }
@@ -59,6 +70,7 @@ export function recordStock(supervisorCtx, { productId, qty, minStock = 0, targe
 /** A purchase order taken as far as `state`. With `receivedLines`, only those arrive. Gives its id. */
 export function recordPurchase(supervisorCtx, { lines, at, state = 'sent', receivedAt = at, receivedLines }) {
   const ctx = actingAt(supervisorCtx, at);
+  ensureCompanyDetails(ctx);
   const { id } = purchasing.savePurchase(ctx, parseInput(purchaseDraft, { id: randomUUID(), lines }));
   if (state !== 'draft') purchasing.sendPurchase(ctx, { id });
   if (state === 'received' || receivedLines) {

@@ -36,6 +36,8 @@ export function createWorkers({ db, media }) {
     });
   // One reader that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
   const readers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
+  // Documents wait neither for a dashboard nor for an import.
+  const drawers = pool(true, { maxThreads: 2, idleTimeout: 600_000 });
   const jobs = pool(false, {
     maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
     idleTimeout: 2000,
@@ -53,6 +55,9 @@ export function createWorkers({ db, media }) {
     /** Runs a task that only reads, on one snapshot. */
     read: (ctx, target, input) => run(readers, ctx, { target, input }),
 
+    /** Runs a task that draws a document. */
+    draw: (ctx, target, input) => run(drawers, ctx, { target, input }),
+
     /** Runs a long task, which may call `db.write()` and `ctx.progress(value)`. */
     async job(ctx, target, input, onProgress = () => {}) {
       const { port1, port2: port } = new MessageChannel();
@@ -64,6 +69,6 @@ export function createWorkers({ db, media }) {
       }
     },
 
-    close: () => Promise.all([readers.destroy(), jobs.destroy()]),
+    close: () => Promise.all([readers.destroy(), drawers.destroy(), jobs.destroy()]),
   };
 }

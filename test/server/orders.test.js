@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { recordVisit } from '../../dev/sample/fieldWork.js';
+import { ensureCompanyDetails, recordVisit } from '../../dev/sample/fieldWork.js';
 import { agentOrder, rejection } from '../../domain/schemas/fieldWork.js';
 import {
   approveOrders,
@@ -17,6 +17,7 @@ import { serverFor } from '../support/server.js';
 async function setUp(t, details) {
   const server = await serverFor(t, { now: '2026-03-10T12:00:00Z' });
   const team = await addFieldTeam(server, details);
+  await act(team.supervisor, ensureCompanyDetails);
   const lines = [
     { productId: await addProductAs(team.admin, { sku: 'A', price: 1 }), qty: 3, price: 115 },
     { productId: await addProductAs(team.admin, { sku: 'B', price: 1 }), qty: 1, price: 1999 },

@@ -61,7 +61,10 @@ CREATE TABLE orders (
   FOREIGN KEY (org_id, visit_id) REFERENCES visits,
   FOREIGN KEY (org_id, outlet_id) REFERENCES outlets
 ) STRICT;
-CREATE INDEX orders_by_state ON orders (org_id, state, submitted_at);
+CREATE INDEX orders_by_state ON orders (org_id, state, sale_day, submitted_at);
+CREATE INDEX orders_by_agent ON orders (org_id, agent_id, sale_day, state, total, visit_id);
+CREATE INDEX orders_by_outlet ON orders (org_id, outlet_id, state, sale_day, submitted_at);
+CREATE INDEX orders_by_visit ON orders (org_id, visit_id);
 
 CREATE TABLE order_lines (
   org_id TEXT NOT NULL,
@@ -75,13 +78,30 @@ CREATE TABLE order_lines (
   FOREIGN KEY (org_id, product_id) REFERENCES products
 ) STRICT, WITHOUT ROWID;
 
--- An approved order's PDF. Numbers have no gaps within an organisation, and a document never changes.
+-- The sum of a product's lines in orders that are approved and not yet delivered.
+CREATE TABLE promised_stock (
+  org_id TEXT NOT NULL,
+  product_id TEXT NOT NULL,
+  qty INTEGER NOT NULL,
+  PRIMARY KEY (org_id, product_id),
+  FOREIGN KEY (org_id, product_id) REFERENCES products
+) STRICT, WITHOUT ROWID;
+
+-- All that a PDF says, as JSON that never changes. Its file is drawn when it is first wanted, and never again.
+CREATE TABLE documents (
+  org_id TEXT NOT NULL REFERENCES organisations,
+  kind TEXT NOT NULL CHECK (kind IN ('order', 'purchase')),
+  id TEXT NOT NULL,
+  file_key TEXT,
+  contents TEXT NOT NULL,
+  PRIMARY KEY (org_id, kind, id)
+) STRICT;
+
+-- The number on an approved order's document. Numbers have no gaps within an organisation.
 CREATE TABLE order_documents (
   org_id TEXT NOT NULL,
   order_id TEXT NOT NULL,
   number INTEGER NOT NULL,
-  file_key TEXT NOT NULL,
-  created_at TEXT NOT NULL,
   PRIMARY KEY (org_id, order_id),
   UNIQUE (org_id, number),
   FOREIGN KEY (org_id, order_id) REFERENCES orders

@@ -5,7 +5,8 @@ import { canDeleteOrder, canMoveOrder, exactTotal, sameLines } from '../../../do
 import { findOwnVisit } from '../visits/service.js';
 import * as queries from './queries.js';
 
-export { approveOrders, deliverOrder, rejectOrder } from './deciding.js';
+export { approveOrders, deliverOrder, deliverOrders, rejectOrder } from './deciding.js';
+export { orderDocument } from './document.js';
 
 function findOwnOrder({ db, actor }, id) {
   const order = queries.findOrder(db, { orgId: actor.orgId, id });
