@@ -3,6 +3,9 @@ import { addMonths, earlier, firstDayOf, later, monthOf, monthsBetween } from '.
 const THE_START = '0001-01-01';
 const NO_END = '9999-12-31';
 
+/** The `closedOn` of an outlet that was already closed in the list that brought it in, nobody knows since when. */
+export const CLOSED_ON_ARRIVAL = THE_START;
+
 // An outlet that first buys this soon was most likely there all along, and is no sign of growth.
 const SETTLING_MONTHS = 6;
 
@@ -15,10 +18,13 @@ function firstActiveDay({ origin, addedOn }, { listed, firstNamed }, distributor
   return wasAlwaysThere ? THE_START : earlier(added, firstDayOf(month));
 }
 
+/** The first closed day of an outlet that a list marks closed. */
+export const closedAfter = (lastSaleMonth) => (lastSaleMonth ? firstDayOf(addMonths(lastSaleMonth, 1)) : THE_START);
+
 function firstClosedDay({ closedOn }, { listedClosed, lastSaleMonth }) {
+  if (closedOn === CLOSED_ON_ARRIVAL) return closedAfter(lastSaleMonth);
   const closed = closedOn ?? NO_END;
-  if (!listedClosed) return closed;
-  return lastSaleMonth ? earlier(closed, firstDayOf(addMonths(lastSaleMonth, 1))) : THE_START;
+  return listedClosed ? earlier(closed, closedAfter(lastSaleMonth)) : closed;
 }
 
 /**

@@ -12,7 +12,6 @@ export const catalogueErrors = {
   row_without_name: [400, '{{heading}}: "{{value}}" is a new product, and so needs a name.'],
   row_of_several_products: [400, '{{heading}}: several products have "{{value}}". Give the supplier or the name.'],
   row_unknown_distributor: [400, '{{heading}}: "{{value}}" is not a file distributor. Add it in the Portal first.'],
-  row_moves_outlet: [400, '{{heading}}: reports name this outlet, so it cannot move to "{{value}}".'],
   row_half_position: [400, '{{heading}}: {{value}} is half a position. Give both latitude and longitude, or neither.'],
   cell_negative: [400, '{{heading}}: {{value}} is below zero.'],
 };

@@ -9,6 +9,7 @@ export const INPUT_PROBLEMS = {
   too_small: 'Enter {{minimum}} or more.',
   number: 'Enter a number.',
   unclear_number: 'This could mean thousands or decimals. Type it without the mark, or with fewer decimals.',
+  too_precise: 'This has more decimals than the currency has.',
   whole_number: 'Enter a whole number.',
   choice: 'Choose one of: {{choices}}.',
   email: 'Enter an e-mail address, such as name@company.com.',
@@ -21,6 +22,7 @@ export const INPUT_PROBLEMS = {
   time_zone: 'Choose a time zone, such as Europe/Warsaw.',
   currency: 'Choose a currency, such as EUR.',
   barcode: 'A barcode is up to 14 digits.',
+  check_digit: 'The last digit does not fit the others. Compare it with the pack.',
   product_twice: 'List each product once.',
   outlet_twice: 'List each outlet once.',
 };

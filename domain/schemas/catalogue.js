@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { barcodeKey } from '../barcodes.js';
+import { barcodeKey, isMistyped } from '../barcodes.js';
 import { problem } from '../errors/inputs.js';
 import { id, line, money, optionalLine } from './common.js';
 
@@ -9,7 +9,21 @@ export const newProduct = z.object({
   barcode: optionalLine(32).refine((code) => code === '' || barcodeKey(code), problem('barcode')),
   price: money.nullable().default(null),
   unitsPerCase: z.int().min(1).max(100_000).nullable().default(null),
+  supplierName: optionalLine(),
+  cost: money.nullable().default(null),
 });
+
+/** A product as a person types it. A barcode that it has already, as from a file, holds up no other change. */
+export function typedProduct(storedBarcode) {
+  const isSound = (code) => code === storedBarcode || !isMistyped(code);
+  return newProduct.extend({ barcode: newProduct.shape.barcode.refine(isSound, problem('check_digit')) });
+}
+
+export const changedProduct = newProduct.extend({ id });
+export const sellingPrice = z.object({ id, sellingPrice: money.nullable() });
+
+export const newName = z.object({ name: line() });
+export const changedName = newName.extend({ id });
 
 export const newOutlet = z.object({
   name: line(),
@@ -27,9 +41,13 @@ const withWholePosition = (schema) =>
     .refine(({ lat, lng }) => lat !== null || lng === null, problem('required', {}, ['lat']))
     .refine(({ lat, lng }) => lng !== null || lat === null, problem('required', {}, ['lng']));
 
+export const typedOutlet = withWholePosition(newOutlet);
 export const wholeOutlet = withWholePosition(newOutlet.extend({ id }));
 
 /** What an agent may say of an outlet: `outletDetails` in their form, and `agentOutlet` once it has its id. */
 const detailFields = newOutlet.omit({ code: true, distributorId: true });
 export const outletDetails = withWholePosition(detailFields);
 export const agentOutlet = withWholePosition(detailFields.extend({ id }));
+
+/** Whose outlets a supplier's file holds, where its rows do not say. */
+export const outletFileOptions = { distributorId: id.nullish() };

@@ -1,6 +1,6 @@
 import { dayNumber } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
-import { activeSpans } from '../../domain/outletActivity.js';
+import { activeSpans, CLOSED_ON_ARRIVAL } from '../../domain/outletActivity.js';
 import { DAY_BITS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
 import { loadLedger, openSales } from './sales.js';
@@ -27,6 +27,8 @@ function lastPurchases({ months, outlets, starts, days, quantities }) {
   });
   return monthOfOutlet;
 }
+
+export const lastSaleMonths = (db, distributor) => lastPurchases(loadLedger(db, openSales(db, distributor)));
 
 /** A Map from outlet number to what the distributor's published reports say of that outlet. */
 function readReported(db, distributor, sales) {
@@ -66,9 +68,12 @@ function readSpans(db, distributor, reported) {
 
   const [numbers, from, until] = [[], [], []];
   const dayNumbers = {};
+  let lastSales;
+  const lastSaleOf = (number) => ({ lastSaleMonth: (lastSales ??= lastSaleMonths(db, distributor)).get(number) });
   for (const [number, id, origin, addedOn, closedOn] of outlets.sort((a, b) => a[0] - b[0])) {
     const outlet = { origin, addedOn, closedOn, closures: closuresOf.get(id) ?? [] };
-    for (const span of activeSpans(outlet, reported.get(number) ?? {}, firstDay)) {
+    const known = closedOn === CLOSED_ON_ARRIVAL ? lastSaleOf(number) : reported.get(number);
+    for (const span of activeSpans(outlet, known ?? {}, firstDay)) {
       numbers.push(number);
       from.push((dayNumbers[span.from] ??= dayNumber(span.from)));
       until.push((dayNumbers[span.until] ??= dayNumber(span.until)));

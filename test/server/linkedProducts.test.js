@@ -84,7 +84,8 @@ test('a distributor’s copy follows the supplier’s product until the link end
   const { server, supplier, distributor, cola } = await partnersFor(t);
   const id = await linkByMail(supplier, distributor, { productIds: [cola] });
   const change = (set) => server.db.write(() => server.db.run(`UPDATE products SET ${set} WHERE id = :cola`, { cola }));
-  const firstOf = async ({ admin }) => ({ ...(await admin.get('/products')).products[0], id: null });
+  const whose = { id: null, linked: null, supplierName: null };
+  const firstOf = async ({ admin }) => ({ ...(await admin.get('/products')).products[0], ...whose });
 
   await change("sku = 'C2', sku_key = 'c2', name = 'New', barcode = '7', price = 110, units_per_case = 12, active = 0");
   assert.deepEqual(await firstOf(distributor), await firstOf(supplier));

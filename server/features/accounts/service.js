@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Problem } from '../../../domain/errors/index.js';
 import { INPUT_PROBLEMS } from '../../../domain/errors/inputs.js';
 import { FOUNDER_ROLE } from '../../../domain/permissions.js';
+import { addUsualCategories } from '../catalogue/service.js';
 import * as queries from './queries.js';
 
 export { findMembership } from './queries.js';
@@ -38,6 +39,7 @@ export function createOrganisation(ctx, org) {
   for (const role of ['admin', FOUNDER_ROLE[org.kind]]) {
     grantRole(ctx, { orgId: id, personId: ctx.actor.personId, role });
   }
+  if (org.kind === 'distributor') addUsualCategories(ctx.db, id);
   return { id };
 }
 

@@ -2,13 +2,16 @@ import { found, Problem } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { readTable } from '../../tables/read.js';
 import { badRowsCsv, badRowsName, describeBadRow } from '../../tables/rows.js';
+import { exportTable } from './export.js';
 import { planImport } from './plan.js';
 import { deleteUpload } from './queries.js';
 
 const LISTED = { entries: 100, badRows: 100, totalsRows: 20 };
 
+const loadKind = async ({ url, name }) => (await import(url))[name];
+
 async function readUpload(ctx, { source, upload, choices }) {
-  const kind = (await import(source.url))[source.name];
+  const kind = await loadKind(source);
   const table = { ...kind.tableFor(ctx.actor.org), mostRows: LIMITS.importRows };
   try {
     const read = await readTable({ path: ctx.media.pathOf(upload.fileKey), table, given: choices.format });
@@ -75,4 +78,11 @@ export async function listBadRows(ctx, request) {
   const { faults } = plan();
   const body = badRowsCsv(rows, badIndexes(faults), (index) => faults.get(index));
   return { name: badRowsName(request.upload.fileName), body };
+}
+
+export async function exportAll(ctx, { source, type }) {
+  const { name, tableFor, list } = await loadKind(source);
+  const { org } = ctx.actor;
+  const records = ctx.db.atomically(() => list(ctx));
+  return exportTable({ table: tableFor(org), name, type, records, currency: org.currency });
 }

@@ -9,14 +9,16 @@ import { keepUpload } from './uploads.js';
 
 export { exportTable } from './export.js';
 
+const runJob = (ctx, name, input) => ctx.workers.job(ctx, task(import.meta.url, './jobs.js', name), input);
+
 /** The endpoints of one kind of import. docs/report-files.md says what a kind is made of. */
-export function importEndpoints({ name: kind, permission, source, tableFor, options }) {
+export function importEndpoints({ name: kind, permission, source, tableFor, options, list }) {
   const schemas = importSchemas(options);
   const inWorker =
     (job) =>
     (ctx, { id, ...choices }) => {
       const upload = found(findUpload(ctx.db, { orgId: ctx.actor.orgId, id, kind }));
-      return ctx.workers.job(ctx, task(import.meta.url, './jobs.js', job), { source, upload, choices });
+      return runJob(ctx, job, { source, upload, choices });
     };
   const preview = inWorker('previewImport');
 
@@ -40,5 +42,12 @@ export function importEndpoints({ name: kind, permission, source, tableFor, opti
       handle: async (ctx, input) => new Download(await inWorker('listBadRows')(ctx, input)),
     },
     { route: `GET /imports/${kind}/template`, schema: fileType, handle: template },
-  ].map((endpoint) => ({ ...endpoint, permission, transaction: false }));
+    list && {
+      route: `GET /exports/${kind}`,
+      schema: fileType,
+      handle: async (ctx, { type }) => new Download(await runJob(ctx, 'exportAll', { source, type })),
+    },
+  ]
+    .filter(Boolean)
+    .map((endpoint) => ({ ...endpoint, permission, transaction: false }));
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../domain/lists.js';
+import { OUTLET_IN_SIGHT } from '../catalogue/service.js';
 
 export const listMerges = (db, params) =>
   db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', params);
@@ -14,10 +15,7 @@ export const searchOutlets = (db, params) =>
   db.rows(
     `SELECT number, chain_id, search_key FROM outlets
      WHERE org_id = :orgId AND (:distributorId IS NULL OR distributor_id = :distributorId) AND instr(search_key, :word)
-       AND (origin <> 'report' OR EXISTS (
-         SELECT 1 FROM reports r CROSS JOIN report_outlets n ON n.report_number = r.number
-         WHERE r.org_id = :orgId AND r.distributor_id = outlets.distributor_id AND r.state = 'published'
-           AND n.outlet_number = outlets.number))
+       AND ${OUTLET_IN_SIGHT}
      ORDER BY search_key, number`,
     params,
   );
