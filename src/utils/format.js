@@ -80,3 +80,9 @@ export function initialsOf(name) {
   const words = name.split(/\s+/).filter(Boolean).slice(0, 2);
   return words.map((word) => [...word][0].toUpperCase()).join('');
 }
+
+export const formatMetres = (metres) =>
+  Math.round(metres) < 1000 ? `${formatNumber(metres)}\u00a0m` : `${formatTenths(metres / 1000)}\u00a0km`;
+
+/** Short facts on one line, leaving out the empty ones. */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
