@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { likelyDuplicates } from '../../../../domain/duplicateOutlets';
+import { outletDetails } from '../../../../domain/schemas/catalogue';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { LocationNotice } from '../../../components/LocationNotice';
+import { OutletFields } from '../../../components/OutletFields';
+import { Screen } from '../../../components/Screen';
+import { useChainChoices, useSaveOutlet } from '../../../hooks/useFieldOutlets';
+import { useLocate } from '../../../hooks/useLocate';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import { DuplicateDialog } from './DuplicateDialog';
+import { MissingOutlet } from './MissingOutlet';
+
+const valuesOf = ({ name = '', chainId = null, address = '', lat = null, lng = null }) => ({
+  name,
+  chainId,
+  address,
+  lat,
+  lng,
+});
+
+/** Edits the outlet `id`, or adds one: with a `name` to start from, and with `purpose: 'stop'` to today's route too. */
+export function OutletFormScreen({ navigation, route }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'outlets.form' });
+  const { id, name, purpose } = route.params ?? {};
+  const outlet = useRecord('outlet', id);
+  const outlets = useRecords('outlet');
+  const chains = useChainChoices();
+  const form = useSchemaForm(outletDetails, valuesOf(outlet ?? { name }));
+  const { locate, problem } = useLocate();
+  const saveOutlet = useSaveOutlet(id, { asStop: purpose === 'stop' });
+  const [doubt, setDoubt] = useState(null);
+  // Leaving takes a render, so that the guard has stood down by then.
+  const [exit, setExit] = useState(null);
+
+  useUnsavedGuard(form.formState.isDirty && !exit);
+  useEffect(() => {
+    if (exit?.id) navigation.replace('Outlet', exit);
+    else if (exit) navigation.goBack();
+  }, [exit, navigation]);
+
+  if (id && !outlet) return <MissingOutlet />;
+
+  async function save(details) {
+    setDoubt(null);
+    // Fields left alone are not written, since a sync may have brought newer values meanwhile.
+    const changes = Object.entries(details).filter(([key, value]) => value !== form.formState.defaultValues[key]);
+    const savedId = await saveOutlet(id ? Object.fromEntries(changes) : details);
+    if (savedId) setExit(id || purpose ? {} : { id: savedId });
+  }
+
+  const submit = form.handleSubmit((details) => {
+    const matches = likelyDuplicates(details, outlets, outlet);
+    return matches.length > 0 ? setDoubt({ details, matches }) : save(details);
+  });
+
+  function openInstead(match) {
+    setDoubt(null);
+    setExit({ id: match.id });
+  }
+
+  return (
+    <Screen
+      back
+      title={t(id ? 'editTitle' : 'newTitle')}
+      width="form"
+      footer={<Button label={t('save')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <Card>
+        <Column gap="lg">
+          <OutletFields form={form} chains={chains} locate={() => locate(outlet)} />
+          <LocationNotice problem={problem} />
+        </Column>
+      </Card>
+      {doubt && (
+        <DuplicateDialog
+          matches={doubt.matches}
+          onOpen={openInstead}
+          onSave={() => save(doubt.details)}
+          onClose={() => setDoubt(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FIX_WAIT_MS } from '../../../../domain/visits';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { useCheckIn } from '../../../hooks/useCheckIn';
+import { useSettled } from '../../../hooks/useSettled';
+import { useTodayRoute } from '../../../hooks/useToday';
+import { useCheckOut, useSkip } from '../../../hooks/useVisit';
+import { CheckInReason } from './CheckInReason';
+import { ReasonDialog } from './ReasonDialog';
+
+// Check out takes the place of Check in, where one impatient tap too many would end the visit for good.
+const STRAY_TAP_MS = 800;
+
+export function VisitActions({ outlet, visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { toast } = useFeedback();
+  const checkIn = useCheckIn(outlet, visit);
+  const checkOut = useCheckOut(visit);
+  const { skip, restore } = useSkip(outlet, visit);
+  const onRoute = useTodayRoute().outletIds.includes(outlet.id);
+  const [skipping, setSkipping] = useState(false);
+  const status = visit?.status ?? 'planned';
+  const justArrived = useSettled(status, STRAY_TAP_MS) !== status;
+
+  const moveOn = () => navigation.popTo('Tabs', { screen: 'Today' });
+
+  async function leave() {
+    if (!(await checkOut())) return;
+    toast(t('visit.checkedOut', { name: outlet.name }));
+    moveOn();
+  }
+
+  const begin = { icon: 'location-outline', label: t('visit.checkIn'), busy: checkIn.locating, onPress: checkIn.begin };
+  const [main, other] = {
+    planned: [begin, onRoute && { label: t('today.skip.action'), onPress: () => setSkipping(true) }],
+    skipped: [begin, { label: t('today.skip.restore'), onPress: restore }],
+    inProgress: [{ icon: 'log-out-outline', label: t('visit.checkOut'), disabled: justArrived, onPress: leave }],
+    done: [{ ...begin, variant: 'secondary', label: t('visit.again') }],
+  }[status];
+
+  return (
+    <>
+      {checkIn.locating && (
+        <Text variant="small" color="secondary" align="center" role="status">
+          {t('visit.locating', { seconds: FIX_WAIT_MS / 1000 })}
+        </Text>
+      )}
+      <Row gap="md">
+        {other && <Button variant="secondary" disabled={checkIn.locating} {...other} />}
+        <Column grow>
+          <Button {...main} />
+        </Column>
+      </Row>
+      {checkIn.held && <CheckInReason checkIn={checkIn} />}
+      {skipping && (
+        <ReasonDialog
+          icon="play-skip-forward-outline"
+          {...t('today.skip.prompt', { returnObjects: true, name: outlet.name })}
+          save={skip}
+          onSaved={moveOn}
+          onClose={() => setSkipping(false)}
+        />
+      )}
+    </>
+  );
+}

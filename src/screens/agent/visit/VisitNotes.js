@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NOTES_LENGTH } from '../../../../domain/visits';
+import { Card } from '../../../components/Card';
+import { Input } from '../../../components/Input';
+import { Notice } from '../../../components/Notice';
+import { useRecordWrites } from '../../../hooks/useRecords';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+
+/** Every keystroke goes to disk. Text that the disk refuses stays in the box until it has been saved. */
+export function VisitNotes({ visit }) {
+  const { t } = useTranslation();
+  const { save } = useRecordWrites();
+  const [unsaved, setUnsaved] = useState(null);
+  const notes = unsaved?.notes ?? visit.notes;
+  useUnsavedGuard(Boolean(unsaved?.failed));
+
+  async function change(text) {
+    const edit = { notes: text };
+    setUnsaved(edit);
+    const saved = await save('visit', { id: visit.id, ...edit });
+    const outcome = saved ? null : { ...edit, failed: true };
+    setUnsaved((latest) => (latest === edit ? outcome : latest));
+  }
+
+  return (
+    <Card
+      title={t('visit.notes.title')}
+      note={t(notes.length < NOTES_LENGTH ? 'visit.notes.hint' : 'visit.notes.full', { limit: NOTES_LENGTH })}
+    >
+      <Input
+        multiline
+        label={t('visit.notes.label')}
+        placeholder={t('visit.notes.placeholder')}
+        maxLength={NOTES_LENGTH}
+        value={notes}
+        onChangeText={change}
+      />
+      {unsaved?.failed && (
+        <Notice
+          tone="danger"
+          message={t('visit.notes.failed')}
+          action={{ label: t('actions.retry'), onPress: () => change(notes) }}
+        />
+      )}
+    </Card>
+  );
+}
