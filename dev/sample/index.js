@@ -4,6 +4,7 @@ import { addFileReports } from './fileReports.js';
 import { addLinkedDistributor, addSupplier } from './organisations.js';
 import { addPastOrders } from './pastOrders.js';
 import { addPlans } from './plans.js';
+import { addComersAndLeavers } from './users.js';
 import { addWarehouse } from './warehouse.js';
 import { createWorld } from './world.js';
 
@@ -16,9 +17,11 @@ export async function addSampleTrade(services) {
   for (const [key, supplier] of Object.entries(SUPPLIERS))
     suppliers[key] = await db.write(() => addSupplier(world, supplier));
   for (const { admin } of Object.values(suppliers)) await addCompanyDetails(admin);
+  await addComersAndLeavers(world, suppliers.brightwell.admin);
 
   for (const cast of LINKED_DISTRIBUTORS) {
     const distributor = await addLinkedDistributor(world, cast, suppliers);
+    await addComersAndLeavers(world, distributor.admin);
     await addPastOrders(world, distributor);
     await db.write(() => addWarehouse(world, distributor));
   }

@@ -4,21 +4,25 @@ import { Column } from './Column';
 import { Field } from './Field';
 import { Option } from './Option';
 
-/** One of a few `{value, label, detail}` options that each need a sentence. */
-export function RadioList({ label, hint, error, options, value, onChange }) {
+/** One of a few `{value, label, detail}` options that each need a sentence. With `many`, any of them, as a list. */
+export function RadioList({ label, hint, error, options, many, value, onChange }) {
+  const isChosen = (option) => (many ? value.includes(option.value) : option.value === value);
+  const toggled = (pressed) => options.filter((option) => isChosen(option) !== (option === pressed));
+  const choose = (pressed) => onChange(many ? toggled(pressed).map((option) => option.value) : pressed.value);
+
   return (
     <Field label={label} hint={hint} error={error}>
-      <Column gap="sm" role="radiogroup" aria-label={label}>
+      <Column gap="sm" role={many ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((option) => (
           <Option
             key={option.value}
-            role="radio"
+            role={many ? 'checkbox' : 'radio'}
             label={option.label}
             detail={option.detail}
             disabled={option.disabled}
-            value={option.value === value}
-            onChange={() => onChange(option.value)}
-            style={[styles.option, option.value === value && styles.chosen]}
+            value={isChosen(option)}
+            onChange={() => choose(option)}
+            style={[styles.option, isChosen(option) && styles.chosen]}
           />
         ))}
       </Column>

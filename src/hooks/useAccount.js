@@ -1,13 +1,19 @@
 import { useRef } from 'react';
 import { FOUNDER_ROLE } from '../../domain/permissions';
 import { useSession } from '../context/SessionContext';
+import { useReceivedInvitations } from './useLinks';
 import { useRead } from './useRead';
+import { useJoinInvitations } from './useUsers';
 import { useWrite } from './useWrite';
 
 /** The signed-in person, with their `role` and `org` (name, kind, timeZone, currency). */
 export const useMe = () => useRead('/me', {}, { staleTime: 60_000 });
 
 export const useOrganisations = () => useRead('/orgs');
+
+/** Open invitations to the person's address: those to join, which have `roles`, and those to link. */
+export const useWaitingInvitations = () =>
+  [useJoinInvitations(), useReceivedInvitations()].flatMap(({ data }) => data?.invitations ?? []);
 
 export const useRegions = () => useRead('/regions', {}, { staleTime: 'static', meta: { keep: false } });
 

@@ -3,10 +3,18 @@ import { InviteScreen } from '../screens/admin/links/InviteScreen';
 import { LinkScreen } from '../screens/admin/links/LinkScreen';
 import { TermsScreen } from '../screens/admin/links/TermsScreen';
 import { SettingsScreen } from '../screens/admin/SettingsScreen';
+import { InviteUsersScreen } from '../screens/admin/users/InviteUsersScreen';
+import { UserScreen } from '../screens/admin/users/UserScreen';
+import { UsersScreen } from '../screens/admin/users/UsersScreen';
+import { CompanyScreen } from '../screens/company/CompanyScreen';
 
 export const adminMap = {
   tabs: [{ name: 'Settings', path: 'settings', icon: 'settings', component: SettingsScreen }],
   screens: [
+    { name: 'Users', path: 'settings/users', tab: 'Settings', component: UsersScreen },
+    { name: 'InviteUsers', path: 'settings/users/new', tab: 'Settings', component: InviteUsersScreen },
+    { name: 'User', path: 'settings/users/:id', tab: 'Settings', component: UserScreen },
+    { name: 'Company', path: 'settings/company', tab: 'Settings', component: CompanyScreen },
     { name: 'InviteToLink', path: 'settings/links/new', tab: 'Settings', component: InviteScreen },
     { name: 'AcceptLink', path: 'settings/invitations/:id', tab: 'Settings', component: AcceptScreen },
     { name: 'Link', path: 'settings/links/:id', tab: 'Settings', component: LinkScreen },

@@ -68,6 +68,14 @@ export const inputBox = {
   paddingHorizontal: space.md,
 };
 
+export const dashedTile = {
+  backgroundColor: colors.card,
+  borderColor: colors.outline,
+  borderRadius: radius.card,
+  borderStyle: 'dashed',
+  borderWidth: 1.5,
+};
+
 export const pill = {
   alignItems: 'center',
   backgroundColor: colors.quiet,

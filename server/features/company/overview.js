@@ -13,14 +13,14 @@ export function readOverview(ctx) {
   const { orgId, org } = ctx.actor;
   const { users } = listUsers(ctx);
   const count = (state) => users.filter((user) => user.state === state).length;
-  const { legalName, complete } = readCompanyDetails(ctx);
+  const { complete } = readCompanyDetails(ctx);
 
   const progress = { ...queries.findProgress(ctx.db, orgId), company: complete, team: users.length > 1 };
   const steps = STEPS[org.kind].map((step) => ({ step, done: Boolean(progress[step]) }));
   return {
     org,
     counts: { ...queries.countCatalogues(ctx.db, orgId), users: count('active'), invited: count('invited') },
-    company: { legalName, complete },
+    company: { complete },
     checklist: progress.checklistHidden || steps.every(({ done }) => done) ? [] : steps,
   };
 }

@@ -4,7 +4,7 @@ import { LIMITS, MEGABYTE } from '../../../domain/limits';
 import { useDevice } from '../../context/DeviceContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFileDrop } from '../../hooks/useFileDrop';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, dashedTile, space } from '../../styles/theme';
 import { IconDisc } from '../IconDisc';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -40,12 +40,8 @@ export function FileTile({ file, onChange }) {
 
 const styles = StyleSheet.create({
   tile: {
+    ...dashedTile,
     alignItems: 'center',
-    backgroundColor: colors.card,
-    borderColor: colors.outline,
-    borderRadius: radius.card,
-    borderStyle: 'dashed',
-    borderWidth: 1.5,
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xl,

@@ -11,6 +11,7 @@ export const account = {
   picker: {
     title: 'Your organisations',
     lead: 'Choose where to work. You can switch at any time.',
+    invited: 'Open an invitation to accept or decline it.',
     emptyTitle: 'No organisation yet',
     emptyMessage: 'Create one for your company, or ask its admin to invite {{email}}.',
     addFirst: 'Add first organisation',
@@ -28,6 +29,27 @@ export const account = {
     currency: 'Currency',
     currencyHint: 'All prices are in this currency. It cannot be changed later.',
     submit: 'Create organisation',
+  },
+  invitation: {
+    section: 'Invitations for you',
+    title: 'Invitation',
+    from: 'Sent by {{name}}, {{email}}',
+    decline: 'Decline',
+    declineTitle: 'Decline this invitation?',
+    declineMessage: '{{name}} will see your answer, and can invite you again.',
+    declined: 'Invitation declined',
+    gone: {
+      title: 'This invitation is not open',
+      message:
+        'It was answered or withdrawn, has expired, or was sent to another address than the one you signed in with.',
+    },
+  },
+  join: {
+    detail: 'Wants you on its team as {{roles}}',
+    lead: '{{name}} invites you to join',
+    offer: 'Its team will see your name, your e-mail address and the work that you do for it.',
+    nameHint: 'As your colleagues will see it.',
+    accept: 'Accept and join',
   },
   yourName: 'Your name',
   editName: 'Edit your name',

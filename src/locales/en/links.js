@@ -33,12 +33,9 @@ export const links = {
     sent: 'Invitation sent to {{email}}',
   },
   received: {
-    section: 'Invitations for you',
-    title: 'Invitation',
     detail_supplier: 'Wants to distribute your products',
     detail_distributor: 'Wants you as a distributor',
     lead: '{{name}} invites you to link',
-    from: 'Sent by {{name}}, {{email}}',
     offer_supplier: 'You choose which of your SKUs it carries, and see their sales as they happen.',
     offer_distributor:
       'Its products join your catalogue, and it sees their sales as totals. You choose what else it sees.',
@@ -50,12 +47,6 @@ export const links = {
     notAdmin: 'Only an admin can accept. If your company already uses Shelfward, ask {{name}} to invite its admin.',
     accept: 'Review and accept',
     asAdmin: 'Continue as admin',
-    decline: 'Decline',
-    declineTitle: 'Decline this invitation?',
-    declineMessage: '{{name}} will be told, and can invite you again.',
-    declined: 'Invitation declined',
-    goneTitle: 'This invitation is not open',
-    goneMessage: 'It has been answered or withdrawn, or was sent to another address than the one you signed in with.',
   },
   accept: { title: 'Accept invitation', submit: 'Accept and link', done: 'You are now linked' },
   email: {

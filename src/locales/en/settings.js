@@ -1,3 +1,49 @@
+// A key that ends in _supplier or _distributor is the text for that kind of organisation.
 export const settings = {
-  about: '{{kind}} · Prices in {{currency}}',
+  about: '{{kind}} · {{currency}} · {{place}} time',
+  organisation: {
+    section: 'Organisation',
+    edit: 'Edit name and time zone',
+    title: 'Name and time zone',
+    message: 'Sales that are already recorded keep their day.',
+    saved: 'Changes saved',
+  },
+  users: {
+    active_one: '{{count, number}} active user',
+    active_other: '{{count, number}} active users',
+    withInvited: '{{active}} · {{count, number}} invited',
+  },
+  company: { complete: 'Ready for documents', incomplete: 'Not complete yet' },
+  catalogues: {
+    title: 'Catalogues',
+    products: 'Products',
+    outlets: 'Outlets',
+    chains: 'Chains',
+    categories: 'Photo categories',
+    count_zero: 'None yet',
+    count_one: '{{count, number}} in use',
+    count_other: '{{count, number}} in use',
+  },
+  checklist: {
+    title: 'Get started',
+    progress: '{{done}} of {{total}} done',
+    hide: 'Hide the checklist',
+    done: 'Done',
+    products: {
+      title: 'Bring in your products',
+      detail_distributor: 'Import a spreadsheet, or link a supplier below to get theirs.',
+      detail_supplier: 'Import a spreadsheet of your SKUs, or add them one by one.',
+    },
+    outlets: { title: 'Bring in your outlets', detail: 'The shops that your agents visit.' },
+    company: { title: 'Fill in your legal details', detail: 'Orders cannot be approved without them.' },
+    distributors: {
+      title: 'Link a distributor',
+      detail: 'Your analyst adds those that send spreadsheets, in the Portal.',
+    },
+    team: {
+      title: 'Invite your team',
+      detail_distributor: 'Agents take orders, and supervisors approve them.',
+      detail_supplier: 'Analysts follow sales, forecast and plan production.',
+    },
+  },
 };

@@ -1,29 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { RowCard } from '../../components/RowCard';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { useMe } from '../../hooks/useAccount';
+import { useOverview } from '../../hooks/useSettings';
+import { ReceivedInvitations } from '../auth/ReceivedInvitations';
+import { Checklist } from './Checklist';
 import { LinksSection } from './links/LinksSection';
-import { ReceivedInvitations } from './links/ReceivedInvitations';
+import { OrganisationCard } from './OrganisationCard';
+import { SettingsGroups } from './SettingsGroups';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const org = useMe().data?.org;
 
   return (
     <Screen title={t('tabs.Settings')} width="reading">
-      {org ? (
-        <RowCard
-          leading={<Avatar name={org.name} size={56} />}
-          title={org.name}
-          detail={t('settings.about', { kind: t(`orgKinds.${org.kind}`), currency: org.currency })}
-        />
-      ) : (
-        <Skeleton height={90} />
-      )}
-      <ReceivedInvitations />
-      <LinksSection />
+      <Loaded query={useOverview()} skeleton={<Skeleton count={6} />}>
+        {({ org, checklist, counts, company }) => (
+          <>
+            <OrganisationCard org={org} />
+            <ReceivedInvitations />
+            {checklist.length > 0 && <Checklist steps={checklist} kind={org.kind} />}
+            <SettingsGroups counts={counts} company={company} />
+            <LinksSection />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -12,8 +12,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useMe, useOrganisations, useSaveProfile, useSignOutEverywhere } from '../../hooks/useAccount';
-import { ReceivedInvitations } from '../admin/links/ReceivedInvitations';
 import { MembershipList } from './MembershipList';
+import { ReceivedInvitations } from './ReceivedInvitations';
 
 export function AccountScreen() {
   const { t } = useTranslation();

@@ -3,21 +3,23 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useMe, useOrganisations } from '../../hooks/useAccount';
-import { ReceivedInvitations } from '../admin/links/ReceivedInvitations';
+import { useMe, useOrganisations, useWaitingInvitations } from '../../hooks/useAccount';
 import { MembershipList } from './MembershipList';
+import { ReceivedInvitations } from './ReceivedInvitations';
 
 export function OrganisationsScreen({ navigation }) {
   const { t } = useTranslation();
   const organisations = useOrganisations();
   const { data: me } = useMe();
+  // Someone who was invited must not be led to create their company a second time.
+  const invited = useWaitingInvitations().length > 0;
 
   return (
     <Screen title={t('account.picker.title')} subtitle={me?.email} width="form">
       <ReceivedInvitations />
       <Loaded query={organisations}>
         {({ orgs }) =>
-          orgs.length === 0 ? (
+          orgs.length === 0 && !invited ? (
             <EmptyState
               icon="business-outline"
               title={t('account.picker.emptyTitle')}
@@ -26,7 +28,7 @@ export function OrganisationsScreen({ navigation }) {
             />
           ) : (
             <>
-              <Text color="secondary">{t('account.picker.lead')}</Text>
+              <Text color="secondary">{t(orgs.length > 0 ? 'account.picker.lead' : 'account.picker.invited')}</Text>
               <MembershipList orgs={orgs} />
             </>
           )

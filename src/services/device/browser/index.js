@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { del, get, set } from 'idb-keyval';
 import { z } from 'zod';
+import { pickImage } from '../pickImage';
 import { watchPaste } from './clipboard';
+import { browserLocation } from './location';
 import './page.css';
+import { photoFiles } from './photoFiles';
 import { signInBrowser } from './signInBrowser';
 
 // zod would otherwise try eval, which the page's security policy forbids.
@@ -21,7 +24,11 @@ function listen(handlers) {
 export const browserDevice = {
   apiUrl: `${location.origin}/api`,
   signInBrowser,
+  location: browserLocation,
   watchPaste,
+  pickImage,
+  photoFiles,
+  loadViewfinder: async () => (await import('./camera')).findViewfinder(),
 
   tokenStore: {
     get: async () => localStorage.getItem(TOKEN_KEY),

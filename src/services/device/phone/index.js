@@ -2,8 +2,13 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
 import { configuredApiUrl } from '../../../config/apiUrl';
+import { Viewfinder } from '../camera/Viewfinder';
+import { pickImage } from '../pickImage';
 import { pickSpreadsheet, readCache, shareFile } from './files';
+import { photoFiles } from './photoFiles';
+import { phoneLocation } from './location';
 import { signInBrowser } from './signInBrowser';
 
 const TOKEN_KEY = 'shelfward.token';
@@ -14,9 +19,14 @@ configure({ reachabilityShouldRun: () => false });
 export const phoneDevice = {
   apiUrl: configuredApiUrl,
   signInBrowser,
+  location: phoneLocation,
+  openSettings: () => Linking.openSettings(),
   readCache,
+  pickImage,
   pickSpreadsheet,
   shareFile,
+  photoFiles,
+  loadViewfinder: async () => Viewfinder,
 
   tokenStore: {
     get: () => SecureStore.getItemAsync(TOKEN_KEY),

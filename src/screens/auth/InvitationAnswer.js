@@ -1,23 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Column';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Row } from '../../../components/Row';
-import { useFeedback } from '../../../context/FeedbackContext';
-import { useDecline } from '../../../hooks/useLinks';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Row } from '../../components/Row';
+import { useFeedback } from '../../context/FeedbackContext';
 
-/** An invitation's buttons: Decline, and the `next` step towards accepting it where there is just one. */
-export function InvitationAnswer({ invitation: { id, from }, next, onDeclined }) {
+/** An invitation's buttons: the mutation `decline`, and the `next` step towards accepting where there is just one. */
+export function InvitationAnswer({ from, decline, next, error, onDeclined }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const decline = useDecline(id);
   // The question is asked from here, since iOS shows a dialog over a sheet only if the sheet holds it.
   const [asking, setAsking] = useState(false);
 
   function onSuccess() {
-    toast(t('links.received.declined'));
+    toast(t('account.invitation.declined'));
     onDeclined();
   }
 
@@ -28,12 +26,12 @@ export function InvitationAnswer({ invitation: { id, from }, next, onDeclined })
 
   return (
     <>
-      <ErrorNotice error={decline.error} />
+      <ErrorNotice error={error ?? decline.error} />
       <Row gap="md">
         <Column grow>
           <Button
             variant="dangerQuiet"
-            label={t('links.received.decline')}
+            label={t('account.invitation.decline')}
             busy={decline.isPending}
             onPress={() => setAsking(true)}
           />
@@ -47,9 +45,9 @@ export function InvitationAnswer({ invitation: { id, from }, next, onDeclined })
       {asking && (
         <ConfirmDialog
           tone="danger"
-          title={t('links.received.declineTitle')}
-          message={t('links.received.declineMessage', { name: from })}
-          confirmLabel={t('links.received.decline')}
+          title={t('account.invitation.declineTitle')}
+          message={t('account.invitation.declineMessage', { name: from })}
+          confirmLabel={t('account.invitation.decline')}
           onAnswer={onAnswer}
         />
       )}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataTable } from '../../../components/DataTable';
+import { NameWithDetail } from '../../../components/NameWithDetail';
+import { Row } from '../../../components/Row';
+import { RowCard } from '../../../components/RowCard';
+import { SearchField } from '../../../components/SearchField';
+import { useSession } from '../../../context/SessionContext';
+import { useSearch } from '../../../hooks/useSearch';
+import { isMember } from '../../../hooks/useUsers';
+import { formatAge, NO_VALUE } from '../../../utils/format';
+import { StateBadge } from './StateBadge';
+import { UserAvatar } from './UserAvatar';
+import { rolesText, syncText } from './wording';
+
+const columnsOf = (t, titleOf) =>
+  [
+    {
+      key: 'name',
+      flex: 2,
+      sortBy: titleOf,
+      render: (user) => (
+        <Row gap="md">
+          <UserAvatar user={user} size={36} />
+          <NameWithDetail name={titleOf(user)} detail={user.name && user.email} lines={1} />
+        </Row>
+      ),
+    },
+    { key: 'roles', sortBy: ({ roles }) => rolesText(t, roles), render: ({ roles }) => rolesText(t, roles) },
+    {
+      key: 'synced',
+      sortBy: ({ syncedAt }) => syncedAt,
+      render: (user) => (syncText(t, user) ? (user.syncedAt ? formatAge(user.syncedAt) : t('users.never')) : NO_VALUE),
+    },
+    { key: 'state', width: 100, sortBy: ({ state }) => state, render: ({ state }) => <StateBadge state={state} /> },
+  ].map((column) => ({ ...column, title: t(`users.columns.${column.key}`) }));
+
+/** A `notice` takes the place of the search. Only a distributor has agents, and so times of syncing. */
+export function UserList({ users, kind, notice }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { personId } = useSession();
+  const textOf = useCallback(({ name = '', email, roles }) => `${name} ${email} ${rolesText(t, roles)}`, [t]);
+  const { query, setQuery, matches } = useSearch(users, textOf);
+
+  const open = useCallback(({ id }) => navigate('User', { id }), [navigate]);
+  const titleOf = useCallback(
+    ({ id, name, email }) => (id === personId ? t('users.you', { name }) : (name ?? email)),
+    [t, personId],
+  );
+  const columns = useMemo(
+    () => columnsOf(t, titleOf).filter(({ key }) => key !== 'synced' || kind === 'distributor'),
+    [t, titleOf, kind],
+  );
+
+  // On a phone an address needs the whole row, so an invitation's state goes in the line under it.
+  const renderCard = (user) => (
+    <RowCard
+      leading={<UserAvatar user={user} />}
+      title={titleOf(user)}
+      detail={[!isMember(user) && t(`users.states.${user.state}`), rolesText(t, user.roles)]
+        .filter(Boolean)
+        .join(' · ')}
+      badge={user.state === 'deactivated' && <StateBadge state={user.state} />}
+      onPress={() => open(user)}
+    />
+  );
+
+  return (
+    <DataTable
+      label={t('users.title')}
+      columns={columns}
+      rows={matches}
+      onPressRow={open}
+      renderCard={renderCard}
+      header={notice || <SearchField label={t('users.search')} value={query} onChange={setQuery} />}
+    />
+  );
+}
