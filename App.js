@@ -8,6 +8,7 @@ import { ReadCacheProvider } from './src/context/ReadCacheContext';
 import { SessionProvider } from './src/context/SessionContext';
 import './src/locales';
 import { Navigation } from './src/navigation/Navigation';
+import { SyncProvider } from './src/screens/agent/sync/SyncProvider';
 
 export function App({ device }) {
   return (
@@ -19,7 +20,9 @@ export function App({ device }) {
             <FeedbackProvider>
               <SessionProvider>
                 <ReadCacheProvider>
-                  <Navigation />
+                  <SyncProvider>
+                    <Navigation />
+                  </SyncProvider>
                 </ReadCacheProvider>
               </SessionProvider>
             </FeedbackProvider>

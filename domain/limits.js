@@ -10,6 +10,7 @@ export const LIMITS = {
   imageMegabytes: 5,
   imageMegapixels: 40,
   bodyMegabytes: 5,
+  syncRecords: 500,
   periodMonths: 120,
   routeStops: 200,
   requestsPerMinute: 1200,

@@ -37,6 +37,8 @@ export const agentVisit = z
     checkInAt: eventInstant,
     checkInLat: newOutlet.shape.lat,
     checkInLng: newOutlet.shape.lng,
+    // Where the phone had the outlet at check-in. It may have been moved since.
+    outletPlace: z.object({ lat: newOutlet.shape.lat, lng: newOutlet.shape.lng }).optional(),
     offsiteReason: optionalReason,
     skipReason: optionalReason,
     notes: z.string().max(NOTES_LENGTH).default(''),
@@ -59,5 +61,15 @@ export const agentOrder = z.object({
 });
 
 export const agentPhoto = z.object({ id, visitId: id, categoryId: id, takenAt: eventInstant });
+
+export const photoAddress = z.object({ id, size: z.enum(['full', 'thumbnail']).default('full') });
+
+export const agentPosition = z.object({
+  id,
+  visitId: id,
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  at: eventInstant,
+});
 
 export const rejection = z.object({ id, reason: line(REASON_LENGTH) });

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldWork } from '../context/SyncContext';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors, ruleAbove, size, space } from '../styles/theme';
 import { Header } from './Header';
+import { OfflineBanner } from './OfflineBanner';
 
 /**
  * The frame of every screen.
@@ -18,6 +20,7 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh();
+  const worksOffline = Boolean(useFieldWork());
   const column = [styles.column, { maxWidth: size[width] }];
   const homeBar = { paddingBottom: header.back ? insets.bottom : 0 };
 
@@ -30,6 +33,7 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Header {...header} />
+      {worksOffline && <OfflineBanner />}
       <View style={[styles.fill, !footer && homeBar]}>
         {scroll ? (
           <ScrollView

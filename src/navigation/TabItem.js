@@ -5,7 +5,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colors, radius, size, space } from '../styles/theme';
 
-export function TabItem({ tab: { name, icon }, current, inSidebar, onOpen }) {
+export function TabItem({ tab: { name, icon, Count }, current, inSidebar, onOpen }) {
   const { t } = useTranslation();
   const active = name === current;
   const color = active ? 'accent' : 'onQuiet';
@@ -23,6 +23,7 @@ export function TabItem({ tab: { name, icon }, current, inSidebar, onOpen }) {
       <Text variant={inSidebar ? 'body' : 'caption'} color={color} bold={active} lines={1} maxFontSizeMultiplier={1.3}>
         {t(`tabs.${name}`)}
       </Text>
+      {Count && <Count style={inSidebar ? styles.countInSidebar : styles.countInBar} />}
     </Touchable>
   );
 }
@@ -31,5 +32,7 @@ const styles = StyleSheet.create({
   item: { alignItems: 'center', borderRadius: radius.card, minHeight: size.touch },
   inSidebar: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
   inBar: { flex: 1, gap: 2, paddingVertical: 6 },
+  countInSidebar: { marginLeft: 'auto' },
+  countInBar: { left: '50%', marginLeft: 6, position: 'absolute', top: 2 },
   active: { backgroundColor: colors.accentTint },
 });

@@ -22,4 +22,10 @@ export const insertPhoto = (db, photo) =>
     photo,
   );
 
-export const deletePhoto = (db, key) => db.run('DELETE FROM photos WHERE org_id = :orgId AND id = :id', key);
+export function deletePhoto(db, key) {
+  db.run('DELETE FROM photos WHERE org_id = :orgId AND id = :id', key);
+  db.run('INSERT OR IGNORE INTO deleted_photos (org_id, agent_id, id) VALUES (:orgId, :personId, :id)', key);
+}
+
+export const wasDeleted = (db, key) =>
+  db.value('SELECT 1 FROM deleted_photos WHERE org_id = :orgId AND agent_id = :personId AND id = :id', key);

@@ -2,6 +2,7 @@ import { dayIn } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { eventTime } from '../../../domain/instants.js';
 import { PHOTOS_PER_CATEGORY } from '../../../domain/visits.js';
+import { Download } from '../../http/download.js';
 import { findOwnVisit } from '../visits/service.js';
 import { cleanImages } from './images.js';
 import * as queries from './queries.js';
@@ -15,7 +16,8 @@ function findOwnPhoto(ctx, id) {
   return photo && findOwnVisit(ctx, photo.visitId) && photo;
 }
 
-function visitWithRoom(ctx, { visitId, categoryId }) {
+function visitWithRoom(ctx, { id, visitId, categoryId }) {
+  if (queries.wasDeleted(ctx.db, { ...ctx.actor, id })) throw new Problem('photo_deleted');
   const visit = found(findOwnVisit(ctx, visitId));
   const place = { orgId: ctx.actor.orgId, visitId, categoryId };
   found(queries.hasCategory(ctx.db, place));
@@ -51,11 +53,17 @@ export async function addPhoto(ctx, { bytes, ...given }) {
   }
 }
 
+export function downloadOwnPhoto(ctx, { id, size }) {
+  const { takenAt, remoteKey, thumbnailKey } = found(findOwnPhoto(ctx, id));
+  const name = `Photo ${dayIn(ctx.actor.org.timeZone, takenAt)} ${id.slice(0, 8)}.jpg`;
+  return new Download({ name, path: ctx.media.pathOf(size === 'thumbnail' ? thumbnailKey : remoteKey) });
+}
+
 /** Deletes the acting agent's photo. One that is already gone is no error. */
 export async function deletePhoto(ctx, { id }) {
   const keys = await ctx.db.write(() => {
     const photo = findOwnPhoto(ctx, id);
-    queries.deletePhoto(ctx.db, { orgId: ctx.actor.orgId, id });
+    queries.deletePhoto(ctx.db, { ...ctx.actor, id });
     return photo ? [photo.remoteKey, photo.thumbnailKey] : [];
   });
   await Promise.all(keys.map(ctx.media.remove));

@@ -29,9 +29,8 @@ export const storeVisit = (db, visit) =>
     { ...visit, noGps: Number(visit.noGps) },
   );
 
-export const storeCheckInPosition = (db, visit) =>
+export const storePosition = (db, position) =>
   db.run(
-    `INSERT INTO agent_positions (org_id, agent_id, at, lat, lng)
-     VALUES (:orgId, :agentId, :checkInAt, :checkInLat, :checkInLng) ON CONFLICT DO NOTHING`,
-    visit,
+    'REPLACE INTO agent_positions (org_id, agent_id, at, lat, lng) VALUES (:orgId, :agentId, :at, :lat, :lng)',
+    position,
   );

@@ -1,8 +1,11 @@
-import { dayIn, later } from '../../../domain/calendar.js';
+import { dayIn, earlier, later, MINUTE_MS } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { eventTime, nextUpdatedAt } from '../../../domain/instants.js';
 import { canMoveVisit, hasBegun, judgeCheckIn, OFFSITE_LIMIT_M } from '../../../domain/visits.js';
 import * as queries from './queries.js';
+
+// A fix that was asked for at check-out arrives a little after it.
+const LATE_FIX_MS = 5 * MINUTE_MS;
 
 const NO_CHECK_IN = {
   checkInAt: null,
@@ -35,7 +38,7 @@ function checkIn({ actor, now }, { checkInLat, checkInLng, offsiteReason, ...vis
 function arrival(ctx, visit) {
   const { db, actor, now } = ctx;
   const outlet = found(queries.findOutletPlace(db, { orgId: actor.orgId, id: visit.outletId }));
-  if (hasBegun(visit)) return checkIn(ctx, visit, outlet);
+  if (hasBegun(visit)) return checkIn(ctx, visit, visit.outletPlace ?? outlet);
   return { ...NO_CHECK_IN, date: visit.date ?? dayIn(actor.org.timeZone, now) };
 }
 
@@ -65,6 +68,19 @@ export function saveVisit(ctx, given) {
   const row = { ...visit, orgId: actor.orgId };
   if (status === 'inProgress' && queries.hasOtherInProgress(db, row)) throw new Problem('visit_in_progress');
   queries.storeVisit(db, row);
-  if (!begun && visit.checkInLat !== null) queries.storeCheckInPosition(db, row);
+  if (!begun && visit.checkInLat !== null) {
+    queries.storePosition(db, { ...row, at: visit.checkInAt, lat: visit.checkInLat, lng: visit.checkInLng });
+  }
   return visit;
+}
+
+/** Records where the acting agent was during one of their visits. A position from outside the visit is not kept. */
+export function savePosition(ctx, { visitId, lat, lng, at: claimed }) {
+  const { db, actor, now } = ctx;
+  const visit = found(findOwnVisit(ctx, visitId));
+  const takenAt = eventTime(now, claimed);
+  const end = visit.checkOutAt ?? takenAt;
+  if (!hasBegun(visit) || Date.parse(takenAt) - Date.parse(end) > LATE_FIX_MS) return;
+  const at = later(visit.checkInAt, earlier(takenAt, end));
+  queries.storePosition(db, { orgId: actor.orgId, agentId: actor.personId, at, lat, lng });
 }

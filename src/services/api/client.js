@@ -1,5 +1,5 @@
 import { create, isCancel } from 'axios';
-import { isPrivateTransport } from '../../../domain/addresses';
+import { isPrivateTransport } from '../../../domain/addresses.js';
 
 const TIMEOUT_MS = 30_000;
 
@@ -43,12 +43,12 @@ export function createApi({ apiUrl, token, onUnauthorised }) {
 
   return {
     get: (url, params, signal) => send({ url, params, signal }),
-    post: (url, data = {}) => send({ method: 'post', url, data }),
+    post: (url, data = {}, { timeout } = {}) => send({ method: 'post', url, data, timeout }),
     put: (url, data = {}) => send({ method: 'put', url, data }),
     delete: (url, data = {}) => send({ method: 'delete', url, data }),
 
     /** Sends `file` (from the device) with text `fields`. `onProgress` gets 0 to 1. */
-    upload(url, { file, ...fields }, onProgress) {
+    upload(url, { file, ...fields }, onProgress, { timeout = 0 } = {}) {
       const data = new FormData();
       for (const [name, value] of Object.entries(fields)) {
         if (value !== undefined && value !== null) data.append(name, value);
@@ -56,7 +56,7 @@ export function createApi({ apiUrl, token, onUnauthorised }) {
       data.append('file', file.part);
       const headers = { 'Content-Type': 'multipart/form-data' };
       const onUploadProgress = ({ progress = 0 }) => onProgress?.(progress);
-      return send({ method: 'post', url, data, headers, timeout: 0, onUploadProgress });
+      return send({ method: 'post', url, data, headers, timeout, onUploadProgress });
     },
 
     async download(url, params) {

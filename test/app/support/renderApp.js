@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { render } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../../App';
+import { createDatabases } from '../../support/deviceDatabases';
 
 export const SERVER_URL = process.env.SAMPLE_SERVER_URL;
 
@@ -21,6 +22,7 @@ export async function createDevice(account, overrides) {
     apiUrl: `${SERVER_URL}/api`,
     tokenStore: { get: async () => token, set: async (next) => (token = next), clear: async () => (token = null) },
     readCache: memoryStore(),
+    databases: createDatabases(),
     signInBrowser: { redirectUri: 'shelfward://signed-in', open: jest.fn(), resume: () => null },
     crypto: { randomBytes, sha256: async (bytes) => createHash('sha256').update(bytes).digest() },
     pickSpreadsheet: jest.fn(),

@@ -1,0 +1,23 @@
+import { readFile } from 'node:fs/promises';
+import { LIMITS } from '../../../domain/limits.js';
+import { byId } from '../../../domain/schemas/common.js';
+import { agentPhoto, photoAddress } from '../../../domain/schemas/fieldWork.js';
+import { addPhoto, deletePhoto, downloadOwnPhoto } from './service.js';
+
+async function receivePhoto(ctx, { file, ...given }) {
+  const { thumbnailKey, ...photo } = await addPhoto(ctx, { ...given, bytes: await readFile(file.path) });
+  return photo;
+}
+
+export const endpoints = [
+  {
+    route: 'POST /photos',
+    permission: 'sell',
+    schema: agentPhoto,
+    uploadMegabytes: LIMITS.imageMegabytes,
+    transaction: false,
+    handle: receivePhoto,
+  },
+  { route: 'GET /photos/:id', permission: 'sell', schema: photoAddress, handle: downloadOwnPhoto },
+  { route: 'DELETE /photos/:id', permission: 'sell', schema: byId, transaction: false, handle: deletePhoto },
+];

@@ -1,0 +1,91 @@
+// Which records a phone should hold.
+
+const CATALOGUE_TABLES = { outlet: 'outlets', chain: 'chains', category: 'photo_categories', product: 'products' };
+const WORK_TABLES = { visit: 'visits', order: 'orders' };
+
+const listIds = (db, sql, { ids = [], ...params }) => db.rows(sql, { ...params, ids: JSON.stringify(ids) }).flat();
+
+export const catalogue = (db, agent) =>
+  Object.fromEntries(
+    Object.entries(CATALOGUE_TABLES).map(([kind, table]) => [
+      kind,
+      listIds(db, `SELECT id FROM ${table} WHERE org_id = :orgId`, agent),
+    ]),
+  );
+
+export const ownRoutes = (db, scope) =>
+  listIds(
+    db,
+    'SELECT id FROM route_plans WHERE org_id = :orgId AND date >= :routesFrom AND agent_id = :agentId',
+    scope,
+  );
+
+/** Recent orders, and those of any age that wait for somebody. */
+export const ownOrders = (db, scope) =>
+  listIds(
+    db,
+    `SELECT id FROM orders WHERE org_id = :orgId AND agent_id = :agentId
+       AND (sale_day >= :workFrom OR +state IN ('draft', 'submitted', 'rejected'))`,
+    scope,
+  );
+
+/** Recent visits, one that was left open, and those of the orders with these `ids`. */
+export const ownVisits = (db, scope) =>
+  listIds(
+    db,
+    `SELECT id FROM visits WHERE org_id = :orgId AND agent_id = :agentId AND date >= :workFrom
+     UNION SELECT id FROM visits INDEXED BY one_visit_in_progress
+           WHERE org_id = :orgId AND agent_id = :agentId AND status = 'inProgress'
+     UNION SELECT o.visit_id FROM json_each(:ids) given CROSS JOIN orders o ON o.org_id = :orgId AND o.id = given.value`,
+    scope,
+  );
+
+export const photosOfVisits = (db, scope) =>
+  listIds(
+    db,
+    'SELECT p.id FROM json_each(:ids) given CROSS JOIN photos p ON p.org_id = :orgId AND p.visit_id = given.value',
+    scope,
+  );
+
+/** The outlets that the agent has on a route or has lately visited. */
+export const ownOutlets = (db, scope) =>
+  listIds(
+    db,
+    `SELECT outlet_id FROM visits WHERE org_id = :orgId AND agent_id = :agentId AND date >= :workFrom
+     UNION SELECT s.outlet_id FROM route_plans r CROSS JOIN route_stops s ON s.org_id = r.org_id AND s.route_id = r.id
+           WHERE r.org_id = :orgId AND r.date >= :routesFrom AND r.agent_id = :agentId`,
+    scope,
+  );
+
+const LATEST = {
+  visit: "+status <> 'planned' ORDER BY date DESC, check_in_at DESC",
+  order: "+state NOT IN ('draft', 'rejected') ORDER BY submitted_at DESC",
+};
+
+/** Anyone's latest `count` visits or orders at each of the outlets with these `ids`. */
+export const latestAtOutlets = (db, kind, scope) =>
+  listIds(
+    db,
+    `SELECT r.id FROM json_each(:ids) given CROSS JOIN ${WORK_TABLES[kind]} r ON r.rowid IN (
+       SELECT rowid FROM ${WORK_TABLES[kind]}
+       WHERE org_id = :orgId AND outlet_id = given.value AND ${LATEST[kind]} LIMIT :count)`,
+    scope,
+  );
+
+const OWNERS = {
+  route: 'SELECT org_id, id, agent_id, NULL AS outlet_id FROM route_plans',
+  visit: 'SELECT org_id, id, agent_id, outlet_id FROM visits',
+  order: 'SELECT org_id, id, agent_id, outlet_id FROM orders',
+  photo: `SELECT p.org_id, p.id, v.agent_id, NULL AS outlet_id
+          FROM photos p CROSS JOIN visits v ON v.org_id = p.org_id AND v.id = p.visit_id`,
+};
+
+export const OWNED_KINDS = Object.keys(OWNERS);
+
+/** Colleagues' records among these `ids`, each with an `outletId` if it is part of an outlet's history. */
+export const ofColleagues = (db, kind, { ids, ...agent }) =>
+  db.all(
+    `SELECT r.id, r.outlet_id FROM json_each(:ids) given
+     CROSS JOIN (${OWNERS[kind]}) r ON r.org_id = :orgId AND r.id = given.value WHERE r.agent_id <> :agentId`,
+    { ...agent, ids: JSON.stringify(ids) },
+  );

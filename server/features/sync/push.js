@@ -1,0 +1,77 @@
+import { found, Problem } from '../../../domain/errors/index.js';
+import { routeId } from '../../../domain/route.js';
+import { parseInput } from '../../../domain/schemas/common.js';
+import { AGENT_RECORDS } from '../../../domain/schemas/sync.js';
+import { parentsOf, shiftEventTimes } from '../../../domain/sync.js';
+import { saveOutlet } from '../catalogue/service.js';
+import { deleteDraft, saveOrder } from '../orders/service.js';
+import { saveRoute } from '../routes/service.js';
+import { savePosition, saveVisit } from '../visits/service.js';
+import { loadCopies } from './copyQueries.js';
+import * as queries from './queries.js';
+
+function saveOwnRoute(ctx, { id, date, outletIds }) {
+  const agentId = ctx.actor.personId;
+  found(id === routeId(agentId, date));
+  return saveRoute(ctx, { agentId, date, outletIds });
+}
+
+const SAVE = { outlet: saveOutlet, route: saveOwnRoute, visit: saveVisit, order: saveOrder, position: savePosition };
+
+// The record has moved on for good, so trying again would never help.
+const OVERTAKEN = ['order_locked', 'order_not_draft', 'visit_locked'];
+
+function write(ctx, { agent, skewMs }, { kind, record: given, deleted, notBefore }) {
+  if (deleted && kind !== 'order') throw new Problem('forbidden');
+  if (deleted) return deleteDraft(ctx, given);
+
+  const record = parseInput(AGENT_RECORDS[kind], shiftEventTimes(given, skewMs, notBefore));
+  try {
+    return SAVE[kind](ctx, record);
+  } catch (error) {
+    const isMissing = (parent) => !queries.findVersion(ctx.db, parent.kind, { ...agent, id: parent.id });
+    const missing = error.code === 'not_found' && parentsOf({ kind, record }).find(isMissing);
+    throw missing ? new Problem('parent_missing', { parent: missing.kind }) : error;
+  }
+}
+
+// A stored copy that is older than the expected one is no conflict: the server was restored, and the phone knows more.
+function hasChangedSince(db, agent, { kind, record }, updatedAt) {
+  const stored = kind !== 'position' && queries.findVersion(db, kind, { ...agent, id: record.id });
+  return stored && stored.state !== 'draft' && stored.updatedAt > (updatedAt ?? '');
+}
+
+/** Writes a step unless the server's copy wins, and gives its series' receipt as it then stands. */
+function settle(ctx, sender, entry, receipt) {
+  const lost = { ...receipt, settledStep: entry.step };
+  if (hasChangedSince(ctx.db, sender.agent, entry, receipt.updatedAt)) return lost;
+  try {
+    const saved = ctx.db.atomically(() => write(ctx, sender, entry));
+    return { settledStep: entry.step, writtenStep: entry.step, updatedAt: saved?.updatedAt ?? null };
+  } catch (error) {
+    if (OVERTAKEN.includes(error.code)) return lost;
+    throw error;
+  }
+}
+
+/** Takes one outbox entry and gives its result. A refusal settles nothing, so the step may be sent again. */
+export function takeEntry(ctx, sender, entry) {
+  const { db, now } = ctx;
+  const { kind, record, series, step, baseUpdatedAt } = entry;
+  const key = { ...sender.agent, series: `${kind} ${series}` };
+  let receipt = queries.findReceipt(db, key) ?? { settledStep: 0, writtenStep: 0, updatedAt: baseUpdatedAt };
+
+  if (step > receipt.settledStep) {
+    try {
+      receipt = settle(ctx, sender, entry, receipt);
+    } catch (error) {
+      if (error instanceof Problem) return { id: record.id, syncState: 'error', error };
+      throw error;
+    }
+    queries.storeReceipt(db, { ...key, ...receipt, settledAt: now.toISOString() });
+  }
+  if (step <= receipt.writtenStep) return { id: record.id, syncState: 'synced' };
+
+  const [serverCopy = null] = loadCopies(db, sender.agent, kind, [record.id]);
+  return { id: record.id, syncState: 'error', error: new Problem('edit_conflict'), serverCopy };
+}

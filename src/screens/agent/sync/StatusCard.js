@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { IconDisc } from '../../../components/IconDisc';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSyncStatus } from '../../../hooks/useRecords';
+import { ruleAbove, space } from '../../../styles/theme';
+import { formatInstant, formatNumber } from '../../../utils/format';
+
+const LOOKS = {
+  synced: { name: 'cloud-done-outline', tone: 'success' },
+  sending: { name: 'cloud-upload-outline', tone: 'accent' },
+  offline: { name: 'cloud-offline-outline', tone: 'neutral' },
+  failed: { name: 'warning-outline', tone: 'warning' },
+  lost: { name: 'git-compare-outline', tone: 'warning' },
+  refused: { name: 'alert-circle-outline', tone: 'danger' },
+};
+
+function standingOf({ online, failure, errors, pending }, hasLosses) {
+  if (!online) return 'offline';
+  if (errors > 0) return 'refused';
+  if (failure) return 'failed';
+  if (pending > 0) return 'sending';
+  return hasLosses ? 'lost' : 'synced';
+}
+
+export function StatusCard({ hasLosses }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const status = useSyncStatus();
+  const standing = standingOf(status, hasLosses);
+  const figures = {
+    pending: formatNumber(status.pending),
+    lastSync: status.lastSyncAt ? formatInstant(status.lastSyncAt) : t('sync.never'),
+  };
+
+  return (
+    <Card>
+      <Row gap="lg" role="status">
+        <IconDisc {...LOOKS[standing]} size={56} />
+        <Column grow>
+          <Text variant="section" heading={2}>
+            {t(`sync.standing.${standing}.title`)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {t(`sync.standing.${standing}.message`)}
+          </Text>
+        </Column>
+      </Row>
+      {standing === 'failed' && <ErrorNotice error={status.failure} />}
+      <Row wrap gap="lg" justify="space-between" style={styles.foot}>
+        <Row wrap gap="xl" style={styles.figures}>
+          {Object.entries(figures).map(([name, value]) => (
+            <Column key={name} role="group" aria-label={t(`sync.${name}`)}>
+              <Text variant="caption" color="secondary">
+                {t(`sync.${name}`)}
+              </Text>
+              <Text variant="row">{value}</Text>
+            </Column>
+          ))}
+        </Row>
+        <Button
+          icon="sync"
+          label={t('sync.now')}
+          busy={status.syncing}
+          onPress={status.syncNow}
+          style={isPhone && styles.wide}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { ...ruleAbove, marginTop: space.xs, paddingTop: space.lg },
+  figures: { flexShrink: 1, rowGap: space.sm },
+  wide: { width: '100%' },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useFieldOrg, useRecordWrites } from '../../../hooks/useRecords';
+import { formatMoney, formatWeekday } from '../../../utils/format';
+
+const ICONS = {
+  outlet: 'storefront-outline',
+  route: 'map-outline',
+  visit: 'location-outline',
+  order: 'receipt-outline',
+  photo: 'camera-outline',
+};
+
+/** How a queued or lost record is named on a card, `{icon, title, detail}`, and the `screen` that shows it. */
+export function useRecordWords({ kind, record, deleted }) {
+  const { t } = useTranslation();
+  const { currency } = useFieldOrg();
+  const { get } = useRecordWrites();
+  const visit = kind === 'visit' ? record : get('visit', record.visitId);
+  const outlet = kind === 'outlet' ? record : get('outlet', record.outletId ?? visit?.outletId);
+
+  const facts = {
+    outlet: () => [record.address],
+    route: () => [t('sync.stops', { count: record.outletIds.length })],
+    visit: () => [t(`sync.statuses.${record.status}`)],
+    order: () => [!deleted && t(`orders.states.${record.state}`), formatMoney(record.total, currency)],
+    photo: () => [get('category', record.categoryId)?.name],
+  }[kind]();
+
+  const visitScreen = visit && ['Visit', { outletId: visit.outletId, visitId: visit.id }];
+  const screens = {
+    outlet: ['Outlet', { id: record.id }],
+    route: ['Today'],
+    visit: visitScreen,
+    order: ['Order', { id: record.id }],
+    photo: visitScreen,
+  };
+
+  return {
+    icon: ICONS[kind],
+    title: kind === 'route' ? formatWeekday(record.date) : (outlet?.name ?? t('sync.unknown')),
+    detail: [t(`sync.${deleted ? 'deletion' : 'kinds'}.${kind}`), ...facts].filter(Boolean).join(' · '),
+    screen: get(kind, record.id) && screens[kind],
+  };
+}

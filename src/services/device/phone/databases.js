@@ -1,0 +1,3 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+export const databases = { open: openDatabaseAsync, remove: deleteDatabaseAsync };

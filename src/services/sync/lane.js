@@ -1,0 +1,38 @@
+const FIRST_TIMEOUT_MS = 30_000;
+const LONGEST_TIMEOUT_MS = 240_000;
+const PASSING_STATUSES = [401, 408, 429];
+
+/** Whether the server said no. Anything else (no answer, a fault, a lapsed sign-in) leaves a record pending. */
+export const isRefusal = ({ status, code }) =>
+  status >= 400 && status < 500 && !PASSING_STATUSES.includes(status) && code !== 'unreachable';
+
+/**
+ * Runs `pass({timeout})` one at a time. Asking during a pass brings one more after it. A pass that follows a failed one
+ * gets longer, so that a slow line gets there in the end. `run()` gives the error that stopped it, or null.
+ */
+export function createLane(pass) {
+  let running = null;
+  let wanted = false;
+  let timeout = FIRST_TIMEOUT_MS;
+
+  async function drain() {
+    try {
+      while (wanted) {
+        wanted = false;
+        await pass({ timeout });
+      }
+      timeout = FIRST_TIMEOUT_MS;
+      return null;
+    } catch (error) {
+      timeout = Math.min(timeout * 2, LONGEST_TIMEOUT_MS);
+      return error;
+    } finally {
+      running = null;
+    }
+  }
+
+  return function run() {
+    wanted = true;
+    return (running ??= drain());
+  };
+}
