@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 import express from 'express';
 import { found } from '../../domain/errors/index.js';
 import { groupBy } from '../../domain/lists.js';
+import { drawShelfPhoto } from '../sample/shelfPhoto.js';
 import { signInWithoutCode } from './signInStandIn.js';
 
 const STYLE = `
@@ -53,6 +54,9 @@ export function devPage(services) {
     .get('/', (request, response) => response.send(page(services)))
     .get('/mail', (request, response) => response.json(services.mail.messages))
     .get('/mail/:index', (request, response) => response.send(found(services.mail.messages[request.params.index]).html))
+    .get('/shelf/:seed', async ({ params }, response) =>
+      response.type('jpeg').send(await drawShelfPhoto({ seed: Number(params.seed) || 1 })),
+    )
     .post('/sign-in/:key', async (request, response) => {
       const account = found(listAccounts(services.db).find(({ key }) => key === request.params.key));
       response.json(await signInWithoutCode(services, account));

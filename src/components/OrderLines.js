@@ -4,7 +4,7 @@ import { linesTotal } from '../../domain/money';
 import { ruleBelow, space } from '../styles/theme';
 import { formatMoney } from '../utils/format';
 import { Column } from './Column';
-import { Icon } from './Icon';
+import { LineWarning } from './LineWarning';
 import { NameWithDetail } from './NameWithDetail';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -28,14 +28,7 @@ export function OrderLines({ lines, currency }) {
                 </Text>
               </Column>
             </Row>
-            {Boolean(note) && (
-              <Row gap="xs" align="flex-start">
-                <Icon name="warning-outline" size={16} color="warning" />
-                <Text variant="caption" color="warning">
-                  {note}
-                </Text>
-              </Row>
-            )}
+            <LineWarning text={note} />
           </Column>
         ))}
       </View>

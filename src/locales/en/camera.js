@@ -1,1 +1,31 @@
-export const camera = {};
+export const camera = {
+  report: 'Photo report',
+  count: '{{taken, number}} of {{limit, number}}',
+  chip: '{{name}} ({{count, number}})',
+  open: 'Take photos',
+  first: 'Add first photo',
+  shutter: 'Take photo',
+  last: 'The last photo',
+  torchOn: 'Turn the light on',
+  torchOff: 'Turn the light off',
+  none: 'No photos',
+  noneYet: 'Nothing has been filed under {{name}} on this visit.',
+  noneTaken: 'No photos were taken on this visit.',
+  visitOver: 'Photos are taken between check-in and check-out.',
+  noCategories: 'There are no photo categories yet. Ask your admin to add some.',
+  notTaken: 'The photo was not saved. Try again, and check that this device has free space.',
+  delete: 'Delete photo',
+  discard: {
+    title: 'Delete this photo?',
+    message: 'It will be taken out of the report for good.',
+    confirmLabel: 'Delete',
+  },
+  problems: {
+    missing: 'This device has no camera',
+    failed: 'The camera did not start. Another app may be using it.',
+  },
+  without: {
+    photo: 'Photos cannot be taken without the camera.',
+    scan: 'Barcodes cannot be scanned without the camera, but you can type one below.',
+  },
+};

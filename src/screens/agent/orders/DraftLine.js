@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components/Column';
+import { LineWarning } from '../../../components/LineWarning';
+import { NameWithDetail } from '../../../components/NameWithDetail';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { ruleBelow, space } from '../../../styles/theme';
+import { formatMoney } from '../../../utils/format';
+import { Stepper } from './Stepper';
+import { lineWarning } from './wording';
+
+export const DraftLine = memo(function DraftLine({ product, qty, price, till }) {
+  const { t } = useTranslation();
+  return (
+    <Column role="group" aria-label={`${product.name}, ${product.sku}`} gap="xs" style={styles.line}>
+      <Row justify="space-between" align="flex-start">
+        <NameWithDetail name={product.name} detail={product.sku} />
+        <IconButton
+          icon="close"
+          label={t('actions.remove')}
+          onPress={() => till.setQty(product, 0)}
+          style={styles.remove}
+        />
+      </Row>
+      <Row>
+        <Column grow>
+          <Text variant="row">{formatMoney(qty * price, till.currency)}</Text>
+          <Text variant="caption" color="secondary">
+            {t('orders.timesPrice', { qty, price: formatMoney(price, till.currency) })}
+          </Text>
+        </Column>
+        <Stepper product={product} qty={qty} till={till} />
+      </Row>
+      <LineWarning text={lineWarning(t, product, qty)} />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { ...ruleBelow, paddingBottom: space.md },
+  remove: { marginTop: -space.sm },
+});

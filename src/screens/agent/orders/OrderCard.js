@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/Column';
+import { OrderStateBadge } from '../../../components/OrderStateBadge';
+import { Row } from '../../../components/Row';
+import { RowCard } from '../../../components/RowCard';
+import { SyncBadge } from '../../../components/SyncBadge';
+import { Text } from '../../../components/Text';
+import { formatInstant, formatMoney } from '../../../utils/format';
+import { OrderActions } from './OrderActions';
+import { RejectionNotice } from './RejectionNotice';
+
+export const OrderCard = memo(function OrderCard({ order, currency }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const footer = (
+    <>
+      <Column grow>
+        <Text variant="caption" color="secondary">
+          {t('orders.products', { count: order.lines.length })}
+        </Text>
+        <Text variant="row">{formatMoney(order.total, currency)}</Text>
+      </Column>
+      <OrderActions order={order} small />
+    </>
+  );
+  return (
+    <RowCard
+      title={order.outletName}
+      detail={formatInstant(order.at)}
+      footer={footer}
+      onPress={() => navigation.navigate('Order', { id: order.id })}
+    >
+      <Row>
+        <OrderStateBadge state={order.state} />
+        <SyncBadge state={order.syncState} />
+      </Row>
+      <RejectionNotice reason={order.rejectReason} />
+    </RowCard>
+  );
+});

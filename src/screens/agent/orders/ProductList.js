@@ -1,0 +1,106 @@
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { Column } from '../../../components/Column';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSearch } from '../../../hooks/useSearch';
+import { space } from '../../../styles/theme';
+import { ROOM_FOR_BAR } from './OrderBar';
+import { ProductCard } from './ProductCard';
+import { RejectionNotice } from './RejectionNotice';
+
+const textOf = ({ name, sku, barcode }) => `${name}|${sku}|${barcode}`;
+
+export function ProductList({ range: { products, usual }, draft: { order, quantities }, till, onScan }) {
+  const { t } = useTranslation();
+  const { isPhone, isDesktop } = useLayout();
+  const list = useRef(null);
+  // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
+  const [{ filter, ordered }, setChoice] = useState({ filter: 'all' });
+  const { query, setQuery, matches } = useSearch(products, textOf);
+
+  const shown = useMemo(() => {
+    const tests = {
+      usual: ({ id }) => usual.has(id),
+      ordered: ({ id }) => ordered.has(id),
+      stocked: ({ stock }) => stock > 0,
+    };
+    return filter === 'all' ? matches : matches.filter(tests[filter]);
+  }, [matches, filter, usual, ordered]);
+  const stockIsKnown = useMemo(() => products.some(({ stock }) => stock !== null), [products]);
+  const filters = ['all', usual.size > 0 && 'usual', 'ordered', stockIsKnown && 'stocked'].filter(Boolean);
+
+  function show(nextFilter, nextQuery) {
+    if (nextFilter !== filter) setChoice({ filter: nextFilter, ordered: quantities });
+    setQuery(nextQuery);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  if (products.length === 0) {
+    return <EmptyState icon="cube-outline" {...t('orders.builder.noProducts', { returnObjects: true })} />;
+  }
+  return (
+    <Column grow gap="md">
+      <Row>
+        <SearchField
+          label={t('orders.builder.search')}
+          value={query}
+          onChange={(typed) => show(query ? filter : 'all', typed)}
+          selectTextOnFocus
+          style={styles.search}
+        />
+        {onScan && (
+          <Button small variant="secondary" icon="barcode-outline" label={t('orders.scan.title')} onPress={onScan} />
+        )}
+      </Row>
+      <ChipRow>
+        {filters.map((one) => (
+          <Chip
+            key={one}
+            label={t(`orders.builder.filters.${one}`)}
+            chosen={one === filter}
+            onPress={() => show(one, query)}
+          />
+        ))}
+      </ChipRow>
+      <CardList
+        ref={list}
+        rows={shown}
+        renderCard={(product) => (
+          <ProductCard
+            {...{ product, till }}
+            qty={quantities.get(product.id)}
+            lastQty={usual.get(product.id)}
+            wide={isDesktop}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            <RejectionNotice reason={order?.rejectReason} />
+          </View>
+        }
+        ListFooterComponent={isPhone ? <View style={styles.underBar} /> : null}
+        empty={
+          filter === 'ordered' && !query ? (
+            <EmptyState icon="cart-outline" {...t('orders.builder.empty', { returnObjects: true })} />
+          ) : undefined
+        }
+        initialNumToRender={7}
+        windowSize={2}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  head: { paddingBottom: space.sm },
+  underBar: { height: ROOM_FOR_BAR },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { stepOf } from '../../../../domain/orderDraft';
+import { typedQuantity } from '../../../../domain/schemas/orderDraft';
+import { Dialog } from '../../../components/Dialog';
+import { FormField } from '../../../components/FormField';
+import { NumberField } from '../../../components/NumberField';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { UnitSegments } from './UnitSegments';
+
+export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
+  const { t } = useTranslation();
+  const [unit, setUnit] = useState(firstUnit);
+  const step = stepOf(product, unit);
+  const form = useSchemaForm(typedQuantity(step), { count: count || null });
+  const typed = useWatch({ control: form.control, name: 'count' });
+
+  const submit = form.handleSubmit((values) => {
+    onClose();
+    till.setQty(product, values.count * step);
+  });
+  const inUnits = step > 1 && typed > 0 && t('orders.quantity.inUnits', { cases: typed, step, count: typed * step });
+
+  return (
+    <Dialog
+      icon="cube-outline"
+      title={product.name}
+      message={product.sku}
+      action={{ label: t('orders.quantity.set'), onPress: submit }}
+      holdOpen={form.formState.isDirty}
+      onClose={onClose}
+    >
+      {product.unitsPerCase > 1 && <UnitSegments value={unit} onChange={setUnit} />}
+      <FormField
+        form={form}
+        name="count"
+        as={NumberField}
+        label={t(`orders.quantity.${unit}`)}
+        hint={inUnits || t('orders.quantity.zero')}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => submit()}
+      />
+    </Dialog>
+  );
+}

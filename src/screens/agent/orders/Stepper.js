@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { stepOf } from '../../../../domain/orderDraft';
+import { MAX_LINE_QTY } from '../../../../domain/orders';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { colors, radius, size } from '../../../styles/theme';
+import { formatNumber } from '../../../utils/format';
+import { QuantityDialog } from './QuantityDialog';
+
+/** Less and more of a product, a unit or a case at a time, with the quantity between them to be pressed and typed. */
+export function Stepper({ product, qty, till }) {
+  const { t } = useTranslation();
+  const [typing, setTyping] = useState(false);
+  const step = stepOf(product, till.unit);
+  const unit = step > 1 && qty % step === 0 ? 'cases' : 'units';
+  const count = qty / stepOf(product, unit);
+  const unitName = t(`orders.unitNames.${unit}`, { count });
+
+  return (
+    <View style={styles.stepper}>
+      {qty > 0 && (
+        <Touchable
+          label={t('orders.stepper.less')}
+          onPress={() => till.step(product, -step)}
+          activeColor={colors.hairline}
+          style={styles.round}
+        >
+          <Icon name="remove" color="text" />
+        </Touchable>
+      )}
+      <Touchable
+        label={t('orders.stepper.type', { qty: count, unitName })}
+        onPress={() => setTyping(true)}
+        style={styles.count}
+      >
+        <Text variant="row" color={qty > 0 ? 'text' : 'onQuiet'}>
+          {formatNumber(count)}
+        </Text>
+        <Text variant="caption" color="onQuiet" style={styles.unit}>
+          {unitName}
+        </Text>
+      </Touchable>
+      <Touchable
+        label={t('orders.stepper.more')}
+        disabled={qty + step > MAX_LINE_QTY}
+        onPress={() => till.step(product, step)}
+        activeColor={colors.accentSoft}
+        style={[styles.round, styles.more]}
+      >
+        <Icon name="add" size={22} color="accent" />
+      </Touchable>
+      {typing && <QuantityDialog {...{ product, count, till }} firstUnit={unit} onClose={() => setTyping(false)} />}
+    </View>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center', minHeight: size.touch };
+
+const styles = StyleSheet.create({
+  stepper: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  round: { ...centred, backgroundColor: colors.quiet, borderRadius: radius.pill, width: size.touch },
+  more: { backgroundColor: colors.accentTint },
+  count: { ...centred, borderColor: colors.hairline, borderRadius: radius.input, borderWidth: 1, minWidth: 56 },
+  unit: { marginTop: -3 },
+});

@@ -1,0 +1,26 @@
+import { NameWithDetail } from '../../../components/NameWithDetail';
+import { OrderStateBadge } from '../../../components/OrderStateBadge';
+import { SyncBadge } from '../../../components/SyncBadge';
+import { formatInstant, formatMoney, formatNumber } from '../../../utils/format';
+
+export function orderColumns(t, currency) {
+  const column = (key, render, layout) => ({
+    key,
+    title: t(`orders.columns.${key}`),
+    render,
+    sortBy: (order) => order[key],
+    ...layout,
+  });
+  return [
+    column(
+      'outletName',
+      (order) => <NameWithDetail name={order.outletName} detail={order.rejectReason ?? order.address} />,
+      { flex: 3 },
+    ),
+    column('at', (order) => formatInstant(order.at), { flex: 1.6 }),
+    column('state', (order) => <OrderStateBadge state={order.state} />, { width: 96 }),
+    column('syncState', (order) => <SyncBadge state={order.syncState} />, { width: 104 }),
+    column('lines', (order) => formatNumber(order.lines.length), { width: 72, numeric: true, sortBy: undefined }),
+    column('total', (order) => formatMoney(order.total, currency), { flex: 1.2, numeric: true }),
+  ];
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { linesToRepeat } from '../../../../domain/orderDraft';
+import { useFeedback } from '../../../context/FeedbackContext';
+import { useRecordMap } from '../../../hooks/useRecords';
+
+/** A button's props that add what the draft lacks of the outlet's last order, or null where that is nothing. */
+export function useRepeat(lastOrder, { lines, edit }) {
+  const { t } = useTranslation();
+  const { toast } = useFeedback();
+  const { added, leftOut } = linesToRepeat(lastOrder?.lines ?? [], lines, useRecordMap('product'));
+
+  function onPress() {
+    edit.setLines(added);
+    const said = [
+      t('orders.builder.repeated', { count: added.length }),
+      leftOut > 0 && t('orders.builder.leftOut', { count: leftOut }),
+    ];
+    const undo = () => edit.setLines(added.map((line) => ({ ...line, qty: 0 })));
+    toast(said.filter(Boolean).join(' '), { action: { label: t('actions.undo'), onPress: undo } });
+  }
+
+  return added.length > 0 ? { label: t('orders.builder.repeat'), icon: 'repeat', onPress } : null;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { usePhotoReport } from '../../../hooks/useVisitPhotos';
+import { SummaryRow } from '../orders/SummaryRow';
+import { CameraSheet } from './CameraSheet';
+import { countText } from './countText';
+
+/** A visit's photo categories with their counts, and the way into the camera. */
+export function VisitPhotos({ visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = usePhotoReport(visit.id);
+  const [shootingId, setShootingId] = useState(null);
+  const open = visit.status === 'inProgress';
+  const shown = open ? categories : categories.filter(({ photos }) => photos.length > 0);
+
+  function choose({ id, photos }) {
+    if (photos.length === 0) setShootingId(id);
+    else navigation.navigate('PhotoReport', { visitId: visit.id, categoryId: id });
+  }
+
+  return (
+    <Card title={t('camera.report')} note={shown.length === 0 && t(open ? 'camera.noCategories' : 'camera.noneTaken')}>
+      {shown.map((category) => (
+        <SummaryRow key={category.id} name={category.name} onPress={() => choose(category)}>
+          <Badge label={countText(t, category)} tone={category.photos.length > 0 ? 'accent' : 'neutral'} />
+        </SummaryRow>
+      ))}
+      {open && shown.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="camera-outline"
+          label={t('camera.open')}
+          onPress={() => setShootingId(shown[0].id)}
+        />
+      )}
+      {shootingId && (
+        <CameraSheet
+          visitId={visit.id}
+          categories={categories}
+          chosenId={shootingId}
+          onChoose={setShootingId}
+          onClose={() => setShootingId(null)}
+        />
+      )}
+    </Card>
+  );
+}
