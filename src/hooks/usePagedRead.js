@@ -7,9 +7,9 @@ const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => 
 
 /**
  * A read whose replies are pages of `items`, each with the `next` to send as `after`. The data of `query` is the first
- * reply with all the items so far, and `loadMore()` adds a page if there is one.
+ * reply with all the items so far, and `loadMore()` adds a page if there is one. `options` are react-query's.
  */
-export function usePagedRead(path, params) {
+export function usePagedRead(path, params, options) {
   const { api } = useSession();
   const query = useInfiniteQuery({
     queryKey: useReadKey(path, params),
@@ -19,6 +19,7 @@ export function usePagedRead(path, params) {
     select: joinPages,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
+    ...options,
   });
   return { query, loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage() };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useViewParams } from '../../../hooks/useViewParams';
-import { NameFilter } from './NameFilter';
+import { NameFilter } from '../../../components/NameFilter';
 
 export function DistributorFilter({ distributors }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { NO_CHAIN } from '../../../../domain/schemas/analytics';
 import { PeriodSelect } from '../../../components/PeriodSelect';
 import { Row } from '../../../components/Row';
 import { DistributorFilter } from './DistributorFilter';
-import { NameFilter } from './NameFilter';
+import { NameFilter } from '../../../components/NameFilter';
 
 export function GalleryFilters({ gallery, filters, onChange }) {
   const { t } = useTranslation();

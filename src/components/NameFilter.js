@@ -1,4 +1,4 @@
-import { Select } from '../../../components/Select';
+import { Select } from './Select';
 
 /** A filter pill for one of a list of `{id, name}`, or for `all` of them. */
 export function NameFilter({ all, choices, ...select }) {
