@@ -20,7 +20,7 @@ export function joinState({ sentAt, declinedAt, inviterActive }, now) {
 }
 
 // "Ana Silva <ana@sol.example>" from a mail program, or a name and an address from a sheet's neighbouring cells.
-const NAME_BEFORE_BRACKET = /(^|[,;])[^<>@]*</g;
+const NAME_BEFORE_BRACKET = /(^|[,;])(\s*"[^"]*"\s*|[^<>@,;]*)</g;
 const cellsWithAddresses = (line) =>
   line.includes('@') ? line.split('\t').filter((cell) => cell.includes('@')) : [line];
 

@@ -1,10 +1,6 @@
 import { giveName, giveOutlet, giveProduct } from '../support/partners.js';
 import { expect, expectAccessible, openAs, PHONE, signInByMail, test } from './support/fixtures.js';
-
-const press = (scope, name) => scope.getByRole('button', { name }).click();
-const tick = (page, name) => page.getByRole('checkbox', { name }).click();
-const confirm = (page, name) => press(page.getByRole('dialog').last(), name);
-const addressIn = (message) => /http\S+/.exec(message.text)[0];
+import { addressIn, confirm, press, tick } from './support/steps.js';
 
 async function addSupplier(server) {
   const supplier = await server.addSupplier({ name: 'Fizz' });
