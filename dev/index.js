@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
-import { App } from '../App';
+import { DevApp } from './app/DevApp';
 import { phoneDevice } from '../src/services/device/phone';
 
-registerRootComponent(() => <App device={phoneDevice} />);
+registerRootComponent(() => <DevApp device={phoneDevice} />);
