@@ -1,7 +1,16 @@
 import { addDays } from '../../domain/calendar.js';
+import { newProduct } from '../../domain/schemas/catalogue.js';
+import { addProduct } from '../../server/features/catalogue/service.js';
 import { recordPurchase, recordStock } from './fieldWork.js';
 
 const SHARE_RUNNING_LOW = 0.2;
+
+const UNLINKED_SUPPLIER = 'Holloway Paper Goods';
+const UNLINKED_RANGE = [
+  { sku: 'HPG-12', name: 'Paper Cups 250 ml, sleeve of 50', cost: 210, price: 295, unitsPerCase: 20, qty: 34 },
+  { sku: 'HPG-31', name: 'Paper Straws, box of 250', cost: 165, price: 240, unitsPerCase: 12, qty: 0 },
+  { sku: 'HPG-47', name: 'Napkins, pack of 100', cost: 95, price: 140, unitsPerCase: 24, qty: 150 },
+];
 
 /** Levels in whole cases that suit how much of the product so many outlets buy. */
 export function inventLevels(random, { reach, unitsPerCase }, outletCount) {
@@ -11,8 +20,19 @@ export function inventLevels(random, { reach, unitsPerCase }, outletCount) {
   return { qty, minStock: weeks(2), targetStock: weeks(6) };
 }
 
+/** The distributor's own products, from a supplier that is not on Shelfward, with a draft order. */
+function addUnlinkedRange({ admin, supervisor }, at) {
+  const lines = UNLINKED_RANGE.map(({ qty, ...product }) => {
+    const { id: productId } = addProduct(admin, newProduct.parse({ ...product, supplierName: UNLINKED_SUPPLIER }));
+    recordStock(supervisor, { productId, qty, minStock: 60, targetStock: 200, at });
+    return { productId, qty: 5 * product.unitsPerCase };
+  });
+  recordPurchase(supervisor, { lines: lines.slice(1), at, state: 'draft' });
+}
+
 /** Today's stock, with purchase orders that are on their way, partly in and cancelled. */
-export function addWarehouse({ random, today, instant }, { supervisor, ranges, outlets }) {
+export function addWarehouse({ random, today, instant }, { admin, supervisor, ranges, outlets }) {
+  addUnlinkedRange({ admin, supervisor }, instant(today, 6));
   const daysAgo = (count) => instant(addDays(today, -count), 11);
   for (const range of ranges) {
     for (const product of range) {

@@ -95,6 +95,8 @@ export const CELL_TYPES = {
   coordinate: { read: readCoordinate, isFigure: true },
   date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: (date) => date },
   quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },
+  // Like a quantity, but a table has several, so none is ever told by its values alone.
+  level: { ...number, read: (level) => level },
   pack: { ...number, read: readPack, isTypical: (pack) => pack < 150 },
   price: { ...number, readings: amountReadings, read: readPrice },
   amount: { ...number, readings: amountReadings, read: (amount) => (amount < 0 ? fault('cell_negative') : amount) },

@@ -14,7 +14,14 @@ export const REPORT_TABLES = {
       ...pickFields('date', ...PRODUCT, 'unitsPerCase'),
       qty: {
         ...FIELDS.qty,
-        headings: ['stock qty? unit? total?', 'stock case qty?', 'qty unit? total?', 'unit total?', 'case qty?'],
+        headings: [
+          'counted stock? qty? unit? case?',
+          'stock qty? unit? total? level?',
+          'stock case qty?',
+          'qty unit? total?',
+          'unit total?',
+          'case qty?',
+        ],
         vague: ['volume'],
       },
       measure: FIELDS.measure,

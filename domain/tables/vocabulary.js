@@ -57,11 +57,16 @@ export const WORDS = {
     dostawca поставщик постачальник`,
   distributor: 'distributor distribuidor distributeur distributore dystrybutor дистрибьютор',
   cost: 'cost kosten ek einkaufs costo coste custo coût achat inkoop koszt zakupu себестоимость',
+  counted: 'counted physical gezählt contado compté contato geteld',
+  min: 'min minimum mindest melde mínimo mini minimalny мин минимум минимальный мінімум',
+  target: `target max maximum soll ziel höchst maximal objetivo máximo cible maxi massimo maksimum maksymalny docelowy макс
+    максимум максимальный целевой`,
+  level: 'level nivel niveau',
   shelfward: 'shelfward',
   // Headings that look like a field's but are not, such as "Route Number" and "Volume Sold (Liters)".
   other: `brand category class type city town county country region zip postal
     postcode phone email mail rep agent salesman manager route warehouse batch lot line cost value revenue turnover tax
-    vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns min max
+    vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns recorded
     reserved ort plz umsatz wert betrag rabatt ciudad importe valor
     ville montant importo miasto wartość город стоимость`,
   filler: `of the in on at as is a net list netto neto ht de del du d la le di da do des der w na в на торговая торговой
@@ -78,6 +83,8 @@ export const PHRASES = {
   sku: /\b(stock code|part (no|number))\b/,
   qty: /кол во|\b(no|number) of\b/,
   cost: /\b(purchase|buying|buy) price\b/,
+  min: /\bre ?order (point|level)\b/,
+  target: /\b(par level|order up to)\b/,
   onhand: /\bon hand\b/,
   sellout: /\bsell (out|in)\b/,
 };

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { recordPurchase, recordStock } from '../../dev/sample/fieldWork.js';
+import { ensureCompanyDetails, recordOrder, recordPurchase, recordStock } from '../../dev/sample/fieldWork.js';
 import { Problem } from '../../domain/errors/index.js';
-import { suggestedQty } from '../../domain/procurement.js';
+import { inWholeCases, suggestedQty } from '../../domain/procurement.js';
 import { purchaseDraft } from '../../domain/schemas/stock.js';
+import { deliverOrder } from '../../server/features/orders/service.js';
+import { listPositions } from '../../server/features/purchasing/position.js';
 import * as purchasing from '../../server/features/purchasing/service.js';
 import { countStock, listStock } from '../../server/features/stock/service.js';
 import { act, addDrinksSupplier, addLinkedTeam, addProductAs, linesOf } from '../support/fieldTrade.js';
@@ -19,6 +21,7 @@ async function setUp(t) {
   const { supervisor } = team;
   const run = (service, input, schema) => act(supervisor, service, input, schema);
   const runShort = (productId) => run(recordStock, { productId, qty: 5, minStock: 10, targetStock: 50 });
+  await run(ensureCompanyDetails);
   await runShort(team.products.COLA);
   return {
     server,
@@ -39,6 +42,10 @@ test('a suggestion needs stock below the minimum and a target above it', () => {
   for (const change of [{ qty: 10 }, { targetStock: 10, onOrder: 0 }, { onOrder: 46 }]) {
     assert.equal(suggestedQty({ ...stock, ...change }), 0);
   }
+});
+
+test('rounding goes up to whole cases, where the pack is known', () => {
+  assert.deepEqual([inWholeCases(30, 12), inWholeCases(24, 12), inWholeCases(30, null)], [36, 24, 30]);
 });
 
 test('sending puts goods on order and cancelling releases them, once each', async (t) => {
@@ -102,26 +109,36 @@ test('a purchase order goes to one supplier, at that supplier’s price or a pri
 });
 
 test('in any order of steps, stock is the sum of its movements and repeating a step changes nothing', async (t) => {
-  const { server, team, run, send, suggested, inStock } = await setUp(t);
+  const { server, team, run, send } = await setUp(t);
   const productId = team.products.COLA;
-  const steps = fc.array(
-    fc.tuple(
-      fc.constantFrom(countStock, receivePurchase, receivePurchase, cancelPurchase, sendPurchase),
-      fc.integer({ min: 1, max: 12 }),
-    ),
-  );
+  const position = () => listPositions(team.supervisor.ctx).products.find((row) => row.productId === productId);
+  const sell = (lines) => run((ctx) => recordOrder(team.agent.ctx, ctx, { outletId: team.outletId, lines }));
+  const kinds = [countStock, deliverOrder, receivePurchase, receivePurchase, cancelPurchase, sendPurchase];
+  const steps = fc.array(fc.tuple(fc.constantFrom(...kinds), fc.integer({ min: 1, max: 12 })));
+
+  function expectedAfter({ qty, onOrder }, step, units) {
+    if (step === countStock) return { qty: units, onOrder };
+    if (step === deliverOrder) return { qty: qty - units, onOrder };
+    if (step === receivePurchase && units <= onOrder) return { qty: qty + units, onOrder: onOrder - units };
+    return { qty, onOrder: step === cancelPurchase ? 0 : onOrder };
+  }
 
   const holds = fc.asyncProperty(steps, async (history) => {
     const purchaseId = await send({ COLA: 20 });
-    for (const [step, qty] of history) {
-      const id = step === countStock ? randomUUID() : purchaseId;
-      const input = { id, productId, qty, receiptId: randomUUID(), lines: [{ productId, qty }] };
-      async function outcome() {
+    let expected = { qty: position().qty, onOrder: 20 };
+    for (const [step, units] of [...history, [cancelPurchase, 1]]) {
+      const lines = [{ productId, qty: units }];
+      let id = step === countStock ? randomUUID() : purchaseId;
+      if (step === deliverOrder) id = await sell(lines);
+      const input = { id, productId, qty: units, receiptId: randomUUID(), lines };
+      expected = expectedAfter(expected, step, units);
+
+      for (let repeat = 0; repeat < 2; repeat += 1) {
         await run(step, input).catch((error) => assert.ok(error instanceof Problem, error));
-        return [inStock(), suggested()];
+        const { qty, onOrder } = position();
+        assert.deepEqual({ qty, onOrder }, expected);
+        assert.equal(qty, server.db.value('SELECT sum(qty) FROM stock_movements'));
       }
-      assert.deepEqual(await outcome(), await outcome());
-      assert.equal(inStock(), server.db.value('SELECT sum(qty) FROM stock_movements'));
     }
   });
   await fc.assert(holds, { seed: 8, numRuns: 25 });

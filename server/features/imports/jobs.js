@@ -15,7 +15,12 @@ async function readUpload(ctx, { source, upload, choices }) {
   const table = { ...kind.tableFor(ctx.actor.org), mostRows: LIMITS.importRows };
   try {
     const read = await readTable({ path: ctx.media.pathOf(upload.fileKey), table, given: choices.format });
-    return { ...read, kind, table, plan: () => planImport(ctx, kind, read.rows, choices) };
+    return {
+      ...read,
+      kind,
+      table,
+      plan: () => planImport(ctx, kind, read.rows, { ...choices, format: read.findings.format }),
+    };
   } catch (error) {
     // It has been imported since its row was looked at.
     throw error.code === 'ENOENT' ? new Problem('not_found') : error;
@@ -55,7 +60,11 @@ export async function previewImport(ctx, request) {
   const { id, fileName } = request.upload;
   const fields = Object.fromEntries(Object.entries(table.fields).map(([name, { type }]) => [name, { type }]));
   const preview = rows ? describePlan(rows, plan()) : null;
-  return { id, fileName, ...findings, table: { fields, required: table.required }, question, problem, preview };
+  // An export or a template needs no check of its columns.
+  const titles = Object.values(table.fields).map((field) => field.title);
+  const hasOwnHeadings = findings.headings.every(({ heading }) => titles.includes(heading));
+  const outline = { fields, required: table.required };
+  return { id, fileName, ...findings, hasOwnHeadings, table: outline, question, problem, preview };
 }
 
 /** A worker's job. It matches and writes in one transaction, so that nothing added meanwhile is doubled. */

@@ -1,7 +1,8 @@
 import { dayIn } from '../../../domain/calendar.js';
+import { STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { Download } from '../../http/download.js';
-import { toCsv, toXlsx } from '../../tables/write.js';
 import { task } from '../../workers/pools.js';
+import { exportTable } from '../imports/service.js';
 import { listMovements, listStock } from '../stock/service.js';
 import * as queries from './queries.js';
 
@@ -9,14 +10,21 @@ import * as queries from './queries.js';
 
 const WRITE_FILE = task(import.meta.url, './position.js', 'writePositions');
 
-const COLUMNS = {
-  SKU: 'sku',
-  'Product name': 'name',
-  Supplier: 'supplierName',
-  'In stock': 'qty',
-  Minimum: 'minStock',
-  Target: 'targetStock',
-  'On order': 'onOrder',
+// Stock goes under a heading that imports pass over, beside an empty one for counts. Importing the file days later
+// then cannot undo what has moved meanwhile.
+const { sku, productName, supplierName, qty, minStock, targetStock } = STOCK_TABLE.fields;
+const [recorded, awaited] = ['Recorded stock', 'On order'].map((title) => ({ title, type: 'level' }));
+const EXPORTED = {
+  fields: {
+    sku,
+    name: productName,
+    supplierName,
+    qty: recorded,
+    counted: qty,
+    minStock,
+    targetStock,
+    onOrder: awaited,
+  },
 };
 
 function addOnOrder({ db, actor }, products) {
@@ -34,13 +42,10 @@ export function readMovements(ctx, query) {
 }
 
 export function writePositions(ctx, { format }) {
+  const { currency, timeZone } = ctx.actor.org;
   const { products } = ctx.db.atomically(() => listPositions(ctx));
-  const fields = Object.values(COLUMNS);
-  const rows = [Object.keys(COLUMNS), ...products.map((product) => fields.map((field) => product[field]))];
-  return format === 'csv' ? toCsv(rows) : toXlsx([{ name: 'Stock', rows }]);
+  const records = products.map((product) => ({ ...product, counted: null }));
+  return exportTable({ table: EXPORTED, name: `stock-${dayIn(timeZone, ctx.now)}`, type: format, records, currency });
 }
 
-export async function exportPositions(ctx, { format }) {
-  const name = `stock-${dayIn(ctx.actor.org.timeZone, ctx.now)}.${format}`;
-  return new Download({ name, body: await ctx.workers.job(ctx, WRITE_FILE, { format }) });
-}
+export const exportPositions = async (ctx, file) => new Download(await ctx.workers.job(ctx, WRITE_FILE, file));

@@ -6,6 +6,7 @@ import {
   purchaseReceipt,
   stockExport,
 } from '../../../domain/schemas/stock.js';
+import { downloadPurchaseDocument } from './document.js';
 import { exportPositions, listPositions, readMovements } from './position.js';
 import * as service from './service.js';
 import { listPurchases, withSummary } from './views.js';
@@ -20,6 +21,7 @@ export const endpoints = [
   { route: 'GET /purchase-orders', schema: purchaseList, handle: listPurchases },
   { route: 'POST /purchase-orders', schema: newPurchase, handle: summarised(service.placePurchase) },
   { route: 'GET /purchase-orders/:id', schema: byId, handle: summarised(service.loadPurchase) },
+  { route: 'GET /purchase-orders/:id/document', schema: byId, handle: downloadPurchaseDocument, transaction: false },
   { route: 'DELETE /purchase-orders/:id', schema: byId, handle: service.deleteDraft },
   { route: 'POST /purchase-orders/:id/send', schema: byId, handle: summarised(service.sendPurchase) },
   { route: 'POST /purchase-orders/:id/receive', schema: purchaseReceipt, handle: summarised(service.receivePurchase) },

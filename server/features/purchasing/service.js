@@ -5,6 +5,7 @@ import { indexBy } from '../../../domain/lists.js';
 import { exactTotal, sameLines } from '../../../domain/orders.js';
 import { outstandingQty, supplierKey } from '../../../domain/procurement.js';
 import { loadStock, moveStock } from '../stock/service.js';
+import { issuePurchaseDocument } from './document.js';
 import * as queries from './queries.js';
 
 export { RECEIVED } from './queries.js';
@@ -61,7 +62,9 @@ export function sendPurchase(ctx, { id }) {
   // Prices and links may have changed since the draft was saved.
   writeDraft(ctx, purchase);
   queries.markSent(ctx.db, { orgId: ctx.actor.orgId, id, at: ctx.now.toISOString() });
-  return findPurchase(ctx, id);
+  const sent = findPurchase(ctx, id);
+  issuePurchaseDocument(ctx, sent);
+  return sent;
 }
 
 /** Saves a draft, and with `send` sends it in the same step. */
