@@ -1,6 +1,8 @@
 import { SUPPLIERS, FILE_DISTRIBUTORS, LINKED_DISTRIBUTORS } from './cast.js';
 import { addCompanyDetails } from './company.js';
+import { addFieldDay } from './fieldDay.js';
 import { addFileReports } from './fileReports.js';
+import { addOrderQueue } from './orderQueue.js';
 import { addLinkedDistributor, addSupplier } from './organisations.js';
 import { addPastOrders } from './pastOrders.js';
 import { addPlans } from './plans.js';
@@ -24,6 +26,8 @@ export async function addSampleTrade(services) {
     await addComersAndLeavers(world, distributor.admin);
     await addPastOrders(world, distributor);
     await db.write(() => addWarehouse(world, distributor));
+    await db.write(() => addOrderQueue(world, distributor));
+    await addFieldDay(world, distributor);
   }
   for (const cast of FILE_DISTRIBUTORS) await addFileReports(world, cast, suppliers);
   for (const supplier of Object.values(suppliers)) await addPlans(world, supplier);

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Column } from '../../../components/Column';
+import { Loaded } from '../../../components/Loaded';
+import { Row } from '../../../components/Row';
+import { useApproval } from '../../../hooks/useApprovals';
+import { space } from '../../../styles/theme';
+import { DecisionButtons, hasNextStep } from './DecisionButtons';
+import { OrderDetails } from './OrderDetails';
+
+/** The chosen order beside its queue. Its buttons stay in one place from order to order. */
+export function OrderPane({ id, nextId, onDone }) {
+  const { t } = useTranslation();
+  const query = useApproval(id);
+  // Fetched ahead, so that it shows at once.
+  useApproval(nextId);
+
+  return (
+    <Column grow role="region" aria-label={t('approvals.order')}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Loaded query={query}>{(order) => <OrderDetails order={order} />}</Loaded>
+      </ScrollView>
+      {query.data && hasNextStep(query.data) && (
+        <Row gap="md" style={styles.buttons}>
+          <DecisionButtons order={query.data} onDone={onDone} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: space.xs },
+  buttons: { paddingTop: space.md },
+});

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/Column';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { colors, ruleBelow, space } from '../../../styles/theme';
+import { formatMoney } from '../../../utils/format';
+import { Tick } from './Tick';
+import { WarningBadges } from './WarningBadges';
+import { queueDetail } from './wording';
+
+export const QueueRow = memo(function QueueRow({ order, currency, chosen, ticked, onTick, onOpen }) {
+  return (
+    <View style={[styles.row, chosen && styles.chosen]}>
+      <Tick {...{ order, ticked, onTick }} />
+      <Touchable aria-current={chosen} activeColor={colors.clear} onPress={() => onOpen(order.id)} style={styles.body}>
+        <Row gap="md">
+          <Column grow>
+            <Text variant="row" lines={1}>
+              {order.outlet}
+            </Text>
+          </Column>
+          <Text variant="label">{formatMoney(order.total, currency)}</Text>
+        </Row>
+        <Text variant="small" color="onQuiet" lines={1}>
+          {queueDetail(order)}
+        </Text>
+        <WarningBadges warnings={order.warnings} />
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...ruleBelow, flexDirection: 'row' },
+  chosen: { backgroundColor: colors.accentTint, boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  body: { flex: 1, gap: space.xs, paddingRight: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,21 @@
+import { lineWarnings, orderNumber } from '../../../../domain/approvals';
+import { formatAge, formatMoney } from '../../../utils/format';
+
+export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const queueDetail = ({ number, agent, submittedAt }) =>
+  joined(number && orderNumber(number), agent, formatAge(submittedAt));
+
+/** A line's warnings as sentences. */
+export function lineNote(t, line, currency) {
+  const { cataloguePrice, stock, promised } = line;
+  const texts = {
+    price: cataloguePrice === null ? 'noPrice' : 'price',
+    stock: promised > 0 ? 'promisedStock' : 'stock',
+    archivedProduct: 'archivedProduct',
+  };
+  const figures = { price: formatMoney(cataloguePrice, currency), stock, promised };
+  return lineWarnings(line)
+    .map((kind) => t(`approvals.lineNotes.${texts[kind]}`, figures))
+    .join(' ');
+}
