@@ -1,4 +1,5 @@
 import { SUPPLIERS, FILE_DISTRIBUTORS, LINKED_DISTRIBUTORS } from './cast.js';
+import { addCatalogueExtras } from './catalogue.js';
 import { addCompanyDetails } from './company.js';
 import { addFieldDay } from './fieldDay.js';
 import { addFileReports } from './fileReports.js';
@@ -26,6 +27,7 @@ export async function addSampleTrade(services) {
     await addComersAndLeavers(world, distributor.admin);
     await addPastOrders(world, distributor);
     await db.write(() => addWarehouse(world, distributor));
+    await db.write(() => addCatalogueExtras(world, distributor));
     await db.write(() => addOrderQueue(world, distributor));
     await addFieldDay(world, distributor);
   }

@@ -4,15 +4,15 @@ import { readTypedNumber } from '../utils/typedNumber';
 import { TextField } from './TextField';
 
 /** A TextField whose value is a number: null while it is empty, and NaN while its text cannot be read as one. */
-export function NumberField({ value, onChange, error, ...props }) {
+export function NumberField({ value, onChange, error, read = readTypedNumber, write = String, ...props }) {
   const { t } = useTranslation();
-  const [text, setText] = useState(String(value ?? ''));
-  const { problem } = readTypedNumber(text);
+  const [text, setText] = useState(Number.isFinite(value) ? write(value) : '');
+  const { problem } = read(text);
 
   function change(typed) {
-    const read = readTypedNumber(typed);
+    const reading = read(typed);
     setText(typed);
-    onChange(read.problem ? NaN : read.value);
+    onChange(reading.problem ? NaN : reading.value);
   }
 
   const message = error && problem ? t(`inputs.${problem}`) : error;

@@ -1,6 +1,6 @@
 import { found } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { fileType, importSchemas } from '../../../domain/schemas/imports.js';
+import { exportFormat, importSchemas, templateType } from '../../../domain/schemas/imports.js';
 import { Download } from '../../http/download.js';
 import { templateOf } from '../../tables/template.js';
 import { task } from '../../workers/pools.js';
@@ -41,11 +41,11 @@ export function importEndpoints({ name: kind, permission, source, tableFor, opti
       schema: schemas.preview,
       handle: async (ctx, input) => new Download(await inWorker('listBadRows')(ctx, input)),
     },
-    { route: `GET /imports/${kind}/template`, schema: fileType, handle: template },
+    { route: `GET /imports/${kind}/template`, schema: templateType, handle: template },
     list && {
       route: `GET /exports/${kind}`,
-      schema: fileType,
-      handle: async (ctx, { type }) => new Download(await runJob(ctx, 'exportAll', { source, type })),
+      schema: exportFormat,
+      handle: async (ctx, { format: type }) => new Download(await runJob(ctx, 'exportAll', { source, type })),
     },
   ]
     .filter(Boolean)

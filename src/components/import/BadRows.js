@@ -12,7 +12,7 @@ import { Text } from '../Text';
 const FIRST_ROWS = 5;
 
 /** The first `rows` of the `count` that cannot be read, a download of them all from `path`, and the choice to skip them. */
-export function BadRows({ count, rows, path, skipped, onSkip }) {
+export function BadRows({ count, rows, path, params, skipped, onSkip }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const title = t('importing.badRows.title', { count });
@@ -29,7 +29,7 @@ export function BadRows({ count, rows, path, skipped, onSkip }) {
     <Card title={title} note={t('importing.badRows.note', { count })}>
       <Table label={title} columns={columns} rows={rows} keyOf={({ row }) => row} limit={limit} />
       <Row wrap>
-        <DownloadButton path={path} label={t('importing.badRows.download')} />
+        <DownloadButton path={path} params={params} label={t('importing.badRows.download')} />
         {rows.length > limit && (
           <Button
             small

@@ -1,4 +1,47 @@
 export const importing = {
+  kinds: {
+    stock: {
+      title: 'Import stock',
+      needs:
+        'A row for each product, with its SKU or barcode and any of the count, minimum and target. An empty cell keeps the figure that you have.',
+    },
+    products: {
+      title: 'Import products',
+      needs:
+        'A row for each product, with its SKU and name. Products that you already have are updated, and you see every change before it is saved.',
+    },
+    outlets: {
+      title: 'Import outlets',
+      needs:
+        'A row for each outlet, with its name or code. Outlets that you already have are updated, and you see every change before it is saved.',
+    },
+  },
+  notes: {
+    repeated_one: '1 row repeats another, and counts once.',
+    repeated_other: '{{count, number}} rows repeat others, and count once.',
+    linkedProducts_one: '1 linked product differs from its supplier’s details. Only its selling price is taken.',
+    linkedProducts_other:
+      '{{count, number}} linked products differ from their suppliers’ details. Only their selling prices are taken.',
+    mistypedBarcodes_one: '1 barcode has a wrong check digit. It is taken as written, and may not scan.',
+    mistypedBarcodes_other:
+      '{{count, number}} barcodes have a wrong check digit. They are taken as written, and may not scan.',
+    withoutPosition_one: '1 outlet has no coordinates.',
+    withoutPosition_other: '{{count, number}} outlets have no coordinates.',
+    closedOutlets_one: '1 new outlet is marked closed, and goes under Archived.',
+    closedOutlets_other: '{{count, number}} new outlets are marked closed, and go under Archived.',
+  },
+  templates: 'Any layout will do. To start from nothing, fill in a template.',
+  startOver: 'Change file',
+  whoseOutlets: 'Whose outlets are these?',
+  counts: { added: 'New', changed: 'Changed', unchanged: 'Unchanged' },
+  lists: { added: 'What is new', changed: 'What changes', first: 'The first {{count, number}} of {{total, number}}.' },
+  statuses: { active: 'Active', closed: 'Archived' },
+  upToDate: 'You already have all that this file says. There is nothing to import.',
+  skipFirst: 'First skip the bad rows, or correct the file.',
+  apply_one: 'Import 1 row',
+  apply_other: 'Import {{count, number}} rows',
+  done: 'Imported: {{counts}}',
+  outcome: { added: '{{count, number}} new', changed: '{{count, number}} changed' },
   file: {
     choose: 'Choose a file',
     chooseOrDrop: 'Choose a file, or drop it here',
@@ -27,7 +70,7 @@ export const importing = {
     outletName: 'Outlet name',
     address: 'Address',
     chain: 'Chain',
-    status: 'Active or closed',
+    status: 'Status',
     lat: 'Latitude',
     lng: 'Longitude',
     sku: 'SKU or item code',
@@ -36,7 +79,13 @@ export const importing = {
     unitsPerCase: 'Units per case',
     price: 'Price',
     qty: 'Quantity',
+    minStock: 'Minimum',
+    targetStock: 'Target',
     measure: 'Unit of measure',
+    supplierName: 'Supplier',
+    cost: 'Cost',
+    distributor: 'Distributor',
+    id: 'Shelfward ID',
   },
   columns: {
     main: 'Are these the right columns?',

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { linkTerms } from '../../../../domain/schemas/links';
@@ -10,8 +10,8 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { WizardProgress } from '../../../components/WizardProgress';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { useLeaveWhenSaved } from '../../../hooks/useLeaveWhenSaved';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import { STEPS } from './steps';
 
 /** Leads through `steps` of a link's terms, hands them to the mutation `write`, and then calls `onSaved(terms)`. */
@@ -24,12 +24,7 @@ export function TermsForm({ title, choices, steps, schema = linkTerms, submitLab
   const isLast = position === steps.length - 1;
   const { Fields, list, question } = STEPS[step];
 
-  useUnsavedGuard(form.formState.isDirty && !write.isSuccess);
-  // Leaving waits for the render in which the guard is off.
-  const leave = useEffectEvent(() => onSaved(write.variables));
-  useEffect(() => {
-    if (write.isSuccess) leave();
-  }, [write.isSuccess]);
+  useLeaveWhenSaved(form, write, onSaved);
 
   const goOn = form.handleSubmit(async (terms) => {
     const asked = question?.(t, terms, choices);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BadRows } from '../../../components/import/BadRows';
-import { formatSummary } from '../../../components/import/settingText';
+import { FormatSummary } from '../../../components/import/FormatSummary';
 import { StepFooter } from '../../../components/import/StepFooter';
+import { TotalsNotice } from '../../../components/import/TotalsNotice';
 import { Notice } from '../../../components/Notice';
-import { RowCard } from '../../../components/RowCard';
 import { usePublishReport } from '../../../hooks/useReports';
 import { formatMonth } from '../../../utils/format';
 import { DuplicateNotice } from './DuplicateNotice';
@@ -46,9 +46,7 @@ export function PreviewStep({ query, month, onColumns }) {
         <Notice tone="warning" message={t('reports.pastEnd', { month: formatMonth(pastEndMonth, 'long') })} />
       )}
       <ReportTotals report={report} />
-      {totalsRows.length > 0 && (
-        <Notice message={t('reports.totalsRows', { count: totalsRows.length, rows: totalsRows.join(', ') })} />
-      )}
+      <TotalsNotice rows={totalsRows} />
       {report.fromDay && <RangeCard report={report} month={month} />}
       {preview.unknownCodes.length > 0 && (
         <UnknownCodesCard report={report} addAll={addUnknownProducts} onAddAll={setAddUnknownProducts} />
@@ -66,13 +64,7 @@ export function PreviewStep({ query, month, onColumns }) {
         <OverlapCard preview={preview} value={choices.overlap} onChange={(overlap) => consent({ overlap })} />
       )}
       <ReportMonths totals={preview.months} />
-      <RowCard
-        icon="options-outline"
-        tone="neutral"
-        title={t('reports.columnsAndFormat')}
-        detail={formatSummary(t, report.format)}
-        onPress={onColumns}
-      />
+      <FormatSummary format={report.format} onPress={onColumns} />
     </ReportFrame>
   );
 }

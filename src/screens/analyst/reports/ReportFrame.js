@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useDiscardReport } from '../../../hooks/useReports';
 import { REPORT_STATES } from './reportStates';
-import { StepCount } from './StepCount';
+import { StepCount } from '../../../components/import/StepCount';
 
 /** What every step of a report has around it. `query` is the report's read. */
 export function ReportFrame({ query, step, width = 'reading', footer, children }) {

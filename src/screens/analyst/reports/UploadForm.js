@@ -14,7 +14,7 @@ import { useUploadReport } from '../../../hooks/useReports';
 import { formatMonth } from '../../../utils/format';
 import { AddDistributorDialog } from '../portal/AddDistributorDialog';
 import { SenderField } from './SenderField';
-import { TemplateLinks } from './TemplateLinks';
+import { TemplateLinks } from '../../../components/import/TemplateLinks';
 
 /** Sends a file as soon as it is known whose it is. `wanted` is what the user came to upload. */
 export function UploadForm({ senders, wanted }) {
@@ -68,7 +68,7 @@ export function UploadForm({ senders, wanted }) {
       <FileTile file={file} onChange={takeFile} />
       <ErrorNotice error={upload.error} />
       {file && <Button label={t('reports.upload.send')} disabled={!distributorId} onPress={send} />}
-      <TemplateLinks kind={kind} />
+      <TemplateLinks note={t('reports.templates.note')} path={`/report-templates/${kind}`} />
       {adding && <AddDistributorDialog onSaved={takeNewDistributor} onClose={() => setAdding(false)} />}
     </Column>
   );

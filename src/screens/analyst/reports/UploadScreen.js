@@ -4,7 +4,7 @@ import { month } from '../../../../domain/schemas/common';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useDistributors } from '../../../hooks/useDistributors';
-import { StepCount } from './StepCount';
+import { StepCount } from '../../../components/import/StepCount';
 import { UploadForm } from './UploadForm';
 
 export function UploadScreen({ route: { params = {} } }) {

@@ -1,4 +1,4 @@
-import { WizardProgress } from '../../../components/WizardProgress';
+import { WizardProgress } from '../WizardProgress';
 
 const STEPS = ['file', 'format', 'preview'];
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../../components/Column';
-import { DownloadButton } from '../../../components/DownloadButton';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { Column } from '../Column';
+import { DownloadButton } from '../DownloadButton';
+import { Row } from '../Row';
+import { Text } from '../Text';
 
-export function TemplateLinks({ kind }) {
+export function TemplateLinks({ note, path }) {
   const { t } = useTranslation();
   return (
     <Column gap="xs" align="center">
       <Text variant="small" color="secondary" align="center">
-        {t('reports.templates.note')}
+        {note}
       </Text>
       <Row wrap justify="center">
         {['xlsx', 'csv'].map((type) => (
@@ -17,7 +17,7 @@ export function TemplateLinks({ kind }) {
             key={type}
             variant="quiet"
             label={t(`reports.templates.${type}`)}
-            path={`/report-templates/${kind}`}
+            path={path}
             params={{ type }}
           />
         ))}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../../components/RowCard';
+import { useOutletCatalogue } from '../../../hooks/useCatalogue';
+import { CatalogueTab } from './CatalogueTab';
+import { outletColumns } from './columns';
+
+// Routes and check-ins need a position; a supplier's figures do not.
+const GAPS = {
+  distributor: { withoutPosition: (outlet) => outlet.lat === null },
+  supplier: { withoutDistributor: (outlet) => !outlet.distributorId },
+};
+
+const textOf = ({ name, address, code, chain, distributor }) => [name, address, code, chain, distributor].join('|');
+
+function detailOf({ address, code, chain, distributor }) {
+  const belonging = [code, chain, distributor].filter(Boolean).join(' · ');
+  return [address, belonging].filter(Boolean).join('\n');
+}
+
+export function OutletsTab({ org: { kind }, ...tab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const columns = useMemo(() => outletColumns(t, { kind }), [t, kind]);
+  const open = useCallback(({ id }) => navigation.navigate('Outlet', { id }), [navigation]);
+
+  return (
+    <CatalogueTab
+      {...tab}
+      {...{ columns, textOf }}
+      hasFiles
+      icon="storefront-outline"
+      query={useOutletCatalogue()}
+      gaps={GAPS[kind]}
+      renderCard={(outlet) => <RowCard title={outlet.name} detail={detailOf(outlet)} onPress={() => open(outlet)} />}
+      onAdd={() => navigation.navigate('NewOutlet')}
+      onPressRow={open}
+    />
+  );
+}

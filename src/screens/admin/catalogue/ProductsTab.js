@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { outletPrice } from '../../../../domain/products';
+import { RowCard } from '../../../components/RowCard';
+import { Text } from '../../../components/Text';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { formatMoney } from '../../../utils/format';
+import { CatalogueTab } from './CatalogueTab';
+import { productColumns } from './columns';
+
+const BY_NAME = { key: 'name', descending: false };
+const GAPS = { withoutPrice: (product) => outletPrice(product) === null };
+
+// A barcode is found with as many leading zeros as a scanner may give it.
+const textOf = ({ name, sku, barcode, supplierName }) =>
+  `${name}|${sku}|${barcode && barcode.padStart(14, '0')}|${supplierName}`;
+
+export function ProductsTab({ org: { kind, currency }, ...tab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const columns = useMemo(() => productColumns(t, { kind, currency }), [t, kind, currency]);
+  const open = useCallback(({ id }) => navigation.navigate('Product', { id }), [navigation]);
+
+  const renderCard = (product) => (
+    <RowCard
+      title={product.name}
+      detail={[product.sku, product.supplierName].filter(Boolean).join(' · ')}
+      badge={<Text variant="label">{formatMoney(outletPrice(product), currency)}</Text>}
+      onPress={() => open(product)}
+    />
+  );
+
+  return (
+    <CatalogueTab
+      {...tab}
+      {...{ columns, renderCard, textOf }}
+      hasFiles
+      icon="cube-outline"
+      query={useCatalogue('products')}
+      gaps={GAPS}
+      initialSort={BY_NAME}
+      onAdd={() => navigation.navigate('NewProduct')}
+      onPressRow={open}
+    />
+  );
+}
