@@ -15,6 +15,7 @@ const PERMISSIONS = {
   administer: ['admin'],
   supervise: ['supervisor'],
   sell: ['agent'],
+  readRoutes: ['agent', 'supervisor'],
   handleOrders: ['agent', 'supervisor'],
   editCompany: ['admin', 'supervisor'],
 };

@@ -4,6 +4,10 @@ import { shortRoundTrip } from './roundTrip.js';
 
 // Stops are objects with `lat` and `lng`. Those without add no length, and keep their order at a route's end.
 
+const MILLIMETRE = 0.001;
+// No saving elsewhere on Earth makes up for leaving out a leg of this length.
+const UNBREAKABLE_LEG_M = -1e8;
+
 const unplaced = (stops) => stops.filter((stop) => !isPlaced(stop));
 
 /** An agent has one route a day, so phone and server can each name it without asking the other. */
@@ -42,20 +46,34 @@ export function nearestNeighbour(start, stops) {
   return [...ordered, ...unplaced(stops)];
 }
 
-function legsBetween(stops) {
-  const spaces = stops.map(inSpace);
-  const metres = spaces.map((from) => Float64Array.from(spaces, (to) => straightM(from, to)));
-  return (from, to) => metres[from][to];
+/** The shortest way found from `from` through `stops` to `to`, all of which have a place. */
+function shortestWay(from, stops, to) {
+  const lengthOf = (order) => routeLengthM([from, ...order, to]);
+  const greedy = nearestNeighbour(from, stops);
+  const points = [from, ...(lengthOf(greedy) < lengthOf(stops) - MILLIMETRE ? greedy : stops)];
+  const last = points.length;
+  if (to !== from) points.push(to);
+
+  const spaces = points.map(inSpace);
+  const metres = spaces.map((a) => Float64Array.from(spaces, (b) => straightM(a, b)));
+  if (to !== from) metres[0][last] = metres[last][0] = UNBREAKABLE_LEG_M;
+  const order = shortRoundTrip(points.length, (a, b) => metres[a][b]).slice(1);
+  if (order[0] === last) order.reverse();
+  return order.slice(0, stops.length).map((index) => points[index]);
+}
+
+/** Keeps the stops `behind` as they are, and orders those `ahead` for a short way on and back to the first. */
+export function shortenRest(behind, ahead) {
+  const [known, placed] = [behind.filter(isPlaced), ahead.filter(isPlaced)];
+  const start = known.length > 0 ? [] : placed.splice(0, 1);
+  const fixed = [...known, ...start];
+  return [
+    ...behind,
+    ...start,
+    ...(placed.length > 1 ? shortestWay(fixed[fixed.length - 1], placed, fixed[0]) : placed),
+    ...unplaced(ahead),
+  ];
 }
 
 /** The stops as a short round trip from the first: never longer than as given, nor than by nearest neighbour. */
-export function shortenRoute(stops) {
-  if (stops.length === 0) return [];
-  const [first, ...others] = stops;
-  if (!isPlaced(first)) return [first, ...shortenRoute(others.filter(isPlaced)), ...unplaced(others)];
-
-  const given = stops.filter(isPlaced);
-  const greedy = [first, ...nearestNeighbour(first, given.slice(1))];
-  const start = roundTripM(greedy) < roundTripM(given) - 0.001 ? greedy : given;
-  return [...shortRoundTrip(start.length, legsBetween(start)).map((index) => start[index]), ...unplaced(others)];
-}
+export const shortenRoute = (stops) => shortenRest(stops.slice(0, 1), stops.slice(1));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { LIMITS } from '../limits.js';
 import { day, id } from './common.js';
+import { plainDay } from './team.js';
 
 const outletIds = z
   .array(id)
@@ -9,3 +10,24 @@ const outletIds = z
   .refine((ids) => new Set(ids).size === ids.length, problem('outlet_twice'));
 
 export const routePlan = z.object({ agentId: id, date: day, outletIds });
+
+export const MAX_REPEAT_WEEKS = 52;
+
+export const routesQuery = z.object({ date: day, agentId: id }).partial();
+
+export const routeAssignment = routePlan.extend({
+  date: plainDay,
+  /** The `updatedAt` of the route that was edited, or null if there was none. Left out, any route is replaced. */
+  basedOn: z.string().max(40).nullish(),
+  repeatWeeks: z.int().min(0).max(MAX_REPEAT_WEEKS).default(0),
+  replaceOthers: z.boolean().default(false),
+});
+
+export const handOver = z.object({ agentId: id, date: plainDay, toAgentId: id, outletIds: outletIds.min(1) });
+
+export const stopQuery = z.object({
+  search: z.string().max(200).default(''),
+  chainId: id.optional(),
+  visitedBy: id.optional(),
+  date: day.optional(),
+});

@@ -2,6 +2,8 @@ import { CompanyScreen } from '../screens/company/CompanyScreen';
 import { ApprovalScreen } from '../screens/supervisor/approvals/ApprovalScreen';
 import { ApprovalsScreen } from '../screens/supervisor/approvals/ApprovalsScreen';
 import { ProcurementScreen } from '../screens/supervisor/procurement/ProcurementScreen';
+import { PlanRouteScreen } from '../screens/supervisor/routes/PlanRouteScreen';
+import { AgentScreen } from '../screens/supervisor/team/AgentScreen';
 import { TeamScreen } from '../screens/supervisor/team/TeamScreen';
 
 export const supervisorMap = {
@@ -12,6 +14,8 @@ export const supervisorMap = {
     { name: 'Settings', path: 'settings', icon: 'settings', component: CompanyScreen },
   ],
   screens: [
+    { name: 'Agent', path: 'team/:id', tab: 'Team', component: AgentScreen },
+    { name: 'PlanRoute', path: 'team/:id/route', tab: 'Team', component: PlanRouteScreen },
     { name: 'Approval', path: 'approvals/:id', tab: 'Approvals', component: ApprovalScreen },
     { name: 'Company', path: 'settings/company', tab: 'Settings', component: CompanyScreen },
   ],

@@ -22,6 +22,18 @@ export const chartColors = {
   markedSoft: '#F0B866',
 };
 
+/** Tell one agent's pin and route from the next one's. White can be read on each. */
+export const agentColors = [
+  colors.accent,
+  '#0F766E',
+  '#7C3AED',
+  '#B45309',
+  '#BE185D',
+  '#4D7C0F',
+  colors.info,
+  colors.onQuiet,
+];
+
 /** A heat grid's fills from least to most, each with the name of a text colour that can be read on it. */
 export const heatSteps = [
   ...[colors.accentTint, '#DCE8FD', chartColors.faint, '#A5C1F8', '#7BA3F4'].map((fill) => ({ fill, color: 'text' })),

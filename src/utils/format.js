@@ -53,6 +53,7 @@ const calendar = (day, options) => dateFormat({ ...options, timeZone: 'UTC' }).f
 
 export const formatDay = (day) => calendar(day, { day: 'numeric', month: 'short', year: 'numeric' });
 export const formatWeekday = (day) => calendar(day, { weekday: 'short', day: 'numeric', month: 'short' });
+export const formatDayName = (day, length = 'short') => calendar(day, { weekday: length });
 export const formatMonth = (month, length = 'short') => calendar(`${month}-01`, { month: length, year: 'numeric' });
 export const formatMonthName = (month, length = 'short') => calendar(`${month}-01`, { month: length });
 

@@ -7,6 +7,7 @@ CREATE TABLE route_plans (
   PRIMARY KEY (org_id, id),
   UNIQUE (org_id, date, agent_id)
 ) STRICT;
+CREATE INDEX route_plans_by_agent ON route_plans (org_id, agent_id, date, id);
 
 CREATE TABLE route_stops (
   org_id TEXT NOT NULL,

@@ -8,8 +8,31 @@ const toRoute = (row) => row && { ...row, outletIds: JSON.parse(row.outletIds) }
 
 export const findRoute = (db, key) => toRoute(db.get(`${ROUTES} AND r.id = :id`, key));
 
-export const isAgent = (db, params) =>
-  db.value(`SELECT 1 FROM memberships WHERE org_id = :orgId AND person_id = :agentId AND role = 'agent'`, params);
+export const listRoutes = (db, params) =>
+  db.all(`${ROUTES} AND r.date = :date AND (:agentId IS NULL OR r.agent_id = :agentId)`, params).map(toRoute);
+
+export const findAgent = (db, params) =>
+  db.get(
+    `SELECT p.id, p.name, m.active FROM memberships m JOIN people p ON p.id = m.person_id
+     WHERE m.org_id = :orgId AND m.person_id = :agentId AND m.role = 'agent'`,
+    params,
+  );
+
+export const listVisitedOutlets = (db, params) =>
+  db
+    .rows(
+      `SELECT outlet_id FROM visits
+       WHERE org_id = :orgId AND date = :date AND agent_id = :agentId AND status IN ('inProgress', 'done')`,
+      params,
+    )
+    .flat();
+
+export const listClosedOutlets = (db, { orgId, outletIds }) =>
+  db.all(
+    `SELECT o.id, o.name FROM json_each(:ids) j CROSS JOIN outlets o ON o.org_id = :orgId AND o.id = j.value
+     WHERE o.closed_on IS NOT NULL`,
+    { orgId, ids: JSON.stringify(outletIds) },
+  );
 
 export const countOutlets = (db, { orgId, outletIds }) =>
   db.value('SELECT count(*) FROM json_each(:ids) j CROSS JOIN outlets o ON o.org_id = :orgId AND o.id = j.value', {

@@ -1,18 +1,42 @@
+import { dayIn } from '../../../domain/calendar.js';
 import { found } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
 import { can } from '../../../domain/permissions.js';
 import { routeId } from '../../../domain/route.js';
+import { MAX_REPEAT_WEEKS } from '../../../domain/schemas/routes.js';
+import { sameOutlets } from '../../../domain/stops.js';
+import { followingWeeks } from '../../../domain/weeks.js';
 import * as queries from './queries.js';
+
+/** One of the organisation's agents, past or present. */
+export function findAgent({ db, actor }, agentId) {
+  const agent = found(queries.findAgent(db, { orgId: actor.orgId, agentId }));
+  return { ...agent, active: Boolean(agent.active) };
+}
 
 /** `{id, agentId, date, outletIds, updatedAt}`, if that day was ever planned. */
 export const findRoute = ({ db, actor }, { agentId, date }) =>
   queries.findRoute(db, { orgId: actor.orgId, id: routeId(agentId, date) });
 
+/** A day's routes: the whole team's for a supervisor, and their own for an agent. */
+export function listRoutes({ db, actor, now }, { date = dayIn(actor.org.timeZone, now), agentId = null }) {
+  const whose = can(actor.role, 'supervise') ? agentId : actor.personId;
+  found(!agentId || agentId === whose);
+  return { routes: queries.listRoutes(db, { orgId: actor.orgId, date, agentId: whose }) };
+}
+
+/** For how many weeks running a route's outlets are planned again on the same day. */
+export function countRepeats(ctx, { agentId, date, outletIds }) {
+  const differs = (day) => !sameOutlets(outletIds, findRoute(ctx, { agentId, date: day })?.outletIds ?? []);
+  const firstOther = outletIds.length === 0 ? 0 : followingWeeks(date, MAX_REPEAT_WEEKS).findIndex(differs);
+  return firstOther < 0 ? MAX_REPEAT_WEEKS : firstOther;
+}
+
 /** Sets a day's stops for any of a supervisor's agents, or for the acting agent, and gives the route as stored. */
 export function saveRoute(ctx, { agentId, date, outletIds }) {
   const { db, actor, now } = ctx;
   const { orgId } = actor;
-  found(can(actor.role, 'supervise') ? queries.isAgent(db, { orgId, agentId }) : agentId === actor.personId);
+  found(can(actor.role, 'supervise') ? findAgent(ctx, agentId) : agentId === actor.personId);
   found(queries.countOutlets(db, { orgId, outletIds }) === outletIds.length);
 
   const updatedAt = nextUpdatedAt(now, findRoute(ctx, { agentId, date })?.updatedAt);

@@ -86,9 +86,9 @@ export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, cr
     /** Goes on with a token that the server gave for another organisation or role. */
     adopt,
 
-    async selectOrg(choice) {
+    async selectOrg({ landOn, ...choice }) {
       const { token } = await state.api.post('/auth/select-org', choice);
-      await adopt(token, state.role ? undefined : state.returnTo);
+      await adopt(token, state.role ? landOn : state.returnTo);
     },
 
     async signOut() {

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { render } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../../App';
+import { DrawnMap } from '../../../src/components/map/DrawnMap';
 import { createDatabases } from '../../support/deviceDatabases';
 
 export const SERVER_URL = process.env.SAMPLE_SERVER_URL;
@@ -27,6 +28,7 @@ export async function createDevice(account, overrides) {
     crypto: { randomBytes, sha256: async (bytes) => createHash('sha256').update(bytes).digest() },
     pickSpreadsheet: jest.fn(),
     shareFile: jest.fn(),
+    MapView: DrawnMap,
     watchConnection: () => () => {},
     ...overrides,
   };

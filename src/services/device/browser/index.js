@@ -2,7 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { del, get, set } from 'idb-keyval';
 import { z } from 'zod';
 import { pickImage } from '../pickImage';
+import { BrowserMap } from './BrowserMap';
 import { watchPaste } from './clipboard';
+import { databases } from './databases';
 import { browserLocation } from './location';
 import './page.css';
 import { photoFiles } from './photoFiles';
@@ -24,8 +26,10 @@ function listen(handlers) {
 export const browserDevice = {
   apiUrl: `${location.origin}/api`,
   signInBrowser,
+  databases,
   location: browserLocation,
   watchPaste,
+  MapView: BrowserMap,
   pickImage,
   photoFiles,
   loadViewfinder: async () => (await import('./camera')).findViewfinder(),

@@ -5,10 +5,12 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { configuredApiUrl } from '../../../config/apiUrl';
 import { Viewfinder } from '../camera/Viewfinder';
+import { databases } from './databases';
 import { pickImage } from '../pickImage';
 import { pickSpreadsheet, readCache, shareFile } from './files';
 import { photoFiles } from './photoFiles';
 import { phoneLocation } from './location';
+import { PhoneMap } from './PhoneMap';
 import { signInBrowser } from './signInBrowser';
 
 const TOKEN_KEY = 'shelfward.token';
@@ -19,12 +21,14 @@ configure({ reachabilityShouldRun: () => false });
 export const phoneDevice = {
   apiUrl: configuredApiUrl,
   signInBrowser,
+  databases,
   location: phoneLocation,
   openSettings: () => Linking.openSettings(),
   readCache,
   pickImage,
   pickSpreadsheet,
   shareFile,
+  MapView: PhoneMap,
   photoFiles,
   loadViewfinder: async () => Viewfinder,
 

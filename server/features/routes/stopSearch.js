@@ -1,0 +1,25 @@
+import { dayIn } from '../../../domain/calendar.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { nameKey } from '../../../domain/names.js';
+import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
+import * as queries from './stopQueries.js';
+
+/** As many open outlets as a route can take, each with its last visit and who already has it on `date`. */
+export function searchStops({ db, actor, now }, { search, chainId = null, visitedBy = null, date }) {
+  const { orgId } = actor;
+  const [longestWord, ...words] = search
+    .split(/\s+/)
+    .map(nameKey)
+    .sort((a, b) => b.length - a.length);
+  const limit = LIMITS.routeStops;
+  const filter = { orgId, chainId, noChain: NO_CHAIN, visitedBy, longestWord, words: JSON.stringify(words), limit };
+
+  const outlets = queries.listMatches(db, filter);
+  const ids = JSON.stringify(outlets.map(({ id }) => id));
+  const planned = new Map(queries.listPlannedStops(db, { orgId, ids, date: date ?? dayIn(actor.org.timeZone, now) }));
+  return {
+    outlets: outlets.map((outlet) => ({ ...outlet, plannedFor: planned.get(outlet.id) ?? null })),
+    total: outlets.length < limit ? outlets.length : queries.countMatches(db, filter),
+    chains: queries.listChains(db, orgId),
+  };
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListWithMap } from '../team/ListWithMap';
+import { drawRoute } from '../team/pins';
+import { WeekStrip } from '../team/WeekStrip';
+import { AddOutletsSheet } from './AddOutletsSheet';
+import { RouteStop } from './RouteStop';
+import { RouteTools } from './RouteTools';
+
+export function RouteEditor({ day, draft, onChangeDay }) {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const { agent, date, today, days } = day;
+  const isOver = date < today;
+  const stops = isOver ? [] : draft.stops;
+  const others = (stop) => stops.filter((other) => other !== stop);
+
+  function move(stop, place) {
+    const moved = others(stop);
+    moved.splice(place, 0, stop);
+    draft.change({ stops: moved });
+  }
+
+  const { action, ...lead } = t(isOver ? 'team.route.past' : 'team.route.empty', { returnObjects: true });
+  const onPress = () => (isOver ? onChangeDay(today) : setAdding(true));
+
+  return (
+    <>
+      <ListWithMap
+        top={<WeekStrip date={date} today={today} days={days} onChange={onChangeDay} />}
+        map={drawRoute(t, stops)}
+        mapKey={date}
+        header={isOver ? null : <RouteTools day={day} draft={draft} onAdd={onPress} />}
+        rows={stops}
+        renderCard={(stop, index) => (
+          <RouteStop
+            stop={stop}
+            index={index}
+            count={stops.length}
+            onMove={(place) => move(stop, place)}
+            onRemove={() => draft.change({ stops: others(stop) })}
+          />
+        )}
+        empty={<EmptyState icon="trail-sign-outline" {...lead} action={{ label: action, onPress }} />}
+      />
+      {adding && (
+        <AddOutletsSheet
+          agentId={agent.id}
+          date={date}
+          stops={stops}
+          onAdd={(outlets) => draft.change({ stops: [...stops, ...outlets] })}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}

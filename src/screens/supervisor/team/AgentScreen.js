@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { later } from '../../../../domain/calendar';
+import { Button } from '../../../components/Button';
+import { InnerTabs } from '../../../components/InnerTabs';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../hooks/useLayout';
+import { useAgentDay } from '../../../hooks/useTeam';
+import { joinFacts } from '../../../utils/format';
+import { AgentDay } from './AgentDay';
+import { AgentPhotos } from './AgentPhotos';
+import { positionText, syncText } from './wording';
+
+const PARTS = ['route', 'photos'];
+
+export function AgentScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const query = useAgentDay(params.id, params.date);
+  const { agent, date, today } = query.data ?? {};
+  const tab = PARTS.includes(params.tab) ? params.tab : PARTS[0];
+  const options = PARTS.map((value) => ({ value, label: t(`team.agent.tabs.${value}`) }));
+  const plan = () => navigation.navigate('PlanRoute', { id: params.id, date: later(date, today) });
+  const standing = agent?.active
+    ? joinFacts(!isPhone && positionText(t, agent), syncText(t, agent))
+    : t('team.agent.former');
+
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={agent?.name ?? t('team.agent.title')}
+      subtitle={agent && standing}
+      actions={agent && <Button small icon="trail-sign-outline" label={t('team.day.plan')} onPress={plan} />}
+      tabs={<InnerTabs options={options} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />}
+    >
+      <Loaded query={query}>
+        {(day) =>
+          tab === 'photos' ? (
+            <AgentPhotos agentId={params.id} date={date} filters={params} onChange={navigation.setParams} />
+          ) : (
+            <AgentDay day={day} onChangeDay={(chosen) => navigation.setParams({ date: chosen })} onPlan={plan} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { AskAdmin } from '../../../components/AskAdmin';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { useTeam } from '../../../hooks/useTeam';
+import { TeamBoard } from './TeamBoard';
+
+export function TeamScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useTeam();
+  const meanwhile = { label: t('team.empty.meanwhile'), onPress: () => navigation.navigate('Company') };
+
+  return (
+    <Screen scroll={false} title={t('tabs.Team')}>
+      <Loaded query={query}>
+        {(team) =>
+          team.agents.length > 0 ? (
+            <TeamBoard team={team} />
+          ) : (
+            <AskAdmin icon="people-outline" texts="team.empty" landOn="/settings/users/new" otherwise={meanwhile} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { sum } from '../../../../domain/lists';
+import { Grid } from '../../../components/Grid';
+import { StatCard } from '../../../components/StatCard';
+import { useLayout } from '../../../hooks/useLayout';
+import { formatMoney, formatNumber } from '../../../utils/format';
+
+export function TeamStats({ agents, currency }) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const total = (figure) => sum(agents.map((agent) => agent[figure]));
+  const active = agents.filter((agent) => agent.active);
+  const out = active.filter(({ visiting, done, unplanned }) => visiting || done + unplanned > 0);
+
+  return (
+    <Grid columns={isPhone ? 2 : 4}>
+      {!isPhone && (
+        <StatCard
+          label={t('team.stats.out')}
+          value={t('team.partOf', { part: out.length, whole: active.length })}
+          note={t('team.stats.visiting', { count: out.filter((agent) => agent.visiting).length })}
+        />
+      )}
+      <StatCard
+        label={t('team.stats.visits')}
+        value={t('team.partOf', { part: total('done'), whole: total('planned') })}
+        note={t('team.stats.left', { count: total('planned') - total('done') - total('skipped') })}
+      />
+      <StatCard
+        label={t('team.score.value')}
+        value={formatMoney(total('orderValue'), currency)}
+        note={t('team.orders', { count: total('orders') })}
+      />
+      {!isPhone && (
+        <StatCard
+          label={t('team.stats.flagged')}
+          value={formatNumber(total('flagged'))}
+          note={t('team.stats.flaggedNote')}
+        />
+      )}
+    </Grid>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { addDays, monthOf } from '../../../../domain/calendar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { space } from '../../../styles/theme';
+import { formatMonth } from '../../../utils/format';
+import { DayDialog } from './DayDialog';
+import { WeekDay } from './WeekDay';
+
+/** Chooses a day. Each day of the week in view shows its visits done and planned. */
+export function WeekStrip({ date, today, days, onChange }) {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs">
+        <Row grow>
+          <Button
+            small
+            variant="plain"
+            icon="calendar-outline"
+            label={formatMonth(monthOf(date))}
+            aria-label={t('choice.named', { label: t('team.week.choose'), value: formatMonth(monthOf(date)) })}
+            onPress={() => setChoosing(true)}
+          />
+        </Row>
+        {date !== today && (
+          <Button small variant="quiet" label={t('team.week.today')} onPress={() => onChange(today)} />
+        )}
+        <IconButton icon="chevron-back" label={t('team.week.previous')} onPress={() => onChange(addDays(date, -7))} />
+        <IconButton icon="chevron-forward" label={t('team.week.next')} onPress={() => onChange(addDays(date, 7))} />
+      </Row>
+      <View role="radiogroup" aria-label={t('team.week.label')} style={styles.days}>
+        {days.map((day) => (
+          <WeekDay
+            key={day.date}
+            day={day}
+            today={today}
+            chosen={day.date === date}
+            onPress={() => onChange(day.date)}
+          />
+        ))}
+      </View>
+      {choosing && <DayDialog date={date} today={today} onChange={onChange} onClose={() => setChoosing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: space.sm, paddingTop: space.xs },
+  days: { flexDirection: 'row', gap: 2 },
+});
