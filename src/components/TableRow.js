@@ -11,7 +11,7 @@ export const cellLayout = ({ width, flex = 1, numeric, centred }) => [
   centred && styles.centred,
 ];
 
-export const TableRow = memo(function TableRow({ columns, row, onPress }) {
+export const TableRow = memo(function TableRow({ columns, row, height, onPress }) {
   const cells = columns.map((column) => {
     const content = column.render ? column.render(row) : row[column.key];
     return (
@@ -29,7 +29,7 @@ export const TableRow = memo(function TableRow({ columns, row, onPress }) {
 
   if (!onPress)
     return (
-      <View role="row" style={styles.row}>
+      <View role="row" style={[styles.row, height && { height, paddingVertical: 0 }]}>
         {cells}
       </View>
     );

@@ -1,8 +1,9 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { createGridEditor } from '../services/store/gridEditor';
+import { useKept } from './useKept';
 import { useRead, useReadKey } from './useRead';
 
 const COLLEAGUES_CHANGES_MS = 30_000;
@@ -15,14 +16,10 @@ export function useGridEditor(grid) {
   const { watchConnection } = useDevice();
   const queryClient = useQueryClient();
   const gridKey = useReadKey(grid.path);
-  const [unsavedKey] = useState(useReadKey(`unsaved ${grid.path}`));
-  const { data: unsaved } = useQuery({ queryKey: unsavedKey, queryFn: skipToken, notifyOnChangeProps: [] });
+  const [unsaved, keepUnsaved] = useKept(`unsaved ${grid.path}`);
   const [editor] = useState(() => createGridEditor(grid, { api, queryClient, gridKey, unsaved }));
 
-  useEffect(
-    () => editor.watchUnsaved((drafts) => queryClient.setQueryData(unsavedKey, drafts)),
-    [editor, queryClient, unsavedKey],
-  );
+  useEffect(() => editor.watchUnsaved(keepUnsaved), [editor, keepUnsaved]);
   useEffect(() => editor.start(), [editor]);
   useEffect(
     () => watchConnection((online) => online && editor.status() === 'unsaved' && editor.retry()),

@@ -6,6 +6,7 @@ import { createCellEditor } from './cellEditor';
  * - `list` names the reply's rows, which `keyOf`, `figureIn` and `withFigures` read and change;
  * - `save(api, drafts)` takes up to `batchSize` cells, and may be refused with `conflictCode`;
  * - `toConflict` turns each conflict of that refusal into `{row, column, theirs}`.
+ * A read whose `meta.follows` is the grid's `path` is refreshed after each save.
  */
 export function createGridEditor(grid, { api, queryClient, gridKey, unsaved }) {
   const { list, keyOf } = grid;
@@ -31,9 +32,8 @@ export function createGridEditor(grid, { api, queryClient, gridKey, unsaved }) {
   async function send(drafts) {
     try {
       await grid.save(api, drafts);
-      // What follows from these figures is read anew when it is next shown.
-      queryClient.invalidateQueries({ refetchType: 'none' });
       await show(drafts);
+      queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.follows === grid.path });
       return [];
     } catch (error) {
       if (error.code !== grid.conflictCode) throw error;

@@ -24,7 +24,7 @@ export function usePasting({ skus, view, editor, focus }) {
     const leftOut = lines.flatMap(({ texts }) => texts).length - entries.length;
     const lastMonth = entries.map(({ column }) => monthOfColumn(column)).reduce(later, view.page.to);
     const said = [
-      t('plans.paste.done', { count: entries.length }),
+      t('cells.paste.done', { count: entries.length }),
       lastMonth > view.page.to && t('plans.paste.beyond', { month: formatMonth(lastMonth) }),
       leftOut > 0 && t('plans.paste.leftOut', { count: leftOut }),
     ];

@@ -1,24 +1,20 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useHeld } from '../../../hooks/useHeld';
 import { useSearch } from '../../../hooks/useSearch';
 import { figuresOf } from './figures';
 
 const searchText = ({ name, sku }) => `${name} ${sku}`;
 
-/** The SKUs that the search and "short only" leave. One that is mended stays until the view changes, not to vanish mid-typing. */
+/** The SKUs that the search and "short only" leave. One that is mended stays until the view changes. */
 export function useShownSkus(skus, { page, shortOnly, askedSku }) {
   const { query, setQuery, matches } = useSearch(skus, searchText, askedSku);
   useEffect(() => setQuery(askedSku), [askedSku, setQuery]);
 
-  const scope = shortOnly ? page.from : null;
-  const [held, setHeld] = useState({ scope, skus: new Set() });
-
   const short = shortOnly ? skus.filter((sku) => figuresOf(sku, page).isShort).map(({ sku }) => sku) : [];
-  if (held.scope !== scope) setHeld({ scope, skus: new Set(short) });
-  else if (short.some((sku) => !held.skus.has(sku))) setHeld({ scope, skus: new Set([...held.skus, ...short]) });
-
+  const held = useHeld(shortOnly ? page.from : null, short);
   const shown = useMemo(
-    () => (held.scope ? matches.filter(({ sku }) => held.skus.has(sku)) : matches),
-    [held, matches],
+    () => (shortOnly ? matches.filter(({ sku }) => held.has(sku)) : matches),
+    [shortOnly, held, matches],
   );
   return { shown, search: { value: query, onChange: setQuery } };
 }

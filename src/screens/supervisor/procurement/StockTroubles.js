@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { TroubleBar } from '../../../components/cells/TroubleBar';
+import { useStock } from '../../../hooks/useProcurement';
+import { formatNumber } from '../../../utils/format';
+
+export function StockTroubles({ troubles, editor }) {
+  const { t } = useTranslation();
+  const products = useStock().data?.products;
+
+  function describe({ row, column }) {
+    const { sku, name } = products?.find(({ productId }) => productId === row) ?? {};
+    return { place: [t(`procurement.stock.${column}`), sku, name].filter(Boolean).join(' · '), amount: formatNumber };
+  }
+  return <TroubleBar troubles={troubles} describe={describe} editor={editor} />;
+}
