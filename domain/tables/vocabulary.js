@@ -65,7 +65,7 @@ export const WORDS = {
   shelfward: 'shelfward',
   // Headings that look like a field's but are not, such as "Route Number" and "Volume Sold (Liters)".
   other: `brand category class type city town county country region zip postal
-    postcode phone email mail rep agent salesman manager route warehouse batch lot line cost value revenue turnover tax
+    postcode phone email mail rep agent salesman manager route warehouse batch lot line value revenue turnover tax
     vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns recorded
     reserved ort plz umsatz wert betrag rabatt ciudad importe valor
     ville montant importo miasto wartość город стоимость`,

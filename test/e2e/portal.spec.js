@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import writeExcelFile from 'write-excel-file/node';
 import { publishCsv } from '../support/reports.js';
-import { expect, expectAccessible, openAs, PHONE, test } from './support/fixtures.js';
+import { chooseFile, expect, expectAccessible, openAs, PHONE, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { now: '2025-05-12T09:00:00Z' }, locale: 'en-GB' });
 
@@ -11,12 +11,6 @@ const MARCH = csv('2025-03-01,S1,Corner Shop,COLA,Cola 1 L,10', '2025-03-31,S2,K
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const total = (page, name) => page.getByRole('group', { name, exact: true });
-
-async function chooseFile(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Choose a file/ }).click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
 
 async function dropFile(page, name, content) {
   await expect(page.getByText('Choose a file, or drop it here')).toBeVisible();

@@ -12,6 +12,10 @@ import { isReported, listForMatching, markListed } from './outletQueries.js';
 import { addOutlet, listOutlets, outletChoices, rewriteOutlet } from './outlets.js';
 
 const ISSUED_ID = /^[\da-f-]{36}$/;
+const NO_POSITION = { lat: null, lng: null };
+
+// A workbook keeps 15 digits of a number, and a map gives more.
+const isSamePosition = (a, b) => ['lat', 'lng'].every((axis) => Math.abs(a[axis] - b[axis]) < 1e-10);
 
 /** Gives a function from an outlet to its values under the file's field names. */
 function fieldsReader({ chains, distributors }) {
@@ -41,7 +45,7 @@ function placeRows(records, { chains, distributors }, distributorId) {
   return records.map((record) => {
     const { id, name } = (record.distributor ? distributorNamed.get(nameKey(record.distributor)) : usual) ?? {};
     // Some programs write 0, 0 for a place that they do not know.
-    const position = record.lat === 0 && record.lng === 0 && { lat: null, lng: null };
+    const position = record.lat === 0 && record.lng === 0 && NO_POSITION;
     return { ...record, ...position, chain: record.chain && spelt(record.chain), distributor: name, distributorId: id };
   });
 }
@@ -70,6 +74,7 @@ function match(ctx, records, { distributorId }) {
     // A code that led to the outlet may have lost its zeros on the way, so the catalogue keeps its own.
     const outletCode = outlet && isSameCode(row.outletCode, outlet.code) ? null : row.outletCode;
     const given = { ...row, outletCode, id: null, distributorId: null };
+    if (outlet && isSamePosition(row, outlet)) Object.assign(given, NO_POSITION);
     const { outletName, address } = stored ?? row;
     const notes = (row.lat ?? outlet?.lat ?? null) === null ? ['withoutPosition'] : [];
     if (!stored && row.status === 'closed') notes.push('closedOutlets');

@@ -52,6 +52,12 @@ export async function signInByMail(page, server, email) {
   await page.getByLabel('Sign-in code').fill(codeIn(server.mail.lastTo(email)));
 }
 
+export async function chooseFile(page, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /Choose a file/ }).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
