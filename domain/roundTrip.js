@@ -4,7 +4,7 @@
 const NEIGHBOURS = 10;
 const LONGEST_MOVED_RUN = 3;
 const LONGEST_JOLTED_RUN = 50;
-const JOLTS_PER_STOP = 40;
+const JOLTS_PER_STOP = 20;
 const NOISE_M = 1e-6;
 
 function createTrip(count) {
@@ -57,7 +57,11 @@ function nearestTo(stop, count, leg) {
 function createMender({ order, place, beside, uncross }, leg) {
   const count = order.length;
   const neighbours = Array.from(order, (stop) => nearestTo(stop, count, leg));
-  let unsettled;
+  const unsettled = [];
+
+  function unsettle(stops) {
+    for (const stop of stops) if (!unsettled.includes(stop)) unsettled.push(stop);
+  }
 
   function swapLegs(a, way) {
     const b = beside(a, way);
@@ -68,7 +72,7 @@ function createMender({ order, place, beside, uncross }, leg) {
       const saved = start + leg(c, d) - leg(b, d);
       if (saved <= NOISE_M) continue;
       uncross(a, b, c, d);
-      unsettled.push(a, b, c, d);
+      unsettle([a, b, c, d]);
       return saved;
     }
     return 0;
@@ -91,7 +95,7 @@ function createMender({ order, place, beside, uncross }, leg) {
           uncross(before, first, c, d);
           uncross(before, c, after, last);
           if (side === way) uncross(c, last, first, d);
-          unsettled.push(before, after, first, last, c, d);
+          unsettle([before, after, first, last, c, d]);
           return saved;
         }
       }
@@ -102,7 +106,7 @@ function createMender({ order, place, beside, uncross }, leg) {
 
   return (stops) => {
     let saved = 0;
-    unsettled = stops;
+    unsettle(stops);
     while (unsettled.length > 0) {
       const stop = unsettled.pop();
       saved += swapLegs(stop, 1) || swapLegs(stop, -1) || moveRun(stop, 1) || moveRun(stop, -1);
