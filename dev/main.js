@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -13,13 +14,16 @@ import { openServices } from '../server/services.js';
 import { addSampleTrade } from './sample/index.js';
 import { startBundler, warmUp } from './server/bundler.js';
 import { devPage } from './server/devPage.js';
+import { createFaultSwitch } from './server/faultSwitch.js';
 import { freePort } from './server/freePort.js';
+import { IN_MEMORY } from './server/inMemory.js';
 import { createMailbox } from './server/mailbox.js';
 
 const { values: options } = parseArgs({
   options: {
     data: { type: 'string', default: fileURLToPath(new URL('../.dev-data', import.meta.url)) },
     bundler: { type: 'string' },
+    memory: { type: 'boolean' },
   },
 });
 
@@ -32,6 +36,11 @@ function secretIn(folder) {
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
 
+if (options.memory) {
+  options.data = mkdtempSync(path.join(tmpdir(), 'shelfward-'));
+  process.on('exit', () => rmSync(options.data, { recursive: true, force: true }));
+}
+
 const port = Number(process.env.PORT) || (await freePort(4000));
 const publicUrl = `http://localhost:${port}`;
 const bundlerUrl = options.bundler ?? (await startBundler(`${publicUrl}/api`));
@@ -42,6 +51,7 @@ const services = await openServices({
   mail: createMailbox(),
   clock: () => new Date(),
   log: pino({ level: 'warn' }),
+  ...(options.memory && IN_MEMORY),
 });
 if (!services.db.value('SELECT 1 FROM organisations')) {
   console.log('Making the sample trade…');
@@ -54,7 +64,12 @@ const toBundler = createProxyMiddleware({
   ws: true,
   pathFilter: (pathname) => !isServers(pathname),
 });
-const app = express().use('/dev', devPage(services)).use(toBundler).use(createApp(services));
+const faults = createFaultSwitch();
+const app = express()
+  .use('/dev', devPage(services, faults))
+  .use('/api', faults.middleware)
+  .use(toBundler)
+  .use(createApp(services));
 await once(app.listen(port, '127.0.0.1'), 'listening');
 
 console.log('Building the app…');

@@ -9,12 +9,19 @@ import { createWorkers } from './workers/pools.js';
 export const DATABASE_FILE = 'shelfward.db';
 
 /** Opens the data folder and gives what every request's `ctx` is made from. `close()` releases it all. */
-export async function openServices({ settings, mail, clock, log }) {
+export async function openServices({
+  settings,
+  mail,
+  clock,
+  log,
+  databaseFile = path.join(settings.dataDir, DATABASE_FILE),
+  startWorkers = createWorkers,
+}) {
   const media = createMedia(settings.dataDir);
   media.clearIncoming();
-  const db = openDatabase(path.join(settings.dataDir, DATABASE_FILE));
+  const db = openDatabase(databaseFile);
   migrate(db);
-  const workers = createWorkers({ db, media });
+  const workers = startWorkers({ db, media });
   const tokens = await createTokens(settings.tokenSecret);
 
   async function close() {

@@ -3,6 +3,7 @@ import express from 'express';
 import { found } from '../../domain/errors/index.js';
 import { groupBy } from '../../domain/lists.js';
 import { drawShelfPhoto } from '../sample/shelfPhoto.js';
+import { FAULT_NAMES } from './faultSwitch.js';
 import { signInWithoutCode } from './signInStandIn.js';
 
 const STYLE = `
@@ -14,6 +15,9 @@ const STYLE = `
   .item { display: block; margin-bottom: 8px; padding: 12px 16px; border: 1px solid var(--hairline); border-radius: 12px;
     background: var(--card); color: inherit; text-decoration: none; overflow-wrap: anywhere }
   a.item { display: flex; justify-content: space-between; text-transform: capitalize } a.item:hover { border-color: var(--accent) }
+  .faults { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin: 0 0 28px; padding: 0; border: 0; background: none; box-shadow: none }
+  .faults button { margin: 0; padding: 0; font-size: 14px; text-transform: capitalize }
+  .faults [aria-pressed=false] { border: 1px solid var(--hairline); background: var(--card); color: inherit }
   pre { margin: 8px 0 0; font: inherit; font-size: 14px; line-height: 18px; white-space: pre-wrap }`;
 
 // An account's name in addresses is its role and the first part of its e-mail address, such as "analyst-marta".
@@ -36,7 +40,14 @@ const letter = ({ to, subject, text, sentAt }, index) =>
   `<article class="item"><a href="/dev/mail/${index}">${escapeHtml(subject)}</a><br>
    <small>To ${escapeHtml(to)} at ${sentAt.toLocaleTimeString()}</small><pre>${escapeHtml(text)}</pre></article>`;
 
-const page = ({ db, mail }) => `<!doctype html>
+const faultButton = (name, current) =>
+  `<button name="fault" value="${name ?? ''}" aria-pressed="${name === current}">${name ?? 'none'}</button>`;
+
+const faultChoice = (faults) => `<h2>Faults</h2><p>Every API call fails this way until you choose None.</p>
+  <form class="faults" method="post" action="/dev/fault">
+    ${[null, ...FAULT_NAMES].map((name) => faultButton(name, faults.current())).join('')}</form>`;
+
+const page = ({ db, mail }, faults) => `<!doctype html>
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Shelfward in development</title><link rel="icon" href="/sign-in/mark.svg">
 <link rel="stylesheet" href="/sign-in/palette.css"><link rel="stylesheet" href="/sign-in/page.css"><style>${STYLE}</style>
@@ -44,14 +55,19 @@ const page = ({ db, mail }) => `<!doctype html>
 <main>
   <section><h2>Sample accounts</h2><p>Open one with no code, or <a href="/">use the app as it is</a>.</p>
     ${[...groupBy(listAccounts(db), ({ orgId }) => orgId).values()].map(organisation).join('')}</section>
-  <section><h2>Mail</h2><p>Mail stays on this machine and shows here, newest first. <a href="/dev">Refresh</a></p>
+  <section>${faults ? faultChoice(faults) : ''}
+    <h2>Mail</h2><p>Mail stays on this machine and shows here, newest first. <a href="/dev">Refresh</a></p>
     ${mail.messages.map(letter).reverse().slice(0, 30).join('')}</section>
 </main></html>`;
 
-export function devPage(services) {
+export function devPage(services, faults) {
   return express
     .Router()
-    .get('/', (request, response) => response.send(page(services)))
+    .get('/', (request, response) => response.send(page(services, faults)))
+    .post('/fault', express.urlencoded(), (request, response) => {
+      found(faults).set(request.body?.fault);
+      response.redirect(303, '/dev');
+    })
     .get('/mail', (request, response) => response.json(services.mail.messages))
     .get('/mail/:index', (request, response) => response.send(found(services.mail.messages[request.params.index]).html))
     .get('/shelf/:seed', async ({ params }, response) =>

@@ -19,7 +19,7 @@ export const temporaryFolder = () => mkdtempSync(path.join(tmpdir(), 'shelfward-
  * The real server on loopback, with its own data folder, a mailbox, and a clock that starts at `now` and can be moved.
  * The people it makes are API clients that also carry their `user` record and a `ctx` for calling services directly.
  */
-export async function startServer({ now, browserApp, wrap = (app) => app, dataDir = temporaryFolder() } = {}) {
+export async function startServer({ now, browserApp, wrap = (app) => app, dataDir = temporaryFolder(), storage } = {}) {
   let clockOffset = 0;
   const clock = () => new Date(Date.now() + clockOffset);
   function setNow(instant) {
@@ -31,7 +31,13 @@ export async function startServer({ now, browserApp, wrap = (app) => app, dataDi
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
   const settings = { dataDir, publicUrl: url, tokenSecret: randomBytes(32).toString('hex') };
-  const services = await openServices({ settings, mail: createMailbox(), clock, log: pino({ level: 'error' }) });
+  const services = await openServices({
+    settings,
+    mail: createMailbox(),
+    clock,
+    log: pino({ level: 'error' }),
+    ...storage,
+  });
   listener.on('request', wrap(createApp(services, { browserApp }), services));
 
   let people = 0;

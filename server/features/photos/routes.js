@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { found } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { byId } from '../../../domain/schemas/common.js';
 import { agentPhoto, photoAddress } from '../../../domain/schemas/fieldWork.js';
@@ -7,6 +8,10 @@ import { addPhoto, deletePhoto, downloadOwnPhoto } from './service.js';
 async function receivePhoto(ctx, { file, ...given }) {
   const { thumbnailKey, ...photo } = await addPhoto(ctx, { ...given, bytes: await readFile(file.path) });
   return photo;
+}
+
+async function removePhoto(ctx, input) {
+  found(await deletePhoto(ctx, input));
 }
 
 export const endpoints = [
@@ -19,5 +24,5 @@ export const endpoints = [
     handle: receivePhoto,
   },
   { route: 'GET /photos/:id', permission: 'sell', schema: photoAddress, handle: downloadOwnPhoto },
-  { route: 'DELETE /photos/:id', permission: 'sell', schema: byId, transaction: false, handle: deletePhoto },
+  { route: 'DELETE /photos/:id', permission: 'sell', schema: byId, transaction: false, handle: removePhoto },
 ];

@@ -59,7 +59,7 @@ export function downloadOwnPhoto(ctx, { id, size }) {
   return new Download({ name, path: ctx.media.pathOf(size === 'thumbnail' ? thumbnailKey : remoteKey) });
 }
 
-/** Deletes the acting agent's photo. One that is already gone is no error. */
+/** Deletes the acting agent's photo, even one that has yet to arrive, and gives whether it was there. */
 export async function deletePhoto(ctx, { id }) {
   const keys = await ctx.db.write(() => {
     const photo = findOwnPhoto(ctx, id);
@@ -67,4 +67,5 @@ export async function deletePhoto(ctx, { id }) {
     return photo ? [photo.remoteKey, photo.thumbnailKey] : [];
   });
   await Promise.all(keys.map(ctx.media.remove));
+  return keys.length > 0;
 }

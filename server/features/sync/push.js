@@ -22,7 +22,6 @@ const SAVE = { outlet: saveOutlet, route: saveOwnRoute, visit: saveVisit, order:
 const OVERTAKEN = ['order_locked', 'order_not_draft', 'visit_locked'];
 
 function write(ctx, { agent, skewMs }, { kind, record: given, deleted, notBefore }) {
-  if (deleted && kind !== 'order') throw new Problem('forbidden');
   if (deleted) return deleteDraft(ctx, given);
 
   const record = parseInput(AGENT_RECORDS[kind], shiftEventTimes(given, skewMs, notBefore));
@@ -43,6 +42,7 @@ function hasChangedSince(db, agent, { kind, record }, updatedAt) {
 
 /** Writes a step unless the server's copy wins, and gives its series' receipt as it then stands. */
 function settle(ctx, sender, entry, receipt) {
+  if (entry.deleted && entry.kind !== 'order') throw new Problem('forbidden');
   const lost = { ...receipt, settledStep: entry.step };
   if (hasChangedSince(ctx.db, sender.agent, entry, receipt.updatedAt)) return lost;
   try {
@@ -52,6 +52,14 @@ function settle(ctx, sender, entry, receipt) {
     if (OVERTAKEN.includes(error.code)) return lost;
     throw error;
   }
+}
+
+// A fault of ours over one record must not hold up the rest for ever. One of the database itself ends the request.
+function asRefusal({ log }, error) {
+  if (error instanceof Problem) return error;
+  if (/^SQLITE_(?!CONSTRAINT)/.test(error.code)) throw error;
+  log.error({ err: error }, 'record failed');
+  return new Problem('server_fault');
 }
 
 /** Takes one outbox entry and gives its result. A refusal settles nothing, so the step may be sent again. */
@@ -65,8 +73,7 @@ export function takeEntry(ctx, sender, entry) {
     try {
       receipt = settle(ctx, sender, entry, receipt);
     } catch (error) {
-      if (error instanceof Problem) return { id: record.id, syncState: 'error', error };
-      throw error;
+      return { id: record.id, syncState: 'error', error: asRefusal(ctx, error) };
     }
     queries.storeReceipt(db, { ...key, ...receipt, settledAt: now.toISOString() });
   }

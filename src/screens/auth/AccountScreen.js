@@ -12,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useMe, useOrganisations, useSaveProfile, useSignOutEverywhere } from '../../hooks/useAccount';
+import { useUnsentGuard } from '../../hooks/useUnsentGuard';
 import { MembershipList } from './MembershipList';
 import { ReceivedInvitations } from './ReceivedInvitations';
 
@@ -23,6 +24,7 @@ export function AccountScreen() {
   const organisations = useOrganisations();
   const saveProfile = useSaveProfile();
   const signOutEverywhere = useSignOutEverywhere();
+  const guarded = useUnsentGuard();
   const [renaming, setRenaming] = useState(false);
 
   async function askToSignOutEverywhere() {
@@ -55,14 +57,14 @@ export function AccountScreen() {
           tone="danger"
           title={t('account.signOut')}
           detail={t('account.signOutDetail')}
-          onPress={signOut}
+          onPress={guarded(signOut)}
         />
         <RowCard
           icon="phone-portrait-outline"
           tone="neutral"
           title={t('account.everywhere.action')}
           detail={t('account.everywhere.detail')}
-          onPress={askToSignOutEverywhere}
+          onPress={guarded(askToSignOutEverywhere)}
         />
       </Section>
       {renaming && (

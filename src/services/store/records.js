@@ -18,8 +18,8 @@ const COMPLETE = {
   },
 
   order(order, before, { get, own, now }) {
-    const { state } = before ?? order;
-    if (before && !canMoveOrder('agent', state, order.state)) throw new Problem('order_locked', { state });
+    const state = before?.state ?? 'draft';
+    if (!canMoveOrder('agent', state, order.state)) throw new Problem('order_locked', { state });
     const isDraft = order.state === 'draft';
     return {
       createdAt: now,

@@ -7,7 +7,7 @@ export const isRefusal = ({ status, code }) =>
   status >= 400 && status < 500 && !PASSING_STATUSES.includes(status) && code !== 'unreachable';
 
 /**
- * Runs `pass({timeout})` one at a time. Asking during a pass brings one more after it. A pass that follows a failed one
+ * Runs `pass({timeout})` one at a time. Asking during a pass brings one more after it. A pass that follows a timed-out one
  * gets longer, so that a slow line gets there in the end. `run()` gives the error that stopped it, or null.
  */
 export function createLane(pass) {
@@ -16,6 +16,7 @@ export function createLane(pass) {
   let timeout = FIRST_TIMEOUT_MS;
 
   async function drain() {
+    const startedAt = Date.now();
     try {
       while (wanted) {
         wanted = false;
@@ -24,7 +25,7 @@ export function createLane(pass) {
       timeout = FIRST_TIMEOUT_MS;
       return null;
     } catch (error) {
-      timeout = Math.min(timeout * 2, LONGEST_TIMEOUT_MS);
+      if (Date.now() - startedAt >= timeout) timeout = Math.min(timeout * 2, LONGEST_TIMEOUT_MS);
       return error;
     } finally {
       running = null;

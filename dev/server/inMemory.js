@@ -1,0 +1,15 @@
+// Another thread cannot see a database that is in memory, so the workers' tasks run on this one.
+function startWorkers({ db, media }) {
+  async function prepare({ now, actor }, { url, name }, input, progress = () => {}) {
+    const work = (await import(url))[name];
+    return () => work({ db, media, now, actor, progress }, input);
+  }
+  return {
+    read: async (...task) => db.atomically(await prepare(...task)),
+    job: async (...task) => (await prepare(...task))(),
+    close: async () => {},
+  };
+}
+
+/** Handed to `openServices`, this runs the real server on a database that lasts as long as the process. */
+export const IN_MEMORY = { databaseFile: ':memory:', startWorkers };
