@@ -8,8 +8,10 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const ABOVE_TAB_BAR = 88;
+const ABOVE_FOOTER_TOO = 148;
 
-export function Toast({ message, tone = 'success', action, onDone }) {
+/** `raised` keeps it off the buttons of a tab that has a footer. */
+export function Toast({ message, tone = 'success', action, raised, onDone }) {
   const insets = useSafeAreaInsets();
   const failed = tone === 'danger';
 
@@ -24,7 +26,7 @@ export function Toast({ message, tone = 'success', action, onDone }) {
   }
 
   return (
-    <View style={[styles.stage, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+    <View style={[styles.stage, { bottom: insets.bottom + (raised ? ABOVE_FOOTER_TOO : ABOVE_TAB_BAR) }]}>
       <Row
         role={failed ? 'alert' : 'status'}
         aria-live="polite"

@@ -80,7 +80,7 @@ export function useSkip(outlet, visit) {
     const id = visit?.id ?? newId();
     if (!(await save('visit', { id, outletId: outlet.id, status: 'skipped', skipReason }))) return false;
     const action = { label: t('actions.undo'), onPress: () => restore(id) };
-    toast(t('today.skip.done', { name: outlet.name }), { action });
+    toast(t('today.skip.done', { name: outlet.name }), { action, raised: true });
     return true;
   }
   return { skip, restore: () => restore(visit.id) };

@@ -23,8 +23,6 @@ export const outlets = {
   orders: {
     title: 'Recent orders',
     none: 'No recent orders.',
-    lines_one: '1 product',
-    lines_other: '{{count, number}} products',
   },
   form: {
     newTitle: 'New outlet',

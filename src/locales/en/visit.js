@@ -7,7 +7,7 @@ export const visit = {
   checkOut: 'Check out',
   again: 'Visit again',
   locating: 'Finding your position. This takes up to {{seconds}} seconds.',
-  before: 'Check in for the order, photos and notes.',
+  before: 'Check in to start the visit.',
   since: 'Checked in at {{from}}',
   span: '{{from}} – {{to}}',
   fromOutlet: '{{distance}} from the outlet',
@@ -17,7 +17,7 @@ export const visit = {
   offsite: {
     title: 'You are {{distance}} from the outlet',
     message: 'Give a reason to check in from more than {{limit}} away.',
-    reasons: ['Outlet’s position is wrong', 'Order by phone', 'Met the owner elsewhere'],
+    reasons: ['Phone order', 'Met elsewhere', 'Outlet’s position is wrong'],
   },
   unlocated: {
     title: 'Check in without GPS?',

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/Column';
+import { Icon } from '../../../components/Icon';
+import { NameWithDetail } from '../../../components/NameWithDetail';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -9,18 +11,12 @@ import { colors, ruleAbove, space } from '../../../styles/theme';
 export function HistoryLine({ title, detail, words, badge, onPress }) {
   const content = (
     <>
-      <Row gap="md">
+      <Row>
         <Column grow>
-          <Text variant="row" color={onPress ? 'accent' : 'text'}>
-            {title}
-          </Text>
-          {Boolean(detail) && (
-            <Text variant="small" color="secondary">
-              {detail}
-            </Text>
-          )}
+          <NameWithDetail name={title} detail={detail} />
         </Column>
         {badge}
+        {onPress && <Icon name="chevron-forward" size={18} color="outline" />}
       </Row>
       {Boolean(words) && <Text variant="small">{words}</Text>}
     </>

@@ -48,7 +48,7 @@ export function OutletHistory({ outletId, limit }) {
             title={formatMoney(order.total, currency)}
             detail={joinFacts(
               formatDay(dayIn(timeZone, order.submittedAt ?? order.createdAt)),
-              t('outlets.orders.lines', { count: order.lines.length }),
+              t('orders.products', { count: order.lines.length }),
               byWhom(order),
             )}
             badge={<OrderStateBadge state={order.state} />}

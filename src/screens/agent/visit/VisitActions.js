@@ -33,7 +33,7 @@ export function VisitActions({ outlet, visit }) {
 
   async function leave() {
     if (!(await checkOut())) return;
-    toast(t('visit.checkedOut', { name: outlet.name }));
+    toast(t('visit.checkedOut', { name: outlet.name }), { raised: true });
     moveOn();
   }
 

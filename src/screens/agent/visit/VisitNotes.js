@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { NOTES_LENGTH } from '../../../../domain/visits';
 import { Card } from '../../../components/Card';
 import { Input } from '../../../components/Input';
@@ -8,12 +9,22 @@ import { useRecordWrites } from '../../../hooks/useRecords';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 
 /** Every keystroke goes to disk. Text that the disk refuses stays in the box until it has been saved. */
-export function VisitNotes({ visit }) {
+export function VisitNotes({ visit, scrollRef }) {
   const { t } = useTranslation();
   const { save } = useRecordWrites();
   const [unsaved, setUnsaved] = useState(null);
   const notes = unsaved?.notes ?? visit.notes;
+  const box = useRef(null);
   useUnsavedGuard(Boolean(unsaved?.failed));
+
+  // The notes end the page, where the keyboard would cover them.
+  useEffect(() => {
+    const shown = Keyboard.addListener(
+      'keyboardDidShow',
+      () => box.current?.isFocused() && scrollRef.current?.scrollToEnd(),
+    );
+    return () => shown.remove();
+  }, [scrollRef]);
 
   async function change(text) {
     const edit = { notes: text };
@@ -29,6 +40,7 @@ export function VisitNotes({ visit }) {
       note={t(notes.length < NOTES_LENGTH ? 'visit.notes.hint' : 'visit.notes.full', { limit: NOTES_LENGTH })}
     >
       <Input
+        ref={box}
         multiline
         label={t('visit.notes.label')}
         placeholder={t('visit.notes.placeholder')}

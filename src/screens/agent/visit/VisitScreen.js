@@ -1,7 +1,10 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasBegun } from '../../../../domain/visits';
+import { Grid } from '../../../components/Grid';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../hooks/useLayout';
 import { useFieldDay, useRecord } from '../../../hooks/useRecords';
 import { useVisitAt } from '../../../hooks/useVisit';
 import { VisitOrders } from '../orders/VisitOrders';
@@ -20,6 +23,8 @@ export function VisitScreen({ navigation, route }) {
   const outlet = useRecord('outlet', outletId);
   const visit = useVisitAt(outletId, visitId);
   const today = useFieldDay();
+  const { isPhone } = useLayout();
+  const scrollRef = useRef(null);
   if (!outlet) return <MissingOutlet />;
 
   const lookingBack = visit && visit.id === visitId && visit.status !== 'inProgress';
@@ -31,15 +36,18 @@ export function VisitScreen({ navigation, route }) {
       title={outlet.name}
       subtitle={outlet.address}
       width="reading"
+      scrollRef={scrollRef}
       actions={<IconButton icon="storefront-outline" label={t('visit.outletDetails')} onPress={openOutlet} />}
       footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} />}
     >
       <VisitSummary outlet={outlet} visit={visit} today={today} />
       {visit && hasBegun(visit) ? (
         <>
-          <VisitOrders visit={visit} />
-          <VisitPhotos visit={visit} />
-          <VisitNotes key={visit.id} visit={visit} />
+          <Grid columns={isPhone ? 1 : 2}>
+            <VisitOrders visit={visit} />
+            <VisitPhotos visit={visit} />
+          </Grid>
+          <VisitNotes key={visit.id} visit={visit} scrollRef={scrollRef} />
         </>
       ) : (
         <OutletHistory outletId={outletId} limit={HISTORY_AT_THE_DOOR} />
