@@ -57,6 +57,7 @@ export const account = {
   session: 'Signing out',
   signOut: 'Sign out',
   signOutDetail: 'On this device only.',
+  signOutDetail_agent: 'On this device only. Unsent work waits here until you are back.',
   everywhere: {
     action: 'Sign out everywhere',
     detail: 'On every phone and browser, such as one you have lost.',

@@ -5,7 +5,7 @@ export const settings = {
     section: 'Organisation',
     edit: 'Edit name and time zone',
     title: 'Name and time zone',
-    message: 'Sales that are already recorded keep their day.',
+    message: 'Past sales keep their day.',
     saved: 'Changes saved',
   },
   users: {
@@ -35,7 +35,7 @@ export const settings = {
       detail_supplier: 'Import a spreadsheet of your SKUs, or add them one by one.',
     },
     outlets: { title: 'Bring in your outlets', detail: 'The shops that your agents visit.' },
-    company: { title: 'Fill in your legal details', detail: 'Orders cannot be approved without them.' },
+    company: { title: 'Fill in your legal details', detail: 'Needed to approve orders.' },
     distributors: {
       title: 'Link a distributor',
       detail: 'Your analyst adds those that send spreadsheets, in the Portal.',

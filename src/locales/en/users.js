@@ -37,7 +37,7 @@ export const users = {
   roles: {
     label: 'Roles',
     hint: 'Someone with several roles switches between them under Account.',
-    agent: 'Visits outlets, takes orders and files photo reports.',
+    agent: 'Visits outlets, takes orders and photos.',
     supervisor: 'Plans routes, approves orders and buys stock.',
     analyst: 'Follows sales, forecasts and plans production.',
     admin: 'Manages users, catalogues and links.',
@@ -57,7 +57,7 @@ export const users = {
     first: 'Add first colleague',
     title: 'Invite people',
     emails: 'E-mail addresses',
-    emailsHint: 'One or up to {{addressesAtOnce}}. You can paste them from a spreadsheet or a mail.',
+    emailsHint: 'Up to {{addressesAtOnce}}. You can paste them from a spreadsheet or a mail.',
     submit_one: 'Send invitation',
     submit_other: 'Send {{count, number}} invitations',
     sent_one: 'Invitation sent to {{email}}',
@@ -70,8 +70,8 @@ export const users = {
   deactivate: {
     action: 'Deactivate',
     action_self: 'Leave this organisation',
-    detail: 'They lose access at once. Their work stays.',
-    detail_self: 'You lose access at once. Your work stays.',
+    detail: 'Ends their access. Their work stays.',
+    detail_self: 'Ends your access. Your work stays.',
     title: 'Deactivate {{name}}?',
     title_self: 'Leave this organisation?',
     message: 'They lose access at once. You can reactivate them at any time.',

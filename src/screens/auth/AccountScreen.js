@@ -18,7 +18,7 @@ import { ReceivedInvitations } from './ReceivedInvitations';
 
 export function AccountScreen() {
   const { t } = useTranslation();
-  const { signOut } = useSession();
+  const { role, signOut } = useSession();
   const { confirm } = useFeedback();
   const { data: me } = useMe();
   const organisations = useOrganisations();
@@ -56,7 +56,7 @@ export function AccountScreen() {
           icon="log-out-outline"
           tone="danger"
           title={t('account.signOut')}
-          detail={t('account.signOutDetail')}
+          detail={t('account.signOutDetail', { context: role })}
           onPress={guarded(signOut)}
         />
         <RowCard

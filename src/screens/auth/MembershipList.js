@@ -6,7 +6,7 @@ import { RowCard } from '../../components/RowCard';
 import { useSession } from '../../context/SessionContext';
 import { useSelectOrg } from '../../hooks/useAccount';
 
-const ROLE_ICONS = {
+export const ROLE_ICONS = {
   agent: 'walk-outline',
   supervisor: 'people-outline',
   analyst: 'stats-chart-outline',

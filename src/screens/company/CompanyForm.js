@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COMPANY_FIELDS, companyDetails } from '../../../domain/schemas/company';
@@ -41,6 +41,7 @@ export function CompanyForm({ query, frame }) {
   const form = useSchemaForm(companyDetails, valuesOf(company));
   const typed = useWatch({ control: form.control });
   const { isDirty } = form.formState;
+  const [tried, setTried] = useState(false);
   const leave = useUnsavedGuard(isDirty);
 
   // A tab stays mounted, so it follows what is saved elsewhere, unless something is being typed.
@@ -54,11 +55,12 @@ export function CompanyForm({ query, frame }) {
       function onSuccess(saved) {
         form.reset(valuesOf(saved));
         if (saved.unprintable.length > 0) toast(t('company.unprintable.saved', named(saved)), { tone: 'danger' });
-        else if (isDirty) toast(t('company.saved'));
+        else toast(t('company.saved'));
         if (saved.complete) next(saved);
       }
-      if (isDirty || !company.complete) save.mutate(details, { onSuccess });
-      else next(company);
+      setTried(true);
+      if (isDirty) save.mutate(details, { onSuccess });
+      else if (Object.values(details).every(Boolean)) next(company);
     });
   const submit = saveAnd(({ unprintable }) => frame.back && (!isDirty || unprintable.length === 0) && leave());
 
@@ -87,7 +89,7 @@ export function CompanyForm({ query, frame }) {
       label={t(`company.fields.${name}`)}
       hint={t(`company.hints.${name}`, '')}
       {...INPUTS[name]}
-      {...(save.isSuccess && !typed[name] && { error: t('company.needed') })}
+      {...(tried && !typed[name] && { error: t('company.needed') })}
     />
   );
 

@@ -26,7 +26,6 @@ export function UsersScreen({ navigation, route }) {
     <Screen
       back
       scroll={false}
-      width="reading"
       title={t('users.title')}
       subtitle={lists.has('active') && t('settings.users.active', { count: lists.get('active').length })}
       actions={<Button small icon="add" {...invite('users.invite.action')} />}
