@@ -23,14 +23,17 @@ const DISTRIBUTOR = { title: 'Distributor', type: 'name', longest: 200, headings
 // An outlet needs no code, and names repeat. `isIssued` keeps the column out of templates: only exports fill it in.
 const OUTLET_ID = { title: 'Shelfward ID', type: 'code', longest: 64, headings: ['shelfward code'], isIssued: true };
 
+// `main` are the fields whose columns the user is shown first.
 export const productTable = ({ kind }) => ({
   fields: { ...PRODUCT_FIELDS, ...(kind === 'distributor' && BUYING_FIELDS), status: PRODUCT_STATUS },
   required: [['sku']],
+  main: ['sku', 'productName', 'barcode', 'price'],
 });
 
 export const outletTable = ({ kind }) => ({
   fields: { ...REPORT_TABLES.outlets.fields, ...(kind === 'supplier' && { distributor: DISTRIBUTOR }), id: OUTLET_ID },
   required: REPORT_TABLES.outlets.required,
+  main: ['outletCode', 'outletName', 'address', 'chain'],
 });
 
 export const statusOf = ({ active }) => (active ? 'active' : 'closed');

@@ -73,7 +73,7 @@ function readMeasure(cell) {
 }
 
 function readStatus(cell, { heading }) {
-  const word = plainText(String(cell));
+  const word = plainText(String(cell)).replace(/\.$/, '');
   const { meanings } = understand(heading);
   const [yes, no] = meanings.includes('closed') && !meanings.includes('open') ? [NO, YES] : [YES, NO];
   if (OPEN.test(word) || yes.test(word)) return 'active';

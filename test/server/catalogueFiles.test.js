@@ -144,7 +144,7 @@ test('outlets match by code, or else by name and address', async (t) => {
   const { admin } = (await partnersFor(t)).distributor;
   await admin.post('/outlets', { name: 'Kiosk', address: '1 High St', lat: 1, lng: 2 });
   await importFile(admin, 'outlets', 'Code,Name,Address,Chain\n01,Kiosk,1 High St,Mart\n02,Kiosk,2 Low St,MART');
-  const file = 'Code,Name,Latitude,Longitude,Status\n1,Big Kiosk,0,0,\n2,,,,closed\n3,Half,5,,';
+  const file = 'Code,Name,Latitude,Longitude,Status\n1,Big Kiosk,0,0,\n2,,,,Closed.\n3,Half,5,,';
   assert.deepEqual(causesOf((await previewFile(admin, 'outlets', file)).preview), ['4 row_half_position']);
   await importFile(admin, 'outlets', file, { skipBadRows: true });
   assert.deepEqual(await listed(admin, 'outlets', 'code', 'name', 'address', 'lat', 'active'), [
@@ -152,6 +152,7 @@ test('outlets match by code, or else by name and address', async (t) => {
     ['02', 'Kiosk', '2 Low St', null, false],
   ]);
   assert.deepEqual(await listed(admin, 'chains', 'name', 'outlets'), [['Mart', 1]]);
+  assert.deepEqual(countsOf(await importFile(admin, 'outlets', 'Code,Name,Address\n1,Deli,9 Mill Rd')), [1, 0, 0, 0]);
 });
 
 test('a supplier’s outlets match within their distributor, those of an undone report included', async (t) => {
@@ -174,6 +175,8 @@ test('a supplier’s outlets match within their distributor, those of an undone 
   ]);
 
   await publishCsv(analyst, north, 'Date,Outlet code,SKU,Quantity\n2025-04-01,S1,COLA,1');
+  await publishCsv(analyst, north, 'Outlet code,Status\nS1,closed', { kind: 'outlets' });
+  assert.deepEqual(await listed(admin, 'outlets', 'listedClosed'), [[true], [false]]);
   const [corner] = (await admin.get('/outlets')).outlets;
   await assertRefused(
     admin.attempt.put(`/outlets/${corner.id}`, { ...corner, distributorId: null }),

@@ -1,17 +1,27 @@
 const COLUMNS = `id, code, name, address, chain_id, distributor_id, lat, lng, closed_on IS NULL AS active`;
 
+const NAMED_IN_REPORT = `r.org_id = :orgId AND r.distributor_id = outlets.distributor_id AND r.state = 'published'
+  AND n.outlet_number = outlets.number`;
+
 const REPORTED = `EXISTS (
   SELECT 1 FROM reports r CROSS JOIN report_outlets n ON n.report_number = r.number
-  WHERE r.org_id = :orgId AND r.distributor_id = outlets.distributor_id AND r.state = 'published'
-    AND n.outlet_number = outlets.number)`;
+  WHERE ${NAMED_IN_REPORT})`;
+
+const LISTED_CLOSED = `(
+  SELECT n.closed FROM reports r CROSS JOIN report_outlets n ON n.report_number = r.number
+  WHERE ${NAMED_IN_REPORT} AND r.kind = 'outlets' AND n.closed IS NOT NULL ORDER BY r.publish_order DESC LIMIT 1)`;
 
 /** SQL for whether a row of `outlets` is in sight. One that only unfinished or undone reports name is not. */
 export const OUTLET_IN_SIGHT = `(origin <> 'report' OR ${REPORTED})`;
 
 export const listOutlets = (db, orgId) =>
-  db.all(`SELECT ${COLUMNS} FROM outlets WHERE org_id = :orgId AND ${OUTLET_IN_SIGHT} ORDER BY search_key, number`, {
-    orgId,
-  });
+  db.all(
+    `SELECT ${COLUMNS}, ${LISTED_CLOSED} AS listed_closed FROM outlets
+     WHERE org_id = :orgId AND ${OUTLET_IN_SIGHT} ORDER BY search_key, number`,
+    {
+      orgId,
+    },
+  );
 
 export const listForMatching = (db, orgId) =>
   db.all(

@@ -18,7 +18,11 @@ export const outletChoices = (ctx) => ({
   distributors: queries.listDistributors(ctx.db, ctx.actor.orgId),
 });
 
-export const listOutlets = ({ db, actor }) => queries.listOutlets(db, actor.orgId).map(described);
+/** `listedClosed` marks a supplier's outlet that its distributor's latest published list calls closed. */
+export const listOutlets = ({ db, actor }) =>
+  queries
+    .listOutlets(db, actor.orgId)
+    .map((row) => Object.assign(described(row), { listedClosed: Boolean(row.listedClosed) }));
 
 export const outletsJson = (ctx) => JSON.stringify({ outlets: listOutlets(ctx), ...outletChoices(ctx) });
 

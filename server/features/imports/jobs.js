@@ -62,8 +62,10 @@ export async function previewImport(ctx, request) {
   const preview = rows ? describePlan(rows, plan()) : null;
   // An export or a template needs no check of its columns.
   const titles = Object.values(table.fields).map((field) => field.title);
-  const hasOwnHeadings = findings.headings.every(({ heading }) => titles.includes(heading));
-  const outline = { fields, required: table.required };
+  const isRead = ({ heading, samples }) =>
+    samples.length === 0 || Object.values(findings.format.columns).includes(heading);
+  const hasOwnHeadings = findings.headings.every((column) => titles.includes(column.heading) && isRead(column));
+  const outline = { fields, required: table.required, main: table.main };
   return { id, fileName, ...findings, hasOwnHeadings, table: outline, question, problem, preview };
 }
 

@@ -25,8 +25,8 @@ export function ColumnChoices({ table, headings, columns, onChange, children }) 
   ];
   const missing = missingGroups(table, columns);
   // Settled once, so that no field jumps to the other card while the user is choosing.
-  const [main] = useState(() =>
-    table.required.flat().filter((field) => columns[field] || missing.flat().includes(field)),
+  const [main] = useState(
+    () => table.main ?? table.required.flat().filter((field) => columns[field] || missing.flat().includes(field)),
   );
   const others = Object.keys(table.fields).filter((field) => !main.includes(field));
 

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { NameWithDetail } from '../../components/NameWithDetail';
 import { Pager } from '../../components/Pager';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useAccount';
 import { usePages } from '../../hooks/usePages';
@@ -43,9 +42,9 @@ export function EntryList({ part, entries, total, fields }) {
       {page.map(({ row, title, detail, changes }) => (
         <Column key={row} gap="xs" style={styles.entry}>
           <NameWithDetail name={title} detail={detail} />
-          <Row wrap style={styles.changes}>
+          <View style={styles.changes}>
             {changes.filter(({ to }) => part === 'changed' || (to !== title && to !== detail)).map(showChange)}
-          </Row>
+          </View>
         </Column>
       ))}
       <Pager {...pager} />
@@ -55,5 +54,5 @@ export function EntryList({ part, entries, total, fields }) {
 
 const styles = StyleSheet.create({
   entry: { ...ruleAbove, paddingTop: space.md },
-  changes: { columnGap: space.lg, rowGap: 0 },
+  changes: { columnGap: space.lg, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -42,6 +42,7 @@ export function LinkedProductForm({ org: { currency }, record }) {
           name="sellingPrice"
           as={MoneyField}
           currency={currency}
+          placeholder={record.price === null ? undefined : facts.suppliersPrice}
           label={t('catalogue.fields.sellingPrice')}
           hint={t('catalogue.hints.sellingPrice')}
         />

@@ -9,13 +9,13 @@ import { outletColumns } from './columns';
 // Routes and check-ins need a position; a supplier's figures do not.
 const GAPS = {
   distributor: { withoutPosition: (outlet) => outlet.lat === null },
-  supplier: { withoutDistributor: (outlet) => !outlet.distributorId },
+  supplier: { withoutDistributor: (outlet) => !outlet.distributorId, listedClosed: (outlet) => outlet.listedClosed },
 };
 
 const textOf = ({ name, address, code, chain, distributor }) => [name, address, code, chain, distributor].join('|');
 
-function detailOf({ address, code, chain, distributor }) {
-  const belonging = [code, chain, distributor].filter(Boolean).join(' · ');
+function detailOf(t, { address, code, chain, distributor }) {
+  const belonging = [code && t('catalogue.outlets.code', { code }), chain, distributor].filter(Boolean).join(' · ');
   return [address, belonging].filter(Boolean).join('\n');
 }
 
@@ -33,7 +33,7 @@ export function OutletsTab({ org: { kind }, ...tab }) {
       icon="storefront-outline"
       query={useOutletCatalogue()}
       gaps={GAPS[kind]}
-      renderCard={(outlet) => <RowCard title={outlet.name} detail={detailOf(outlet)} onPress={() => open(outlet)} />}
+      renderCard={(outlet) => <RowCard title={outlet.name} detail={detailOf(t, outlet)} onPress={() => open(outlet)} />}
       onAdd={() => navigation.navigate('NewOutlet')}
       onPressRow={open}
     />

@@ -14,7 +14,7 @@ const isActive = (record) => record.active;
 const isArchived = (record) => !record.active;
 
 /**
- * A catalogue's `records`, searched by `textOf`. `gaps` names tests for active records that lack something, each of
+ * A catalogue's `records`, searched by `textOf`. `gaps` names tests for active records that need a look, each of
  * which becomes a filter while any does. Other props are DataTable's.
  */
 export function RecordList({ list, records, textOf, gaps, onImport, ...table }) {
