@@ -10,6 +10,9 @@ export const VIEW_STATES = {
   past: ['approved', 'delivered', 'rejected'],
 };
 
+/** The queue that an order stands in, if it has a next step. */
+export const queueOf = ({ state }) => ({ submitted: 'waiting', approved: 'toDeliver' })[state];
+
 export const orderNumber = (number) => `SO-${number}`;
 
 /** The document number in a search such as "SO-12", "so 12" or "#12", or null. */
@@ -19,7 +22,7 @@ export const documentPath = (orderId) => `/orders/${encodeURIComponent(orderId)}
 export const documentUrl = (orderId) => `/api${documentPath(orderId)}`;
 
 /** What a waiting order can count on: the stock, less what approved orders have yet to take out of it. */
-export const freeStock = ({ stock, promised }) => Math.max(0, stock - promised);
+const freeStock = ({ stock, promised }) => Math.max(0, stock - promised);
 
 const ORDER_WARNINGS = {
   offsite: ({ distanceM }) => distanceM > OFFSITE_LIMIT_M,

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recordOrder, recordStock, recordVisit } from '../../dev/sample/fieldWork.js';
 import { HOUR_MS } from '../../domain/calendar.js';
+import { newOutlet } from '../../domain/schemas/catalogue.js';
 import { agentOrder } from '../../domain/schemas/fieldWork.js';
+import { addOutlet } from '../../server/features/catalogue/service.js';
 import { saveCompanyDetails } from '../../server/features/company/service.js';
 import { approveOrders, saveOrder } from '../../server/features/orders/service.js';
 import { assertRefused } from '../support/client.js';
@@ -156,6 +158,17 @@ test('past orders page newest first, and narrow by outlet, number, agent, state 
     const wanted = past.filter(isWanted).map(({ id }) => id);
     assert.deepEqual(await idsIn({ view: 'past', ...filters }), wanted, JSON.stringify(filters));
   }
+});
+
+test('a search finds the same orders whether few, many or very many outlets match it', async (t) => {
+  const { admin, submit, idsIn } = await setUp(t);
+  const outletIds = await act(admin, (ctx) =>
+    Array.from({ length: 1600 }, (_, number) => addOutlet(ctx, newOutlet.parse({ name: `Stall ${number} East` })).id),
+  );
+  await submit();
+  const id = await submit(undefined, { outletId: outletIds[1599] });
+  for (const search of ['stall1599', 'stall15', 'east stall']) assert.deepEqual(await idsIn({ search }), [id], search);
+  assert.deepEqual(await idsIn({ search: 'stall west' }), []);
 });
 
 test('an export has a row for each line inside the filters, and text stays text', async (t) => {

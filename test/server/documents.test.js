@@ -55,6 +55,14 @@ test('a character that no font covers is printed as its number, with a note', as
   assert.match(text, /Unicode number/);
 });
 
+test('letters that an earlier document printed only as parts of others still extract as themselves', async (t) => {
+  const { team } = await setUp(t);
+  for (const legalName of ['Ĵa Ŵa Ẍa \uFB01ve', 'Ja Wa Xa five']) {
+    await act(team.supervisor, saveCompanyDetails, { ...COMPANY, legalName });
+    assert.ok(textOf(await team.admin.get('/documents/preview')).includes(legalName), legalName);
+  }
+});
+
 test('200 long lines run over numbered pages, each with the heading, and none is lost', async (t) => {
   const { team, approve, pdfOf } = await setUp(t);
   const lines = [];

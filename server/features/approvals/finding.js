@@ -6,21 +6,24 @@ import * as queries from './queries.js';
 const DAY_LENGTH = '2027-01-07'.length;
 const ID_START = DAY_LENGTH + '2027-01-07T12:00:00.000Z'.length;
 
-// A few outlets' orders are quickest gathered and sorted. With more, walking through time fills a page sooner.
+// A few outlets' orders are quickest gathered and sorted. With more, walking through time fills a page sooner, and
+// with very many it is not worth listing them first.
 const FEW_OUTLETS = 100;
+const MANY_OUTLETS = 1500;
+
+function outletMatch({ db, actor }, words) {
+  const ids = queries.listOutletIds(db, { orgId: actor.orgId, words, limit: MANY_OUTLETS });
+  if (ids.length === MANY_OUTLETS) return { words };
+  return { outletIds: JSON.stringify(ids), ...(ids.length <= FEW_OUTLETS && { index: 'orders_by_outlet' }) };
+}
 
 /** The ways in which an order can match the search, each with the index that finds it soonest. */
-function waysToMatch({ db, actor }, { search, agentId }) {
-  const inTimeOrder = agentId ? 'orders_by_agent' : 'orders_by_state';
+function waysToMatch(ctx, { search, agentId }) {
+  const index = agentId ? 'orders_by_agent' : 'orders_by_state';
   const words = search.split(/\s+/).map(nameKey).filter(Boolean);
-  if (words.length === 0) return [{ index: inTimeOrder }];
-
-  const ids = queries.listOutletIds(db, { orgId: actor.orgId, words });
+  if (words.length === 0) return [{ index }];
   const number = numberIn(search);
-  return [
-    { outletIds: JSON.stringify(ids), index: ids.length <= FEW_OUTLETS ? 'orders_by_outlet' : inTimeOrder },
-    ...(number ? [{ number }] : []),
-  ];
+  return [{ index, ...outletMatch(ctx, JSON.stringify(words)) }, ...(number ? [{ number }] : [])];
 }
 
 function dayRange({ from = '1900-01', to = '9999-12', after }, newestFirst) {

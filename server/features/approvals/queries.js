@@ -44,15 +44,17 @@ export const listAgents = (db, orgId) =>
     { orgId },
   );
 
-export function listOutletIds(db, { orgId, words }) {
-  const tests = words.map((_, index) => `AND instr(search_key, :word${index})`);
-  const params = Object.fromEntries(words.map((word, index) => [`word${index}`, word]));
-  return db.rows(`SELECT id FROM outlets WHERE org_id = :orgId ${tests.join(' ')}`, { ...params, orgId }).flat();
-}
+// `words` is a JSON list. Testing its first by itself spares most outlets the walk through it.
+const HAS_WORDS = `instr(search_key, :words ->> 0)
+  AND NOT EXISTS (SELECT 1 FROM json_each(:words) WHERE NOT instr(search_key, value))`;
+
+export const listOutletIds = (db, search) =>
+  db.rows(`SELECT id FROM outlets WHERE org_id = :orgId AND ${HAS_WORDS} ORDER BY number LIMIT :limit`, search).flat();
 
 const NARROWINGS = {
   agentId: 'agent_id = :agentId',
   outletIds: 'outlet_id IN (SELECT value FROM json_each(:outletIds))',
+  words: `EXISTS (SELECT 1 FROM outlets t WHERE t.org_id = :orgId AND t.id = outlet_id AND ${HAS_WORDS})`,
   number: 'id = (SELECT order_id FROM order_documents WHERE org_id = :orgId AND number = :number)',
 };
 

@@ -1,4 +1,4 @@
-import { documentUrl, orderWarnings, VIEW_STATES } from '../../../domain/approvals.js';
+import { documentUrl, orderWarnings, queueOf, VIEW_STATES } from '../../../domain/approvals.js';
 import { dayIn, monthOf } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { downloadDocument } from '../documents/service.js';
@@ -47,7 +47,7 @@ export function readOverview({ db, actor, now }) {
 /** One order, with the `nextId` of the queue that it stands in, among one agent's orders if `agentId` is given. */
 export function readOrder(ctx, { id, agentId }) {
   const order = loadOrder(ctx, id);
-  const view = { submitted: 'waiting', approved: 'toDeliver' }[order.state];
+  const view = queueOf(order);
   const nextId = view ? findNextId(ctx, { view, agentId }, order) : null;
   return { ...order, nextId, currency: ctx.actor.org.currency };
 }

@@ -1,7 +1,7 @@
 import PDFDocument from 'pdfkit';
 import { sum } from '../../../domain/lists.js';
 import { linesTotal } from '../../../domain/money.js';
-import { FONT_FILES, unprintable } from './fonts.js';
+import { FACES, unprintable } from './fonts.js';
 import { drawBand, drawFacts } from './heading.js';
 import { drawLines } from './lineTable.js';
 import { BOTTOM, fill, MARGIN, PAGE, RIGHT, WIDTH } from './page.js';
@@ -66,7 +66,7 @@ export function drawDocument(ctx, { contents, logo }) {
       CreationDate: new Date(contents.issuedAt),
     },
   });
-  for (const [font, file] of Object.entries(FONT_FILES)) pdf.registerFont(font, file);
+  for (const [font, face] of Object.entries(FACES)) pdf.registerFont(font, face);
 
   const top = drawFacts(pdf, contents, drawBand(pdf, contents, logo)) + 20;
   const end = closing(pdf, contents);

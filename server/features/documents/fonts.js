@@ -1,12 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create } from 'fontkit';
+import { openSync } from 'fontkit';
 
-const readFont = (name) => readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+const openFace = (name) => openSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
 
-export const FONT_FILES = { regular: readFont('DejaVuSansCondensed'), bold: readFont('DejaVuSansCondensed-Bold') };
-
-const faces = { regular: create(FONT_FILES.regular), bold: create(FONT_FILES.bold) };
+// Opened once, since reading a font's tables costs more than drawing a document.
+export const FACES = { regular: openFace('DejaVuSansCondensed'), bold: openFace('DejaVuSansCondensed-Bold') };
 
 const visible = (text) => text.normalize('NFC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
 
@@ -14,9 +12,9 @@ const lacking = (face, text) =>
   [...new Set(text.match(/[^\s -~]/gu))].filter((character) => !face.hasGlyphForCodePoint(character.codePointAt(0)));
 
 /** The distinct characters of `text` that documents cannot print. */
-export const unprintable = (text) => lacking(faces.regular, visible(text));
+export const unprintable = (text) => lacking(FACES.regular, visible(text));
 
-export const fitsBold = (text) => lacking(faces.bold, text).length === 0;
+export const fitsBold = (text) => lacking(FACES.bold, text).length === 0;
 
 const codeOf = (character) => `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
 

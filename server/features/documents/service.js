@@ -27,9 +27,18 @@ async function loadLogo({ media }, key) {
   return { bytes: data, ratio: info.width / info.height };
 }
 
+// Documents are opened in runs, and the file behind a key never changes.
+let lastLogo = {};
+
+async function logoFor(ctx, key) {
+  const logo = lastLogo.key === key ? lastLogo : { key, ...(await loadLogo(ctx, key)) };
+  lastLogo = logo;
+  return logo;
+}
+
 async function draw(ctx, contents) {
   const { logoKey } = contents.company;
-  return ctx.workers.draw(ctx, DRAW, { contents, logo: logoKey && (await loadLogo(ctx, logoKey)) });
+  return ctx.workers.draw(ctx, DRAW, { contents, logo: logoKey && (await logoFor(ctx, logoKey)) });
 }
 
 // Of two requests that draw at once, both answer with the file that was named first.
@@ -51,8 +60,6 @@ const fileName = ({ title, number }) => `${title} ${number}.pdf`;
 export function issueDocument(ctx, subject, body) {
   queries.insertDocument(ctx.db, { ...keyOf(ctx, subject), contents: JSON.stringify(withLetterhead(ctx, body)) });
 }
-
-export const hasDocument = (ctx, subject) => Boolean(queries.findDocument(ctx.db, keyOf(ctx, subject)));
 
 /** An issued document's PDF, which is drawn when it is first wanted and kept from then on. */
 export async function downloadDocument(ctx, subject) {
