@@ -1,5 +1,5 @@
 import { dayIn, HOUR_MS, MINUTE_MS } from '../../domain/calendar.js';
-import { nearestNeighbour } from '../../domain/route.js';
+import { shortenRoute } from '../../domain/route.js';
 import { saveRoute } from '../../server/features/routes/service.js';
 import { PLACE } from './cast.js';
 import { recordOrder, recordVisit } from './fieldWork.js';
@@ -29,9 +29,10 @@ function hoursSoFar({ now, today }) {
 function addToday(world, { supervisor, ranges }, agent, patch, story) {
   const { today, random, demand } = world;
   const beat = beatOf(patch, today);
-  const called = nearestNeighbour(beat[0], beat).slice(0, story.length);
-  // The rest stay in no useful order, so that optimising the route has something to do.
-  const outletIds = [...new Set([...called, ...beat])].map(({ id }) => id);
+  const tidy = shortenRoute(beat);
+  const called = tidy.slice(0, story.length);
+  // The first agent's other stops are in no useful order, so that optimising the route has something to do.
+  const outletIds = [...new Set([...called, ...(story === STORIES[0] ? beat : tidy)])].map(({ id }) => id);
   saveRoute(supervisor, { agentId: agent.actor.personId, date: today, outletIds });
 
   const { start, length } = hoursSoFar(world);

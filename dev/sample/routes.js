@@ -9,6 +9,7 @@ import { recordVisit } from './fieldWork.js';
 const DAYS_BACK = 42;
 const DAYS_AHEAD = 7;
 const BEATS = 5;
+const CALLS_ON_A_QUIET_DAY = 3;
 const MINUTES_TO_NEXT_CALL = 24;
 
 export const NOTES = [
@@ -39,15 +40,19 @@ function callWithoutOrder(random, agent, outlet, at) {
 }
 
 /** Past days' routes hold the visits that brought orders, and between them calls that brought none or were missed. */
-export function addPastRoutes({ db, random, today }, supervisor, agent, patch) {
+export function addPastRoutes({ db, random, today, instant }, supervisor, agent, patch) {
   const visits = db.all(
     `SELECT date, outlet_id, check_in_at FROM visits
      WHERE org_id = :orgId AND agent_id = :personId AND date >= :first AND date < :today AND status = 'done'
      ORDER BY check_in_at`,
     { ...agent.actor, first: addDays(today, -DAYS_BACK), today },
   );
-  for (const [date, made] of groupBy(visits, (visit) => visit.date)) {
-    const outletIds = new Set();
+  const madeOn = groupBy(visits, (visit) => visit.date);
+  for (const date of daysFrom(addDays(today, -DAYS_BACK), DAYS_BACK).filter(isWorkingDay)) {
+    const made = madeOn.get(date) ?? [];
+    const quietCalls = made.length > 0 ? [] : beatOf(patch, date).slice(0, CALLS_ON_A_QUIET_DAY);
+    quietCalls.forEach((outlet, index) => callWithoutOrder(random, agent, outlet, instant(date, 9 + index)));
+    const outletIds = new Set(quietCalls.map(({ id }) => id));
     const isFree = ({ id }) => !outletIds.has(id) && !made.some(({ outletId }) => outletId === id);
     made.forEach(({ outletId, checkInAt }, index) => {
       outletIds.add(outletId);

@@ -40,7 +40,7 @@ test('every pin is shown or counted, and no label covers another or a pin', () =
   const spot = fc.record({ x: fc.nat(FRAME.width), y: fc.nat(FRAME.height), pin: fc.record({ label: fc.string() }) });
   const holds = (box, x, y) => x > box.left && x < box.left + box.width && y > box.top && y < box.top + box.height;
   const property = fc.property(fc.array(spot, { maxLength: 80, size: 'max' }), (spots) => {
-    const groups = layOutPins(spots, FRAME, { spread: false, keepClear: [] });
+    const groups = layOutPins(spots, FRAME, { spread: false });
     assert.equal(sum(groups.map(({ hidden }) => 1 + hidden.length)), spots.length);
     const boxes = groups.flatMap(({ labelBox }) => labelBox ?? []);
     for (const box of boxes) {
@@ -53,6 +53,6 @@ test('every pin is shown or counted, and no label covers another or a pin', () =
 
 test('pins at the very same place move apart at the closest zoom', () => {
   const spots = ['A', 'B', 'C'].map((label) => ({ x: 170, y: 130, pin: { label } }));
-  const groups = layOutPins(spots, FRAME, { spread: true, keepClear: [] });
+  const groups = layOutPins(spots, FRAME, { spread: true });
   assert.equal(new Set(groups.filter(({ labelBox }) => labelBox).map(({ x }) => x)).size, 3);
 });

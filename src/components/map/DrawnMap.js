@@ -22,7 +22,7 @@ const KEY_MOVES = {
 };
 const SCALE_BOX = { left: 0, width: 130, height: 36 };
 
-function placePins(pins, camera, frame) {
+function placePins(pins, lines, camera, frame) {
   const spots = pins.map((pin) => {
     const ground = toFrame(camera, frame, pin);
     return { pin, ground, x: ground.x, y: ground.y - (pin.raised ? PIN_LIFT : 0) };
@@ -31,7 +31,11 @@ function placePins(pins, camera, frame) {
     { ...BUTTONS_BOX, left: frame.width - BUTTONS_BOX.width, top: 0 },
     { ...SCALE_BOX, top: frame.height - SCALE_BOX.height },
   ];
-  return layOutPins(spots, frame, { spread: isClosest(camera), keepClear });
+  const legs = lines.flatMap(({ points }) => {
+    const ends = points.map((point) => toFrame(camera, frame, point));
+    return ends.slice(1).map((end, index) => [ends[index], end]);
+  });
+  return layOutPins(spots, frame, { spread: isClosest(camera), keepClear, legs });
 }
 
 /** A device's map that needs no map service. A browser adds `watchWheel(node, onMove)`. */
@@ -60,7 +64,7 @@ export function DrawnMap({ label, pins, lines, frame, overview, watchWheel, styl
     return act && (() => wasDragged() || act());
   }
 
-  const spots = placePins(pins, camera, frame);
+  const spots = placePins(pins, lines, camera, frame);
   const bar = formatMetres(scaleBar(camera).metres);
   return (
     <>

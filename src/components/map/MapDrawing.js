@@ -29,7 +29,7 @@ export function MapDrawing({ camera, frame, lines, spots }) {
           points={along(points)}
           fill="none"
           stroke={color}
-          strokeOpacity={0.6}
+          strokeOpacity={0.5}
           strokeWidth={dashed ? 2 : 3}
           strokeDasharray={dashed ? '2 6' : undefined}
           strokeLinecap="round"
@@ -41,13 +41,13 @@ export function MapDrawing({ camera, frame, lines, spots }) {
           key={id}
           d={`M${along(points).split(' ').join('h0.01M')}h0.01`}
           stroke={color}
-          strokeWidth={8}
+          strokeWidth={7}
           strokeLinecap="round"
         />
       ))}
       {standingOff.map(({ pin, x, y, ground }) => (
         <G key={pin.id}>
-          <Path d={`M${ground.x} ${ground.y}L${x} ${y}`} stroke={pin.color} strokeWidth={3} />
+          <Path d={`M${ground.x} ${ground.y}L${x} ${y}`} stroke={pin.color} strokeWidth={2} />
           <Circle cx={ground.x} cy={ground.y} r={6} fill={pin.color} stroke={colors.card} strokeWidth={2} />
         </G>
       ))}

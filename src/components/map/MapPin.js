@@ -4,7 +4,7 @@ import { colors, radius, shadows, size } from '../../styles/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PinFace } from './PinFace';
-import { PIN_SIZE } from './pinLayout';
+import { countBoxOf, PIN_SIZE } from './pinLayout';
 
 /** One pin of a drawn map, as layOutPins placed it. */
 export function MapPin({ pin, x, y, hidden, labelBox, onPress }) {
@@ -34,7 +34,7 @@ export function MapPin({ pin, x, y, hidden, labelBox, onPress }) {
         </View>
       )}
       {hidden.length > 0 && (
-        <View aria-hidden style={[styles.more, { left: x + 2, top: y - PIN_SIZE + 4 }]}>
+        <View aria-hidden style={[countBoxOf({ x, y }), styles.more]}>
           <Text bold variant="caption" color="onAccent" allowFontScaling={false}>
             {t('team.map.more', { count: hidden.length })}
           </Text>
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 4,
   },
-  more: { ...floating, backgroundColor: colors.darkBar, paddingHorizontal: 4 },
+  more: { ...floating, backgroundColor: colors.darkBar, paddingHorizontal: 4, width: 'auto', zIndex: 1 },
 });

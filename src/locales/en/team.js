@@ -51,6 +51,8 @@ export const team = {
     scale: 'Scale: {{length}}',
     group: '{{name}}, and {{count, number}} more close by',
     more: '+{{count, number}}',
+    offsite: 'Offsite check-in',
+    offsiteMark: '!',
     stop: 'Stop {{number}}, {{name}}: {{status}}',
   },
   week: {
@@ -104,7 +106,11 @@ export const team = {
   route: {
     title: 'Plan route',
     add: 'Add outlets',
-    empty: { title: 'No stops yet', message: 'Add the outlets to visit, then put them in order.' },
+    empty: {
+      title: 'No stops yet',
+      message: 'Add the outlets to visit, then put them in order.',
+      action: 'Add first stop',
+    },
     past: { title: 'This day is over', message: 'Routes can be planned for today and later.', action: 'Plan today' },
     clear: 'Remove all',
     up: 'Move {{name}} up',
@@ -124,7 +130,10 @@ export const team = {
     once: 'This day only',
     until_one: 'Also next {{weekday}}, {{day}}',
     until_other: '{{count}} more {{weekday}}s, to {{day}}',
-    repeating: 'These outlets are already planned every {{weekday}} to {{day}}.',
+    repeating: 'The saved route repeats every {{weekday}} to {{day}}.',
+    weeks_zero: 'Repeat weekly',
+    weeks_one: '1 more week',
+    weeks_other: '{{count}} more weeks',
     save: 'Save route',
     saved_zero: 'Route saved',
     saved_one: 'Route saved for this day and 1 more week',

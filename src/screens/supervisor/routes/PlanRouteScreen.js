@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Loaded } from '../../../components/Loaded';
+import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAgentDay } from '../../../hooks/useTeam';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import { formatWeekday, joinFacts } from '../../../utils/format';
+import { RepeatSelect } from './RepeatSelect';
 import { RouteEditor } from './RouteEditor';
 import { useRouteDraft } from './useRouteDraft';
 
@@ -18,6 +20,7 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
   const { confirm } = useFeedback();
   const query = useAgentDay(params.id, params.date);
   const draft = useRouteDraft(query.data);
+  const isPlannable = query.data && query.data.date >= query.data.today;
   useUnsavedGuard(draft.unsaved);
 
   async function changeDay(date) {
@@ -30,13 +33,23 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
   const footer = (
     <>
       <ErrorNotice error={draft.error} />
-      <Button
-        label={t('team.route.save')}
-        disabled={!draft.unsaved}
-        busy={draft.saving}
-        onPress={draft.save}
-        style={!isPhone && styles.save}
-      />
+      <Row gap="md" justify="flex-end">
+        {isPlannable && (
+          <RepeatSelect
+            date={draft.date}
+            planned={query.data.repeatWeeks}
+            value={draft.repeatWeeks}
+            onChange={(repeatWeeks) => draft.change({ repeatWeeks })}
+          />
+        )}
+        <Button
+          label={t('team.route.save')}
+          disabled={!draft.unsaved}
+          busy={draft.saving}
+          onPress={draft.save}
+          style={isPhone ? styles.fill : styles.save}
+        />
+      </Row>
     </>
   );
 
@@ -48,11 +61,14 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
       subtitle={query.data && joinFacts(query.data.agent.name, formatWeekday(draft.date))}
       footer={footer}
     >
-      <Loaded query={query}>{(day) => <RouteEditor day={day} draft={draft} onChangeDay={changeDay} />}</Loaded>
+      <Loaded query={query}>
+        {(day) => <RouteEditor day={day} draft={draft} startAdding={params.step === 'add'} onChangeDay={changeDay} />}
+      </Loaded>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  save: { alignSelf: 'flex-end', minWidth: 200 },
+  fill: { flex: 1 },
+  save: { minWidth: 200 },
 });

@@ -8,12 +8,12 @@ import { AddOutletsSheet } from './AddOutletsSheet';
 import { RouteStop } from './RouteStop';
 import { RouteTools } from './RouteTools';
 
-export function RouteEditor({ day, draft, onChangeDay }) {
+export function RouteEditor({ day, draft, startAdding, onChangeDay }) {
   const { t } = useTranslation();
-  const [adding, setAdding] = useState(false);
   const { agent, date, today, days } = day;
   const isOver = date < today;
   const stops = isOver ? [] : draft.stops;
+  const [adding, setAdding] = useState(!isOver && stops.length === 0 && startAdding);
   const others = (stop) => stops.filter((other) => other !== stop);
 
   function move(stop, place) {

@@ -9,8 +9,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { formatMetres } from '../../../utils/format';
-import { routeSummary } from '../team/wording';
-import { RepeatSelect } from './RepeatSelect';
+import { routeSummary, weeksAfter } from '../team/wording';
 
 const FEWEST_TO_SHORTEN = 3;
 
@@ -67,13 +66,8 @@ export function RouteTools({ day, draft, onAdd }) {
           action={{ label: t('actions.undo'), onPress: () => change({ stops: shortening.earlierStops }) }}
         />
       )}
-      {stops.length + day.repeatWeeks > 0 && (
-        <RepeatSelect
-          date={day.date}
-          planned={day.repeatWeeks}
-          value={draft.repeatWeeks}
-          onChange={(repeatWeeks) => change({ repeatWeeks })}
-        />
+      {day.repeatWeeks > 0 && (
+        <Notice icon="repeat" message={t('team.route.repeating', weeksAfter(day.date, day.repeatWeeks))} />
       )}
       {stops.length > 0 && (
         <Row justify="space-between">

@@ -9,7 +9,7 @@ import { colors } from '../../../styles/theme';
 import { formatWeekday } from '../../../utils/format';
 import { HandOverSheet } from '../routes/HandOverSheet';
 import { ListWithMap } from './ListWithMap';
-import { agentPin, drawRoute } from './pins';
+import { agentPin, drawRoute, offsitePin } from './pins';
 import { Scorecard } from './Scorecard';
 import { StopCard } from './StopCard';
 import { WeekStrip } from './WeekStrip';
@@ -18,17 +18,14 @@ import { routeSummary } from './wording';
 function dayMap(t, { agent, date, today, stops }) {
   const { pins, lines, ...texts } = drawRoute(t, stops);
   const strays = stops.flatMap((stop) =>
-    stop.visits
-      .filter((visit) => visit.distanceM > OFFSITE_LIMIT_M)
-      .map(({ id, checkInLat: lat, checkInLng: lng }) => ({
-        id,
-        points: [stop, { lat, lng }],
-        color: colors.warning,
-        dashed: true,
-      })),
+    stop.visits.filter((visit) => visit.distanceM > OFFSITE_LIMIT_M).map((visit) => [offsitePin(t, visit), stop]),
   );
   const here = date === today ? [agentPin(t, agent, colors.darkBar)] : [];
-  return { ...texts, pins: [...here, ...pins], lines: [...lines, ...strays] };
+  return {
+    ...texts,
+    pins: [...here, ...pins, ...strays.map(([pin]) => pin)],
+    lines: [...lines, ...strays.map((points) => ({ id: points[0].id, points, color: colors.warning, dashed: true }))],
+  };
 }
 
 export function AgentDay({ day, onChangeDay, onPlan }) {

@@ -20,7 +20,7 @@ export function AgentScreen({ navigation, route: { params } }) {
   const { agent, date, today } = query.data ?? {};
   const tab = PARTS.includes(params.tab) ? params.tab : PARTS[0];
   const options = PARTS.map((value) => ({ value, label: t(`team.agent.tabs.${value}`) }));
-  const plan = () => navigation.navigate('PlanRoute', { id: params.id, date: later(date, today) });
+  const plan = (more) => navigation.navigate('PlanRoute', { id: params.id, date: later(date, today), ...more });
   const standing = agent?.active
     ? joinFacts(!isPhone && positionText(t, agent), syncText(t, agent))
     : t('team.agent.former');
@@ -39,7 +39,11 @@ export function AgentScreen({ navigation, route: { params } }) {
           tab === 'photos' ? (
             <AgentPhotos agentId={params.id} date={date} filters={params} onChange={navigation.setParams} />
           ) : (
-            <AgentDay day={day} onChangeDay={(chosen) => navigation.setParams({ date: chosen })} onPlan={plan} />
+            <AgentDay
+              day={day}
+              onChangeDay={(chosen) => navigation.setParams({ date: chosen })}
+              onPlan={() => plan({ step: 'add' })}
+            />
           )
         }
       </Loaded>

@@ -42,6 +42,6 @@ export function ListWithMap({ top, aboveMap, map, mapKey, header, ...list }) {
 const styles = StyleSheet.create({
   list: { width: 350 },
   wideList: { width: 440 },
-  strip: { height: 260 },
+  strip: { height: 300 },
   whole: { flex: 1, marginBottom: space.gutter },
 });

@@ -21,6 +21,16 @@ export const agentPin = (t, agent, color) => ({
   raised: true,
 });
 
+export const offsitePin = (t, { id, checkInLat: lat, checkInLng: lng }) => ({
+  id,
+  lat,
+  lng,
+  label: t('team.map.offsite'),
+  text: t('team.map.offsiteMark'),
+  color: colors.warning,
+  hollow: true,
+});
+
 export const stopFace = (t, { planned, status }, index) => ({
   ...FACES[status],
   text: planned ? String(index + 1) : t('team.visit.unplannedMark'),

@@ -1,6 +1,7 @@
+import { addDays } from '../../../../domain/calendar';
 import { roundTripM } from '../../../../domain/route';
 import { teamPhotoPath } from '../../../hooks/useTeam';
-import { formatAge, formatInstant, formatMetres, joinFacts } from '../../../utils/format';
+import { formatAge, formatDay, formatDayName, formatInstant, formatMetres, joinFacts } from '../../../utils/format';
 
 export const positionText = (t, { position }) =>
   position ? t('team.agent.position', { age: formatAge(position.at) }) : t('team.agent.noPosition');
@@ -23,6 +24,13 @@ export function routeSummary(t, stops) {
     metres > 0 && t('team.roundTrip', { length: formatMetres(metres) }),
   );
 }
+
+/** What texts about a weekly repeat are filled with. */
+export const weeksAfter = (date, count) => ({
+  count,
+  weekday: formatDayName(date, 'long'),
+  day: formatDay(addDays(date, 7 * count)),
+});
 
 /** A photo as a PhotoGrid and its viewer take it. */
 export const captioned = (t, photo) => ({
