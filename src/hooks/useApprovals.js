@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { orderNumber } from '../../domain/approvals';
 import { sum } from '../../domain/lists';
@@ -33,11 +34,22 @@ async function decide(api, id, verb, body) {
 export const useRejection = () =>
   useWrite((api, { id, reason }) => decide(api, id, 'reject', { reason }), { inline: true });
 
+/** A write whose refusal refreshes the lists too, as it mostly means that someone else got there first. */
+function useStep(send, onSuccess) {
+  const queryClient = useQueryClient();
+  const explain = useCompanyPrompt();
+  const { mutate, isPending } = useWrite(send, { inline: true });
+  function onError(error) {
+    queryClient.invalidateQueries();
+    explain(error);
+  }
+  return { busy: isPending, take: (input) => mutate(input, { onError, onSuccess }) };
+}
+
 /** Takes one order a step on, from submitted to approved or from approved to delivered, and then calls `onDone`. */
 export function useNextStep(order, onDone) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const onError = useCompanyPrompt();
 
   async function send(api, { id, version, state, number, outlet }) {
     const approving = state === 'submitted';
@@ -45,8 +57,8 @@ export function useNextStep(order, onDone) {
     const names = { outlet, number: orderNumber(number ?? reply.number) };
     toast(t(approving ? 'approvals.done.approved' : 'approvals.done.delivered', names));
   }
-  const { mutate, isPending } = useWrite(send, { inline: true });
-  return { busy: isPending, onPress: () => mutate(order, { onError, onSuccess: onDone }) };
+  const { busy, take } = useStep(send, onDone);
+  return { busy, onPress: () => take(order) };
 }
 
 export const totalOf = (orders) => sum(orders.map((order) => order.total));
@@ -85,18 +97,17 @@ const STEPS_FOR_MANY = {
 export function useNextStepForMany(view, orders, currency, onDone) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
-  const onError = useCompanyPrompt();
   const { ask, path, tell } = STEPS_FOR_MANY[view];
 
   async function send(api, chosen) {
     const body = { ids: chosen.map(({ id }) => id), versions: chosen.map(({ version }) => version) };
     toast(tell(t, chosen, await api.post(path, body)));
   }
-  const { mutate, isPending } = useWrite(send, { inline: true });
+  const { busy, take } = useStep(send, onDone);
 
   async function onPress() {
     const question = ask(t, orders, formatMoney(totalOf(orders), currency));
-    if (await confirm(question)) mutate(orders, { onError, onSuccess: onDone });
+    if (await confirm(question)) take(orders);
   }
-  return { busy: isPending, onPress };
+  return { busy, onPress };
 }

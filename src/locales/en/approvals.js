@@ -14,9 +14,8 @@ export const approvals = {
   },
   select: {
     one: 'Select the order for {{outlet}}',
-    clean: '{{count, number}} without warnings',
-    cleanLabel: 'Select the {{count, number}} without warnings',
-    first: 'Select the first {{count, number}}',
+    clean: 'Select {{count, number}} without warnings',
+    first: 'First {{count, number}}',
     waiting: 'Approve {{count, number}}',
     toDeliver: 'Mark {{count, number}} delivered',
   },
@@ -55,8 +54,8 @@ export const approvals = {
   lineNotes: {
     price: 'The catalogue price is {{price}}.',
     noPrice: 'The catalogue has no price for it.',
-    stock: '{{stock, number}} in stock.',
-    promisedStock: '{{stock, number}} in stock, and approved orders await {{promised, number}}.',
+    stock: 'Too little: {{stock, number}} in stock.',
+    promisedStock: 'Too little: {{stock, number}} in stock, and approved orders await {{promised, number}}.',
     archivedProduct: 'This product has been archived.',
   },
   document: 'Sales order document',

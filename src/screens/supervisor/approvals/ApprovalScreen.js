@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { queueOf } from '../../../../domain/approvals';
 import { Button } from '../../../components/Button';
 import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useApproval } from '../../../hooks/useApprovals';
-import { DecisionButtons, hasNextStep } from './DecisionButtons';
+import { DecisionButtons } from './DecisionButtons';
 import { OrderDetails } from './OrderDetails';
 
 /** One order. Opened from a `queue`, it goes on to the next once it is decided, and back after the last. */
@@ -13,7 +14,9 @@ export function ApprovalScreen({ navigation, route }) {
   const { id, queue, agentId } = route.params;
   const query = useApproval(id, agentId);
   const order = query.data;
-  const nextId = queue && order?.nextId;
+  // If someone else has approved it meanwhile, "Mark delivered" must not stand where "Approve" is expected.
+  const hasNextStep = order && (queue ? queueOf(order) === queue : Boolean(queueOf(order)));
+  const nextId = queue && hasNextStep && order.nextId;
   // Fetched ahead, so that it shows at once.
   useApproval(nextId, agentId);
 
@@ -22,7 +25,7 @@ export function ApprovalScreen({ navigation, route }) {
     else if (queue) navigation.goBack();
   }
 
-  const footer = order && hasNextStep(order) && (
+  const footer = hasNextStep && (
     <Row gap="md">
       <DecisionButtons order={order} onDone={goOn} />
     </Row>

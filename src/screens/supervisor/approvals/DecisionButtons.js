@@ -5,8 +5,6 @@ import { Button } from '../../../components/Button';
 import { useNextStep } from '../../../hooks/useApprovals';
 import { RejectDialog } from './RejectDialog';
 
-export const hasNextStep = ({ state }) => state === 'submitted' || state === 'approved';
-
 /** The buttons of an order that has a next step, for a Row. `small` suits a card in a list. */
 export function DecisionButtons({ order, small, onDone }) {
   const { t } = useTranslation();

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { queueOf } from '../../../../domain/approvals';
 import { Column } from '../../../components/Column';
 import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { useApproval } from '../../../hooks/useApprovals';
 import { space } from '../../../styles/theme';
-import { DecisionButtons, hasNextStep } from './DecisionButtons';
+import { DecisionButtons } from './DecisionButtons';
 import { OrderDetails } from './OrderDetails';
 
 /** The chosen order beside its queue. Its buttons stay in one place from order to order. */
-export function OrderPane({ id, nextId, onDone }) {
+export function OrderPane({ view, id, nextId, onDone }) {
   const { t } = useTranslation();
   const query = useApproval(id);
   // Fetched ahead, so that it shows at once.
@@ -20,7 +21,7 @@ export function OrderPane({ id, nextId, onDone }) {
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Loaded query={query}>{(order) => <OrderDetails order={order} />}</Loaded>
       </ScrollView>
-      {query.data && hasNextStep(query.data) && (
+      {query.data && queueOf(query.data) === view && (
         <Row gap="md" style={styles.buttons}>
           <DecisionButtons order={query.data} onDone={onDone} />
         </Row>

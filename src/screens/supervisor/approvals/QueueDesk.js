@@ -46,7 +46,7 @@ export function QueueDesk({ view, orders, currency, hasMore, selection, onEndRea
         />
         <SelectionBar {...{ view, currency, selection }} style={styles.bar} />
       </View>
-      <OrderPane key={id} id={id} nextId={nextId} onDone={() => setChosenId(nextId)} />
+      <OrderPane key={id} view={view} id={id} nextId={nextId} onDone={() => setChosenId(nextId)} />
     </Row>
   );
 }

@@ -25,7 +25,6 @@ export function SelectAll({ orders, hasMore, selection: { selected, select }, st
           small
           variant="quiet"
           label={t('approvals.select.clean', { count: clean.length })}
-          aria-label={t('approvals.select.cleanLabel', { count: clean.length })}
           onPress={() => select(clean)}
         />
       )}
