@@ -34,23 +34,26 @@ function addUnlinkedRange({ admin, supervisor }, at) {
 export function addWarehouse({ random, today, instant }, { admin, supervisor, ranges, outlets }) {
   addUnlinkedRange({ admin, supervisor }, instant(today, 6));
   const daysAgo = (count) => instant(addDays(today, -count), 11);
-  for (const range of ranges) {
-    for (const product of range) {
-      recordStock(supervisor, {
-        productId: product.id,
-        ...inventLevels(random, product, outlets.length),
-        at: instant(today, 6),
-      });
-    }
-    const linesFrom = (start) =>
-      range.slice(start, start + 4).map(({ id, unitsPerCase }) => ({ productId: id, qty: 40 * unitsPerCase }));
-    recordPurchase(supervisor, { lines: linesFrom(0), at: daysAgo(3), state: 'cancelled' });
+  for (const product of ranges.flat()) {
+    recordStock(supervisor, {
+      productId: product.id,
+      ...inventLevels(random, product, outlets.length),
+      at: instant(today, 6),
+    });
+  }
+
+  const ordersFrom = (start) =>
+    ranges.map((range) =>
+      range.slice(start, start + 4).map(({ id, unitsPerCase }) => ({ productId: id, qty: 40 * unitsPerCase })),
+    );
+  for (const lines of ordersFrom(0)) recordPurchase(supervisor, { lines, at: daysAgo(3), state: 'cancelled' });
+  for (const lines of ordersFrom(4)) {
     recordPurchase(supervisor, {
-      lines: linesFrom(4),
+      lines,
       at: daysAgo(2),
       receivedAt: instant(today, 7),
-      receivedLines: linesFrom(4).slice(0, 2),
+      receivedLines: lines.slice(0, 2),
     });
-    recordPurchase(supervisor, { lines: linesFrom(8), at: daysAgo(1) });
   }
+  for (const lines of ordersFrom(8)) recordPurchase(supervisor, { lines, at: daysAgo(1) });
 }

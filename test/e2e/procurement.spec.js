@@ -20,6 +20,9 @@ test('check 9: stock 5, minimum 10, target 50 and 15 on order suggest 30', async
 
   await press(page, 'Round to cases');
   await press(page, 'Add product');
+  await page.getByRole('radio', { name: /Novelty/ }).click();
+  await press(page, 'Remove NEW');
+  await press(page, 'Add product');
   await page.getByRole('radio', { name: /Iced tea/ }).click();
   await cell(page, 'Quantity of TEA').fill('1.5');
   await expect(page.getByText('TEA: Enter a whole number.')).toBeVisible();
@@ -80,6 +83,10 @@ test('stock is imported, edited in place and counted, and suggestions follow', a
 
   await openTab(page, 'Stock');
   await expectAccessible(page);
+  await page.context().grantPermissions(['clipboard-write']);
+  await page.evaluate(() => navigator.clipboard.writeText('12\t500'));
+  await cell(page, 'Minimum of COLA').press('ControlOrMeta+v');
+  await expect.poll(() => positionOf(team)).toEqual([40, 12, 500, 0]);
   await press(page, '3 in stock: count TEA');
   await cell(page, 'Units counted').fill('1');
   await press(page, 'Save count');
@@ -102,10 +109,7 @@ test('on a phone, a draft waits for the company details and is then sent', async
   await cell(page, 'Quantity of COLA').fill('60');
   await press(page, 'Send order');
 
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /details/ })
-    .click();
+  await press(page, 'Fill them in');
   for (const field of ['Legal name', 'Tax ID', 'Bank account', 'Address']) await cell(page, field).fill(`${field} 1`);
   await page.getByRole('button', { name: /^Save/ }).click();
   await press(page, 'Send order');

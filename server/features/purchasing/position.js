@@ -27,7 +27,7 @@ const EXPORTED = {
   },
 };
 
-function addOnOrder({ db, actor }, products) {
+export function addOnOrder({ db, actor }, products) {
   const onOrder = new Map(queries.listOnOrder(db, actor.orgId));
   for (const product of products) product.onOrder = onOrder.get(product.productId) ?? 0;
   return products;

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { groupBy, sum } from '../../../domain/lists.js';
+import { groupBy, indexBy, sum } from '../../../domain/lists.js';
 import { suggestedQty, supplierKey } from '../../../domain/procurement.js';
-import { listPositions } from './position.js';
+import { readNeeds } from '../stock/service.js';
+import { addOnOrder } from './position.js';
 import * as queries from './queries.js';
 
 // Everyone is given the same id until an order takes it, so a suggestion that is sent twice is still one order.
@@ -20,21 +21,17 @@ const rank = ({ lines, supplierName }) => (lines.length > 0 ? 0 : 2) + (supplier
  */
 export function suggestPurchases(ctx) {
   const { db, actor } = ctx;
-  const { products } = listPositions(ctx);
+  const needs = readNeeds(ctx);
+  const suggested = groupBy(addOnOrder(ctx, needs.low).filter(suggestedQty), supplierKey);
   const ordered = groupBy(queries.countBySupplier(db, actor.orgId), supplierKey);
   const drafts = groupBy(queries.listDrafts(db, actor.orgId), supplierKey);
-  // A name's key is dear to make, so it is made once for each spelling.
-  const spellings = groupBy(products, ({ linkId, supplierName }) => linkId ?? ` ${supplierName}`).values();
 
-  const suppliers = [...groupBy(spellings, ([first]) => supplierKey(first))].map(([key, ranges]) => {
-    const [[{ linkId, supplierName }]] = ranges;
-    const orderId = nextOrderId(db, actor.orgId, key, sum((ordered.get(key) ?? []).map(({ count }) => count)));
-    const lines = ranges.flatMap((range) => range.filter(suggestedQty).map(toLine));
-    return { linkId, supplierName, orderId, draftId: drafts.get(key)?.[0].id ?? null, lines };
-  });
-  return {
-    suppliers: suppliers.sort((a, b) => rank(a) - rank(b) || a.supplierName.localeCompare(b.supplierName)),
-    hasLevels: products.some(({ minStock, targetStock }) => targetStock > minStock),
-    currency: actor.org.currency,
-  };
+  const suppliers = [...indexBy(needs.suppliers, supplierKey)].map(([key, supplier]) => ({
+    ...supplier,
+    orderId: nextOrderId(db, actor.orgId, key, sum((ordered.get(key) ?? []).map(({ count }) => count))),
+    draftId: drafts.get(key)?.[0].id ?? null,
+    lines: (suggested.get(key) ?? []).map(toLine),
+  }));
+  suppliers.sort((a, b) => rank(a) - rank(b) || a.supplierName.localeCompare(b.supplierName));
+  return { suppliers, hasLevels: needs.hasLevels, currency: actor.org.currency };
 }

@@ -2,11 +2,13 @@ const PRODUCTS = 'products p LEFT JOIN stock s ON s.org_id = p.org_id AND s.prod
 const FIGURES = `p.id AS product_id, p.sku, p.name, p.units_per_case, coalesce(s.qty, 0) AS qty,
   coalesce(s.min_stock, 0) AS min_stock, coalesce(s.target_stock, 0) AS target_stock`;
 
-// Whom a product is bought from, and at what price: the supplier's for a linked one, its cost for a private one.
-const SOURCE = `p.link_id, iif(p.link_id IS NULL, p.cost, p.price) AS price,
+const SUPPLIER = `p.link_id,
   iif(p.link_id IS NULL, p.supplier_name,
       (SELECT o.name FROM supply_links k JOIN organisations o ON o.id = k.supplier_org_id WHERE k.id = p.link_id))
     AS supplier_name`;
+
+// A linked product is bought at the supplier's price, and a private one at its cost.
+const SOURCE = `${SUPPLIER}, iif(p.link_id IS NULL, p.cost, p.price) AS price`;
 
 export const findStock = (db, key) =>
   db.get(`SELECT ${FIGURES}, ${SOURCE}, p.active FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.id = :productId`, key);
@@ -15,6 +17,22 @@ export const listStock = (db, orgId) =>
   db.all(`SELECT ${FIGURES}, ${SOURCE} FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.active ORDER BY p.sku_key`, {
     orgId,
   });
+
+export const listLowStock = (db, orgId) =>
+  db.all(
+    `SELECT ${FIGURES}, ${SOURCE} FROM stock s CROSS JOIN products p ON p.org_id = s.org_id AND p.id = s.product_id
+     WHERE s.org_id = :orgId AND s.qty < s.min_stock AND p.active ORDER BY p.sku_key`,
+    { orgId },
+  );
+
+export const listSuppliers = (db, orgId) =>
+  db.all(
+    `SELECT ${SUPPLIER} FROM (SELECT DISTINCT link_id, supplier_name FROM products WHERE org_id = :orgId AND active) p`,
+    { orgId },
+  );
+
+export const hasLevels = (db, orgId) =>
+  Boolean(db.value('SELECT 1 FROM stock WHERE org_id = :orgId AND target_stock > min_stock LIMIT 1', { orgId }));
 
 /** Gives whether the movement is new. */
 export const insertMovement = (db, movement) =>

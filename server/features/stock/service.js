@@ -9,6 +9,13 @@ export const loadStock = ({ db, actor }, productId) => found(queries.findStock(d
 /** The same for every product in use. */
 export const listStock = ({ db, actor }) => queries.listStock(db, actor.orgId);
 
+/** What buying starts from: the products that are `low`, all `suppliers`, and whether any product `hasLevels`. */
+export const readNeeds = ({ db, actor: { orgId } }) => ({
+  low: queries.listLowStock(db, orgId),
+  suppliers: queries.listSuppliers(db, orgId),
+  hasLevels: queries.hasLevels(db, orgId),
+});
+
 /** The only way in which stock changes. A cause moves a product once, however often it is repeated. */
 export function moveStock({ db, actor, now }, { productId, kind, causeId, qty }) {
   const author = { orgId: actor.orgId, movedBy: actor.personId, movedAt: now.toISOString() };

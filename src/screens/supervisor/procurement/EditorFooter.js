@@ -52,7 +52,7 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
     <Column gap="md" style={styles.footer}>
       {wrong && <EntryProblem entry={wrong} />}
       <Row wrap gap="md">
-        <Row justify="space-between" style={styles.sums}>
+        <Row wrap style={styles.sums}>
           <Button
             small
             variant="secondary"
@@ -61,7 +61,7 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
             disabled={!edits.hasLooseUnits}
             onPress={edits.roundToCases}
           />
-          <Column grow align="flex-end">
+          <Column align="flex-end" style={styles.total}>
             <PurchaseTotal order={{ ...summary, currency }} variant="section" />
             <Text variant="caption" color="secondary">
               {t('procurement.buy.products', { count: ordered.length })}
@@ -80,6 +80,7 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
 const styles = StyleSheet.create({
   footer: { ...ruleAbove, paddingTop: space.md },
   sums: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
+  total: { flexGrow: 1 },
   wide: { width: '100%' },
   grow: { flex: 1 },
 });

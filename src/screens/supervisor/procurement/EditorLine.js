@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { lineAmount } from '../../../../domain/procurement';
@@ -14,7 +15,8 @@ import { formatMoney } from '../../../utils/format';
 import { QtyCell } from './QtyCell';
 import { Working } from './Working';
 
-export function EditorLine({ entry, edits, currency, focus }) {
+/** Takes an entry's parts one by one, so that a keystroke redraws one line. */
+export const EditorLine = memo(function EditorLine({ changes, currency, focus, ...entry }) {
   const { t } = useTranslation();
   const { isPhone, isDesktop } = useLayout();
   const { productId, product, value: qty = 0 } = entry;
@@ -39,24 +41,31 @@ export function EditorLine({ entry, edits, currency, focus }) {
         <Column grow={isDesktop && 4}>{working}</Column>
       </View>
       <Row style={[styles.figures, !isPhone && styles.figuresBeside]}>
-        <QtyCell label={t('procurement.editor.qty', { sku })} entry={entry} focus={focus} onType={edits.type} />
-        <Text variant="caption" color="secondary">
-          {cases}
-        </Text>
-        <Column grow>
-          <Figure variant="label" value={formatMoney(lineAmount({ qty, price }), currency)} note={each} />
-        </Column>
-        <IconButton icon="close" label={t('procurement.editor.drop', { sku })} onPress={() => edits.drop(productId)} />
+        <Row grow wrap>
+          <QtyCell label={t('procurement.editor.qty', { sku })} entry={entry} focus={focus} onType={changes.type} />
+          <Text variant="caption" color="secondary">
+            {cases}
+          </Text>
+          <Column style={styles.amount}>
+            <Figure variant="label" value={formatMoney(lineAmount({ qty, price }), currency)} note={each} />
+          </Column>
+        </Row>
+        <IconButton
+          icon="close"
+          label={t('procurement.editor.drop', { sku })}
+          onPress={() => changes.drop(productId)}
+        />
       </Row>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { ...ruleAbove, gap: space.sm, paddingTop: space.md },
   across: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
   words: { gap: space.xs },
   grow: { flex: 1 },
+  amount: { flexGrow: 1 },
   figures: { marginRight: -space.sm },
   figuresBeside: { width: 360 },
 });

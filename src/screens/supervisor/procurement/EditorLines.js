@@ -15,7 +15,7 @@ export function EditorLines({ edits, currency, start: wanted, onTurn }) {
     <>
       <Column role="list" gap="md">
         {page.map((entry) => (
-          <EditorLine key={entry.productId} {...{ entry, edits, currency, focus }} />
+          <EditorLine key={entry.productId} {...entry} changes={edits.changes} currency={currency} focus={focus} />
         ))}
       </Column>
       <Pager start={start} pageSize={PAGE_SIZE} total={total} onTurn={onTurn} />

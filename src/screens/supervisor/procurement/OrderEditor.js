@@ -24,7 +24,7 @@ export function OrderEditor({ id, supplier, lines, currency, isDraft }) {
   const openDraft = () => navigation.navigate('PurchaseOrder', { id: supplier.draftId });
 
   function add(product) {
-    edits.add(product);
+    edits.changes.add(product);
     setStart(0);
   }
 

@@ -70,6 +70,8 @@ export function ReceiveSheet({ order, onClose }) {
         busy={receive.isPending}
         onPress={() => receive.mutate(lines, { onSuccess })}
       />
+      {/* At the foot, where a second tap on the button that opened this sheet lands. */}
+      <Button variant="secondary" label={t('actions.cancel')} onPress={onClose} />
     </>
   );
 

@@ -1,9 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { inWholeCases, suggestedQty } from '../../../../domain/procurement';
 import { useKept } from '../../../hooks/useKept';
 import { readQty } from '../../../utils/typedQty';
 
 const NO_EDITS = { texts: {}, dropped: [], added: [] };
+
+function createChanges(setEdits) {
+  const change = (partOf) => setEdits((edits) => ({ ...(edits ?? NO_EDITS), ...partOf(edits ?? NO_EDITS) }));
+  const typeMany = (typed) => change(({ texts }) => ({ texts: { ...texts, ...typed } }));
+  return {
+    typeMany,
+    type: (productId, text) => typeMany({ [productId]: text }),
+    add(product) {
+      const draftQty = suggestedQty(product) || product.unitsPerCase || 1;
+      change(({ added }) => ({ added: [{ ...product, draftQty }, ...added] }));
+    },
+    drop: (productId) =>
+      change(({ texts, dropped, added }) => ({
+        texts: { ...texts, [productId]: undefined },
+        dropped: [...dropped, productId],
+        added: added.filter((product) => product.productId !== productId),
+      })),
+  };
+}
 
 /**
  * An order's `entries`: its `lines`, each starting at its `draftQty` or `suggestedQty`, as the user has changed them.
@@ -14,11 +33,10 @@ export function useOrderEdits(id, lines) {
   const [edits, setEdits] = useState(kept);
   const { texts, dropped, added } = edits ?? NO_EDITS;
 
-  function store(next) {
-    setEdits(next);
-    keep(next);
-  }
-  const change = (changes) => store({ texts, dropped, added, ...changes });
+  const [changes] = useState(() => createChanges(setEdits));
+  useEffect(() => {
+    if (edits) keep(edits);
+  }, [edits, keep]);
 
   const replaced = new Set([...dropped, ...added.map(({ productId }) => productId)]);
   const entries = [...added, ...lines.filter(({ productId }) => !replaced.has(productId))].map((product) => {
@@ -33,23 +51,13 @@ export function useOrderEdits(id, lines) {
       productId,
       String(inWholeCases(value, product.unitsPerCase)),
     ]);
-    change({ texts: { ...texts, ...Object.fromEntries(rounded) } });
+    changes.typeMany(Object.fromEntries(rounded));
   }
 
-  return {
-    entries,
-    isEdited: Boolean(edits),
-    hasLooseUnits: loose.length > 0,
-    roundToCases,
-    reset: () => store(null),
-    type: (productId, text) => change({ texts: { ...texts, [productId]: text } }),
-    add: (product) =>
-      change({ added: [{ ...product, draftQty: suggestedQty(product) || product.unitsPerCase || 1 }, ...added] }),
-    drop: (productId) =>
-      change({
-        texts: { ...texts, [productId]: undefined },
-        dropped: [...dropped, productId],
-        added: added.filter((product) => product.productId !== productId),
-      }),
-  };
+  function reset() {
+    setEdits(null);
+    keep(null);
+  }
+
+  return { entries, changes, isEdited: Boolean(edits), hasLooseUnits: loose.length > 0, roundToCases, reset };
 }
