@@ -20,9 +20,11 @@ function expandUpcE(digits) {
   return `${digits.slice(0, cut)}00000${digits.slice(cut, 6)}${check}`;
 }
 
+/** A code as it stands and, where it could be a UPC-E, in full. */
+export const readingsOf = (code) => (/^[01]\d{7}$/.test(code) ? [code, expandUpcE(code)] : [code]);
+
 /** Whether a barcode's check digit shows it to be mistyped. A shop's own code of under 8 digits has none. */
 export function isMistyped(barcode) {
   const digits = barcode.replace(/\D/g, '');
-  if (digits.length < 8 || addsUp(digits)) return false;
-  return !(/^[01]\d{7}$/.test(digits) && addsUp(expandUpcE(digits)));
+  return digits.length >= 8 && !readingsOf(digits).some(addsUp);
 }

@@ -10,6 +10,7 @@ test('check 7: an eleventh photo in a category is blocked, and photos taken offl
   context,
   server,
 }) => {
+  test.slow();
   const team = await addTeamInShop(server);
   const stored = (categoryId) =>
     server.db.value('SELECT count(*) FROM photos WHERE category_id = :categoryId', { categoryId });

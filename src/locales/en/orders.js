@@ -84,6 +84,7 @@ export const orders = {
     keep: 'Keep as draft',
   },
   product: {
+    perUnit: 'a unit',
     caseOf: 'Case of {{count, number}}',
     lastTime_one: 'Last time {{count, number}} unit',
     lastTime_other: 'Last time {{count, number}} units',

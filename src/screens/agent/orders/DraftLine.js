@@ -16,22 +16,15 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
   const { t } = useTranslation();
   return (
     <Column role="group" aria-label={`${product.name}, ${product.sku}`} gap="xs" style={styles.line}>
-      <Row justify="space-between" align="flex-start">
-        <NameWithDetail name={product.name} detail={product.sku} />
-        <IconButton
-          icon="close"
-          label={t('actions.remove')}
-          onPress={() => till.setQty(product, 0)}
-          style={styles.remove}
-        />
-      </Row>
-      <Row>
+      <NameWithDetail name={product.name} detail={product.sku} />
+      <Row gap="xs">
         <Column grow>
           <Text variant="row">{formatMoney(qty * price, till.currency)}</Text>
           <Text variant="caption" color="secondary">
             {t('orders.timesPrice', { qty, price: formatMoney(price, till.currency) })}
           </Text>
         </Column>
+        <IconButton icon="trash-outline" label={t('actions.remove')} onPress={() => till.setQty(product, 0)} />
         <Stepper product={product} qty={qty} till={till} />
       </Row>
       <LineWarning text={lineWarning(t, product, qty)} />
@@ -41,5 +34,4 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
 
 const styles = StyleSheet.create({
   line: { ...ruleBelow, paddingBottom: space.md },
-  remove: { marginTop: -space.sm },
 });

@@ -29,7 +29,7 @@ export const OrderCard = memo(function OrderCard({ order, currency }) {
   return (
     <RowCard
       title={order.outletName}
-      detail={formatInstant(order.at)}
+      detail={[formatInstant(order.at), order.number].filter(Boolean).join(' · ')}
       footer={footer}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { useOrdersBy } from '../../../hooks/useOrders';
 import { useFieldOrg, useRecordMap } from '../../../hooks/useRecords';
 import { errorText } from '../../../utils/errorText';
-import { formatInstant } from '../../../utils/format';
+import { formatInstant, formatMoney } from '../../../utils/format';
 import { hasActions, OrderActions } from './OrderActions';
 import { RejectionNotice } from './RejectionNotice';
 import { lineWarning, standingText } from './wording';
@@ -62,6 +62,9 @@ export function OrderScreen({ route, navigation }) {
         <Row>
           <OrderStateBadge state={order.state} />
           {order.mine && <SyncBadge state={order.syncState} />}
+          <Row grow justify="flex-end">
+            <Text variant="section">{formatMoney(order.total, currency)}</Text>
+          </Row>
         </Row>
         <RejectionNotice reason={order.rejectReason} />
         <Text variant="small" color="secondary">

@@ -40,8 +40,11 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
         {canOrder(product) || qty > 0 ? (
           <>
             <Column grow>
-              <Text variant="row" color="accent">
+              <Text variant="row" color="accent" lines={1}>
                 {formatMoney(price, till.currency)}
+                {unitsPerCase > 1 && (
+                  <Text variant="caption" color="secondary">{` ${t('orders.product.perUnit')}`}</Text>
+                )}
               </Text>
               {stock !== null && (
                 <Text variant="caption" color={stock < Math.max(qty, 1) ? 'warning' : 'secondary'} lines={1}>
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
   wide: { alignItems: 'center', flexDirection: 'row', gap: space.lg, paddingLeft: space.lg, paddingVertical: 14 },
   chosen: { borderColor: colors.accent },
   offer: { minHeight: size.touch },
-  wideOffer: { width: 270 },
+  wideOffer: { width: 290 },
   badge: {
     backgroundColor: colors.accent,
     borderRadius: radius.pill,

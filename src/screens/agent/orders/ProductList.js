@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
@@ -16,11 +16,14 @@ import { ROOM_FOR_BAR } from './OrderBar';
 import { ProductCard } from './ProductCard';
 import { RejectionNotice } from './RejectionNotice';
 
+const ONE_LINE_CARDS_FROM = 1280;
+
 const textOf = ({ name, sku, barcode }) => `${name}|${sku}|${barcode}`;
 
 export function ProductList({ range: { products, usual }, draft: { order, quantities }, till, onScan }) {
   const { t } = useTranslation();
-  const { isPhone, isDesktop } = useLayout();
+  const { isPhone } = useLayout();
+  const wide = useWindowDimensions().width >= ONE_LINE_CARDS_FROM;
   const list = useRef(null);
   // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
   const [{ filter, ordered }, setChoice] = useState({ filter: 'all' });
@@ -78,7 +81,7 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
             {...{ product, till }}
             qty={quantities.get(product.id)}
             lastQty={usual.get(product.id)}
-            wide={isDesktop}
+            wide={wide}
           />
         )}
         ListHeaderComponent={

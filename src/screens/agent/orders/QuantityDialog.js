@@ -3,11 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { stepOf } from '../../../../domain/orderDraft';
 import { typedQuantity } from '../../../../domain/schemas/orderDraft';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { NumberField } from '../../../components/NumberField';
+import { Sheet } from '../../../components/Sheet';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { UnitSegments } from './UnitSegments';
+
+const WIDTH = 440;
 
 export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
   const { t } = useTranslation();
@@ -23,11 +26,10 @@ export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
   const inUnits = step > 1 && typed > 0 && t('orders.quantity.inUnits', { cases: typed, step, count: typed * step });
 
   return (
-    <Dialog
-      icon="cube-outline"
-      title={product.name}
-      message={product.sku}
-      action={{ label: t('orders.quantity.set'), onPress: submit }}
+    <Sheet
+      title={`${product.name} · ${product.sku}`}
+      width={WIDTH}
+      footer={<Button label={t('orders.quantity.set')} onPress={submit} />}
       holdOpen={form.formState.isDirty}
       onClose={onClose}
     >
@@ -42,6 +44,6 @@ export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
         selectTextOnFocus
         onSubmitEditing={() => submit()}
       />
-    </Dialog>
+    </Sheet>
   );
 }

@@ -11,7 +11,7 @@ const RETAIL_CODES = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'
  * `onBarcode(code)` is called again and again while a code is in view, and `ref.takePhoto()` gives the temporary
  * address of a resized JPEG.
  */
-export function Viewfinder({ ref, torch, onBarcode, onStatus }) {
+export function Viewfinder({ ref, torch, onBarcode, onStatus, discardOriginal }) {
   const [permission, , checkPermission] = useCameraPermissions({ request: true });
   const denied = permission?.granted === false;
   const camera = useRef(null);
@@ -30,7 +30,10 @@ export function Viewfinder({ ref, torch, onBarcode, onStatus }) {
   }, [denied, checkPermission, onStatus]);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => shrinkPhoto((await camera.current.takePictureAsync({ imageType: 'jpg' })).uri),
+    async takePhoto() {
+      const { uri } = await camera.current.takePictureAsync({ imageType: 'jpg' });
+      return shrinkPhoto(uri).finally(() => discardOriginal?.(uri));
+    },
   }));
 
   if (!permission?.granted) return null;

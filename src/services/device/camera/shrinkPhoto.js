@@ -10,6 +10,12 @@ async function render(source, size) {
   }
 }
 
+// Full-size bitmaps waiting for the garbage collector would exhaust a cheap phone. In a browser each also holds a blob.
+function release(image) {
+  if (image.uri) URL.revokeObjectURL(image.uri);
+  image.release();
+}
+
 /** Makes the JPEG that is kept and uploaded, and gives its temporary address. A small picture is not enlarged. */
 export async function shrinkPhoto(uri) {
   // Measured once decoded, since a camera may report the sensor's size for a picture that is stored turned.
@@ -20,8 +26,6 @@ export async function shrinkPhoto(uri) {
     if (taken[longEdge] > PHOTO_LONG_EDGE) shrunk = await render(taken, { [longEdge]: PHOTO_LONG_EDGE });
     return (await (shrunk ?? taken).saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri;
   } finally {
-    // Ten full-size bitmaps waiting for the garbage collector would exhaust a cheap phone.
-    taken.release();
-    shrunk?.release();
+    [taken, shrunk].filter(Boolean).forEach(release);
   }
 }

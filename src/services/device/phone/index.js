@@ -4,7 +4,6 @@ import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { configuredApiUrl } from '../../../config/apiUrl';
-import { Viewfinder } from '../camera/Viewfinder';
 import { databases } from './databases';
 import { pickImage } from '../pickImage';
 import { pickSpreadsheet, readCache, shareFile } from './files';
@@ -12,6 +11,7 @@ import { photoFiles } from './photoFiles';
 import { phoneLocation } from './location';
 import { PhoneMap } from './PhoneMap';
 import { signInBrowser } from './signInBrowser';
+import { TidyViewfinder } from './TidyViewfinder';
 
 const TOKEN_KEY = 'shelfward.token';
 
@@ -30,7 +30,7 @@ export const phoneDevice = {
   shareFile,
   MapView: PhoneMap,
   photoFiles,
-  loadViewfinder: async () => Viewfinder,
+  loadViewfinder: async () => TidyViewfinder,
 
   tokenStore: {
     get: () => SecureStore.getItemAsync(TOKEN_KEY),
