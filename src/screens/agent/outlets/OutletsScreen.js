@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DataTable } from '../../../components/DataTable';
@@ -41,7 +41,7 @@ export function OutletsScreen({ navigation }) {
   const visitDays = useLastVisitDays();
   const columns = useMemo(() => columnsOf(t, visitDays), [t, visitDays]);
 
-  const open = ({ id }) => navigation.navigate('Outlet', { id });
+  const open = useCallback(({ id }) => navigation.navigate('Outlet', { id }), [navigation]);
   const add = (label, name) => ({
     label: t(label),
     icon: 'add',
@@ -70,9 +70,7 @@ export function OutletsScreen({ navigation }) {
         columns={columns}
         rows={matches}
         onPressRow={open}
-        renderCard={(outlet) => (
-          <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={() => open(outlet)} />
-        )}
+        renderCard={(outlet) => <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={open} />}
         empty={
           <EmptyState
             icon="search-outline"

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
+import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useLastVisitDays, useOutletSearch } from '../../../hooks/useFieldOutlets';
@@ -18,10 +19,13 @@ export function AddStopSheet({ stops, onAdd, onClose }) {
     return matches.filter((outlet) => !taken.has(outlet.id));
   }, [stops, matches]);
 
-  function add(outlet) {
-    onClose();
-    onAdd(outlet);
-  }
+  const add = useCallback(
+    (outlet) => {
+      onClose();
+      onAdd(outlet);
+    },
+    [onAdd, onClose],
+  );
 
   function addNew() {
     onClose();
@@ -38,9 +42,12 @@ export function AddStopSheet({ stops, onAdd, onClose }) {
       <SearchField label={t('outlets.search')} value={query} onChange={setQuery} />
       <CardList
         rows={offered}
-        renderCard={(outlet) => (
-          <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={() => add(outlet)} />
-        )}
+        empty={
+          query ? undefined : (
+            <EmptyState icon="storefront-outline" {...t('today.noneToAdd', { returnObjects: true })} />
+          )
+        }
+        renderCard={(outlet) => <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={add} />}
       />
     </Sheet>
   );

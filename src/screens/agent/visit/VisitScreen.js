@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { hasBegun } from '../../../../domain/visits';
-import { Grid } from '../../../components/Grid';
+import { Column } from '../../../components/Column';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useLayout } from '../../../hooks/useLayout';
@@ -27,6 +28,7 @@ export function VisitScreen({ navigation, route }) {
   const scrollRef = useRef(null);
   if (!outlet) return <MissingOutlet />;
 
+  const begun = visit && hasBegun(visit);
   const lookingBack = visit && visit.id === visitId && visit.status !== 'inProgress';
   const openOutlet = () => navigation.navigate('Outlet', { id: outletId }, { pop: true });
 
@@ -40,18 +42,27 @@ export function VisitScreen({ navigation, route }) {
       actions={<IconButton icon="storefront-outline" label={t('visit.outletDetails')} onPress={openOutlet} />}
       footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} />}
     >
-      <VisitSummary outlet={outlet} visit={visit} today={today} />
-      {visit && hasBegun(visit) ? (
-        <>
-          <Grid columns={isPhone ? 1 : 2}>
-            <VisitOrders visit={visit} />
+      <Column gap="md" style={!isPhone && styles.sideBySide}>
+        <Column gap="md" grow={!isPhone}>
+          <VisitSummary outlet={outlet} visit={visit} today={today} />
+          {begun && <VisitOrders visit={visit} />}
+        </Column>
+        {begun && (
+          <Column grow={!isPhone}>
             <VisitPhotos visit={visit} />
-          </Grid>
-          <VisitNotes key={visit.id} visit={visit} scrollRef={scrollRef} />
-        </>
+          </Column>
+        )}
+      </Column>
+      {begun ? (
+        <VisitNotes key={visit.id} visit={visit} scrollRef={scrollRef} />
       ) : (
         <OutletHistory outletId={outletId} limit={HISTORY_AT_THE_DOOR} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Only the direction changes, so that turning the phone does not close an open camera.
+  sideBySide: { flexDirection: 'row' },
+});
