@@ -108,7 +108,7 @@ for (const [format, currency] of [
     for (const [at, text] of AWKWARD.entries()) {
       const product = { sku: text, name: text, supplierName: text, barcode: '012345678905', price: 1255 * at, cost: 1 };
       const { id: chainId } = await admin.post('/chains', { name: text });
-      const outlet = { name: text, code: text, address: text, chainId, lat: -1.234, lng: at * 1e-7 };
+      const outlet = { name: text, code: text, address: text, chainId, lat: -1.234, lng: at / 1e7 };
       const [{ id: productId }, { id }] = [
         await admin.post('/products', product),
         await admin.post('/outlets', outlet),
@@ -183,4 +183,11 @@ test('a supplier’s outlets match within their distributor, those of an undone 
     409,
     'outlet_reported',
   );
+});
+
+test('a position with more digits than a workbook keeps is unchanged by it', async (t) => {
+  const { admin } = (await partnersFor(t)).distributor;
+  await admin.post('/outlets', { name: 'Kiosk', lat: 100 / 3, lng: -10 / 7 });
+  const { preview } = await previewFile(admin, 'outlets', await admin.get('/exports/outlets', { format: 'xlsx' }));
+  assert.deepEqual(countsOf(preview), [0, 0, 1, 0]);
 });

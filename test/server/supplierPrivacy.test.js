@@ -10,6 +10,7 @@ import {
   recordVisit,
 } from '../../dev/sample/fieldWork.js';
 import { act } from '../support/fieldTrade.js';
+import { previewFile } from '../support/imports.js';
 import { giveName, giveOutlet, giveProduct, linkByMail, partnersFor } from '../support/partners.js';
 import { publishCsv } from '../support/reports.js';
 import { READS, walkReads } from '../support/walkReads.js';
@@ -63,9 +64,14 @@ async function tradeFor(t) {
   const csv = 'date,outlet code,sku,qty\n2025-03-01,A,COLA,5\n2025-03-31,A,COLA,5\n2025-03-02,A,COLA,some';
   const report = await publishCsv(analyst, file.id, csv, { skipBadRows: true });
   const invitation = await (await server.addDistributor()).admin.post('/links', { email: admin.user.email });
+  const ownOutlet = await admin.post('/outlets', { name: 'Depot' });
+  const uploads = await Promise.all(
+    ['products', 'outlets'].map((kind) => previewFile(admin, kind, 'Code,Name\nA1,Ale')),
+  );
+  const catalogueIds = [cola, ownOutlet.id, ...uploads.map(({ id }) => id), copies.COLA];
   const idsOf = async (kind) => (await analyst.get(`/names/${kind}`)).names.map(({ id }) => id);
   const values = {
-    id: [linkId, rivalLinkId, file.id, report.id, invitation.id, outletId, ...photos],
+    id: [linkId, rivalLinkId, file.id, report.id, invitation.id, outletId, ...catalogueIds, ...photos],
     distributorId: [linkId, rivalLinkId, distributor.id],
     chainId: [...(await idsOf('chain')), chainId],
     categoryId: [...(await idsOf('category')), unshared],

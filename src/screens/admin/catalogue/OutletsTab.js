@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../../components/RowCard';
 import { useOutletCatalogue } from '../../../hooks/useCatalogue';
 import { CatalogueTab } from './CatalogueTab';
 import { outletColumns } from './columns';
+import { OutletCard } from './OutletCard';
 
 // Routes and check-ins need a position; a supplier's figures do not.
 const GAPS = {
@@ -13,11 +13,6 @@ const GAPS = {
 };
 
 const textOf = ({ name, address, code, chain, distributor }) => [name, address, code, chain, distributor].join('|');
-
-function detailOf(t, { address, code, chain, distributor }) {
-  const belonging = [code && t('catalogue.outlets.code', { code }), chain, distributor].filter(Boolean).join(' · ');
-  return [address, belonging].filter(Boolean).join('\n');
-}
 
 export function OutletsTab({ org: { kind }, ...tab }) {
   const { t } = useTranslation();
@@ -33,7 +28,7 @@ export function OutletsTab({ org: { kind }, ...tab }) {
       icon="storefront-outline"
       query={useOutletCatalogue()}
       gaps={GAPS[kind]}
-      renderCard={(outlet) => <RowCard title={outlet.name} detail={detailOf(t, outlet)} onPress={() => open(outlet)} />}
+      renderCard={(outlet) => <OutletCard outlet={outlet} onPress={open} />}
       onAdd={() => navigation.navigate('NewOutlet')}
       onPressRow={open}
     />

@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { outletPrice } from '../../../../domain/products';
-import { RowCard } from '../../../components/RowCard';
-import { Text } from '../../../components/Text';
 import { useCatalogue } from '../../../hooks/useCatalogue';
-import { formatMoney } from '../../../utils/format';
 import { CatalogueTab } from './CatalogueTab';
 import { productColumns } from './columns';
+import { ProductCard } from './ProductCard';
 
-const BY_NAME = { key: 'name', descending: false };
 const GAPS = { withoutPrice: (product) => outletPrice(product) === null };
 
 // A barcode is found with as many leading zeros as a scanner may give it.
@@ -22,14 +19,7 @@ export function ProductsTab({ org: { kind, currency }, ...tab }) {
   const columns = useMemo(() => productColumns(t, { kind, currency }), [t, kind, currency]);
   const open = useCallback(({ id }) => navigation.navigate('Product', { id }), [navigation]);
 
-  const renderCard = (product) => (
-    <RowCard
-      title={product.name}
-      detail={[product.sku, product.supplierName].filter(Boolean).join(' · ')}
-      badge={<Text variant="label">{formatMoney(outletPrice(product), currency)}</Text>}
-      onPress={() => open(product)}
-    />
-  );
+  const renderCard = (product) => <ProductCard product={product} currency={currency} onPress={open} />;
 
   return (
     <CatalogueTab
@@ -39,7 +29,6 @@ export function ProductsTab({ org: { kind, currency }, ...tab }) {
       icon="cube-outline"
       query={useCatalogue('products')}
       gaps={GAPS}
-      initialSort={BY_NAME}
       onAdd={() => navigation.navigate('NewProduct')}
       onPressRow={open}
     />

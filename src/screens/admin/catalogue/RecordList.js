@@ -9,6 +9,9 @@ import { ListTools } from '../../../components/ListTools';
 import { useCatalogueExport } from '../../../hooks/useCatalogue';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
+import { useSort } from '../../../hooks/useSort';
+
+const BY_NAME = [{ key: 'name', sortBy: (record) => record.name }];
 
 const isActive = (record) => record.active;
 const isArchived = (record) => !record.active;
@@ -23,7 +26,9 @@ export function RecordList({ list, records, textOf, gaps, onImport, ...table }) 
   const [view, setView] = useState('active');
   const [exporting, setExporting] = useState(false);
   const download = useCatalogueExport(list);
-  const { query, setQuery, matches } = useSearch(records, textOf);
+  // Sorted before the search, and so not again at each key.
+  const { sorted } = useSort(records, BY_NAME, BY_NAME[0]);
+  const { query, setQuery, matches } = useSearch(sorted, textOf);
   const views = useMemo(() => {
     const active = matches.filter(isActive);
     const lacking = Object.entries(gaps ?? {}).map(([name, lacks]) => [name, active.filter(lacks)]);
