@@ -34,7 +34,7 @@ export function AddOutletsSheet({ agentId, date, stops, onAdd, onClose }) {
   function renderOutlets({ outlets, total }) {
     const free = outlets.filter(({ id }) => !stops.some((stop) => stop.id === id));
     if (total === 0 && !(search || chainId || visitedBy || query.isPlaceholderData)) {
-      return <AskAdmin icon="storefront-outline" texts="team.outlets.empty" landOn="/settings/outlets" />;
+      return <AskAdmin icon="storefront-outline" texts="team.outlets.empty" landOn="/settings/outlets/new" />;
     }
     if (free.length === 0 && total > 0) {
       return <EmptyState icon="checkmark-done-outline" {...t('team.outlets.allAdded', { returnObjects: true })} />;
