@@ -9,6 +9,7 @@ import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 const INLINE = { inline: true };
+const DOUBLE_TAP_MS = 500;
 
 const purchasePath = (id) => `/purchase-orders/${encodeURIComponent(id)}`;
 
@@ -40,7 +41,14 @@ export const usePurchase = (id) => useRead(purchasePath(id));
 
 export const usePurchaseDocument = (id) => useDownload(`${purchasePath(id)}/document`);
 
-export const usePlacePurchase = () => useWrite((api, order) => api.post('/purchase-orders', order), INLINE);
+// A card stays for the length of a double tap, or the second could land on the next supplier's Send as that moves up.
+async function place(api, order) {
+  const settled = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+  const [placed] = await Promise.all([api.post('/purchase-orders', order), settled]);
+  return placed;
+}
+
+export const usePlacePurchase = () => useWrite(place, INLINE);
 
 // A receipt is named by what had come before it, so one delivery counts once, whoever records it and however often.
 export const useReceivePurchase = ({ id, receivedQty }) =>
