@@ -63,7 +63,7 @@ test('many orders are approved and delivered together, then found and exported',
   await expect(page.getByText('The total is $34.50. An approval is final.')).toBeVisible();
   await button(dialog, 'Approve').click();
   await page.getByRole('tab', { name: 'To deliver (2)' }).click();
-  await page.getByRole('checkbox', { name: 'Select all 2' }).click();
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
   await button(page, 'Mark 2 delivered').click();
   await button(dialog, 'Delivered').click();
   await button(page, 'See past orders').click();

@@ -15,6 +15,7 @@ export const approvals = {
   select: {
     one: 'Select the order for {{outlet}}',
     clean: 'Select {{count, number}} without warnings',
+    all: 'Select all',
     first: 'First {{count, number}}',
     waiting: 'Approve {{count, number}}',
     toDeliver: 'Mark {{count, number}} delivered',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { orderNumber } from '../../../../domain/approvals';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
@@ -25,8 +26,8 @@ export function OrderDetails({ order }) {
   return (
     <Column gap="md">
       <Card>
-        <Row align="flex-start" gap="md">
-          <Column grow gap="xs">
+        <Row wrap align="flex-start" justify="flex-end" gap="md">
+          <Column gap="xs" style={styles.names}>
             <Text variant="section" heading={2}>
               {order.outlet}
             </Text>
@@ -66,3 +67,7 @@ export function OrderDetails({ order }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexBasis: 190, flexGrow: 1 },
+});

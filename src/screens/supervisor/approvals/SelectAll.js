@@ -15,7 +15,7 @@ export function SelectAll({ orders, hasMore, selection: { selected, select }, st
   return (
     <Row style={[styles.row, style]}>
       <Option
-        label={t(isPart ? 'approvals.select.first' : 'ticks.all', { count: all.length })}
+        label={t(isPart ? 'approvals.select.first' : 'approvals.select.all', { count: all.length })}
         value={selected.length === all.length}
         onChange={(ticked) => select(ticked ? all : [])}
         style={styles.all}
