@@ -60,6 +60,7 @@ export function addPastRoutes({ db, random, today, instant }, supervisor, agent,
       const isRushed = Date.parse(made[index + 1]?.checkInAt) - at < MINUTES_TO_NEXT_CALL * MINUTE_MS;
       if (isRushed || random.chance(0.2)) return;
       const here = patch.find(({ id }) => id === outletId);
+      if (!here) return;
       const [nearby] = nearestNeighbour(here, patch.filter(isFree));
       outletIds.add(nearby.id);
       callWithoutOrder(random, agent, nearby, at);
