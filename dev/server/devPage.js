@@ -17,6 +17,7 @@ const STYLE = `
   a.item { display: flex; justify-content: space-between; text-transform: capitalize } a.item:hover { border-color: var(--accent) }
   .faults { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin: 0 0 28px; padding: 0; border: 0; background: none; box-shadow: none }
   .faults button { margin: 0; padding: 0; font-size: 14px; text-transform: capitalize }
+  .faults [aria-pressed=true] { background: var(--accent); color: var(--card) }
   .faults [aria-pressed=false] { border: 1px solid var(--hairline); background: var(--card); color: inherit }
   pre { margin: 8px 0 0; font: inherit; font-size: 14px; line-height: 18px; white-space: pre-wrap }`;
 

@@ -4,9 +4,11 @@ function startWorkers({ db, media }) {
     const work = (await import(url))[name];
     return () => work({ db, media, now, actor, progress }, input);
   }
+  const run = async (...task) => (await prepare(...task))();
   return {
     read: async (...task) => db.atomically(await prepare(...task)),
-    job: async (...task) => (await prepare(...task))(),
+    job: run,
+    draw: run,
     close: async () => {},
   };
 }

@@ -22,13 +22,14 @@ export const storeOrder = (db, order) =>
     order,
   );
 
-/** Gives whether the line was stored, which it is not if the organisation has no such product. */
-export const insertLine = (db, line) =>
+/** Gives whether every line was stored. One is not if the organisation has no such product. */
+export const insertLines = (db, key, lines) =>
   db.run(
     `INSERT INTO order_lines (org_id, order_id, position, product_id, qty, price)
-     SELECT org_id, :id, :position, id, :qty, :price FROM products WHERE org_id = :orgId AND id = :productId`,
-    line,
-  ).changes === 1;
+     SELECT :orgId, :id, line.key, p.id, line.value ->> 'qty', line.value ->> 'price'
+     FROM json_each(:lines) line CROSS JOIN products p ON p.org_id = :orgId AND p.id = line.value ->> 'productId'`,
+    { ...key, lines: JSON.stringify(lines) },
+  ).changes === lines.length;
 
 export const deleteLines = (db, key) => db.run('DELETE FROM order_lines WHERE org_id = :orgId AND order_id = :id', key);
 

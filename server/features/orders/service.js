@@ -48,9 +48,7 @@ export function saveOrder(ctx, given) {
 
   queries.storeOrder(db, { ...order, orgId });
   if (stored) queries.deleteLines(db, { orgId, id });
-  lines.forEach(({ productId, qty, price }, position) => {
-    found(queries.insertLine(db, { orgId, id, position, productId, qty, price }));
-  });
+  found(queries.insertLines(db, { orgId, id }, lines));
   return order;
 }
 

@@ -1,7 +1,13 @@
 export const sync = {
   now: 'Sync now',
-  pending: 'Pending',
-  lastSync: 'Last sync',
+  figures: {
+    pending: 'Pending',
+    lastSync: 'Last sync',
+    outlets: 'Outlets',
+    products: 'Products',
+    orders: 'Your recent orders',
+  },
+  onDevice: { title: 'On this device', note: 'Ready to use with no signal.' },
   never: 'Not yet',
   count_one: '{{count, number}} record pending',
   count_other: '{{count, number}} records pending',
@@ -27,7 +33,7 @@ export const sync = {
   open: 'Open',
   advice: {
     other: 'It is tried again at every sync. If it stays here, show this to your supervisor.',
-    parent_missing: 'It is sent by itself as soon as that one is.',
+    parent_missing: 'If that one is no longer on this device, enter this anew and discard this one.',
     visit_in_progress: 'That visit was begun on another device. Find it on Today, or simply check out of this one.',
     forbidden: 'Ask your admin to check your role. It is tried again at every sync.',
     not_found: 'Something that it names is gone from the catalogue. Correct it, or enter it anew and discard this one.',

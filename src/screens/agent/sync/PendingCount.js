@@ -11,7 +11,7 @@ export function PendingCount({ style }) {
   const { t } = useTranslation();
   const { pending, errors } = useSyncStatus();
   const losses = useRecords('loss').length;
-  const count = pending + losses;
+  const count = pending || losses;
   if (count === 0) return null;
 
   return (

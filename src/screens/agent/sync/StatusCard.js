@@ -11,6 +11,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useSyncStatus } from '../../../hooks/useRecords';
 import { ruleAbove, space } from '../../../styles/theme';
 import { formatInstant, formatNumber } from '../../../utils/format';
+import { Figures } from './Figures';
 
 const LOOKS = {
   synced: { name: 'cloud-done-outline', tone: 'success' },
@@ -54,16 +55,7 @@ export function StatusCard({ hasLosses }) {
       </Row>
       {standing === 'failed' && <ErrorNotice error={status.failure} />}
       <Row wrap gap="lg" justify="space-between" style={styles.foot}>
-        <Row wrap gap="xl" style={styles.figures}>
-          {Object.entries(figures).map(([name, value]) => (
-            <Column key={name} role="group" aria-label={t(`sync.${name}`)}>
-              <Text variant="caption" color="secondary">
-                {t(`sync.${name}`)}
-              </Text>
-              <Text variant="row">{value}</Text>
-            </Column>
-          ))}
-        </Row>
+        <Figures figures={figures} />
         <Button
           icon="sync"
           label={t('sync.now')}
@@ -78,6 +70,5 @@ export function StatusCard({ hasLosses }) {
 
 const styles = StyleSheet.create({
   foot: { ...ruleAbove, marginTop: space.xs, paddingTop: space.lg },
-  figures: { flexShrink: 1, rowGap: space.sm },
   wide: { width: '100%' },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { parentsOf } from '../../../../domain/sync';
 import { CardList } from '../../../components/CardList';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { useRecords, useUnsent } from '../../../hooks/useRecords';
+import { useRecords, useRecordWrites, useUnsent } from '../../../hooks/useRecords';
 import { LossCard } from './LossCard';
+import { OnThisDevice } from './OnThisDevice';
 import { StatusCard } from './StatusCard';
 import { UnsentCard } from './UnsentCard';
 
@@ -13,7 +15,11 @@ const headed = (heading, rows) => (rows.length > 0 ? [{ id: heading, heading }, 
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const unsent = useUnsent();
+  const { get } = useRecordWrites();
+  const isUnsent = ({ kind, id }) => ['pending', 'error'].includes(get(kind, id)?.syncState);
+  // What only waits for another record needs nothing from the agent.
+  const isHeldBack = (entry) => entry.error?.code === 'parent_missing' && parentsOf(entry).some(isUnsent);
+  const unsent = useUnsent().map((entry) => (isHeldBack(entry) ? { ...entry, error: null } : entry));
   const losses = useRecords('loss');
   const rows = [
     ...headed('attention', [...unsent.filter(({ error }) => error).map(unsentRow), ...losses.map(lossRow)]),
@@ -27,7 +33,12 @@ export function SyncScreen() {
 
   return (
     <Screen title={t('tabs.Sync')} width="reading" scroll={false}>
-      <CardList rows={rows} renderCard={renderRow} header={<StatusCard hasLosses={losses.length > 0} />} empty={null} />
+      <CardList
+        rows={rows}
+        renderCard={renderRow}
+        header={<StatusCard hasLosses={losses.length > 0} />}
+        empty={<OnThisDevice />}
+      />
     </Screen>
   );
 }
