@@ -19,6 +19,9 @@ CREATE TABLE route_stops (
   FOREIGN KEY (org_id, outlet_id) REFERENCES outlets
 ) STRICT, WITHOUT ROWID;
 
+CREATE INDEX outlets_for_routes ON outlets (org_id, search_key, chain_id)
+WHERE closed_on IS NULL AND distributor_id IS NULL;
+
 CREATE TABLE visits (
   org_id TEXT NOT NULL,
   id TEXT NOT NULL,

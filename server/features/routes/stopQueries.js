@@ -1,18 +1,21 @@
-const MATCHES = `
-  FROM outlets o
-  WHERE o.org_id = :orgId AND o.closed_on IS NULL AND instr(o.search_key, :longestWord)
+const VISITED = `(SELECT DISTINCT outlet_id FROM visits INDEXED BY visits_of_agent WHERE org_id = :orgId AND agent_id = :visitedBy) v
+  CROSS JOIN outlets o ON o.id = v.outlet_id`;
+
+const matches = ({ visitedBy }) => `
+  FROM ${visitedBy ? VISITED : 'outlets o INDEXED BY outlets_for_routes'}
+  WHERE o.org_id = :orgId AND o.closed_on IS NULL AND o.distributor_id IS NULL AND instr(o.search_key, :firstWord)
+    AND instr(o.search_key, :secondWord)
     AND (:chainId IS NULL OR coalesce(o.chain_id, :noChain) = :chainId)
-    AND (:visitedBy IS NULL OR o.id IN (SELECT outlet_id FROM visits WHERE org_id = :orgId AND agent_id = :visitedBy))
     AND (:words = '[]' OR NOT EXISTS (SELECT 1 FROM json_each(:words) WHERE NOT instr(o.search_key, value)))`;
 
-export const countMatches = (db, filter) => db.value(`SELECT count(*) ${MATCHES}`, filter);
+export const countMatches = (db, filter) => db.value(`SELECT count(*) ${matches(filter)}`, filter);
 
 export const listMatches = (db, filter) =>
   db.all(
     `SELECT o.id, o.name, o.address, o.lat, o.lng,
-            (SELECT max(date) FROM visits v WHERE v.org_id = :orgId AND v.outlet_id = o.id AND v.status = 'done')
-              AS last_visited_on
-     FROM (SELECT o.rowid AS at ${MATCHES} ORDER BY o.search_key LIMIT :limit) found
+            (SELECT date FROM visits INDEXED BY visits_of_outlet
+             WHERE org_id = :orgId AND outlet_id = o.id AND status = 'done' ORDER BY date DESC LIMIT 1) AS last_visited_on
+     FROM (SELECT o.rowid AS at ${matches(filter)} ORDER BY o.search_key LIMIT :limit) found
      CROSS JOIN outlets o ON o.rowid = found.at ORDER BY o.search_key`,
     filter,
   );

@@ -7,12 +7,22 @@ import * as queries from './stopQueries.js';
 /** As many open outlets as a route can take, each with its last visit and who already has it on `date`. */
 export function searchStops({ db, actor, now }, { search, chainId = null, visitedBy = null, date }) {
   const { orgId } = actor;
-  const [longestWord, ...words] = search
+  // Most searches have at most two words, and those are tested faster than a list is.
+  const [firstWord, secondWord = '', ...words] = search
     .split(/\s+/)
     .map(nameKey)
     .sort((a, b) => b.length - a.length);
   const limit = LIMITS.routeStops;
-  const filter = { orgId, chainId, noChain: NO_CHAIN, visitedBy, longestWord, words: JSON.stringify(words), limit };
+  const filter = {
+    orgId,
+    chainId,
+    noChain: NO_CHAIN,
+    visitedBy,
+    firstWord,
+    secondWord,
+    words: JSON.stringify(words),
+    limit,
+  };
 
   const outlets = queries.listMatches(db, filter);
   const ids = JSON.stringify(outlets.map(({ id }) => id));

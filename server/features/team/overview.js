@@ -1,5 +1,5 @@
 import { dayIn } from '../../../domain/calendar.js';
-import { groupBy, indexBy } from '../../../domain/lists.js';
+import { indexBy } from '../../../domain/lists.js';
 import { countProgress } from '../../../domain/stops.js';
 import { OFFSITE_LIMIT_M } from '../../../domain/visits.js';
 import { listRoutes } from '../routes/service.js';
@@ -18,7 +18,7 @@ export function readTeam(ctx) {
   const day = today(ctx);
   const positions = indexBy(listPositions(ctx).positions, agentOf);
   const routes = indexBy(listRoutes(ctx, day).routes, agentOf);
-  const visits = groupBy(queries.listTeamVisits(db, { ...day, offsiteM: OFFSITE_LIMIT_M }), agentOf);
+  const visits = new Map(queries.listTeamVisits(db, { ...day, offsiteM: OFFSITE_LIMIT_M }));
   const orders = indexBy(queries.listTeamOrders(db, day), agentOf);
 
   const agents = queries.listAgents(db, day).map((agent) => {

@@ -26,12 +26,16 @@ export const listPositions = (db, params) =>
     params,
   );
 
+/** `[agentId, visits]`. A row of JSON for each agent costs half as much as a row for each visit. */
 export const listTeamVisits = (db, params) =>
-  db.all(
-    `SELECT agent_id, outlet_id, status, no_gps OR distance_m > :offsiteM AS flagged
-     FROM visits INDEXED BY visits_by_date WHERE org_id = :orgId AND date = :date`,
-    params,
-  );
+  db
+    .rows(
+      `SELECT agent_id, json_group_array(
+         json_object('outletId', outlet_id, 'status', status, 'flagged', no_gps OR distance_m > :offsiteM))
+       FROM visits INDEXED BY visits_by_date WHERE org_id = :orgId AND date = :date GROUP BY agent_id`,
+      params,
+    )
+    .map(([agentId, visits]) => [agentId, JSON.parse(visits)]);
 
 export const listTeamOrders = (db, params) =>
   db.all(

@@ -7,7 +7,7 @@ const SCALES = { widest: 256, closestFit: 2 ** 23, closest: 2 ** 27 };
 const LONGEST_BAR = 110;
 
 /** Room around the points for their pins, the buttons and the scale bar. */
-const MARGIN = { left: 32, right: 72, top: 50, bottom: 42 };
+const MARGIN = { left: 32, right: 72, top: 58, bottom: 48 };
 
 const between = (low, value, high) => Math.max(low, Math.min(high, value));
 

@@ -4,6 +4,8 @@ export const PIN_LIFT = 30;
 
 const LABEL = { letter: 6.7, padding: 12, widest: 170, height: 20 };
 const REACH = PIN_SIZE / 2 + 2;
+// Once pins would cover this share of the map, they are gathered from further around.
+const CROWD = { share: 0.14, gap: 64 };
 const MOST_MOVED_ASIDE = 2;
 const STEPS_ASIDE = { near: 24, far: 400 };
 const GOLDEN_ANGLE = 2.4;
@@ -11,17 +13,17 @@ const GOLDEN_ANGLE = 2.4;
 const overlap = (a, b) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
-const touch = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < PIN_SIZE;
+const touch = (a, b, gap = PIN_SIZE) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2 < gap ** 2;
 
 const boxOf = ({ x, y }) => ({ left: x - PIN_SIZE / 2, top: y - PIN_SIZE / 2, width: PIN_SIZE, height: PIN_SIZE });
 
 /** Where a pin shows how many others it hides. */
 export const countBoxOf = ({ x, y }) => ({ left: x + 2, top: y - 26, width: 30, height: 16 });
 
-function gather(spots) {
+function gather(spots, gap) {
   const groups = [];
   for (const spot of spots) {
-    const near = groups.find((group) => touch(group, spot));
+    const near = groups.find((group) => touch(group, spot, gap));
     if (near) near.hidden.push(spot);
     else groups.push({ ...spot, hidden: [] });
   }
@@ -74,8 +76,10 @@ function crosses([a, b], box) {
  * pins, labels and the boxes to `keepClear`, and if possible of the `legs` of routes.
  */
 export function layOutPins(spots, frame, { spread, keepClear = [], legs = [] }) {
-  const groups = gather(spots.filter((spot) => overlap(boxOf(spot), { left: 0, top: 0, ...frame })));
-  moveAside(groups, spread);
+  const inView = spots.filter((spot) => overlap(boxOf(spot), { left: 0, top: 0, ...frame }));
+  const isCrowd = !spread && inView.length * PIN_SIZE ** 2 > CROWD.share * frame.width * frame.height;
+  const groups = gather(inView, isCrowd ? CROWD.gap : PIN_SIZE);
+  if (!isCrowd) moveAside(groups, spread);
 
   const taken = [...keepClear, ...groups.map(boxOf), ...groups.filter(({ hidden }) => hidden[0]).map(countBoxOf)];
   const isInside = (box) =>

@@ -58,7 +58,7 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
       back
       scroll={false}
       title={t('team.route.title')}
-      subtitle={query.data && joinFacts(query.data.agent.name, formatWeekday(draft.date))}
+      subtitle={query.data && joinFacts(formatWeekday(draft.date), query.data.agent.name)}
       footer={footer}
     >
       <Loaded query={query}>

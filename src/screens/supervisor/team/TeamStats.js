@@ -5,6 +5,9 @@ import { StatCard } from '../../../components/StatCard';
 import { useLayout } from '../../../hooks/useLayout';
 import { formatMoney, formatNumber } from '../../../utils/format';
 
+// In minor units. A card has no room for the pennies of so large a sum.
+const ROUNDED_FROM = 1e7;
+
 export function TeamStats({ agents, currency }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
@@ -28,7 +31,7 @@ export function TeamStats({ agents, currency }) {
       />
       <StatCard
         label={t('team.score.value')}
-        value={formatMoney(total('orderValue'), currency)}
+        value={formatMoney(total('orderValue'), currency, { whole: total('orderValue') >= ROUNDED_FROM })}
         note={t('team.orders', { count: total('orders') })}
       />
       {!isPhone && (
