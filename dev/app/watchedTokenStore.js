@@ -1,4 +1,4 @@
-import { jwtDecode } from 'jwt-decode';
+import { readIdentity } from '../../src/services/api/session';
 
 /** A token store that also tells the dev panel which role is signed in. */
 export function watchTokenStore(tokenStore) {
@@ -6,7 +6,7 @@ export function watchTokenStore(tokenStore) {
   let role;
 
   function note(token) {
-    role = token && jwtDecode(token).role;
+    role = readIdentity(token).role;
     listeners.forEach((listener) => listener());
     return token;
   }

@@ -1,6 +1,6 @@
 import { CHAINS } from './cast.js';
 
-const CITY_CENTRE = { lat: 53.8, lng: -1.55 };
+export const CITY_CENTRE = { lat: 53.8, lng: -1.55 };
 const KM_PER_DEGREE = { lat: 111, lng: 66 };
 const SHARE_IN_CHAINS = 0.68;
 

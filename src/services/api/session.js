@@ -8,7 +8,7 @@ const base64Url = (bytes) =>
     .replace(/\//g, '_')
     .replace(/=/g, '');
 
-function readIdentity(token) {
+export function readIdentity(token) {
   try {
     const { sub: personId, orgId = null, role = null } = jwtDecode(token);
     return { personId, orgId, role };
