@@ -71,7 +71,7 @@ async function tradeFor(t) {
   const catalogueIds = [cola, ownOutlet.id, ...uploads.map(({ id }) => id), copies.COLA];
   const idsOf = async (kind) => (await analyst.get(`/names/${kind}`)).names.map(({ id }) => id);
   const values = {
-    id: [linkId, rivalLinkId, file.id, report.id, invitation.id, outletId, ...catalogueIds, ...photos],
+    id: [linkId, rivalLinkId, file.id, report.id, invitation.id, outletId, ...photos],
     distributorId: [linkId, rivalLinkId, distributor.id],
     chainId: [...(await idsOf('chain')), chainId],
     categoryId: [...(await idsOf('category')), unshared],
@@ -81,6 +81,10 @@ async function tradeFor(t) {
     from: ['2025-01'],
     to: ['2025-06'],
   };
+
+  const adminValues = { ...values, id: [...values.id, ...catalogueIds] };
+  // The founder is admin and analyst, under one rate limit.
+  const colleague = await supplier.addMember('analyst');
 
   const people = [agent, distributor.admin].map(({ ctx }) => ctx.actor.personId);
   const ids = [
@@ -99,7 +103,7 @@ async function tradeFor(t) {
   return {
     ...{ supplier, distributor, linkId, cola, copies, others, shared, unshared, photos, trade, photograph },
     withheld: ['Zebra', ...ids, ...others, ...Object.values(copies), ...figures],
-    walk: () => walkReads([analyst, admin], values),
+    walk: async () => [...(await walkReads([colleague], values)), ...(await walkReads([admin], adminValues))],
   };
 }
 

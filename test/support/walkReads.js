@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import readXlsxFile from 'read-excel-file/node';
 import { z } from 'zod';
+import { can, isPermission } from '../../domain/permissions.js';
 import { endpoints } from '../../server/features/index.js';
 
 export const READS = endpoints.filter(({ route }) => route.startsWith('GET '));
@@ -44,7 +45,10 @@ export async function walkReads(people, valuesByName) {
   const replies = [];
   for (const endpoint of READS) {
     const { bases, extras } = inputsOf(endpoint, valuesByName);
-    for (const [person, base] of people.flatMap((each) => bases.map((input) => [each, input]))) {
+    // A role is refused before its input is looked at, and asking it all would use up its rate limit.
+    const isRefused = ({ user }) => isPermission(endpoint.permission) && !can(user.role, endpoint.permission);
+    const askingsOf = (each) => (isRefused(each) ? bases.slice(0, 1) : bases).map((input) => [each, input]);
+    for (const [person, base] of people.flatMap(askingsOf)) {
       const first = await ask(person, endpoint.route, base);
       const more = first.status === 200 ? extras : [];
       replies.push(
