@@ -64,6 +64,10 @@ async function tradeFor(t) {
   const csv = 'date,outlet code,sku,qty\n2025-03-01,A,COLA,5\n2025-03-31,A,COLA,5\n2025-03-02,A,COLA,some';
   const report = await publishCsv(analyst, file.id, csv, { skipBadRows: true });
   const invitation = await (await server.addDistributor()).admin.post('/links', { email: admin.user.email });
+  await admin.put('/company', { legalName: 'Fizz Ltd', taxId: 'F1', bankAccount: 'F2', address: 'Spring Lane' });
+  await admin.upload('/company/logo', { file: bytes });
+  await (await server.addSupplier()).admin.post('/invitations', { emails: [admin.user.email], roles: ['analyst'] });
+  const [toJoin] = (await admin.get('/join-invitations')).invitations;
   const ownOutlet = await admin.post('/outlets', { name: 'Depot' });
   const uploads = await Promise.all(
     ['products', 'outlets'].map((kind) => previewFile(admin, kind, 'Code,Name\nA1,Ale')),
@@ -82,7 +86,7 @@ async function tradeFor(t) {
     to: ['2025-06'],
   };
 
-  const adminValues = { ...values, id: [...values.id, ...catalogueIds] };
+  const adminValues = { ...values, id: [...values.id, ...catalogueIds, toJoin.id] };
   // The founder is admin and analyst, under one rate limit.
   const colleague = await supplier.addMember('analyst');
 

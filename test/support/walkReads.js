@@ -3,11 +3,13 @@ import readXlsxFile from 'read-excel-file/node';
 import { z } from 'zod';
 import { can, isPermission } from '../../domain/permissions.js';
 import { endpoints } from '../../server/features/index.js';
+import { pagesOf } from './documents.js';
 
 export const READS = endpoints.filter(({ route }) => route.startsWith('GET '));
 
 async function textOf({ headers, body }) {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
+  if (headers.get('Content-Type').includes('pdf')) return pagesOf(body).join('\n');
   const isWorkbook = headers.get('Content-Type').includes('spreadsheetml');
   return `${headers.get('Content-Disposition')}\n${isWorkbook ? JSON.stringify(await readXlsxFile(body)) : body}`;
 }
