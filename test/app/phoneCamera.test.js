@@ -1,11 +1,13 @@
 import { render } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef, useImperativeHandle } from 'react';
 import { AppState } from 'react-native';
 import { shrinkPhoto } from '../../src/services/device/camera/shrinkPhoto';
-import { Viewfinder } from '../../src/services/device/camera/Viewfinder';
+import { TidyViewfinder } from '../../src/services/device/phone/TidyViewfinder';
 
+jest.mock('expo-file-system', () => jest.requireActual('./support/fileSystem'));
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(), useCameraPermissions: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -49,7 +51,7 @@ test('the viewfinder reports a refusal, looks again after the settings, then sca
   const ref = createRef();
   const viewfinder = (granted) => {
     useCameraPermissions.mockReturnValue([{ granted }, jest.fn(), checkPermission]);
-    return <Viewfinder {...{ ref, onStatus, onBarcode }} />;
+    return <TidyViewfinder {...{ ref, onStatus, onBarcode }} />;
   };
   CameraView.mockImplementation(function Lens(props) {
     useImperativeHandle(props.ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///raw.jpg' }) }));
@@ -70,6 +72,8 @@ test('the viewfinder reports a refusal, looks again after the settings, then sca
   expect(onBarcode).toHaveBeenCalledWith('5901234123457');
 
   pictureOf(4000, 3000);
+  const deletions = jest.spyOn(File.prototype, 'delete').mockReturnValue();
   expect(await ref.current.takePhoto()).toBe('1600x1200 jpeg 0.7');
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///raw.jpg');
+  expect(deletions.mock.contexts.map(({ uri }) => uri)).toEqual(['file:///raw.jpg']);
 });

@@ -1,29 +1,20 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Column } from '../../../components/Column';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
-import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
-import { space } from '../../../styles/theme';
-import { ROOM_FOR_BAR } from './OrderBar';
-import { ProductCard } from './ProductCard';
-import { RejectionNotice } from './RejectionNotice';
-
-const ONE_LINE_CARDS_FROM = 1280;
+import { ProductCards } from './ProductCards';
 
 const textOf = ({ name, sku, barcode }) => `${name}|${sku}|${barcode}`;
 
 export function ProductList({ range: { products, usual }, draft: { order, quantities }, till, onScan }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
-  const wide = useWindowDimensions().width >= ONE_LINE_CARDS_FROM;
   const list = useRef(null);
   // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
   const [{ filter, ordered }, setChoice] = useState({ filter: 'all' });
@@ -73,30 +64,12 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
           />
         ))}
       </ChipRow>
-      <CardList
+      <ProductCards
         ref={list}
-        rows={shown}
-        renderCard={(product) => (
-          <ProductCard
-            {...{ product, till }}
-            qty={quantities.get(product.id)}
-            lastQty={usual.get(product.id)}
-            wide={wide}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={styles.head}>
-            <RejectionNotice reason={order?.rejectReason} />
-          </View>
-        }
-        ListFooterComponent={isPhone ? <View style={styles.underBar} /> : null}
-        empty={
-          filter === 'ordered' && !query ? (
-            <EmptyState icon="cart-outline" {...t('orders.builder.empty', { returnObjects: true })} />
-          ) : undefined
-        }
-        initialNumToRender={7}
-        windowSize={2}
+        products={shown}
+        {...{ quantities, usual, till }}
+        rejectReason={order?.rejectReason}
+        showsOrder={filter === 'ordered' && !query}
       />
     </Column>
   );
@@ -104,6 +77,4 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  head: { paddingBottom: space.sm },
-  underBar: { height: ROOM_FOR_BAR },
 });

@@ -13,7 +13,8 @@ import { QuantityDialog } from './QuantityDialog';
 /** Less and more of a product, a unit or a case at a time, with the quantity between them to be pressed and typed. */
 export function Stepper({ product, qty, till }) {
   const { t } = useTranslation();
-  const [typing, setTyping] = useState(false);
+  // The dialog holds on to its product, since a sync may put another in this card's place.
+  const [typing, setTyping] = useState(null);
   const step = stepOf(product, till.unit);
   const unit = step > 1 && qty % step === 0 ? 'cases' : 'units';
   const count = qty / stepOf(product, unit);
@@ -33,7 +34,7 @@ export function Stepper({ product, qty, till }) {
       )}
       <Touchable
         label={t('orders.stepper.type', { qty: count, unitName })}
-        onPress={() => setTyping(true)}
+        onPress={() => setTyping({ product, count, firstUnit: unit })}
         style={styles.count}
       >
         <Text variant="row" color={qty > 0 ? 'text' : 'onQuiet'}>
@@ -52,7 +53,7 @@ export function Stepper({ product, qty, till }) {
       >
         <Icon name="add" size={22} color="accent" />
       </Touchable>
-      {typing && <QuantityDialog {...{ product, count, till }} firstUnit={unit} onClose={() => setTyping(false)} />}
+      {typing && <QuantityDialog {...typing} till={till} onClose={() => setTyping(null)} />}
     </View>
   );
 }

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CardList } from '../../../components/CardList';
+import { EmptyState } from '../../../components/EmptyState';
+import { useLayout } from '../../../hooks/useLayout';
+import { space } from '../../../styles/theme';
+import { ROOM_FOR_BAR } from './OrderBar';
+import { ProductCard } from './ProductCard';
+import { RejectionNotice } from './RejectionNotice';
+
+const ONE_LINE_CARDS_FROM = 1280;
+
+// Keyed by place, a search changes the texts of the cards that are there instead of building new ones.
+const byPlace = (product, index) => String(index);
+
+export const ProductCards = memo(function ProductCards({
+  ref,
+  products,
+  quantities,
+  usual,
+  till,
+  rejectReason,
+  showsOrder,
+}) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const wide = useWindowDimensions().width >= ONE_LINE_CARDS_FROM;
+
+  return (
+    <CardList
+      ref={ref}
+      rows={products}
+      keyExtractor={byPlace}
+      renderCard={(product) => (
+        <ProductCard {...{ product, till, wide }} qty={quantities.get(product.id)} lastQty={usual.get(product.id)} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <RejectionNotice reason={rejectReason} />
+        </View>
+      }
+      ListFooterComponent={isPhone ? <View style={styles.underBar} /> : null}
+      empty={
+        showsOrder ? (
+          <EmptyState icon="cart-outline" {...t('orders.builder.empty', { returnObjects: true })} />
+        ) : undefined
+      }
+      initialNumToRender={7}
+      windowSize={3}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  head: { paddingBottom: space.sm },
+  underBar: { height: ROOM_FOR_BAR },
+});
