@@ -8,7 +8,7 @@ const ID_START = DAY_LENGTH + '2027-01-07T12:00:00.000Z'.length;
 
 // A few outlets' orders are quickest gathered and sorted. With more, walking through time fills a page sooner, and
 // with very many it is not worth listing them first.
-const FEW_OUTLETS = 100;
+const FEW_OUTLETS = 250;
 const MANY_OUTLETS = 1500;
 
 function outletMatch({ db, actor }, words) {
