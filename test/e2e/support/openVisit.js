@@ -1,6 +1,6 @@
 import { recordVisit } from '../../../dev/sample/fieldWork.js';
 import { addFieldTeam, addProductAs } from '../../support/fieldTrade.js';
-import { expect, openAs } from './fixtures.js';
+import { openAs } from './fixtures.js';
 
 /** A field team with a `catalogue` of products by SKU, whose agent is checked in at its outlet. */
 export async function addTeamInShop(server, catalogue = {}) {
@@ -15,7 +15,7 @@ export async function addTeamInShop(server, catalogue = {}) {
 /** Opens that visit, and waits until the app could be reloaded with no network. */
 export async function openVisit(page, team) {
   await openAs(page, team.agent, `/visit/${team.outletId}`);
-  await expect(page.getByRole('heading', { name: 'Photo report' })).toBeVisible();
+  await page.getByRole('heading', { name: 'Photo report' }).waitFor();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 

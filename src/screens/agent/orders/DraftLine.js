@@ -16,10 +16,10 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
   const { t } = useTranslation();
   return (
     <Column role="group" aria-label={`${product.name}, ${product.sku}`} gap="xs" style={styles.line}>
-      <NameWithDetail name={product.name} detail={product.sku} />
+      <NameWithDetail name={product.name} detail={product.sku} lines={4} />
       <Row gap="xs">
         <Column grow>
-          <Text variant="row">{formatMoney(qty * price, till.currency)}</Text>
+          <Text variant="label">{formatMoney(qty * price, till.currency)}</Text>
           <Text variant="caption" color="secondary">
             {t('orders.timesPrice', { qty, price: formatMoney(price, till.currency) })}
           </Text>

@@ -29,7 +29,7 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
       style={[styles.card, wide && styles.wide, qty > 0 && styles.chosen]}
     >
       <Column grow={wide}>
-        <Text variant="row" lines={2}>
+        <Text variant="row" lines={4}>
           {name}
         </Text>
         <Text variant="caption" color="secondary">
