@@ -16,7 +16,9 @@ const AUDIT = `
   CREATE TEMP TRIGGER b AFTER UPDATE ON outlets BEGIN INSERT INTO audit VALUES (new.org_id, new.name, old.name + 0); END;
   CREATE TEMP TRIGGER c AFTER INSERT ON visits BEGIN INSERT INTO audit VALUES (new.org_id, new.notes, NULL); END;
   CREATE TEMP TRIGGER d AFTER UPDATE ON visits BEGIN INSERT INTO audit VALUES (new.org_id, new.notes, old.notes); END;
-  CREATE TEMP TRIGGER e AFTER INSERT ON order_lines BEGIN INSERT INTO audit VALUES (new.org_id, new.price, NULL); END;`;
+  CREATE TEMP TRIGGER e AFTER INSERT ON order_lines BEGIN INSERT INTO audit VALUES (new.org_id, new.price, NULL); END;
+  CREATE TEMP TABLE deletions (id TEXT);
+  CREATE TEMP TRIGGER f AFTER DELETE ON orders BEGIN INSERT INTO deletions VALUES (old.id); END;`;
 
 async function endTheDay(world) {
   for (const phone of [...world.phones, ...world.phones, world.phones[0]]) {
@@ -34,7 +36,7 @@ function assertNothingStuck({ phones }, { records }) {
   }
 }
 
-function assertNothingLost({ edits, photos, approved }, { records }, writes) {
+function assertNothingLost({ edits, photos, approved }, { records }, writes, deletions) {
   const find = (kind, id) => records[kind].find((record) => record.id === id);
   const descendsFrom = (mark, ancestor) =>
     mark === ancestor || (mark > 0 && descendsFrom(edits[mark - 1].basedOn, ancestor));
@@ -47,9 +49,9 @@ function assertNothingLost({ edits, photos, approved }, { records }, writes) {
     if (write && write.overwrote !== null)
       assert.ok(descendsFrom(mark, write.overwrote), `edit ${mark} overwrote an unseen one`);
     if (superseded) continue;
-    const arrived = deleted
-      ? !find(kind, id) || rivals.some((other) => other.mark === MARK_OF.order(find(kind, id)))
-      : write;
+    // The other phone's edit brings a deleted draft back.
+    const isWritten = (edit) => writes.some((one) => one.mark === edit.mark);
+    const arrived = deleted ? !find(kind, id) || (deletions.includes(id) && rivals.some(isWritten)) : write;
     const shown = losses.some((loss) => (deleted ? loss.deleted : MARK_OF[kind](loss.record) === mark));
     assert.ok(arrived || shown, `edit ${mark} neither arrived nor is shown as lost`);
   }
@@ -70,7 +72,7 @@ test('through any faults, restarts and wrong clocks, nothing is lost, doubled or
     await team.supervisor.put('/company', COMPANY);
     const phones = [await syncedPhone(server, team.agent), await syncedPhone(server, team.agent)];
     const world = { server, team, phones, date: '2025-03-10', edits: [], approved: [], photos: new Set() };
-    server.db.exec('DELETE FROM audit');
+    server.db.exec('DELETE FROM audit; DELETE FROM deletions');
     await play(world, history);
     await endTheDay(world);
     await phones[0].restart();
@@ -78,7 +80,7 @@ test('through any faults, restarts and wrong clocks, nothing is lost, doubled or
     const everything = await team.agent.post('/sync');
     const writes = server.db.all('SELECT mark, overwrote FROM audit WHERE org_id = :id', { id: team.id });
     assertNothingStuck(world, everything);
-    assertNothingLost(world, everything, writes);
+    assertNothingLost(world, everything, writes, server.db.rows('SELECT id FROM deletions').flat());
     assert.equal(new Set(writes.map(({ mark }) => mark)).size, writes.length, 'an edit was written twice');
     const { visit, order, photo } = everything.records;
     const times = [...visit, ...order, ...photo].flatMap((one) => [
