@@ -3,11 +3,13 @@ import { NewOrganisationScreen } from '../screens/auth/NewOrganisationScreen';
 import { OrganisationsScreen } from '../screens/auth/OrganisationsScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { adminMap } from './adminMap';
+import { agentMap } from './agentMap';
 import { analystMap } from './analystMap';
+import { supervisorMap } from './supervisorMap';
 
 // A map lists what one kind of user can open: `tabs` of {name, path, icon, component},
 // and `screens` of {name, path, tab, component} that stack over them.
-const ROLE_MAPS = { analyst: analystMap, admin: adminMap };
+const ROLE_MAPS = { agent: agentMap, supervisor: supervisorMap, analyst: analystMap, admin: adminMap };
 
 const ACCOUNT_SCREENS = [
   { name: 'Account', path: 'account', component: AccountScreen },
