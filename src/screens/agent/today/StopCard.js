@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isPlaced } from '../../../../domain/geo';
@@ -19,7 +20,7 @@ function factOf(t, { outlet, visit, status, legM, planned }) {
   return isPlaced(outlet) ? ['flag-outline', t('today.firstStop')] : ['location-outline', t('outlets.noPosition')];
 }
 
-export function StopCard({ stop, number, isNext, onOpen }) {
+export const StopCard = memo(function StopCard({ number, isNext, onOpen, ...stop }) {
   const { t } = useTranslation();
   const { outlet, status } = stop;
   const [icon, fact] = factOf(t, stop);
@@ -42,7 +43,7 @@ export function StopCard({ stop, number, isNext, onOpen }) {
       </Row>
     </RowCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: { marginLeft: 44, marginTop: -space.sm },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isToVisit } from '../../../../domain/agentDay';
 import { Button } from '../../../components/Button';
@@ -31,7 +31,7 @@ export function TodayScreen({ navigation }) {
   const canFold = finished > MOST_FINISHED_SHOWN;
   const folded = canFold && !unfolded ? finished : 0;
   const add = { label: t('add'), icon: 'add', onPress: () => setAdding(true) };
-  const openVisit = (outletId) => navigation.navigate('Visit', { outletId });
+  const openVisit = useCallback((outletId) => navigation.navigate('Visit', { outletId }), [navigation]);
 
   const header = stops.length > 0 && (
     <>
@@ -62,7 +62,7 @@ export function TodayScreen({ navigation }) {
         keyOf={(stop) => stop.outlet.id}
         header={header}
         renderCard={(stop, index) => (
-          <StopCard stop={stop} number={folded + index + 1} isNext={!open && stop === next} onOpen={openVisit} />
+          <StopCard {...stop} number={folded + index + 1} isNext={!open && stop === next} onOpen={openVisit} />
         )}
         empty={
           <EmptyState
