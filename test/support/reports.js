@@ -15,6 +15,7 @@ export async function publishCsv(analyst, distributorId, text, { kind, name, for
   const { id, state, message } = await uploadReport(analyst, distributorId, text, { kind, name, format });
   assert.equal(state, 'ready', message);
   if (choices.range) await analyst.put(`/reports/${id}/range`, choices.range);
+  if (choices.codes) await analyst.put(`/reports/${id}/codes`, choices);
   await analyst.post(`/reports/${id}/publish`, { addUnknownProducts: true, ...choices });
   const report = await settled(analyst, id);
   assert.equal(report.state, 'published', report.message);
