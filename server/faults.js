@@ -1,6 +1,7 @@
 import { Problem } from '../domain/errors/index.js';
 
-const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL']);
+// SQLite reports a quota or a limit on file size as a failed write.
+const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'EFBIG', 'SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE']);
 
 /** The Problem that an error means for the user, or null if it is a fault of ours. */
 export function expectedProblem(error) {

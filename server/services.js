@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { createMedia } from './adapters/media.js';
 import { openDatabase } from './db/connection.js';
+import { claimDataFolder, DATABASE_FILE } from './db/dataFolder.js';
 import { migrate } from './db/migrate.js';
 import { createTokens } from './features/auth/tokens.js';
 import { startFeatures } from './features/index.js';
 import { createWorkers } from './workers/pools.js';
 
-export const DATABASE_FILE = 'shelfward.db';
+export { DATABASE_FILE };
 
 /** Opens the data folder and gives what every request's `ctx` is made from. `close()` releases it all. */
 export async function openServices({
@@ -17,6 +18,7 @@ export async function openServices({
   databaseFile = path.join(settings.dataDir, DATABASE_FILE),
   startWorkers = createWorkers,
 }) {
+  const release = claimDataFolder(settings.dataDir);
   const media = createMedia(settings.dataDir);
   media.clearIncoming();
   const db = openDatabase(databaseFile);
@@ -28,6 +30,7 @@ export async function openServices({
     await workers.close();
     await db.takeTurn();
     db.close();
+    release();
   }
 
   const services = { db, media, workers, tokens, mail, clock, log, publicUrl: settings.publicUrl, close };

@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+import express from 'express';
 import { z } from 'zod';
 
 const isOrigin = (address) => URL.canParse(address) && `${new URL(address).origin}/` === new URL(address).href;
 const isStrong = (secret) => secret.length >= 32 && new Set(secret).size >= 8;
-const existingFile = z.string().refine(existsSync, 'names a file that does not exist').optional();
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8443),
@@ -17,9 +18,6 @@ const environment = z.object({
     .refine(isStrong, 'must be at least 32 random characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must name the mail server, as in smtps://user:password@host' }),
   MAIL_FROM: z.string('must be the address that mail is sent from').includes('@', 'must hold an e-mail address'),
-  TLS_CERT_FILE: existingFile,
-  TLS_KEY_FILE: existingFile,
-  TRUST_PROXY: z.string().optional(),
 });
 
 function readTrustProxy(text = 'false') {
@@ -27,10 +25,35 @@ function readTrustProxy(text = 'false') {
   return /^\d+$/.test(text) ? Number(text) : text;
 }
 
-function tlsFaults({ TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY }) {
+const readTls = ({ TLS_CERT_FILE, TLS_KEY_FILE }) =>
+  TLS_CERT_FILE && { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+
+function faultsOf(attempt, need) {
+  try {
+    attempt();
+    return [];
+  } catch (error) {
+    return [`${need} (${error.message})`];
+  }
+}
+
+function tlsFaults(given) {
+  const { TLS_CERT_FILE, TLS_KEY_FILE } = given;
+  const trustProxy = readTrustProxy(given.TRUST_PROXY);
   if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) return ['TLS_CERT_FILE and TLS_KEY_FILE must be set together'];
-  if (TLS_CERT_FILE || readTrustProxy(TRUST_PROXY)) return [];
-  return ['TLS_CERT_FILE with TLS_KEY_FILE must be set, or TRUST_PROXY behind a proxy that ends TLS'];
+  if (!TLS_CERT_FILE && !trustProxy) {
+    return ['TLS_CERT_FILE with TLS_KEY_FILE must be set, or TRUST_PROXY behind a proxy that ends TLS'];
+  }
+  return [
+    ...faultsOf(
+      () => createSecureContext(readTls(given)),
+      'TLS_CERT_FILE and TLS_KEY_FILE must name a PEM certificate and its key',
+    ),
+    ...faultsOf(
+      () => express().set('trust proxy', trustProxy),
+      'TRUST_PROXY must be "loopback", the addresses of the proxies, or their number',
+    ),
+  ];
 }
 
 /** Reads the production settings, or throws one error that names everything wrong with them. */
@@ -48,7 +71,7 @@ export function readSettings(variables) {
     tokenSecret: data.TOKEN_SECRET,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
-    tls: data.TLS_CERT_FILE && { certFile: data.TLS_CERT_FILE, keyFile: data.TLS_KEY_FILE },
-    trustProxy: readTrustProxy(data.TRUST_PROXY),
+    tls: readTls(given),
+    trustProxy: readTrustProxy(given.TRUST_PROXY),
   };
 }

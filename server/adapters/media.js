@@ -1,31 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
-async function flush(file, flags) {
-  const handle = await open(file, flags);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
+import { flushFile, flushFolder } from './flush.js';
 
 /** Files that rows name by key: uploaded reports, photos, documents. Each is on disk for good before its key is given. */
 export function createMedia(dataDir) {
   const incomingDir = path.resolve(dataDir, 'incoming');
-  const pathOf = (key) => path.resolve(dataDir, 'media', key);
+  const mediaDir = path.resolve(dataDir, 'media');
+  const pathOf = (key) => path.resolve(mediaDir, key);
+  /** From a file's own folder up to the data folder. */
+  const foldersAbove = (key) => ['..', '../..', '../../..', '../../../..'].map((up) => path.resolve(pathOf(key), up));
 
   async function keep(orgId, incomingFile) {
     const name = randomUUID();
     const key = `${orgId}/${name.slice(0, 2)}/${name}`;
-    const folder = path.dirname(pathOf(key));
-    await mkdir(folder, { recursive: true });
-    await flush(incomingFile, 'r+');
+    const [folder, ...above] = foldersAbove(key);
+    const isNew = await mkdir(folder, { recursive: true });
+    await flushFile(incomingFile);
     await rename(incomingFile, pathOf(key));
-    // Windows cannot flush a folder, and does not need to.
-    if (process.platform !== 'win32') await flush(folder, 'r');
+    await Promise.all([folder, ...(isNew ? above : [])].map(flushFolder));
     return key;
   }
 
@@ -44,5 +38,12 @@ export function createMedia(dataDir) {
     mkdirSync(incomingDir, { recursive: true });
   }
 
-  return { dataDir, incomingDir, pathOf, keep, save, clearIncoming, remove: (key) => rm(pathOf(key), { force: true }) };
+  async function listKeys() {
+    const names = existsSync(mediaDir) ? await readdir(mediaDir, { recursive: true }) : [];
+    return names.map((name) => name.replaceAll(path.sep, '/')).filter((name) => name.split('/').length === 3);
+  }
+
+  const remove = (key) => rm(pathOf(key), { force: true });
+
+  return { dataDir, incomingDir, mediaDir, pathOf, foldersAbove, listKeys, keep, save, remove, clearIncoming };
 }

@@ -36,6 +36,8 @@ export function openDatabase(file, { readonly = false, takeTurn = createTurns() 
     takeTurn,
     exec: (sql) => sqlite.exec(sql),
     close: () => sqlite.close(),
+    /** Inside a transaction, it copies that transaction's snapshot. */
+    copyTo: (target) => sqlite.backup(target),
 
     run(sql, params = {}) {
       if (!sqlite.inTransaction) throw new Error('Writes belong inside db.write()');

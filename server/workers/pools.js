@@ -1,7 +1,11 @@
 import { availableParallelism } from 'node:os';
+import { setTimeout as pause } from 'node:timers/promises';
 import { MessageChannel } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { Problem } from '../../domain/errors/index.js';
+
+// Long enough for a job that waited for another to begin.
+const BETWEEN_JOBS_MS = 100;
 
 /** Names an exported function for a worker to call: `task(import.meta.url, './dashboard.js', 'buildDashboard')`. */
 export const task = (base, file, name) => ({ url: new URL(file, base).href, name });
@@ -45,6 +49,8 @@ export function createWorkers({ db, media }) {
     resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 },
   });
 
+  const running = new Set();
+
   async function run(threads, { now, actor }, message, options) {
     const { result, problem } = await threads.run({ ...message, now, actor }, options);
     if (problem) throw new Problem(problem.code, problem.details);
@@ -62,11 +68,19 @@ export function createWorkers({ db, media }) {
     async job(ctx, target, input, onProgress = () => {}) {
       const { port1, port2: port } = new MessageChannel();
       serveJob(port1, db, onProgress);
+      const outcome = run(jobs, ctx, { target, input, port }, { transferList: [port] });
+      running.add(outcome);
       try {
-        return await run(jobs, ctx, { target, input, port }, { transferList: [port] });
+        return await outcome;
       } finally {
+        running.delete(outcome);
         port1.close();
       }
+    },
+
+    /** Resolves once no job is running. */
+    async finishJobs() {
+      while (running.size > 0) await Promise.allSettled(running).then(() => pause(BETWEEN_JOBS_MS));
     },
 
     close: () => Promise.all([readers.destroy(), drawers.destroy(), jobs.destroy()]),

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import path from 'node:path';
 import { test } from 'node:test';
 import { linkOrganisations } from '../../dev/sample/link.js';
 import { signInWithoutCode } from '../../dev/server/signInStandIn.js';
+import { backUp } from '../../server/db/backup.js';
 import { saveRoute } from '../../server/features/routes/service.js';
-import { DATABASE_FILE } from '../../server/services.js';
 import { assertRefused } from '../support/client.js';
 import { addSellingTeam } from '../support/documents.js';
 import { act, addDrinksSupplier, addProductAs, SHOP } from '../support/fieldTrade.js';
@@ -97,9 +96,9 @@ test('old work leaves the phone, unless it is unfinished', async (t) => {
 
 test('after a restore phones pull afresh and keep unsent work, and after a mere restart they go on', async (t) => {
   const { server, team, phone, visitId, cola } = await startDay(t, { server: await serverFor(t, { now: MORNING }) });
-  function backUp() {
+  async function makeBackup() {
     const dataDir = temporaryFolder();
-    server.db.exec(`VACUUM INTO '${path.join(dataDir, DATABASE_FILE)}'`);
+    await backUp(server.dataDir, dataDir);
     return dataDir;
   }
   async function moveTo(dataDir) {
@@ -114,12 +113,12 @@ test('after a restore phones pull afresh and keep unsent work, and after a mere 
 
   await phone.checkOut(visitId);
   await phone.sync();
-  const earlier = backUp();
+  const earlier = await makeBackup();
   const forgotten = await addProductAs(team.admin, { sku: 'FORGOTTEN' });
   const laterVisit = await phone.checkIn(await phone.addOutlet({ name: 'New kiosk' }));
   await phone.save('visit', { id: visitId, notes: 'Sent' });
   await phone.sync();
-  await moveTo(backUp());
+  await moveTo(await makeBackup());
   assert.equal(phone.lastReply.full, false);
 
   await phone.order(laterVisit, cola(4));

@@ -1,64 +1,56 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import selfsigned from 'selfsigned';
-import { SMTPServer } from 'smtp-server';
 import { Agent, setGlobalDispatcher } from 'undici';
 import { freePort } from '../../dev/server/freePort.js';
 import { createMailbox } from '../../dev/server/mailbox.js';
 import { codeIn, createClient, newProofKey } from './client.js';
+import { startSmtp } from './smtp.js';
 
 const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
 const TOKEN_SECRET = randomBytes(32).toString('hex');
 
-const certificate = await selfsigned.generate([{ name: 'commonName', value: 'localhost' }], {
+export const certificate = await selfsigned.generate([{ name: 'commonName', value: 'localhost' }], {
   algorithm: 'sha256',
   extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
 });
 setGlobalDispatcher(new Agent({ connect: { ca: certificate.cert } }));
 
-async function startSmtp(mailbox) {
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, done) {
-      const [, plainPart] = (await text(stream)).split(/Content-Type: text\/plain.*?\r\n\r\n/s);
-      await mailbox.send({ to: envelope.rcptTo[0].address, text: plainPart.replace(/=\r\n/g, '') });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return smtp;
-}
+const tlsFolder = mkdtempSync(path.join(tmpdir(), 'shelfward-'));
+process.once('exit', () => rmSync(tlsFolder, { recursive: true }));
+const [TLS_CERT_FILE, TLS_KEY_FILE] = ['cert', 'private'].map((part) => {
+  writeFileSync(path.join(tlsFolder, `${part}.pem`), certificate[part]);
+  return path.join(tlsFolder, `${part}.pem`);
+});
 
-/** Runs server/main.js with exactly these settings. `output()` is all that it has printed. */
-export function spawnMain(env) {
-  const child = spawn(process.execPath, [MAIN], { env });
+/** Settings that the server accepts. */
+export const settingsFor = ({ dataDir, port = 0, smtpPort = 0 }) => ({
+  ...{ PORT: String(port), HOST: '127.0.0.1', PUBLIC_URL: `https://127.0.0.1:${port}`, DATA_DIR: dataDir },
+  ...{ TOKEN_SECRET, TLS_CERT_FILE, TLS_KEY_FILE },
+  ...{ SMTP_URL: `smtp://127.0.0.1:${smtpPort}`, MAIL_FROM: 'shelfward@example.com' },
+});
+
+/** Runs server/main.js, or another `command`, with exactly these settings. `output()` is all that it has printed. */
+export function spawnMain(env, { command: [program, ...input] = [process.execPath, MAIN], ...options } = {}) {
+  const child = spawn(program, input, { env, ...options });
   let printed = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (printed += chunk));
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (printed += chunk));
   return { child, exited: once(child, 'close'), output: () => printed };
 }
 
 /** The production entry point in its own process, over TLS and SMTP on loopback. Tokens outlive a restart. */
-export async function startProduction({ dataDir, port, env }) {
+export async function startProduction({ dataDir, port, env, ...options }) {
   const mail = createMailbox();
   const smtp = await startSmtp(mail);
   const PORT = port ?? (await freePort());
   const url = `https://127.0.0.1:${PORT}`;
-  const [TLS_CERT_FILE, TLS_KEY_FILE] = ['cert', 'private'].map((part) => {
-    writeFileSync(path.join(dataDir, `${part}.pem`), certificate[part]);
-    return path.join(dataDir, `${part}.pem`);
-  });
-
-  const { child, exited, output } = spawnMain({
-    ...{ PORT, HOST: '127.0.0.1', PUBLIC_URL: url, DATA_DIR: dataDir, TOKEN_SECRET, TLS_CERT_FILE, TLS_KEY_FILE },
-    ...{ SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, MAIL_FROM: 'shelfward@example.com', ...env },
-  });
+  const settings = { ...settingsFor({ dataDir, port: PORT, smtpPort: smtp.port }), ...env };
+  const { child, exited, output } = spawnMain(settings, options);
   exited.then(() => smtp.close());
   await new Promise((resolve, reject) => {
     child.stdout.on('data', (chunk) => chunk.includes('is ready') && resolve());

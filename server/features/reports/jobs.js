@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { Problem } from '../../../domain/errors/index.js';
 import { createTurns } from '../../db/turns.js';
 import { expectedProblem } from '../../faults.js';
@@ -13,11 +14,16 @@ const BAD_ROWS = task(import.meta.url, './reading.js', 'listBadRows');
 const UNDO = task(import.meta.url, './undoing.js', 'withdrawReport');
 // Above this, work on a report would hold up the threads that answer everyone else.
 const SMALL_REPORT_ROWS = 20_000;
+const WAIT_FOR_SPACE_MS = 1000;
 
 const progress = new Map();
+const unsavedFailures = new Map();
 const publishingTurns = new Map();
 
 export const progressOf = (report) => progress.get(report.id) ?? 0;
+
+/** A report as it stands, even where a full disk keeps its failure from being saved. */
+export const withUnsavedFailure = (report) => ({ ...report, ...unsavedFailures.get(report.id) });
 
 const isSmall = (report) => report.rowCount + report.badRowCount <= SMALL_REPORT_ROWS;
 
@@ -30,23 +36,36 @@ export const badRowsOf = (ctx, report) => look(ctx, BAD_ROWS, report);
 export const undo = (ctx, report) =>
   isSmall(report) || !report.namesChains ? withdrawReport(ctx, report) : ctx.workers.job(ctx, UNDO, report);
 
+const isUnfinished = ({ db }, report) => queries.listUnfinished(db).some(({ number }) => number === report.number);
+
 async function giveUp({ db }, report, problem) {
   await purgeBatch(db, report);
   await db.write(() => queries.markFailed(db, report, problem));
+}
+
+async function giveUpOnceThereIsSpace(ctx, report, problem) {
+  while (isUnfinished(ctx, report)) {
+    await giveUp(ctx, report, problem).catch((error) => {
+      if (expectedProblem(error)?.code !== 'storage_full') throw error;
+      unsavedFailures.set(report.id, { state: 'failed', problem });
+      return pause(WAIT_FOR_SPACE_MS, null, { ref: false });
+    });
+  }
 }
 
 /** Never rejects: nobody waits for a job, so its failure is kept in its report. */
 async function runJob(ctx, report, work) {
   const logFault = (error) => ctx.log.error({ err: error, report: report.id }, 'report failed');
   async function fail(error) {
-    if (!queries.listUnfinished(ctx.db).some(({ number }) => number === report.number)) return;
+    if (!isUnfinished(ctx, report)) return;
     if (!expectedProblem(error)) logFault(error);
-    await giveUp(ctx, report, expectedProblem(error) ?? new Problem('server_fault'));
+    await giveUpOnceThereIsSpace(ctx, report, expectedProblem(error) ?? new Problem('server_fault'));
   }
   await work((share) => progress.set(report.id, share))
     .catch(fail)
     .catch(logFault);
   progress.delete(report.id);
+  unsavedFailures.delete(report.id);
 }
 
 export const startReading = (ctx, report) =>
@@ -57,7 +76,7 @@ export async function startPublishing(ctx, report, choices) {
   if (!publishingTurns.has(report.orgId)) publishingTurns.set(report.orgId, createTurns());
   const endTurn = await publishingTurns.get(report.orgId)();
   await runJob(ctx, report, async (onProgress) => {
-    // A full disk can stop even the clearing up after a failure.
+    // Even the clearing up after a failure can fail.
     const isLeftOver = ({ orgId, number }) => orgId === report.orgId && number !== report.number;
     for (const other of queries.listUnfinished(ctx.db).filter(isLeftOver)) await purgeBatch(ctx.db, other);
     await ctx.workers.job(ctx, PUBLISH, { report, choices }, onProgress);

@@ -5,7 +5,7 @@ import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { Download } from '../../http/download.js';
 import { badRowsName } from '../../tables/rows.js';
-import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo } from './jobs.js';
+import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo, withUnsavedFailure } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
 
@@ -53,6 +53,7 @@ function describeReport(db, report) {
   const { state, problem, findings, answers, preview } = report;
   return {
     ...queries.findSummary(db, report),
+    state,
     ...(findings ?? {
       fileType: null,
       sheets: [],
@@ -71,7 +72,7 @@ function describeReport(db, report) {
 /** A ready report's preview is worked out each time, since the catalogue and what is published change under it. */
 export async function getReport(ctx, { id }) {
   const [report, description] = ctx.db.atomically(() => {
-    const current = ownReport(ctx, id);
+    const current = withUnsavedFailure(ownReport(ctx, id));
     return [current, describeReport(ctx.db, current)];
   });
   if (report.state !== 'ready') return description;
