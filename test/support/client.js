@@ -9,7 +9,7 @@ async function readReply(response) {
 
 /**
  * Calls the API over HTTP. `get`, `post`, `put`, `delete` and `upload` give the body and fail unless the answer is 200;
- * the same calls under `attempt` give `{status, headers, body}` whatever it is.
+ * the same calls under `attempt` give `{status, headers, body}` whatever it is, and `attempt.send` takes a body as it is.
  */
 export function createClient(url, token) {
   async function send(method, path, body, headers) {
@@ -45,7 +45,7 @@ export function createClient(url, token) {
       return body;
     },
   ];
-  return { token, attempt, ...Object.fromEntries(Object.entries(attempt).map(expectingSuccess)) };
+  return { token, attempt: { ...attempt, send }, ...Object.fromEntries(Object.entries(attempt).map(expectingSuccess)) };
 }
 
 /** Asserts that an `attempt` is refused with this status and error code, and gives the error. */
