@@ -16,7 +16,9 @@ const environment = z.object({
   TOKEN_SECRET: z
     .string('must be set: make one with "openssl rand -base64 32"')
     .refine(isStrong, 'must be at least 32 random characters'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must name the mail server, as in smtps://user:password@host' }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must name the mail server, as in smtps://user:password@host' })
+    .refine((address) => !/%(?![\da-f]{2})/i.test(address), 'must have each % of its password written as %25'),
   MAIL_FROM: z.string('must be the address that mail is sent from').includes('@', 'must hold an e-mail address'),
 });
 

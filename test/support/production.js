@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { globalAgent } from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -20,6 +21,7 @@ export const certificate = await selfsigned.generate([{ name: 'commonName', valu
   extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
 });
 setGlobalDispatcher(new Agent({ connect: { ca: certificate.cert } }));
+globalAgent.options.ca = certificate.cert;
 
 const tlsFolder = mkdtempSync(path.join(tmpdir(), 'shelfward-'));
 process.once('exit', () => rmSync(tlsFolder, { recursive: true }));

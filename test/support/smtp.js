@@ -8,9 +8,9 @@ export async function startSmtp(mailbox, { port = 0, ...options } = {}) {
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope, secure, user }, done) {
+    async onData(stream, { envelope, secure }, done) {
       const [, plainPart] = (await text(stream)).split(/Content-Type: text\/plain.*?\r\n\r\n/s);
-      await mailbox.send({ to: envelope.rcptTo[0].address, text: plainPart.replace(/=\r\n/g, ''), secure, user });
+      await mailbox.send({ to: envelope.rcptTo[0].address, text: plainPart.replace(/=\r\n/g, ''), secure });
       done();
     },
     ...options,
