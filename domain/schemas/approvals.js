@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_DECIDED_AT_ONCE, VIEW_STATES } from '../approvals.js';
-import { id, month, withPeriodRules } from './common.js';
+import { id, list, month, withPeriodRules } from './common.js';
 
 const filters = {
   search: z.string().max(200).default(''),
@@ -27,6 +27,6 @@ const version = z.iso.datetime();
 
 export const approval = z.object({ id, version: version.optional() });
 
-export const manyOrders = z.object({ ids: z.array(id).min(1).max(MAX_DECIDED_AT_ONCE) });
+export const manyOrders = z.object({ ids: list(id, { min: 1, max: MAX_DECIDED_AT_ONCE }) });
 
-export const manyApprovals = manyOrders.extend({ versions: z.array(version).max(MAX_DECIDED_AT_ONCE).optional() });
+export const manyApprovals = manyOrders.extend({ versions: list(version, { max: MAX_DECIDED_AT_ONCE }).optional() });

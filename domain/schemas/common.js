@@ -5,7 +5,12 @@ import { describeIssue, INPUT_PROBLEMS, problem } from '../errors/inputs.js';
 import { LIMITS } from '../limits.js';
 import { nameKey, tidyName } from '../names.js';
 
-export const id = z.string().min(1).max(64);
+/** Phones choose ids too, and colleagues' apps put them into addresses, so only plain characters will do. */
+export const id = z
+  .string()
+  .min(1)
+  .max(64)
+  .regex(/^[\w-]+$/);
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const day = z.iso.date();
 export const month = z.string().refine((text) => /^(19|20)\d\d-(0[1-9]|1[0-2])$/.test(text), problem('month'));
@@ -16,6 +21,17 @@ export const line = (maximum = 200) => z.string().max(maximum).transform(tidyNam
 
 /** One line of text that may be left empty. */
 export const optionalLine = (maximum = 200) => z.string().max(maximum).transform(tidyName).default('');
+
+const SHORT_LIST = 100;
+
+/** A list. A long one is checked only as far as its first wrong entry, since a million issues would fill the memory. */
+export function list(entry, { min = 0, max = Infinity } = {}) {
+  function untilWrong(entries) {
+    const wrong = entries.length > SHORT_LIST ? entries.findIndex((one) => !entry.safeParse(one).success) : -1;
+    return wrong < 0 ? entries : entries.slice(0, wrong + 1);
+  }
+  return z.array(z.unknown()).min(min).max(max).transform(untilWrong).pipe(z.array(entry));
+}
 
 export const nothing = z.object({});
 export const byId = z.object({ id });

@@ -3,7 +3,7 @@ import { problem } from '../errors/inputs.js';
 import { MAX_LINE_QTY, MAX_LINES } from '../orders.js';
 import { NOTES_LENGTH, VISIT_STATUSES } from '../visits.js';
 import { newOutlet } from './catalogue.js';
-import { day, id, line, money, optionalLine } from './common.js';
+import { day, id, line, list, money, optionalLine } from './common.js';
 
 const REASON_LENGTH = 500;
 
@@ -20,11 +20,10 @@ const optionalReason = optionalLine(REASON_LENGTH)
 
 /** Lines of `{productId, ...fields}`, at least one, with each product once. */
 export const productLines = (fields, maximum = MAX_LINES) =>
-  z
-    .array(z.object({ productId: id, ...fields }))
-    .min(1)
-    .max(maximum)
-    .refine((lines) => new Set(lines.map((one) => one.productId)).size === lines.length, problem('product_twice'));
+  list(z.object({ productId: id, ...fields }), { min: 1, max: maximum }).refine(
+    (lines) => new Set(lines.map((one) => one.productId)).size === lines.length,
+    problem('product_twice'),
+  );
 
 // These hold only what an agent may say. Organisation, agent, distance, chain, total and decisions are the server's.
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { byId, email, id, month } from './common.js';
+import { byId, email, id, list, month } from './common.js';
 
 const MOST_ENTRIES = 20_000;
-const ids = z.array(id).max(MOST_ENTRIES);
-const matches = z.array(z.object({ productId: id, ownProductId: id, merge: z.boolean() })).max(MOST_ENTRIES);
+const ids = list(id, { max: MOST_ENTRIES });
+const matches = list(z.object({ productId: id, ownProductId: id, merge: z.boolean() }), { max: MOST_ENTRIES });
 const endMonth = month.nullable().default(null);
 
 // A supplier's terms are the first three and a distributor's the rest. What is left out is not listed or shared.

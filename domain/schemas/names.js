@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, line } from './common.js';
+import { id, line, list } from './common.js';
 
 const MOST_NAMES = 20_000;
-const outletNumbers = z.array(z.int().min(0)).max(LIMITS.tableRows);
+const outletNumbers = list(z.int().min(0), { max: LIMITS.tableRows });
 
 export const nameKind = z.object({ kind: z.enum(['chain', 'category']) });
 export const chosenName = z.object({ name: line() });
-export const nameMerge = nameKind.extend({ ...chosenName.shape, ids: z.array(id).min(2).max(MOST_NAMES) });
+export const nameMerge = nameKind.extend({ ...chosenName.shape, ids: list(id, { min: 2, max: MOST_NAMES }) });
 
 export const mergeChanges = nameKind.extend({
-  merges: z.array(z.object({ key: z.string().min(1).max(1000), into: line().nullable() })).max(MOST_NAMES),
+  merges: list(z.object({ key: z.string().min(1).max(1000), into: line().nullable() }), { max: MOST_NAMES }),
 });
 
 const outletFilter = z.object({
@@ -29,5 +29,5 @@ export const chainChange = outletFilter.extend({
 });
 
 export const formerChains = z.object({
-  chains: z.array(z.object({ chainId: id.nullable(), numbers: outletNumbers })).max(MOST_NAMES),
+  chains: list(z.object({ chainId: id.nullable(), numbers: outletNumbers }), { max: MOST_NAMES }),
 });

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { PLANNING } from '../plans.js';
-import { line, month, withPeriodRules } from './common.js';
+import { line, list, month, withPeriodRules } from './common.js';
 
 export const planQty = z.int().min(0).max(PLANNING.maxQty).nullable();
 
 /** `qty: null` clears a figure. `seen` is the figure that the sender last saw there. */
-const figures = z.array(z.object({ sku: line(64), month, qty: planQty, seen: z.int().nullish() }));
-const limitedFigures = z.array(z.unknown()).max(PLANNING.cellsPerSave).pipe(figures).optional();
+const figure = z.object({ sku: line(64), month, qty: planQty, seen: z.int().nullish() });
+const figures = list(figure, { max: PLANNING.cellsPerSave }).optional();
 
 export const planChanges = z
-  .object({ plans: limitedFigures, stocks: limitedFigures })
+  .object({ plans: figures, stocks: figures })
   .refine(({ plans, stocks }) => plans || stocks, problem('required', {}, ['plans']));
 
 const file = { format: z.enum(['csv', 'xlsx']).default('csv'), measure: z.enum(['units', 'cases']).default('units') };

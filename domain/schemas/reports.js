@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { FIELDS } from '../tables/fields.js';
 import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, UNITS } from '../tables/formats.js';
-import { day, id } from './common.js';
+import { day, id, list } from './common.js';
 
 export const REPORT_KINDS = ['sales', 'stock', 'outlets'];
 
@@ -57,7 +57,7 @@ const codeChoice = z
   })
   .refine(({ action, productId }) => action !== 'match' || productId, problem('required', {}, ['productId']));
 
-export const reportCodes = z.object({ id, codes: z.array(codeChoice).max(10_000) });
+export const reportCodes = z.object({ id, codes: list(codeChoice, { max: 10_000 }) });
 
 export const publishChoices = z.object({
   id,

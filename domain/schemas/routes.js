@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { LIMITS } from '../limits.js';
-import { day, id } from './common.js';
+import { day, id, list } from './common.js';
 import { plainDay } from './team.js';
 
-const outletIds = z
-  .array(id)
-  .max(LIMITS.routeStops)
-  .refine((ids) => new Set(ids).size === ids.length, problem('outlet_twice'));
+const stops = (min) =>
+  list(id, { min, max: LIMITS.routeStops }).refine((ids) => new Set(ids).size === ids.length, problem('outlet_twice'));
 
-export const routePlan = z.object({ agentId: id, date: day, outletIds });
+export const routePlan = z.object({ agentId: id, date: day, outletIds: stops(0) });
 
 export const MAX_REPEAT_WEEKS = 52;
 
@@ -23,7 +21,7 @@ export const routeAssignment = routePlan.extend({
   replaceOthers: z.boolean().default(false),
 });
 
-export const handOver = z.object({ agentId: id, date: plainDay, toAgentId: id, outletIds: outletIds.min(1) });
+export const handOver = z.object({ agentId: id, date: plainDay, toAgentId: id, outletIds: stops(1) });
 
 export const stopQuery = z.object({
   search: z.string().max(200).default(''),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { agentOutlet } from './catalogue.js';
-import { day, id } from './common.js';
+import { day, id, list } from './common.js';
 import { agentOrder, agentPhoto, agentPosition, agentVisit } from './fieldWork.js';
 import { routePlan } from './routes.js';
 
@@ -30,11 +30,11 @@ const outboxEntry = z.object({
 });
 
 export const syncRequest = z.object({
-  records: z.array(outboxEntry).default([]),
+  records: list(outboxEntry).default([]),
   sentAt: z.iso.datetime({ offset: true }).nullable().default(null),
   cursor: z
     .object({ epoch: id, seq: z.int().min(0), fullOn: day })
     .nullable()
     .default(null),
-  historyOf: z.array(id).max(HISTORIES_PER_SYNC).default([]),
+  historyOf: list(id, { max: HISTORIES_PER_SYNC }).default([]),
 });

@@ -3,14 +3,11 @@ import { problem } from '../errors/inputs.js';
 import { JOINING, splitAddresses } from '../invitations.js';
 import { ROLES } from '../permissions.js';
 import { profile } from './accounts.js';
-import { byId, email } from './common.js';
+import { byId, email, list } from './common.js';
 
-const roles = z
-  .array(z.enum(ROLES))
-  .max(ROLES.length)
-  .refine((chosen) => chosen.length > 0, problem('roles'));
+const roles = list(z.enum(ROLES), { max: ROLES.length }).refine((chosen) => chosen.length > 0, problem('roles'));
 
-const emails = z.array(email).min(1).max(JOINING.addressesAtOnce);
+const emails = list(email, { min: 1, max: JOINING.addressesAtOnce });
 
 const typedEmails = z
   .string()
