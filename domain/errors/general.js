@@ -7,6 +7,7 @@ export const generalErrors = {
   not_found: [404, 'That could not be found. It may have been removed.'],
   body_too_large: [413, 'The request is larger than the limit of {{megabytes}} MB.'],
   file_too_large: [413, 'The file is larger than the limit of {{megabytes}} MB.'],
+  not_json: [415, 'Send the body as a JSON object, with "Content-Type: application/json".'],
   too_many_requests: [429, 'The limit is {{limit}} requests a minute. Wait a moment and try again.'],
   server_fault: [500, 'Something went wrong on our side. Try again.'],
   mail_unavailable: [503, 'The mail could not be sent. Try again in a few minutes.'],

@@ -1,10 +1,10 @@
 import { rm } from 'node:fs/promises';
 import express from 'express';
 import { Problem } from '../../domain/errors/index.js';
-import { LIMITS, MEGABYTE } from '../../domain/limits.js';
 import { can, isPermission } from '../../domain/permissions.js';
 import { parseInput } from '../../domain/schemas/common.js';
 import { authenticate } from '../features/auth/service.js';
+import { readJson } from './body.js';
 import { Download } from './download.js';
 import { createRateLimits } from './rateLimits.js';
 import { receiveUpload } from './upload.js';
@@ -64,7 +64,6 @@ function responder(services, endpoint, method) {
 export function createApi(services, endpoints) {
   const router = express.Router();
   const limits = createRateLimits();
-  const readJson = express.json({ limit: LIMITS.bodyMegabytes * MEGABYTE });
 
   router.use((request, response, next) => {
     response.set('Cache-Control', 'no-store');
@@ -74,7 +73,8 @@ export function createApi(services, endpoints) {
     if (!endpoint.schema) throw new Error(`${endpoint.route} needs a schema`);
     const [method, path] = endpoint.route.split(' ');
     const checks = guards(services, limits, endpoint.permission);
-    router[method.toLowerCase()](path, ...checks, readJson, responder(services, endpoint, method));
+    const takesJson = method !== 'GET' && !endpoint.uploadMegabytes;
+    router[method.toLowerCase()](path, ...checks, takesJson ? readJson : [], responder(services, endpoint, method));
   }
   return router;
 }

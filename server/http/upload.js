@@ -9,7 +9,7 @@ export async function receiveUpload(request, response, { folder, megabytes }) {
   const tooLarge = new Problem('file_too_large', { megabytes });
   if (Number(request.get('Content-Length')) > (megabytes + 1) * MEGABYTE) throw tooLarge;
 
-  const limits = { fileSize: megabytes * MEGABYTE, files: 1, fields: 20 };
+  const limits = { fileSize: megabytes * MEGABYTE, files: 1, fields: 20, fieldSize: 65_536, fieldNestingDepth: 0 };
   const receive = promisify(multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await receive(request, response);
