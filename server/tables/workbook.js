@@ -10,6 +10,9 @@ const BUILT_IN_DATE_FORMATS = /^(1[4-7]|22|2[7-9]|3[0-16]|5[0-8])$/;
 const BUILT_IN_MONTH_FORMAT = '17';
 // Far more than a cell can hold. The parser would go over an endless tag or text again with each piece.
 const LONGEST_RUN_WITHOUT_TAG = 2 * MEGABYTE;
+// No workbook within the limits comes near these, but a few megabytes can unpack to enough to fill the memory.
+const DEEPEST_NESTING = 100;
+const MOST_TEXTS = 5_000_000;
 
 const withoutPrefix = (name) => name.slice(name.indexOf(':') + 1);
 const unreadable = (cause) => new Problem('workbook_unreadable', {}, { cause });
@@ -18,17 +21,28 @@ const unreadable = (cause) => new Problem('workbook_unreadable', {}, { cause });
 export const unescapeText = (text) =>
   text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
+/** A cell's text with one more of its runs. */
+export function withRun(text, run) {
+  if (text.length > LONGEST_RUN_WITHOUT_TAG) throw unreadable();
+  return text + run;
+}
+
 /** Streams one XML part to `open(name, getAttributes, decode)`, `text(value)` and `close(name)`, until `isDone()`. */
 export async function readPart(part, { open, text, close, isDone, onProgress }) {
   const parser = new Parser();
   const decoder = new TextDecoder();
   let bytesRead = 0;
   let lastTagAt = 0;
+  let depth = 0;
   parser.on('openTag', (name, getAttributes, decode) => {
     lastTagAt = bytesRead;
+    if ((depth += 1) > DEEPEST_NESTING) throw unreadable();
     open(withoutPrefix(name), getAttributes, decode);
   });
-  if (close) parser.on('closeTag', (name) => close(withoutPrefix(name)));
+  parser.on('closeTag', (name) => {
+    depth -= 1;
+    close?.(withoutPrefix(name));
+  });
   if (text) parser.on('text', (value, decode) => text(decode(value))).on('cdata', text);
   try {
     for await (const bytes of part.stream()) {
@@ -66,10 +80,12 @@ async function readSharedTexts(part) {
     if (tag === 't') inText = isOpen;
     else if (tag === 'rPh') inPronunciation = isOpen;
     else if (tag === 'si' && isOpen) current = '';
-    else if (tag === 'si') texts.push(unescapeText(current));
+    else if (tag === 'si' && texts.push(unescapeText(current)) > MOST_TEXTS) {
+      throw new Problem('too_many_values', { heading: 'The workbook', limit: MOST_TEXTS });
+    }
   };
   function text(value) {
-    if (inText && !inPronunciation) current += value;
+    if (inText && !inPronunciation) current = withRun(current, value);
   }
   if (part) await readPart(part, { open: mark(true), close: mark(false), text });
   return texts;

@@ -1,7 +1,7 @@
 import { monthOf } from '../../domain/calendar.js';
 import { LIMITS } from '../../domain/limits.js';
 import { dateReadings } from '../../domain/tables/dates.js';
-import { openWorkbook, readPart, unescapeText } from './workbook.js';
+import { openWorkbook, readPart, unescapeText, withRun } from './workbook.js';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 const HALF_SECOND_IN_DAYS = 0.5 / 86_400;
@@ -58,7 +58,7 @@ function streamSheet(part, readCell, onRow, onProgress) {
     inValue = tag === 'v' || tag === 't';
   }
   function text(value) {
-    if (inValue) stored += value;
+    if (inValue) stored = withRun(stored, value);
   }
   function close(tag) {
     inValue = false;
