@@ -59,14 +59,18 @@ test('a declined, withdrawn or expired invitation cannot be accepted until it is
   assert.equal((await accepting(ana, id)).status, 200);
 });
 
-test('an invitation lapses when its sender is deactivated', async (t) => {
+test('an invitation lapses when its sender is deactivated or no longer an admin', async (t) => {
   const { admin, addMember, ana, entryOf } = await invitingFor(t);
-  const leaver = await addMember('admin');
-  await leaver.post('/invitations', { emails: [ANA], roles: ['admin'] });
-  await admin.post(`/users/${leaver.user.id}/deactivate`);
-  const { id, state } = await entryOf(ANA);
-  assert.equal(state, 'expired');
-  await assertRefused(accepting(ana, id), 404, 'not_found');
+  const deactivate = ({ id }) => admin.post(`/users/${id}/deactivate`);
+  const demote = ({ id }) => admin.put(`/users/${id}/roles`, { roles: ['agent'] });
+  for (const remove of [deactivate, demote]) {
+    const leaver = await addMember('admin');
+    await leaver.post('/invitations', { emails: [ANA], roles: ['admin'] });
+    await remove(leaver.user);
+    const { id, state } = await entryOf(ANA);
+    assert.equal(state, 'expired');
+    await assertRefused(accepting(ana, id), 404, 'not_found');
+  }
 });
 
 test('of many addresses the new ones are invited, once each, and every other is explained', async (t) => {

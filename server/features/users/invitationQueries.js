@@ -3,8 +3,8 @@ import { withRoles } from './queries.js';
 const INVITATIONS = `
   SELECT i.org_id, i.id, i.email, i.roles, i.invited_by, i.sent_at, i.declined_at,
          o.name AS org_name, o.kind, p.name AS inviter_name, p.email AS inviter_email,
-         EXISTS (SELECT 1 FROM memberships WHERE org_id = i.org_id AND person_id = i.invited_by AND active)
-           AS inviter_active
+         EXISTS (SELECT 1 FROM memberships
+                 WHERE org_id = i.org_id AND person_id = i.invited_by AND role = 'admin' AND active) AS inviter_active
   FROM invitations i JOIN organisations o ON o.id = i.org_id JOIN people p ON p.id = i.invited_by`;
 
 const list = (where) => (db, params) =>
