@@ -81,7 +81,14 @@ test('an address gets five codes an hour, however it is spelled, and unsent ones
 
 test('the redirect goes only to the browser app or the phone app', async (t) => {
   const { server, ask } = await signingIn(t);
-  for (const redirectUri of ['https://elsewhere.example/signed-in', `${server.url}/signed-in/../x`, 'javascript:1']) {
+  const lookalikes = ['/signed-in/../x', '/signed-in?to=x', '/signed-in#', '@elsewhere.example/signed-in'];
+  const foreign = [
+    'https://elsewhere.example/signed-in',
+    '//elsewhere.example',
+    'shelfward://signed-in.x',
+    'javascript:1',
+  ];
+  for (const redirectUri of [...foreign, ...lookalikes.map((ending) => server.url + ending)]) {
     await assertRefused(ask({ redirectUri }), 400, 'redirect_not_allowed');
   }
   assert.equal((await ask({ redirectUri: 'shelfward://signed-in' })).status, 200);
@@ -134,4 +141,36 @@ test('a bad organisation is refused with the field and what to do', async (t) =>
   assert.equal(await messageFor({ kind: 'shop' }), 'kind: Choose one of: distributor, supplier.');
   assert.match(await messageFor({ timeZone: 'Mars/Base' }), /^timeZone: Choose a time zone/);
   assert.match(await messageFor({ currency: 'ABC' }), /^currency: Choose a currency/);
+});
+
+test('guesses and repeats that arrive together get no more tries', async (t) => {
+  const { mailed, verify, granted, logIn } = await signingIn(t);
+  const together = (send) => Promise.all(Array.from({ length: 20 }, send));
+  const count = (replies, outcome) => replies.filter(({ body }) => body.error?.code === outcome).length;
+
+  const guessed = await mailed();
+  assert.equal(count(await together((_, guess) => verify({ ...guessed, code: `${guess}` })), 'code_wrong'), 4);
+  await assertRefused(verify(guessed), 400, 'code_expired');
+
+  const [answer, grant] = [await mailed(), await granted()];
+  assert.equal(count(await together(() => verify(answer)), undefined), 1);
+  assert.equal(count(await together(() => logIn(grant)), undefined), 1);
+});
+
+test('a code opens only the request that it was mailed for, and is no grant', async (t) => {
+  const { ask, mailed, verify, logIn } = await signingIn(t);
+  const { code } = await mailed();
+  const { requestId } = (await ask({ email: 'someone.else@example.com' })).body;
+  await assertRefused(verify({ requestId, code }), 400, 'code_wrong');
+  await assertRefused(logIn(new URLSearchParams({ code })), 401, 'unauthenticated');
+});
+
+test('asking for a code tells nothing of whether the address is known', async (t) => {
+  const { server, ask } = await signingIn(t);
+  const { admin } = await server.addSupplier();
+  async function traceOf(email) {
+    const { status, body } = await ask({ email });
+    return [status, Object.keys(body), server.mail.lastTo(email).text.replace(/\d{8}/, '')];
+  }
+  assert.deepEqual(await traceOf(admin.user.email), await traceOf(EMAIL));
 });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import sharp from 'sharp';
 import {
   linkedProductIds,
@@ -11,7 +11,8 @@ import {
 } from '../../dev/sample/fieldWork.js';
 import { act } from '../support/fieldTrade.js';
 import { previewFile } from '../support/imports.js';
-import { giveName, giveOutlet, giveProduct, linkByMail, partnersFor } from '../support/partners.js';
+import { addPartners, giveName, giveOutlet, giveProduct, linkByMail, NOW } from '../support/partners.js';
+import { ONE_THREAD, shareServer } from '../support/quickServer.js';
 import { publishCsv } from '../support/reports.js';
 import { READS, walkReads } from '../support/walkReads.js';
 
@@ -29,8 +30,8 @@ const bytes = await sharp({ create: { width: 64, height: 48, channels: 3, backgr
   .toBuffer();
 
 /** A distributor that works for this supplier, for a rival and on its own, and shares all that it can with both. */
-async function tradeFor(t) {
-  const { server, supplier, distributor, cola, tea } = await partnersFor(t);
+async function addTrade(server) {
+  const { supplier, distributor, cola, tea } = await addPartners(server);
   const { analyst, admin } = supplier;
   const rival = await server.addSupplier({ name: 'Zebra Drinks' });
   const agent = await distributor.addMember('agent', 'zebra@example.com');
@@ -87,8 +88,6 @@ async function tradeFor(t) {
   };
 
   const adminValues = { ...values, id: [...values.id, ...catalogueIds, toJoin.id] };
-  // The founder is admin and analyst, under one rate limit.
-  const colleague = await supplier.addMember('analyst');
 
   const people = [agent, distributor.admin].map(({ ctx }) => ctx.actor.personId);
   const ids = [
@@ -107,7 +106,7 @@ async function tradeFor(t) {
   return {
     ...{ supplier, distributor, linkId, cola, copies, others, shared, unshared, photos, trade, photograph },
     withheld: ['Zebra', ...ids, ...others, ...Object.values(copies), ...figures],
-    walk: async () => [...(await walkReads([colleague], values)), ...(await walkReads([admin], adminValues))],
+    walk: async () => (await Promise.all([walkReads([analyst], values), walkReads([admin], adminValues)])).flat(),
   };
 }
 
@@ -138,66 +137,70 @@ async function assertNoDifference({ walk }, replies, work) {
 
 const MORE = { sold: 11, stock: 12, purchased: 13 };
 
-test('no reply to a supplier holds outlets, agents, positions, selling prices or others’ products', async (t) => {
-  const trade = await tradeFor(t);
-  const replies = await trade.walk();
+describe('what a supplier can read', () => {
+  const running = shareServer(null, { storage: ONE_THREAD, now: NOW });
 
-  const answered = new Set(replies.filter(({ status }) => status === 200).map(({ route }) => route));
-  const forbidden = (route) => replies.every((reply) => reply.route !== route || reply.status === 403);
-  const neverReached = READS.map(({ route }) => route).filter((route) => !answered.has(route) && !forbidden(route));
-  assert.deepEqual(neverReached, [], 'The walk needs inputs that these reads accept');
-  assertAbsent(replies, trade.withheld);
+  test('no reply to a supplier holds outlets, agents, positions, selling prices or others’ products', async () => {
+    const trade = await addTrade(running.server);
+    const replies = await trade.walk();
 
-  await assertNoDifference(trade, replies, async () => {
-    for (const productId of trade.others) await trade.trade(productId, MORE);
-    await trade.photograph(trade.unshared);
+    const answered = new Set(replies.filter(({ status }) => status === 200).map(({ route }) => route));
+    const forbidden = (route) => replies.every((reply) => reply.route !== route || reply.status === 403);
+    const neverReached = READS.map(({ route }) => route).filter((route) => !answered.has(route) && !forbidden(route));
+    assert.deepEqual(neverReached, [], 'The walk needs inputs that these reads accept');
+    assertAbsent(replies, trade.withheld);
+
+    await assertNoDifference(trade, replies, async () => {
+      for (const productId of trade.others) await trade.trade(productId, MORE);
+      await trade.photograph(trade.unshared);
+    });
   });
-});
 
-test('removing a SKU takes it out of every reply on the next request', async (t) => {
-  const trade = await tradeFor(t);
-  assertPresent(await trade.walk(), Object.values(TEA));
+  test('removing a SKU takes it out of every reply on the next request', async () => {
+    const trade = await addTrade(running.server);
+    assertPresent(await trade.walk(), Object.values(TEA));
 
-  await trade.supplier.admin.put(`/links/${trade.linkId}/skus`, { productIds: [trade.cola] });
-  const replies = await trade.walk();
-  assertAbsent(replies, [...Object.values(TEA), ...trade.withheld]);
-  assertPresent(replies, Object.values(COLA));
-  await assertNoDifference(trade, replies, () => trade.trade(trade.copies.TEA, MORE));
-});
-
-test('photos and stock that are no longer shared leave every reply on the next request', async (t) => {
-  const trade = await tradeFor(t);
-  const onceShared = ['Vans shelf', trade.photos[0], TEA.stock, COLA.stock];
-  assertPresent(await trade.walk(), onceShared);
-
-  await trade.distributor.admin.put(`/links/${trade.linkId}/sharing`, {
-    categoryIds: [],
-    sharesImages: false,
-    sharesStock: false,
+    await trade.supplier.admin.put(`/links/${trade.linkId}/skus`, { productIds: [trade.cola] });
+    const replies = await trade.walk();
+    assertAbsent(replies, [...Object.values(TEA), ...trade.withheld]);
+    assertPresent(replies, Object.values(COLA));
+    await assertNoDifference(trade, replies, () => trade.trade(trade.copies.TEA, MORE));
   });
-  assertAbsent(await trade.walk(), onceShared);
-});
 
-test('ending a link takes the distributor out of every reply on the next request', async (t) => {
-  const trade = await tradeFor(t);
-  const shown = ['Vans Mart', 'Vans shelf', trade.photos[0], ...Object.values(TEA), ...Object.values(COLA)];
-  assertPresent(await trade.walk(), shown);
+  test('photos and stock that are no longer shared leave every reply on the next request', async () => {
+    const trade = await addTrade(running.server);
+    const onceShared = ['Vans shelf', trade.photos[0], TEA.stock, COLA.stock];
+    assertPresent(await trade.walk(), onceShared);
 
-  await trade.distributor.admin.post(`/links/${trade.linkId}/end`);
-  const replies = await trade.walk();
-  assertAbsent(replies, [...shown, ...trade.withheld]);
+    await trade.distributor.admin.put(`/links/${trade.linkId}/sharing`, {
+      categoryIds: [],
+      sharesImages: false,
+      sharesStock: false,
+    });
+    assertAbsent(await trade.walk(), onceShared);
+  });
 
-  // Settings still says with whom the link was.
-  const elsewhere = replies.filter(({ route }) => !route.startsWith('GET /links'));
-  assertAbsent(elsewhere, ['Vans', trade.linkId]);
-  const byAddress = elsewhere.filter(({ route, request }) => route.includes('/:') && request.includes(trade.linkId));
-  assert.deepEqual(
-    byAddress.filter(({ status }) => status === 200),
-    [],
-  );
+  test('ending a link takes the distributor out of every reply on the next request', async () => {
+    const trade = await addTrade(running.server);
+    const shown = ['Vans Mart', 'Vans shelf', trade.photos[0], ...Object.values(TEA), ...Object.values(COLA)];
+    assertPresent(await trade.walk(), shown);
 
-  await assertNoDifference(trade, replies, async () => {
-    await trade.trade(trade.copies.COLA, MORE);
-    await trade.photograph(trade.shared);
+    await trade.distributor.admin.post(`/links/${trade.linkId}/end`);
+    const replies = await trade.walk();
+    assertAbsent(replies, [...shown, ...trade.withheld]);
+
+    // Settings still says with whom the link was.
+    const elsewhere = replies.filter(({ route }) => !route.startsWith('GET /links'));
+    assertAbsent(elsewhere, ['Vans', trade.linkId]);
+    const byAddress = elsewhere.filter(({ route, request }) => route.includes('/:') && request.includes(trade.linkId));
+    assert.deepEqual(
+      byAddress.filter(({ status }) => status === 200),
+      [],
+    );
+
+    await assertNoDifference(trade, replies, async () => {
+      await trade.trade(trade.copies.COLA, MORE);
+      await trade.photograph(trade.shared);
+    });
   });
 });

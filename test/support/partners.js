@@ -4,7 +4,7 @@ import { addOutlet, ensureNamed } from '../../server/features/catalogue/service.
 import { act, addProductAs } from './fieldTrade.js';
 import { serverFor } from './server.js';
 
-const NOW = '2025-06-15T12:00:00Z';
+export const NOW = '2025-06-15T12:00:00Z';
 
 export const giveProduct = ({ admin }, sku, details) => addProductAs(admin, { sku, ...details });
 
@@ -28,11 +28,12 @@ export async function linkByMail(supplier, distributor, offer, answer) {
 }
 
 /** A supplier with two products and a distributor, not yet linked. */
-export async function partnersFor(t) {
-  const server = await serverFor(t, { now: NOW });
+export async function addPartners(server) {
   const supplier = await server.addSupplier({ name: 'Fizz' });
   const distributor = await server.addDistributor({ name: 'Vans' });
   const cola = await giveProduct(supplier, 'COLA', { barcode: '012345678905', price: 100, unitsPerCase: 24 });
   const tea = await giveProduct(supplier, 'TEA', { price: 200 });
   return { server, supplier, distributor, cola, tea };
 }
+
+export const partnersFor = async (t) => addPartners(await serverFor(t, { now: NOW }));

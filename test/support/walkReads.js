@@ -7,7 +7,8 @@ import { pagesOf } from './documents.js';
 
 export const READS = endpoints.filter(({ route }) => route.startsWith('GET '));
 
-async function textOf({ headers, body }) {
+/** A reply as text, with a file's name and contents. */
+export async function textOf({ headers, body }) {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
   if (headers.get('Content-Type').includes('pdf')) return pagesOf(body).join('\n');
   const isWorkbook = headers.get('Content-Type').includes('spreadsheetml');
@@ -47,7 +48,7 @@ export async function walkReads(people, valuesByName) {
   const replies = [];
   for (const endpoint of READS) {
     const { bases, extras } = inputsOf(endpoint, valuesByName);
-    // A role is refused before its input is looked at, and asking it all would use up its rate limit.
+    // A role is refused before its input is looked at.
     const isRefused = ({ user }) => isPermission(endpoint.permission) && !can(user.role, endpoint.permission);
     const askingsOf = (each) => (isRefused(each) ? bases.slice(0, 1) : bases).map((input) => [each, input]);
     for (const [person, base] of people.flatMap(askingsOf)) {

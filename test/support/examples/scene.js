@@ -20,6 +20,11 @@ export const csvOf = (rows) =>
 
 const add = async (person, path, record) => (await person.post(path, record)).id;
 
+async function renamed(org, name) {
+  await org.admin.put('/organisation', { name, timeZone: 'UTC' });
+  return { ...org, name };
+}
+
 async function furnishSupplier({ admin, analyst }, named, month) {
   const sku = named('SKU');
   const productId = await add(admin, '/products', { sku, name: named('cola'), price: 115, unitsPerCase: 12 });
@@ -76,8 +81,8 @@ async function addFieldWork({ supervisor, agent, outletId, categoryId, copyId, n
  */
 export async function addScene(server, { label = 'Example', ...given } = {}) {
   const named = (word) => `${label} ${word}`;
-  const supplier = given.supplier ?? (await server.addSupplier({ name: named('drinks') }));
-  const distributor = given.distributor ?? (await server.addDistributor({ name: named('vans') }));
+  const supplier = given.supplier ?? (await renamed(await server.addSupplier(), named('drinks')));
+  const distributor = given.distributor ?? (await renamed(await server.addDistributor(), named('vans')));
   const today = dayIn(distributor.admin.user.org.timeZone, server.services.clock());
   const month = (offset) => addMonths(monthOf(today), offset);
 
