@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { Problem } from '../../domain/errors/index.js';
@@ -10,10 +13,14 @@ export async function receiveUpload(request, response, { folder, megabytes }) {
   if (Number(request.get('Content-Length')) > (megabytes + 1) * MEGABYTE) throw tooLarge;
 
   const limits = { fileSize: megabytes * MEGABYTE, files: 1, fields: 20, fieldSize: 65_536, fieldNestingDepth: 0 };
-  const receive = promisify(multer({ dest: folder, limits, defParamCharset: 'utf8' }).single('file'));
+  const keptAs = randomUUID();
+  const storage = multer.diskStorage({ destination: folder, filename: (_, file, done) => done(null, keptAs) });
+  const receive = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await receive(request, response);
   } catch (error) {
+    // multer leaves a file that it could not finish, which would keep a full disk full.
+    await rm(join(folder, keptAs), { force: true });
     if (error.syscall) throw error;
     throw error.code === 'LIMIT_FILE_SIZE' ? tooLarge : new Problem('unreadable_request');
   }

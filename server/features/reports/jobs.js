@@ -22,8 +22,8 @@ const publishingTurns = new Map();
 
 export const progressOf = (report) => progress.get(report.id) ?? 0;
 
-/** A report as it stands, even where a full disk keeps its failure from being saved. */
-export const withUnsavedFailure = (report) => ({ ...report, ...unsavedFailures.get(report.id) });
+/** A report's `state` and `problem`, while a full disk keeps its failure from being saved. */
+export const unsavedFailureOf = (id) => unsavedFailures.get(id);
 
 const isSmall = (report) => report.rowCount + report.badRowCount <= SMALL_REPORT_ROWS;
 

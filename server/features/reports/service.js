@@ -5,7 +5,7 @@ import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { Download } from '../../http/download.js';
 import { badRowsName } from '../../tables/rows.js';
-import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo, withUnsavedFailure } from './jobs.js';
+import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo, unsavedFailureOf } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
 
@@ -17,7 +17,7 @@ const ownReport = ({ db, actor }, id) => found(queries.findReport(db, actor.orgI
 
 function reportIn(ctx, id, states, refusal) {
   const report = ownReport(ctx, id);
-  if (!states.includes(report.state)) throw new Problem(refusal);
+  if (!states.includes(report.state)) throw new Problem(unsavedFailureOf(id) ? 'storage_full' : refusal);
   return report;
 }
 
@@ -72,7 +72,7 @@ function describeReport(db, report) {
 /** A ready report's preview is worked out each time, since the catalogue and what is published change under it. */
 export async function getReport(ctx, { id }) {
   const [report, description] = ctx.db.atomically(() => {
-    const current = withUnsavedFailure(ownReport(ctx, id));
+    const current = { ...ownReport(ctx, id), ...unsavedFailureOf(id) };
     return [current, describeReport(ctx.db, current)];
   });
   if (report.state !== 'ready') return description;
