@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, focusRing, inputBox, space, type } from '../styles/theme';
 
+// On iOS these have no key that closes them, and get one only from an `enterKeyHint`.
+const NUMBER_PADS = ['numeric', 'decimal', 'tel'];
+
 /** A bare text box, with room `before` and `after` the text. Other props are TextInput's. */
 export function Input({ label, invalid, before, after, boxStyle, style, onFocus, onBlur, ...props }) {
   const [focused, setFocused] = useState(false);
@@ -16,6 +19,7 @@ export function Input({ label, invalid, before, after, boxStyle, style, onFocus,
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        enterKeyHint={NUMBER_PADS.includes(props.inputMode) ? 'done' : undefined}
         placeholderTextColor={colors.secondary}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}

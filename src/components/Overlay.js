@@ -1,7 +1,11 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../styles/theme';
+import { SharedModal } from './SharedModal';
+import { ToastOutlet } from './ToastOutlet';
+
+const sharesModal = Platform.OS === 'ios';
 
 /**
  * A white panel over a scrim, shown for as long as it is mounted: centred, or `docked` to the bottom edge.
@@ -11,9 +15,10 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
-  return (
+  const overlay = (
     <Modal
       isVisible
+      coverScreen={!sharesModal}
       aria-label={label}
       animationIn="fadeIn"
       animationInTiming={120}
@@ -26,7 +31,10 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
       deviceHeight={height}
       onBackButtonPress={onClose}
       statusBarTranslucent
-      style={[styles.modal, { paddingTop: insets.top + space.gutter }]}
+      style={[
+        styles.modal,
+        { paddingTop: insets.top + space.gutter, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, docked ? styles.bottom : styles.centre]}>
         <View
@@ -35,8 +43,10 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
           {children}
         </View>
       </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
+  return sharesModal ? <SharedModal>{overlay}</SharedModal> : overlay;
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,13 @@ import { Text } from './Text';
 const ABOVE_TAB_BAR = 88;
 const ABOVE_FOOTER_TOO = 148;
 
-/** `raised` keeps it off the buttons of a tab that has a footer. */
-export function Toast({ message, tone = 'success', action, raised, onDone }) {
+/** `raised` keeps it off the buttons of a tab that has a footer, and `atTop` off those of a sheet. */
+export function Toast({ message, tone = 'success', action, raised, atTop, onDone }) {
   const insets = useSafeAreaInsets();
   const failed = tone === 'danger';
+  const place = atTop
+    ? { top: insets.top + space.sm }
+    : { bottom: insets.bottom + (raised ? ABOVE_FOOTER_TOO : ABOVE_TAB_BAR) };
 
   useEffect(() => {
     const timer = setTimeout(onDone, action || failed ? 8000 : 3500);
@@ -26,7 +29,7 @@ export function Toast({ message, tone = 'success', action, raised, onDone }) {
   }
 
   return (
-    <View style={[styles.stage, { bottom: insets.bottom + (raised ? ABOVE_FOOTER_TOO : ABOVE_TAB_BAR) }]}>
+    <View style={[styles.stage, place]}>
       <Row
         role={failed ? 'alert' : 'status'}
         aria-live="polite"

@@ -1,6 +1,7 @@
-import { createContext, use, useMemo, useState } from 'react';
+import { createContext, use, useCallback, useMemo, useRef, useState } from 'react';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Toast } from '../components/Toast';
+import { ToastContext } from './ToastContext';
 
 const FeedbackContext = createContext(null);
 
@@ -13,10 +14,21 @@ export const useFeedback = () => use(FeedbackContext);
 export function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
+  const outlets = useRef([]);
+
+  const addOutlet = useCallback((id) => {
+    const others = (ids) => ids.filter((other) => other !== id);
+    outlets.current = [...outlets.current, id];
+    return () => {
+      outlets.current = others(outlets.current);
+      setToast((shown) => shown && { ...shown, outlets: others(shown.outlets) });
+    };
+  }, []);
 
   const feedback = useMemo(
     () => ({
-      toast: (message, options) => setToast({ message, ...options, onDone: () => setToast(null) }),
+      toast: (message, options) =>
+        setToast({ message, ...options, outlets: outlets.current, onDone: () => setToast(null) }),
       confirm: (asked) =>
         new Promise((onAnswer) => setQuestion({ ...asked, onAnswer })).finally(() => setQuestion(null)),
     }),
@@ -25,9 +37,11 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {question && <ConfirmDialog {...question} />}
-      {toast && <Toast {...toast} />}
+      <ToastContext value={{ toast, addOutlet }}>
+        {children}
+        {question && <ConfirmDialog {...question} />}
+      </ToastContext>
+      {toast?.outlets.length === 0 && <Toast {...toast} />}
     </FeedbackContext>
   );
 }
