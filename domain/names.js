@@ -22,6 +22,9 @@ export function tidyName(name) {
     .trim();
 }
 
+/** The order in which the server lists names and SKUs: "A2" comes before "A10". */
+export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
+
 /** Gives a test of whether a name's key holds every word of `query`. */
 export function keyMatcher(query) {
   const words = query.split(/\s+/).map(nameKey);

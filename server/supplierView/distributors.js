@@ -1,7 +1,6 @@
 import { addMonths, dayIn, earlier, firstDayOf, lastDayOf, later } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
-
-const collator = new Intl.Collator('en', { numeric: true });
+import { compareNames } from '../../domain/names.js';
 
 const countProducts = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId', { orgId });
@@ -65,5 +64,5 @@ function linkedDistributors({ db, now, actor }) {
  * These are for working with: pick from them what a reply may hold.
  */
 export function loadDistributors(ctx) {
-  return [...linkedDistributors(ctx), ...fileDistributors(ctx)].sort((a, b) => collator.compare(a.name, b.name));
+  return [...linkedDistributors(ctx), ...fileDistributors(ctx)].sort((a, b) => compareNames(a.name, b.name));
 }

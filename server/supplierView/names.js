@@ -1,8 +1,6 @@
 import { hash } from 'node:crypto';
 import { groupBy } from '../../domain/lists.js';
-import { nameKey } from '../../domain/names.js';
-
-const collator = new Intl.Collator('en', { numeric: true });
+import { compareNames, nameKey } from '../../domain/names.js';
 
 function visibleChains(db, distributors) {
   const owners = new Set(distributors.map(({ orgId }) => orgId));
@@ -48,7 +46,7 @@ export function loadNames(ctx, kind, distributors) {
       const spelling = members.find(({ name }) => isMixedCase(name)) ?? members[0];
       return { key, members, name: members.find(({ into }) => into)?.into ?? spelling.name };
     })
-    .sort((a, b) => collator.compare(a.name, b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 
   return {
     entries: groups.map(({ key, name }) => ({ id: hash('sha256', `${kind} ${key}`).slice(0, 16), name })),

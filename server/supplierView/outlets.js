@@ -126,13 +126,3 @@ export function loadOutletChains(db, orgId) {
   const bytesOf = ({ chainIds, chainOf }) => chainIds.length * BYTES_PER_RECORD + chainOf.byteLength;
   return remember(db, { key: `chains ${orgId}`, stamp: latestChange(db, orgId), load, bytesOf });
 }
-
-/** A Map from each distributor's id to how many of its outlets are active today, or were when it ended. */
-export function countActiveOutlets({ db }, distributors) {
-  function count(distributor) {
-    const { from, until } = loadActivity(db, openSales(db, distributor));
-    const day = dayNumber(distributor.lastDay);
-    return from.filter((first, span) => first <= day && day < until[span]).length;
-  }
-  return new Map(distributors.map((distributor) => [distributor.id, count(distributor)]));
-}

@@ -10,6 +10,12 @@ const BETWEEN_JOBS_MS = 100;
 /** Names an exported function for a worker to call: `task(import.meta.url, './dashboard.js', 'buildDashboard')`. */
 export const task = (base, file, name) => ({ url: new URL(file, base).href, name });
 
+/** A service that runs such a task in the reader thread. */
+export const inReader = (base, file, name) => (ctx, input) => ctx.workers.read(ctx, task(base, file, name), input);
+
+/** A service that runs such a task as a job. */
+export const inJob = (base, file, name) => (ctx, input) => ctx.workers.job(ctx, task(base, file, name), input);
+
 function serveJob(port, db, onProgress) {
   let turn = null;
   const endTurn = () => turn?.then((end) => end());

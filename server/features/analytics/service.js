@@ -1,10 +1,9 @@
-import { task } from '../../workers/pools.js';
+import { inReader } from '../../workers/pools.js';
 
-const inReader = (name) => (ctx, query) =>
-  ctx.workers.read(ctx, task(import.meta.url, '../../supplierView/figures/index.js', name), query);
+const figures = (name) => inReader(import.meta.url, '../../supplierView/figures/index.js', name);
 
-export const getFilters = inReader('readFilters');
-export const getDashboard = inReader('readDashboard');
-export const getDashboardJson = inReader('readDashboardJson');
-export const getDistribution = inReader('readDistribution');
-export const getSellIn = inReader('readSellIn');
+export const getFilters = figures('readFilters');
+export const getDashboard = figures('readDashboard');
+export const getDashboardJson = figures('readDashboardJson');
+export const getDistribution = figures('readDistribution');
+export const getSellIn = figures('readSellIn');

@@ -9,12 +9,13 @@ import {
 import { byId, nothing } from '../../../domain/schemas/common.js';
 import { rejection } from '../../../domain/schemas/fieldWork.js';
 import { Download } from '../../http/download.js';
-import { task } from '../../workers/pools.js';
+import { inJob } from '../../workers/pools.js';
 import { deliverOrder, rejectOrder } from '../orders/service.js';
 import { approveOrder, downloadOrderDocument, listOrders, readOrder, readOverview } from './service.js';
 
-const job = (file, name) => (ctx, input) => ctx.workers.job(ctx, task(import.meta.url, file, name), input);
-const exportOrders = job('./export.js', 'exportOrders');
+const exportOrders = inJob(import.meta.url, './export.js', 'exportOrders');
+const approveMany = inJob(import.meta.url, './many.js', 'approveMany');
+const deliverMany = inJob(import.meta.url, './many.js', 'deliverMany');
 
 export const endpoints = [
   { route: 'GET /approvals', schema: nothing, handle: readOverview },
@@ -29,8 +30,8 @@ export const endpoints = [
   { route: 'POST /orders/:id/approve', schema: approval, handle: approveOrder },
   { route: 'POST /orders/:id/reject', schema: rejection, handle: rejectOrder },
   { route: 'POST /orders/:id/deliver', schema: byId, handle: deliverOrder },
-  { route: 'POST /orders/approve', schema: manyApprovals, transaction: false, handle: job('./many.js', 'approveMany') },
-  { route: 'POST /orders/deliver', schema: manyOrders, transaction: false, handle: job('./many.js', 'deliverMany') },
+  { route: 'POST /orders/approve', schema: manyApprovals, transaction: false, handle: approveMany },
+  { route: 'POST /orders/deliver', schema: manyOrders, transaction: false, handle: deliverMany },
   {
     route: 'GET /orders/:id/document',
     permission: 'handleOrders',

@@ -11,7 +11,7 @@ const PAGE_SIZES = { waiting: 250, toDeliver: 250, past: 50 };
 const LINES_ON_A_CARD = 2;
 
 /** An order with its lines, its visit and, while it waits for a decision, its warnings. */
-export function loadOrder({ db, actor }, id) {
+function loadOrder({ db, actor }, id) {
   const key = { orgId: actor.orgId, id };
   const order = found(queries.findOrder(db, key));
   order.lines = queries.listLines(db, key);

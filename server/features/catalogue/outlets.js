@@ -26,7 +26,7 @@ export const listOutlets = ({ db, actor }) =>
 
 export const outletsJson = (ctx) => JSON.stringify({ outlets: listOutlets(ctx), ...outletChoices(ctx) });
 
-export function findOutlet({ db, actor }, id) {
+function findOutlet({ db, actor }, id) {
   const outlet = queries.findOutlet(db, { orgId: actor.orgId, id });
   return outlet && described(outlet);
 }

@@ -1,6 +1,6 @@
 import * as schemas from '../../../domain/schemas/catalogue.js';
 import { byId, nothing } from '../../../domain/schemas/common.js';
-import { task } from '../../workers/pools.js';
+import { inReader } from '../../workers/pools.js';
 import { importEndpoints } from '../imports/service.js';
 import { setOutletActive } from './closures.js';
 import { addNamed, listCategories, rename, setNamedActive } from './names.js';
@@ -9,10 +9,7 @@ import { changeOutlet, createOutlet, getOutlet, outletChoices } from './outlets.
 import { productImport } from './productImport.js';
 import { addProduct, changeProduct, getProduct, setProductActive, setSellingPrice } from './products.js';
 
-const inReader = (file, name) => ({
-  handle: (ctx) => ctx.workers.read(ctx, task(import.meta.url, file, name)),
-  transaction: false,
-});
+const longList = (file, name) => ({ handle: inReader(import.meta.url, file, name), transaction: false });
 
 const withInput = (handle, fixed) => (ctx, input) => handle(ctx, { ...input, ...fixed });
 
@@ -28,9 +25,9 @@ const naming = (path, kind) => [
 ];
 
 const forMembers = [
-  { route: 'GET /products', ...inReader('./products.js', 'productsJson') },
-  { route: 'GET /outlets', ...inReader('./outlets.js', 'outletsJson') },
-  { route: 'GET /chains', ...inReader('./names.js', 'listChains') },
+  { route: 'GET /products', ...longList('./products.js', 'productsJson') },
+  { route: 'GET /outlets', ...longList('./outlets.js', 'outletsJson') },
+  { route: 'GET /chains', ...longList('./names.js', 'listChains') },
   { route: 'GET /photo-categories', handle: listCategories },
 ].map((endpoint) => ({ ...endpoint, permission: 'member', schema: nothing }));
 

@@ -1,22 +1,20 @@
 import { found, Problem } from '../../../domain/errors/index.js';
 import { FEWEST_MONTHS, LONG_HORIZON } from '../../../domain/schemas/forecast.js';
 import { Download } from '../../http/download.js';
-import { task } from '../../workers/pools.js';
+import { inReader } from '../../workers/pools.js';
 import { findProductBySku } from '../catalogue/service.js';
 import * as queries from './queries.js';
-
-const inReader = (file, name) => (ctx, input) => ctx.workers.read(ctx, task(import.meta.url, file, name), input);
 
 /**
  * What plans are made against: `{lastHistoryMonth, months, skus: [{productId, history, forecast}]}`, for every product.
  * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one.
  */
-export const finalForecasts = inReader('./reads.js', 'finalForecasts');
-export const listForecasts = inReader('./reads.js', 'listForecasts');
-export const compareMethods = inReader('./reads.js', 'compareMethods');
-export const skuForecast = inReader('./oneSku.js', 'skuForecast');
+export const finalForecasts = inReader(import.meta.url, './reads.js', 'finalForecasts');
+export const listForecasts = inReader(import.meta.url, './reads.js', 'listForecasts');
+export const compareMethods = inReader(import.meta.url, './reads.js', 'compareMethods');
+export const skuForecast = inReader(import.meta.url, './oneSku.js', 'skuForecast');
 
-const forecastFile = inReader('./export.js', 'forecastFile');
+const forecastFile = inReader(import.meta.url, './export.js', 'forecastFile');
 export const exportForecast = async (ctx, input) => new Download(await forecastFile(ctx, input));
 
 const keyOf = (ctx, sku) => ({ orgId: ctx.actor.orgId, productId: found(findProductBySku(ctx, sku)).id });

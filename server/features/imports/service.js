@@ -3,13 +3,13 @@ import { LIMITS } from '../../../domain/limits.js';
 import { exportFormat, importSchemas, templateType } from '../../../domain/schemas/imports.js';
 import { Download } from '../../http/download.js';
 import { templateOf } from '../../tables/template.js';
-import { task } from '../../workers/pools.js';
+import { inJob } from '../../workers/pools.js';
 import { findUpload } from './queries.js';
 import { keepUpload } from './uploads.js';
 
 export { exportTable } from './export.js';
 
-const runJob = (ctx, name, input) => ctx.workers.job(ctx, task(import.meta.url, './jobs.js', name), input);
+const importJob = (name) => inJob(import.meta.url, './jobs.js', name);
 
 /** The endpoints of one kind of import. docs/report-files.md says what a kind is made of. */
 export function importEndpoints({ name: kind, permission, source, tableFor, options, list }) {
@@ -18,7 +18,7 @@ export function importEndpoints({ name: kind, permission, source, tableFor, opti
     (job) =>
     (ctx, { id, ...choices }) => {
       const upload = found(findUpload(ctx.db, { orgId: ctx.actor.orgId, id, kind }));
-      return runJob(ctx, job, { source, upload, choices });
+      return importJob(job)(ctx, { source, upload, choices });
     };
   const preview = inWorker('previewImport');
 
@@ -45,7 +45,7 @@ export function importEndpoints({ name: kind, permission, source, tableFor, opti
     list && {
       route: `GET /exports/${kind}`,
       schema: exportFormat,
-      handle: async (ctx, { format: type }) => new Download(await runJob(ctx, 'exportAll', { source, type })),
+      handle: async (ctx, { format: type }) => new Download(await importJob('exportAll')(ctx, { source, type })),
     },
   ]
     .filter(Boolean)

@@ -1,23 +1,20 @@
 import { sum } from '../../../domain/lists.js';
-import { task } from '../../workers/pools.js';
+import { inJob, inReader } from '../../workers/pools.js';
 import { ensureNamed } from '../catalogue/service.js';
 import { OUTLETS_PER_WRITE, writeChains } from './chainWrites.js';
 
 export { changeMerges, mergeNames } from './merges.js';
 
-const inReader = (file, name) => (ctx, input) => ctx.workers.read(ctx, task(import.meta.url, file, name), input);
-
-export const listNames = inReader('./merges.js', 'listNames');
-export const searchOutlets = inReader('./outletSearch.js', 'searchOutlets');
-const selectOutlets = inReader('./outletSearch.js', 'selectOutlets');
+export const listNames = inReader(import.meta.url, './merges.js', 'listNames');
+export const searchOutlets = inReader(import.meta.url, './outletSearch.js', 'searchOutlets');
+const selectOutlets = inReader(import.meta.url, './outletSearch.js', 'selectOutlets');
+const writeManyChains = inJob(import.meta.url, './chainWrites.js', 'writeChains');
 
 const countOutlets = (chains) => sum(chains.map(({ numbers }) => numbers.length));
 
 // One short write is not worth a thread, for which it might wait behind imports.
 export const assignChains = (ctx, input) =>
-  countOutlets(input.chains) <= OUTLETS_PER_WRITE
-    ? writeChains(ctx, input)
-    : ctx.workers.job(ctx, task(import.meta.url, './chainWrites.js', 'writeChains'), input);
+  countOutlets(input.chains) <= OUTLETS_PER_WRITE ? writeChains(ctx, input) : writeManyChains(ctx, input);
 
 /** Gives how many outlets it set, and as `undo` the chains that they had. */
 export async function setOutletsChain(ctx, { name, ...selection }) {

@@ -1,11 +1,10 @@
 import { dayIn, monthOf } from '../../../domain/calendar.js';
 import { groupBy, indexBy } from '../../../domain/lists.js';
+import { compareNames } from '../../../domain/names.js';
 import { planningMonths } from '../../../domain/plans.js';
 import { listProducts } from '../catalogue/service.js';
 import { finalForecasts } from '../forecast/service.js';
 import { listPlans } from './queries.js';
-
-const naturalOrder = new Intl.Collator('en', { numeric: true });
 
 export const describeProduct = ({ sku, name, unitsPerCase }) => ({ sku, name, unitsPerCase });
 
@@ -19,7 +18,7 @@ export const qtyByMonth = (entries = []) => Object.fromEntries(entries.map(({ mo
 export async function loadBasis(ctx) {
   const { lastHistoryMonth, skus } = await finalForecasts(ctx);
   const forecasts = indexBy(skus, ({ productId }) => productId);
-  const products = listProducts(ctx).products.sort((a, b) => naturalOrder.compare(a.sku, b.sku));
+  const products = listProducts(ctx).products.sort((a, b) => compareNames(a.sku, b.sku));
   return {
     ...planningMonths(lastHistoryMonth, monthOf(dayIn(ctx.actor.org.timeZone, ctx.now))),
     products: products.map((product) => {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { groupBy, indexBy, sum } from '../../../domain/lists.js';
+import { compareNames } from '../../../domain/names.js';
 import { suggestedQty, supplierKey } from '../../../domain/procurement.js';
 import { readNeeds } from '../stock/service.js';
 import { addOnOrder } from './position.js';
@@ -32,6 +33,6 @@ export function suggestPurchases(ctx) {
     draftId: drafts.get(key)?.[0].id ?? null,
     lines: (suggested.get(key) ?? []).map(toLine),
   }));
-  suppliers.sort((a, b) => rank(a) - rank(b) || a.supplierName.localeCompare(b.supplierName));
+  suppliers.sort((a, b) => rank(a) - rank(b) || compareNames(a.supplierName, b.supplierName));
   return { suppliers, hasLevels: needs.hasLevels, currency: actor.org.currency };
 }

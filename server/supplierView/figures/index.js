@@ -1,3 +1,4 @@
+import { compareNames } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { countSales } from './count.js';
 import { readDashboard } from './dashboard.js';
@@ -12,15 +13,13 @@ export { readDashboard };
 /** Text crosses to the main thread far quicker than the grids' many small arrays, and leaves it nothing to do. */
 export const readDashboardJson = (ctx, query) => JSON.stringify(readDashboard(ctx, query));
 
-const collator = new Intl.Collator('en', { numeric: true });
-
 export function readFilters(ctx) {
   const { distributors, chains, products } = resolveScope(ctx, {});
   const skus = products.map(({ sku, name, active }) => ({ sku, name, active: Boolean(active) }));
   return {
     distributors: distributors.map(({ id, name, kind }) => ({ id, name, kind })),
     chains: chains.filter(({ id }) => id !== NO_CHAIN),
-    skus: skus.sort((a, b) => collator.compare(a.sku, b.sku)),
+    skus: skus.sort((a, b) => compareNames(a.sku, b.sku)),
     firstMonth: firstSaleMonth(ctx.db, distributors),
     lastMonth: lastSaleMonth(ctx.db, distributors),
     presentMonth: presentMonthOf(ctx),
