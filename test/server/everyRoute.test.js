@@ -8,6 +8,7 @@ import { endpoints } from '../../server/features/index.js';
 import { createApi } from '../../server/http/endpoint.js';
 import { createClient } from '../support/client.js';
 import { addScene, EXAMPLES } from '../support/examples/index.js';
+import { lightFetch } from '../support/lightFetch.js';
 import { shareServer } from '../support/quickServer.js';
 
 const OPEN = ['GET /health', 'POST /auth/code', 'POST /auth/verify', 'POST /auth/login'];
@@ -68,7 +69,7 @@ describe('on every route', () => {
       const call = await prepare(scene);
       const changes = countChanges();
       for (const [name, token, status] of refusals) {
-        const reply = await call.send(call.whole, createClient(server.url, token));
+        const reply = await call.send(call.whole, createClient(server.url, token, lightFetch));
         assert.equal(reply.status, status, `${route}, token: ${name}`);
       }
       assert.equal(countChanges(), changes, route);

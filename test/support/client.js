@@ -11,10 +11,10 @@ async function readReply(response) {
  * Calls the API over HTTP. `get`, `post`, `put`, `delete` and `upload` give the body and fail unless the answer is 200;
  * the same calls under `attempt` give `{status, headers, body}` whatever it is, and `attempt.send` takes a body as it is.
  */
-export function createClient(url, token) {
+export function createClient(url, token, transport = fetch) {
   async function send(method, path, body, headers) {
     const authorization = token && { Authorization: `Bearer ${token}` };
-    return readReply(await fetch(`${url}/api${path}`, { method, body, headers: { ...authorization, ...headers } }));
+    return readReply(await transport(`${url}/api${path}`, { method, body, headers: { ...authorization, ...headers } }));
   }
   const json =
     (method) =>

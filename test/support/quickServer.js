@@ -3,6 +3,7 @@ import { pino } from 'pino';
 import { IN_MEMORY } from '../../dev/server/inMemory.js';
 import { createWorkers } from '../../server/workers/pools.js';
 import { withoutRateLimits } from './examples/index.js';
+import { lightFetch } from './lightFetch.js';
 import { startServer } from './server.js';
 
 /** Storage with the real reader thread, which keeps what it has read. Jobs keep nothing, and are slow to get a thread. */
@@ -21,7 +22,12 @@ export function shareServer(furnish, { storage = IN_MEMORY, now = '2026-03-11T12
   const shared = { logged: [], faults: () => shared.logged.flatMap((line) => JSON.parse(line).err?.stack ?? []) };
   const log = pino({}, { write: (line) => shared.logged.push(line) });
   before(async () => {
-    shared.server = await startServer({ now, wrap: withoutRateLimits, storage: { ...storage, log } });
+    shared.server = await startServer({
+      now,
+      wrap: withoutRateLimits,
+      transport: lightFetch,
+      storage: { ...storage, log },
+    });
     Object.assign(shared, await furnish?.(shared.server));
   });
   after(() => shared.server.stop());

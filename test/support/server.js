@@ -19,7 +19,14 @@ export const temporaryFolder = () => mkdtempSync(path.join(tmpdir(), 'shelfward-
  * The real server on loopback, with its own data folder, a mailbox, and a clock that starts at `now` and can be moved.
  * The people it makes are API clients that also carry their `user` record and a `ctx` for calling services directly.
  */
-export async function startServer({ now, browserApp, wrap = (app) => app, dataDir = temporaryFolder(), storage } = {}) {
+export async function startServer({
+  now,
+  browserApp,
+  wrap = (app) => app,
+  dataDir = temporaryFolder(),
+  storage,
+  transport,
+} = {}) {
   let clockOffset = 0;
   const clock = () => new Date(Date.now() + clockOffset);
   function setNow(instant) {
@@ -47,7 +54,7 @@ export async function startServer({ now, browserApp, wrap = (app) => app, dataDi
     const { actor } = await services.db.write(() => makeCtx({ ...services, now: clock() }));
     const { token, user } = await signInWithoutCode(services, actor);
     return {
-      ...createClient(url, token),
+      ...createClient(url, token, transport),
       user,
       get ctx() {
         return { ...services, actor, now: clock() };
@@ -69,7 +76,7 @@ export async function startServer({ now, browserApp, wrap = (app) => app, dataDi
     services,
     db: services.db,
     mail: services.mail,
-    anonymous: createClient(url),
+    anonymous: createClient(url, undefined, transport),
     setNow,
     /** Gives `{id, name, admin, analyst, addMember(role)}`. */
     addSupplier: (details) => addOrg('supplier', details),

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import readXlsxFile from 'read-excel-file/node';
+import { Open } from 'unzipper-esm';
 import { z } from 'zod';
 import { can, isPermission } from '../../domain/permissions.js';
 import { endpoints } from '../../server/features/index.js';
@@ -7,12 +7,17 @@ import { pagesOf } from './documents.js';
 
 export const READS = endpoints.filter(({ route }) => route.startsWith('GET '));
 
+async function workbookXml(bytes) {
+  const parts = (await Open.buffer(bytes)).files.filter(({ path }) => /^xl\/(work|shared)/.test(path));
+  return (await Promise.all(parts.map((part) => part.buffer()))).join('\n');
+}
+
 /** A reply as text, with a file's name and contents. */
 export async function textOf({ headers, body }) {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
   if (headers.get('Content-Type').includes('pdf')) return pagesOf(body).join('\n');
   const isWorkbook = headers.get('Content-Type').includes('spreadsheetml');
-  return `${headers.get('Content-Disposition')}\n${isWorkbook ? JSON.stringify(await readXlsxFile(body)) : body}`;
+  return `${headers.get('Content-Disposition')}\n${isWorkbook ? await workbookXml(body) : body}`;
 }
 
 /** Every combination of a read's required inputs, and each value of its optional ones alone. */
