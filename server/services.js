@@ -35,5 +35,7 @@ export async function openServices({
 
   const services = { db, media, workers, tokens, mail, clock, log, publicUrl: settings.publicUrl, close };
   await startFeatures({ ...services, now: clock() });
+  // A full sync takes 500 savepoints and changes some 15 MB of pages. Neither should spill to disk before its commit.
+  db.exec('PRAGMA temp_store = MEMORY; PRAGMA cache_size = -48000');
   return services;
 }

@@ -22,14 +22,20 @@ export const storeOrder = (db, order) =>
     order,
   );
 
-/** Gives whether every line was stored. One is not if the organisation has no such product. */
-export const insertLines = (db, key, lines) =>
-  db.run(
-    `INSERT INTO order_lines (org_id, order_id, position, product_id, qty, price)
-     SELECT :orgId, :id, line.key, p.id, line.value ->> 'qty', line.value ->> 'price'
-     FROM json_each(:lines) line CROSS JOIN products p ON p.org_id = :orgId AND p.id = line.value ->> 'productId'`,
-    { ...key, lines: JSON.stringify(lines) },
-  ).changes === lines.length;
+/** Gives whether the lines were stored. None is if the organisation lacks one of the products. */
+export function insertLines(db, { orgId, id }, lines) {
+  try {
+    db.run(
+      `INSERT INTO order_lines (org_id, order_id, position, product_id, qty, price)
+       SELECT :orgId, :id, key, value ->> '$[0]', value ->> '$[1]', value ->> '$[2]' FROM jsonb_each(:lines)`,
+      { orgId, id, lines: JSON.stringify(lines.map(({ productId, qty, price }) => [productId, qty, price])) },
+    );
+    return true;
+  } catch (error) {
+    if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return false;
+    throw error;
+  }
+}
 
 export const deleteLines = (db, key) => db.run('DELETE FROM order_lines WHERE org_id = :orgId AND order_id = :id', key);
 

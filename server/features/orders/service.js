@@ -46,7 +46,7 @@ export function saveOrder(ctx, given) {
     updatedAt: nextUpdatedAt(now, stored?.updatedAt),
   };
 
-  queries.storeOrder(db, { ...order, orgId });
+  queries.storeOrder(db, { orgId, ...order });
   if (stored) queries.deleteLines(db, { orgId, id });
   found(queries.insertLines(db, { orgId, id }, lines));
   return order;

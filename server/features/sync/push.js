@@ -36,7 +36,7 @@ function write(ctx, { agent, skewMs }, { kind, record: given, deleted, notBefore
 
 // A stored copy that is older than the expected one is no conflict: the server was restored, and the phone knows more.
 function hasChangedSince(db, agent, { kind, record }, updatedAt) {
-  const stored = kind !== 'position' && queries.findVersion(db, kind, { ...agent, id: record.id });
+  const stored = kind !== 'position' && queries.findVersion(db, kind, { id: record.id, ...agent });
   return stored && stored.state !== 'draft' && stored.updatedAt > (updatedAt ?? '');
 }
 
@@ -66,7 +66,7 @@ function asRefusal({ log }, error) {
 export function takeEntry(ctx, sender, entry) {
   const { db, now } = ctx;
   const { kind, record, series, step, baseUpdatedAt } = entry;
-  const key = { ...sender.agent, series: `${kind} ${series}` };
+  const key = { series: `${kind} ${series}`, ...sender.agent };
   let receipt = queries.findReceipt(db, key) ?? { settledStep: 0, writtenStep: 0, updatedAt: baseUpdatedAt };
 
   if (step > receipt.settledStep) {
@@ -75,7 +75,7 @@ export function takeEntry(ctx, sender, entry) {
     } catch (error) {
       return { id: record.id, syncState: 'error', error: asRefusal(ctx, error) };
     }
-    queries.storeReceipt(db, { ...key, ...receipt, settledAt: now.toISOString() });
+    queries.storeReceipt(db, { settledAt: now.toISOString(), ...key, ...receipt });
   }
   if (step <= receipt.writtenStep) return { id: record.id, syncState: 'synced' };
 

@@ -20,7 +20,8 @@ const NO_CHECK_IN = {
 export function findOwnVisit({ db, actor }, id) {
   const visit = queries.findVisit(db, { orgId: actor.orgId, id });
   if (visit && visit.agentId !== actor.personId) throw new Problem('not_found');
-  return visit && { ...visit, noGps: Boolean(visit.noGps) };
+  if (visit) visit.noGps = Boolean(visit.noGps);
+  return visit;
 }
 
 function checkIn({ actor, now }, { checkInLat, checkInLng, offsiteReason, ...visit }, outlet) {
