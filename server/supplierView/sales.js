@@ -5,6 +5,7 @@ import { groupBy } from '../../domain/lists.js';
 import { dayOfMonth, daysReportedSoFar } from '../../domain/periods.js';
 import { ENTRY_LENGTH, latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
 import { buildLedger, DAY_SLOTS } from './ledger.js';
+import { updateLedger } from './ledgerUpdate.js';
 import { bytesOfArrays, remember } from './memory.js';
 
 const BYTES_PER_DAY = 120;
@@ -37,8 +38,19 @@ export function openSales(db, distributor) {
   return { distributor, daysByMonth, stamp, shown };
 }
 
+const versionsOf = (days) => days.map(({ version }) => version).join();
+
+/** Changes whenever the sales up to the end of `lastMonth` do, and not with later ones. */
+export function stampUpTo(db, distributor, lastMonth) {
+  const { daysByMonth, shown } = openSales(db, distributor);
+  return hash(
+    'sha1',
+    shown + [...daysByMonth].flatMap(([month, days]) => (month <= lastMonth ? versionsOf(days) : [])),
+  );
+}
+
 /** A ledger (see ledger.js) that reaches back to `fromMonth` at least. Few requests need a long history's early years. */
-export function loadLedger(db, { distributor, daysByMonth, stamp }, fromMonth = '') {
+export function loadLedger(db, { distributor, daysByMonth, stamp, shown }, fromMonth = '') {
   const all = [...daysByMonth.keys()];
   const isRecent = all.length > RECENT_MONTHS && fromMonth >= all.at(-RECENT_MONTHS);
   const months = isRecent ? all.slice(-RECENT_MONTHS) : all;
@@ -50,12 +62,17 @@ export function loadLedger(db, { distributor, daysByMonth, stamp }, fromMonth = 
   return remember(db, {
     key: `${isRecent ? 'recent' : 'whole'} ledger ${distributor.id}`,
     stamp,
-    load() {
+    load(stale) {
       const splitDay = daysReportedSoFar(distributor);
-      return buildLedger({ months, parts: months.flatMap(partsOf), productOf: distributor.products, splitDay });
+      const stamps = months.map((month) => `${shown} ${splitDay} ${versionsOf(daysByMonth.get(month))}`);
+      let kept = 0;
+      while (kept < months.length && stamps[kept] === stale?.stamps[kept]) kept += 1;
+      const parts = months.flatMap((month, position) => (position < kept ? [] : partsOf(month, position)));
+      const latest = buildLedger({ months, parts, productOf: distributor.products, splitDay });
+      return { stamps, ledger: kept > 0 ? updateLedger(stale.ledger, latest, kept) : latest };
     },
-    bytesOf: (ledger) => bytesOfArrays(ledger) + bytesOfArrays(ledger.totals),
-  });
+    bytesOf: ({ ledger, stamps }) => bytesOfArrays(ledger) + bytesOfArrays(ledger.totals) + stamps.join().length,
+  }).ledger;
 }
 
 function sumByProduct(db, days, productOf) {
@@ -79,7 +96,7 @@ function sumByProduct(db, days, productOf) {
 export function loadMonthTotals(db, { distributor, daysByMonth, shown }, month, days = daysByMonth.get(month)) {
   return remember(db, {
     key: `${days.length < daysByMonth.get(month).length ? 'part of' : 'whole'} ${month} ${distributor.id}`,
-    stamp: shown + days.map(({ version }) => version).join(),
+    stamp: shown + versionsOf(days),
     load: () => sumByProduct(db, days, distributor.products),
     bytesOf: bytesOfArrays,
   });

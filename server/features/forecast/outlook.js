@@ -6,7 +6,7 @@ import { sum } from '../../../domain/lists.js';
 import { LONG_HORIZON, METHODS } from '../../../domain/schemas/forecast.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { remember } from '../../supplierView/memory.js';
-import { monthlySales, openSales } from '../../supplierView/sales.js';
+import { monthlySales, stampUpTo } from '../../supplierView/sales.js';
 
 const BYTES_PER_MONTH = 160;
 const BYTES_PER_FORECAST = 4000;
@@ -21,7 +21,10 @@ function oncePerMethod(work) {
 }
 
 function loadHistories({ db, actor }, distributors, months) {
-  const stampOf = (one) => [one.id, one.name, one.endMonth, one.today, openSales(db, one).stamp];
+  const stampOf = (one) => [
+    ...[one.id, one.name, one.endMonth, one.today, one.firstDay, one.reports],
+    stampUpTo(db, one, months.at(-1)),
+  ];
   return remember(db, {
     key: `histories ${actor.orgId}`,
     stamp: JSON.stringify(distributors.map(stampOf)),
@@ -60,7 +63,7 @@ function createLookup(histories) {
 
 function loadLookup(ctx, distributors, months) {
   if (months.length === 0) return createLookup(new Map());
-  // Today's orders change the sales but not the history, so what was worked out from it has a stamp of its own.
+  // A new day seldom changes the history, so what was worked out from it has a stamp of its own.
   const { histories, stamp } = loadHistories(ctx, distributors, months);
   return remember(ctx.db, {
     key: `forecasts ${ctx.actor.orgId}`,
