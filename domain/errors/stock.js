@@ -8,6 +8,4 @@ export const stockErrors = {
   level_conflict: [409, 'Nothing was saved, because {{by}} has changed the levels of {{sku}} since you last saw them.'],
 
   row_unknown_product: [400, '{{heading}}: no product in use has "{{value}}". An admin adds products.'],
-  row_without_pack: [400, '{{heading}}: {{value}} is in cases, but the product has no case size.'],
-  cell_not_whole: [400, '{{heading}}: {{value}} is not a whole number of units.'],
 };

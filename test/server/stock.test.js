@@ -83,7 +83,7 @@ test('an import names each row that it cannot use', async (t) => {
   const { preview } = await previewFile(supervisor, 'stock', file);
   assert.deepEqual(
     preview.badRowList.map(({ code }) => code),
-    ['row_unknown_product', 'row_of_several_products', 'cell_not_whole', 'cell_negative', 'row_without_pack'],
+    ['row_unknown_product', 'row_of_several_products', 'row_not_whole', 'cell_negative', 'row_without_pack'],
   );
 });
 

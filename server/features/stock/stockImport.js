@@ -4,20 +4,16 @@ import { productFinder } from '../../../domain/catalogueMatches.js';
 import { groupBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { LEVELS, MAX_STOCK_QTY } from '../../../domain/procurement.js';
+import { toUnits } from '../../../domain/reportRows.js';
 import { countsCases, STOCK_FIGURES, STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { listProducts } from '../catalogue/service.js';
 import { countStock, listStock, storeLevels } from './service.js';
 
-// A third of a case is written as 0.333.
-const ROUNDING_OF_CASES = 0.005;
-
 /** One of a row's figures as `{units}`, or as the `{code}` of what is wrong with it. */
 function readFigure(field, record, stored, format) {
-  const inCases = countsCases(field, record, format);
-  if (inCases && !stored.unitsPerCase && record[field] !== 0) return { code: 'row_without_pack' };
-  const size = inCases ? (stored.unitsPerCase ?? 1) : 1;
-  const units = Math.round(record[field] * size);
-  if (Math.abs(units / size - record[field]) > (inCases ? ROUNDING_OF_CASES : 0)) return { code: 'cell_not_whole' };
+  const needsPack = countsCases(field, record, format) && record[field] !== 0;
+  const units = toUnits(record[field], needsPack ? stored.unitsPerCase : 1);
+  if (typeof units === 'string') return { code: units };
   if (units < 0) return { code: 'cell_negative' };
   return units > MAX_STOCK_QTY ? { code: 'cell_too_large' } : { units };
 }
