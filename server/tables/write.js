@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/node';
 
 // Rows are arrays of text, numbers and nulls. Numbers must be passed as numbers, or "-5" is escaped like a formula.
 
@@ -20,7 +19,9 @@ function columnWidths(rows) {
 }
 
 /** A workbook of `{name, rows}` sheets, each with its first row as a bold, pinned heading. */
-export function toXlsx(sheets) {
+export async function toXlsx(sheets) {
+  // Slow to load, and most job threads never need it.
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   return writeXlsxFile(
     sheets.map(({ name, rows }) => ({
       sheet: name,

@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { found, Problem } from '../../../domain/errors/index.js';
+import { loadSharp } from '../../adapters/sharp.js';
 import { Download } from '../../http/download.js';
 import { task } from '../../workers/pools.js';
 import { readCompanyDetails } from '../company/service.js';
@@ -19,6 +19,7 @@ function withLetterhead(ctx, body) {
 
 // A JPEG goes into a PDF as it is, where a PNG would be unpacked for every document.
 async function loadLogo({ media }, key) {
+  const sharp = await loadSharp();
   const { data, info } = await sharp(media.pathOf(key))
     .resize(540, 240, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
