@@ -14,6 +14,7 @@ export const tableErrors = {
   which_encoding: [409, 'The file is not {{encoding}} text. Choose the encoding that it was saved in.'],
   which_sheet: [409, 'Which sheet of the workbook should be read?'],
   which_columns: [409, 'Choose the column for: {{names}}.'],
+  heading_not_found: [409, 'The file has no heading "{{heading}}". Choose the column for: {{names}}.'],
   which_date_order: [409, 'The date {{value}} in row {{row}} can be read more than one way. Which is the date order?'],
   which_decimal: [409, 'The number {{value}} in row {{row}} can be read two ways. Which is the decimal mark?'],
 

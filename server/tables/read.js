@@ -50,10 +50,16 @@ function describeColumn({ heading, cells }) {
   return { heading, samples: samples.slice(0, 3) };
 }
 
-function askForColumns({ missing, columns }, { fields }) {
+function askForColumns({ missing, columns }, { fields }, given) {
   const names = missing.map(([field]) => fields[field].title).join(', ');
   const headings = columns.map((column) => column.heading);
-  return new Question('which_columns', { missing, names }, 'columns', headings);
+  const heading = missing.map(([field]) => given.columns?.[field]).find(Boolean);
+  return new Question(
+    heading ? 'heading_not_found' : 'which_columns',
+    { missing, names, heading },
+    'columns',
+    headings,
+  );
 }
 
 /** Fills in `findings` step by step, so that a question comes with all that was found before it. */
@@ -71,7 +77,7 @@ async function readRows(request, findings) {
   if (!layout.hasHeadings) throw new Problem('table_without_headings');
   Object.assign(findings, { headings: layout.columns.map(describeColumn), remembered: layout.isRemembered });
   Object.assign(format, { columns: layout.chosen, unit: layout.unit, sheet: layout.sheet.name });
-  if (layout.missing.length > 0) throw askForColumns(layout, table);
+  if (layout.missing.length > 0) throw askForColumns(layout, table, given);
 
   const gathered = await gatherRows(layout, table, onProgress);
   if (gathered.rowNumbers.length === 0) throw new Problem('table_empty');

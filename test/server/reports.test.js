@@ -27,6 +27,24 @@ test('nothing counts until it is published, and two weekly files both stay', asy
   assert.deepEqual(await marchAndApril(analyst), [27, 0]);
 });
 
+test('a small report counts, and can be undone, as soon as publishing it has answered', async () => {
+  const { analyst, upload, undo } = await addReporter(server);
+  const { id } = await upload(sales({ '03-04': 1 }) + '\n2024-03-05,Shop,A1,1'.repeat(4999));
+  await analyst.post(`/reports/${id}/publish`, { addUnknownProducts: true });
+  assert.deepEqual(await marchAndApril(analyst), [5000, 0]);
+  await undo({ id });
+  assert.deepEqual(await marchAndApril(analyst), [0, 0]);
+});
+
+test('a format that gives a heading which the file lacks is told so', async () => {
+  const { upload } = await addReporter(server);
+  const { state, message } = await upload(sales({ '03-04': 1 }), { format: { columns: { qty: 'Sold' } } });
+  assert.deepEqual(
+    [state, message],
+    ['needsInput', 'The file has no heading "Sold". Choose the column for: Quantity.'],
+  );
+});
+
 test("April's file with a credit note dated 3 March never wipes March unasked", async () => {
   const { analyst, upload, publish, attemptToPublish, finish } = await addReporter(server);
   await publish(sales({ '03-01': 10, '03-31': 90 }));

@@ -15,6 +15,8 @@ const UNDO = task(import.meta.url, './undoing.js', 'withdrawReport');
 // Above this, work on a report would hold up the threads that answer everyone else.
 const SMALL_REPORT_ROWS = 20_000;
 const WAIT_FOR_SPACE_MS = 1000;
+// A small report may be queued behind a large one, and its request must not time out meanwhile.
+const WAIT_FOR_PUBLISHING_MS = 20_000;
 
 const progress = new Map();
 const unsavedFailures = new Map();
@@ -72,7 +74,7 @@ export const startReading = (ctx, report) =>
   runJob(ctx, report, (onProgress) => ctx.workers.job(ctx, READ, report, onProgress));
 
 /** An organisation publishes one report at a time, so that none builds on outlets or products that may be taken out. */
-export async function startPublishing(ctx, report, choices) {
+async function publishInTurn(ctx, report, choices) {
   if (!publishingTurns.has(report.orgId)) publishingTurns.set(report.orgId, createTurns());
   const endTurn = await publishingTurns.get(report.orgId)();
   await runJob(ctx, report, async (onProgress) => {
@@ -83,6 +85,12 @@ export async function startPublishing(ctx, report, choices) {
     await ctx.media.remove(report.rowsKey);
   });
   endTurn();
+}
+
+/** Resolves once a small report counts, so that a script's next read includes it. A large one is not waited for. */
+export async function startPublishing(ctx, report, choices) {
+  const published = publishInTurn(ctx, report, choices);
+  if (isSmall(report)) await Promise.race([published, pause(WAIT_FOR_PUBLISHING_MS, null, { ref: false })]);
 }
 
 export async function clearAbandoned(ctx) {

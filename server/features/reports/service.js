@@ -128,7 +128,7 @@ export async function publishReport(ctx, { id, ...choices }) {
     queries.markPublishing(ctx.db, stillReady);
     return stillReady;
   });
-  startPublishing(ctx, report, choices);
+  await startPublishing(ctx, report, choices);
   return { id };
 }
 
