@@ -61,6 +61,9 @@ export const agentOrder = z.object({
 
 export const agentPhoto = z.object({ id, visitId: id, categoryId: id, takenAt: eventInstant });
 
+/** A sender that gives the `id` can repeat the upload safely. */
+export const photoUpload = agentPhoto.partial({ id: true });
+
 export const photoAddress = z.object({ id, size: z.enum(['full', 'thumbnail']).default('full') });
 
 export const agentPosition = z.object({

@@ -21,7 +21,7 @@ async function setUp(t) {
   const countFiles = () =>
     readdirSync(media.pathOf(team.id), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile())
       .length;
-  return { server, media, team, add, countFiles };
+  return { server, media, team, visitId, add, countFiles };
 }
 
 test('a category takes ten photos even when they arrive at once, and a repeat is seen before the limit', async (t) => {
@@ -64,6 +64,14 @@ test('a photo takes its outlet’s chain, stands upright within 1600 pixels and 
     );
     assert.ok(!stored.includes('Zebra'));
   }
+});
+
+test('an upload needs only its visit and category, and gives a remoteKey', async (t) => {
+  const { team, visitId } = await setUp(t);
+  const { agent, shelf: categoryId, chainId } = team;
+  const photo = await agent.upload('/photos', { visitId, categoryId, chainId, file: SMALL, name: 'shelf.jpg' });
+  assert.deepEqual([photo.chainId, typeof photo.remoteKey], [chainId, 'string']);
+  assert.equal((await sharp(await agent.get(`/photos/${photo.id}`)).metadata()).width, 40);
 });
 
 test('what is too large, damaged or no photo is refused by name', async (t) => {

@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { found } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { byId } from '../../../domain/schemas/common.js';
-import { agentPhoto, photoAddress } from '../../../domain/schemas/fieldWork.js';
+import { photoAddress, photoUpload } from '../../../domain/schemas/fieldWork.js';
 import { addPhoto, deletePhoto, downloadOwnPhoto } from './service.js';
 
-async function receivePhoto(ctx, { file, ...given }) {
-  const { thumbnailKey, ...photo } = await addPhoto(ctx, { ...given, bytes: await readFile(file.path) });
+async function receivePhoto(ctx, { id = randomUUID(), file, ...given }) {
+  const { thumbnailKey, ...photo } = await addPhoto(ctx, { ...given, id, bytes: await readFile(file.path) });
   return photo;
 }
 
@@ -18,7 +19,7 @@ export const endpoints = [
   {
     route: 'POST /photos',
     permission: 'sell',
-    schema: agentPhoto,
+    schema: photoUpload,
     uploadMegabytes: LIMITS.imageMegabytes,
     transaction: false,
     handle: receivePhoto,
