@@ -26,5 +26,7 @@ export async function receiveUpload(request, response, { folder, megabytes }) {
   }
   if (!request.file) throw new Problem('file_missing');
   const { path, originalname, size } = request.file;
-  return { path, name: tidyName(originalname).slice(-200), size };
+  // React Native percent-encodes a part's name and browsers do not, so the app also sends it as a field.
+  const { fileName } = request.body;
+  return { path, name: tidyName(typeof fileName === 'string' ? fileName : originalname).slice(-200), size };
 }

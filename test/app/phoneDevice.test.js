@@ -79,6 +79,11 @@ test('a file is written whole before it is shared', async () => {
   expect(options).toMatchObject({ mimeType: 'application/pdf' });
 });
 
+test('a file is shared under a name that Android takes as an address', async () => {
+  await phoneDevice.shareFile({ name: 'May[1]|^.csv', mimeType: 'text/csv', bytes: Uint8Array.of(97) });
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/May_1___\.csv$/);
+});
+
 test('Open settings opens the system’s page for the app', () => {
   phoneDevice.openSettings();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);

@@ -50,7 +50,7 @@ export function createApi({ apiUrl, token, onUnauthorised }) {
     /** Sends `file` (from the device) with text `fields`. `onProgress` gets 0 to 1. */
     upload(url, { file, ...fields }, onProgress, { timeout = 0 } = {}) {
       const data = new FormData();
-      for (const [name, value] of Object.entries(fields)) {
+      for (const [name, value] of Object.entries({ ...fields, fileName: file.name })) {
         if (value !== undefined && value !== null) data.append(name, value);
       }
       data.append('file', file.part);

@@ -26,8 +26,11 @@ export async function pickSpreadsheet() {
   return { name, size, part: { uri, name, type: mimeType ?? 'application/octet-stream' } };
 }
 
+// expo-file-system leaves these as they are in a file's address, which Android then refuses.
+const NOT_IN_ADDRESSES = /[[\]|^]/g;
+
 export async function shareFile({ name, mimeType, bytes }) {
-  const file = new File(Paths.cache, 'shared', name);
+  const file = new File(Paths.cache, 'shared', name.replace(NOT_IN_ADDRESSES, '_'));
   write(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
