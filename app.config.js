@@ -15,11 +15,12 @@ export const describeApp = (assets) => ({
   version: '1.0.0',
   scheme: 'shelfward',
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'light',
   icon: `${assets}/icon.png`,
-  ios: { bundleIdentifier: 'com.shelfward.app', supportsTablet: true },
+  ios: { bundleIdentifier: 'com.shelfward.app', supportsTablet: true, userInterfaceStyle: 'light' },
   android: {
     package: 'com.shelfward.app',
+    // A backup would copy the company's records to the user's own Google account.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: `${assets}/adaptive-icon.png`, backgroundColor: ACCENT },
     blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
