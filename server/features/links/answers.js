@@ -1,7 +1,7 @@
 import { Problem } from '../../../domain/errors/index.js';
+import { inheritPurchaseOrders } from '../purchasing/service.js';
 import { countWaiting, placeCopies } from './copies.js';
 import { tellOfAnswer, tellOfMatches } from './letters.js';
-import { inheritPurchaseOrders } from './purchaseOrderQueries.js';
 import * as queries from './queries.js';
 import { invitedKind, inviterOf, joinedBy, ownLink, receivedInvitation } from './sides.js';
 import { endContinued } from './termQueries.js';

@@ -2,8 +2,8 @@ import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { freeSku, matchProducts } from '../../../domain/productMatches.js';
 import { storeProduct } from '../catalogue/service.js';
+import { refileDrafts } from '../purchasing/service.js';
 import * as queries from './copyQueries.js';
-import { refileDrafts } from './purchaseOrders.js';
 
 // Merging turns the private row itself into the copy, and ending turns it back, so its stock and orders never move.
 

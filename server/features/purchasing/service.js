@@ -9,6 +9,8 @@ import { issuePurchaseDocument } from './document.js';
 import * as queries from './queries.js';
 
 export { RECEIVED } from './queries.js';
+export { refileDrafts } from './refiling.js';
+export { inheritPurchaseOrders } from './refilingQueries.js';
 export { suggestPurchases } from './suggestions.js';
 
 // Each step gives the purchase order as it then stands, and changes nothing when it is repeated.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import * as queries from './purchaseOrderQueries.js';
+import * as queries from './refilingQueries.js';
 
 /** Moves each draft line to a draft for whoever supplies its product now. What has been sent stays as it was sent. */
 export function refileDrafts(db, orgId) {
