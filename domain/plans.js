@@ -36,12 +36,17 @@ export function monthPages({ earliestMonth, firstMonth, lastMonth }) {
   });
 }
 
-/** The stock at the end of each forecast month. A month with no plan adds nothing, and a shortage is carried on. */
+/**
+ * The stock at the end of each month, up to the last with a forecast. A month with no plan adds nothing, one with no
+ * forecast (before a launch) takes nothing, and a shortage is carried on.
+ */
 export function closingStocks({ stock, plans, forecast }) {
   if (stock === null) return {};
+  const last = Object.keys(forecast).at(-1) ?? '';
+  const months = Object.keys({ ...plans, ...forecast }).filter((month) => month <= last);
   let left = stock;
   return Object.fromEntries(
-    Object.entries(forecast).map(([month, qty]) => [month, (left += (plans[month] ?? 0) - qty)]),
+    months.sort().map((month) => [month, (left += (plans[month] ?? 0) - (forecast[month] ?? 0))]),
   );
 }
 

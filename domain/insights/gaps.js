@@ -17,9 +17,9 @@ function outletsShort(sku, cell) {
 }
 
 /** Each SKU's widest gap: a distributor or chain where it has at most half the distribution that it has elsewhere. */
-export function findGaps({ skus, grids, missing }) {
-  // A distributor that owes reports only looks weak.
-  const late = new Set(missing.map(({ id }) => id));
+export function findGaps({ skus, grids, partlySeen }) {
+  // A place whose sales are known for only part of the period merely looks weak.
+  const excused = new Set(partlySeen);
   const largestPlace = Math.max(
     0,
     ...Object.values(grids).flatMap(({ bases }) => bases.map((base) => Math.max(...base))),
@@ -29,7 +29,7 @@ export function findGaps({ skus, grids, missing }) {
     const isRareEverywhere = sku.outlets * 100 < (FEWEST_POINTS - 1) * (sku.activeOutlets - largestPlace);
     if (isRareEverywhere) return [];
 
-    const place = bestPlace(grids, row, (cell, id) => (late.has(id) ? 0 : outletsShort(sku, cell)));
+    const place = bestPlace(grids, row, (cell, id) => (excused.has(id) ? 0 : outletsShort(sku, cell)));
     if (!place) return [];
     return {
       kind: 'gap',

@@ -8,7 +8,7 @@ function figuresOf({
   active = [100, 100, 300],
   products = {},
   stock = [],
-  missing = [],
+  partlySeen = [],
   chain = null,
   ids = ['A', 'B', 'C'],
 }) {
@@ -35,7 +35,7 @@ function figuresOf({
     })),
     grids: { distributor: gridOf(['North'], (counts) => [sum(counts)]), chain: gridOf(ids, (counts) => counts) },
     stock,
-    missing,
+    partlySeen,
   };
 }
 
@@ -71,8 +71,8 @@ test('a little below, or rare everywhere, is no gap', () => {
   assert.deepEqual(told({ products: { cola: { outlets: [60, 31, 180] }, tonic: { outlets: [8, 1, 24] } } }), []);
 });
 
-test('a place that owes reports is not called a gap', () => {
-  assert.deepEqual(told({ products: { cola: { outlets: [60, 10, 180] } }, missing: [{ id: 'B' }] }), []);
+test('a place seen for only part of the period is not called a gap', () => {
+  assert.deepEqual(told({ products: { cola: { outlets: [60, 10, 180] } }, partlySeen: ['B'] }), []);
 });
 
 test('a dropped SKU is not told again as a gap while there is another', () => {

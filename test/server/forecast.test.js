@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import Papa from 'papaparse';
+import { closingStocks } from '../../domain/plans.js';
 import { assertRefused } from '../support/client.js';
 import { addReporter, summerSales } from '../support/forecast.js';
 import { startServer } from '../support/server.js';
@@ -77,6 +78,20 @@ test('an own figure is signed, is final in plans whatever the method, and can be
   assert.deepEqual([(await april()).qty, (await april()).own], [121, null]);
 });
 
+test('a launch has no computed forecast, but its own figures are planned against and exported', async () => {
+  const { analyst } = await addSupplier();
+  await analyst.put('/forecast/figure', { sku: 'NEW', month: '2026-05', qty: 900, reason: 'Launch' });
+  const april = { sku: 'NEW', month: '2026-04' };
+  await analyst.put('/plans', { plans: [{ ...april, qty: 1000 }], stocks: [{ ...april, qty: 50 }] });
+
+  const { forecast, ownMonths } = await analyst.get('/forecast', { sku: 'NEW' });
+  assert.deepEqual([forecast, ownMonths.map(({ qty }) => qty)], [[], [null, 900, null]]);
+  assert.equal((await analyst.get('/forecast/skus')).skus.at(-1).next, null);
+  const planned = (await analyst.get('/plans/grid')).skus.find(({ sku }) => sku === 'NEW');
+  assert.deepEqual(closingStocks(planned), { '2026-04': 1050, '2026-05': 150 });
+  assert.match(String(await analyst.get('/forecast/export', { sku: 'NEW' })), /2026-05,Forecast,900,,,,,900,Launch/);
+});
+
 test('bad requests are refused by name', async () => {
   const { analyst } = await addSupplier();
   const save = (change) => analyst.attempt.put('/forecast/figure', { ...APRIL, qty: 5, reason: 'Why', ...change });
@@ -84,7 +99,7 @@ test('bad requests are refused by name', async () => {
     await assertRefused(save(change), 400, 'invalid_input');
   }
   for (const month of ['2026-03', '2026-10']) await assertRefused(save({ month }), 409, 'month_not_forecast');
-  await assertRefused(save({ sku: 'NEW' }), 409, 'not_enough_history');
+  await assertRefused(save({ sku: 'NEW', month: '2026-10' }), 409, 'month_not_forecast');
   for (const query of [{}, { sku: 'COLA', method: 'magic' }, { sku: 'COLA', horizon: 7 }]) {
     await assertRefused(analyst.attempt.get('/forecast', query), 400, 'invalid_input');
   }

@@ -4,6 +4,7 @@ import { newOutlet } from '../../domain/schemas/catalogue.js';
 import { addOutlet } from '../../server/features/catalogue/service.js';
 import { assertRefused } from '../support/client.js';
 import { giveName, giveOutlet, linkByMail, partnersFor } from '../support/partners.js';
+import { publishCsv } from '../support/reports.js';
 
 const namesOf = async ({ analyst }, kind = 'chain') => (await analyst.get(`/names/${kind}`)).names;
 const countsOf = async (supplier) =>
@@ -119,4 +120,17 @@ test('thousands of outlets get their chain, and get their own back', async (t) =
   assert.equal((await countsOf(supplier)).Cooperative, 2503);
   await supplier.analyst.put('/outlet-chains', { chains: undo });
   assert.deepEqual(await countsOf(supplier), atFirst);
+});
+
+test('an outlet is marked closed for as long as its distributor’s list says so', async (t) => {
+  const { analyst } = (await partnersFor(t)).supplier;
+  const { id: distributorId } = await analyst.post('/distributors', { name: 'Files' });
+  const closed = async () => (await analyst.get('/outlet-chains', { distributorId })).items.map((one) => one.closed);
+  const list = 'Outlet name,Status\nKiosk,Closed\nMarket,Active';
+
+  const { id } = await publishCsv(analyst, distributorId, list, { kind: 'outlets' });
+  assert.deepEqual(await closed(), [true, false]);
+  await publishCsv(analyst, distributorId, 'Month,Outlet name,SKU,Quantity\n2020-01,Kiosk,COLA,1');
+  await analyst.post(`/reports/${id}/undo`);
+  assert.deepEqual(await closed(), [false]);
 });

@@ -14,6 +14,9 @@ const LISTED_CLOSED = `(
 /** SQL for whether a row of `outlets` is in sight. One that only unfinished or undone reports name is not. */
 export const OUTLET_IN_SIGHT = `(origin <> 'report' OR ${REPORTED})`;
 
+/** SQL for whether a row of `outlets` is archived, or closed by its distributor's list. */
+export const OUTLET_CLOSED = `(closed_on IS NOT NULL OR ${LISTED_CLOSED} IS 1)`;
+
 export const listOutlets = (db, orgId) =>
   db.all(
     `SELECT ${COLUMNS}, ${LISTED_CLOSED} AS listed_closed FROM outlets

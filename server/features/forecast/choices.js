@@ -35,12 +35,18 @@ export function shownHistory({ history }) {
   return shown.map((entry) => ({ ...entry, qty: Math.round(entry.qty), estimated: entry.estimatedFor.length > 0 }));
 }
 
-/** Each forecast month's `computed` figure, the analyst's `own` if there is one, and the `qty` that results. */
-export function finalFigures({ forecast, method, months, figures }) {
-  return forecast(method).map((exact, step) => {
-    const [month, computed] = [months[step], Math.round(exact)];
+/**
+ * Each coming month's `computed` figure, the analyst's `own` if there is one, and the `qty` that results. With too
+ * little history nothing is computed, and so `qty` is null where there is no own figure either.
+ */
+export function comingMonths({ forecast, method, months, figures }) {
+  const exact = forecast(method);
+  return months.map((month, step) => {
+    const computed = exact.length > 0 ? Math.round(exact[step]) : null;
     const figure = figures.find((one) => one.month === month);
     const own = figure ? { qty: figure.qty, reason: figure.reason, by: figure.author, at: figure.updatedAt } : null;
     return { month, qty: own?.qty ?? computed, computed, own };
   });
 }
+
+export const finalFigures = (sku) => comingMonths(sku).filter(({ qty }) => qty !== null);

@@ -1,7 +1,7 @@
 import { found } from '../../../domain/errors/index.js';
 import { toCsv } from '../../tables/write.js';
 import { findProductBySku } from '../catalogue/service.js';
-import { activeSkus, loadForecasts, shownHistory } from './choices.js';
+import { activeSkus, comingMonths, loadForecasts, shownHistory } from './choices.js';
 import { figuresWithRanges } from './oneSku.js';
 
 const METHOD_NAMES = { standard: 'Standard', seasonal: 'Seasonal' };
@@ -21,10 +21,17 @@ const COLUMNS = Object.entries({
   'Estimated for': ({ estimatedFor }) => estimatedFor?.join('; '),
 });
 
+function linesWithoutHistory(sku, horizon) {
+  const owned = comingMonths(sku)
+    .slice(0, horizon)
+    .filter(({ own }) => own);
+  return owned.length > 0 ? owned.map((figure) => ({ ...figure, kind: 'Forecast' })) : [{ kind: 'Not enough history' }];
+}
+
 function linesOf(sku, horizon) {
   const past = shownHistory(sku).map((entry) => ({ ...entry, kind: entry.estimated ? 'Estimate' : 'Sales' }));
   const coming = figuresWithRanges(sku, horizon).map((figure) => ({ ...figure, kind: 'Forecast', method: sku.method }));
-  const lines = [...past, ...(coming.length > 0 ? coming : [{ kind: 'Not enough history' }])];
+  const lines = [...past, ...(coming.length > 0 ? coming : linesWithoutHistory(sku, horizon))];
   return lines.map((line) => ({ ...line, product: sku.product }));
 }
 

@@ -3,7 +3,7 @@ import { found } from '../../../domain/errors/index.js';
 import { pastError } from '../../../domain/forecast/pastError.js';
 import { recentChange, standardSteps } from '../../../domain/forecast/standard.js';
 import { findProductBySku } from '../catalogue/service.js';
-import { finalFigures, loadForecasts, shownHistory } from './choices.js';
+import { comingMonths, finalFigures, loadForecasts, shownHistory } from './choices.js';
 import { byMethod } from './outlook.js';
 
 function standardWorking({ history, months }, horizon) {
@@ -19,6 +19,7 @@ function standardWorking({ history, months }, horizon) {
 
 export function figuresWithRanges(sku, horizon) {
   const ranges = sku.ranges(sku.method);
+  if (ranges.length === 0) return [];
   return finalFigures(sku)
     .slice(0, horizon)
     .map((figure, step) => ({ ...figure, low: Math.round(ranges[step].low), high: Math.round(ranges[step].high) }));
@@ -34,7 +35,7 @@ export function skuForecast(ctx, { sku: code, method, horizon }) {
   const forecast = figuresWithRanges(sku, horizon).map(withLastYear);
   const history = shownHistory(sku).map(withLastYear);
   const figures = { sku: product.sku, name: product.name, method: sku.method, history, forecast };
-  if (forecast.length === 0) return figures;
+  if (forecast.length === 0) return { ...figures, ownMonths: comingMonths(sku).slice(0, horizon) };
 
   const methods = byMethod((name) => ({
     next: Math.round(sku.forecast(name)[0]),

@@ -1,7 +1,7 @@
 import { pastError } from '../../../domain/forecast/pastError.js';
 import { sum } from '../../../domain/lists.js';
 import { listProducts } from '../catalogue/service.js';
-import { activeSkus, finalFigures, loadForecasts, shownHistory } from './choices.js';
+import { activeSkus, comingMonths, finalFigures, loadForecasts, shownHistory } from './choices.js';
 import { byMethod } from './outlook.js';
 
 export function finalForecasts(ctx) {
@@ -20,8 +20,8 @@ export function listForecasts(ctx) {
   const forecasts = loadForecasts(ctx);
   const skus = activeSkus(ctx, forecasts).map((one) => {
     const { product, method, replay } = one;
-    const [next] = finalFigures(one);
-    const figure = { next: next?.qty ?? null, isOwn: Boolean(next?.own), error: pastError(replay(method)) };
+    const [next] = comingMonths(one);
+    const figure = { next: next.qty, isOwn: Boolean(next.own), error: pastError(replay(method)) };
     return { sku: product.sku, name: product.name, method, ...figure };
   });
   const { hasSales, lastHistoryMonth, partlyReportedMonth, months } = forecasts;
@@ -34,7 +34,7 @@ export function compareMethods(ctx) {
   const skus = activeSkus(ctx, forecasts);
   const totalOf = (chosen) => ({
     error: pastError(chosen.flatMap(({ replay, method }) => replay(method))),
-    next: sum(chosen.map((sku) => finalFigures(sku)[0]?.qty ?? 0)),
+    next: sum(chosen.map((sku) => comingMonths(sku)[0].qty ?? 0)),
   });
   const methods = byMethod((method) => totalOf(skus.map((sku) => ({ ...sku, method }))));
   return { nextMonth: forecasts.months[0], now: totalOf(skus), methods };

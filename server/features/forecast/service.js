@@ -1,5 +1,5 @@
 import { found, Problem } from '../../../domain/errors/index.js';
-import { FEWEST_MONTHS, LONG_HORIZON } from '../../../domain/schemas/forecast.js';
+import { LONG_HORIZON } from '../../../domain/schemas/forecast.js';
 import { Download } from '../../http/download.js';
 import { inReader } from '../../workers/pools.js';
 import { findProductBySku } from '../catalogue/service.js';
@@ -29,9 +29,8 @@ export function chooseMethodForAll({ db, actor: { orgId } }, { method }) {
 }
 
 export async function saveOwnFigure(ctx, { sku, ...figure }) {
-  const { forecast } = await skuForecast(ctx, { sku, horizon: LONG_HORIZON });
-  if (forecast.length === 0) throw new Problem('not_enough_history', { months: FEWEST_MONTHS });
-  if (!forecast.some(({ month }) => month === figure.month)) {
+  const { forecast, ownMonths = forecast } = await skuForecast(ctx, { sku, horizon: LONG_HORIZON });
+  if (!ownMonths.some(({ month }) => month === figure.month)) {
     throw new Problem('month_not_forecast', { months: LONG_HORIZON });
   }
   const signed = { ...figure, updatedBy: ctx.actor.personId, updatedAt: ctx.now.toISOString() };

@@ -32,7 +32,11 @@ export function searchOutlets(ctx, { after: offset, ...filter }) {
   const numbers = rows.slice(offset, end).map(([number]) => number);
   const outlets = queries
     .listOutlets(ctx.db, { orgId: ctx.actor.orgId, numbers })
-    .map(({ chainId, ...outlet }) => ({ ...outlet, chain: chainOf(chainId)?.name ?? null }));
+    .map(({ chainId, ...outlet }) => ({
+      ...outlet,
+      closed: Boolean(outlet.closed),
+      chain: chainOf(chainId)?.name ?? null,
+    }));
   return { items: outlets, total: rows.length, next: end < rows.length ? end : null };
 }
 

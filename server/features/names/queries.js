@@ -1,5 +1,5 @@
 import { groupBy } from '../../../domain/lists.js';
-import { OUTLET_IN_SIGHT } from '../catalogue/service.js';
+import { OUTLET_CLOSED, OUTLET_IN_SIGHT } from '../catalogue/service.js';
 
 export const listMerges = (db, params) =>
   db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', params);
@@ -22,10 +22,10 @@ export const searchOutlets = (db, params) =>
 
 export const listOutlets = (db, { orgId, numbers }) =>
   db.all(
-    `SELECT o.number, o.name, o.address, o.code, o.chain_id, f.name AS distributor
+    `SELECT outlets.number, outlets.name, address, code, chain_id, f.name AS distributor, ${OUTLET_CLOSED} AS closed
      FROM json_each(:numbers) wanted
-     CROSS JOIN outlets o ON o.org_id = :orgId AND o.number = wanted.value
-     LEFT JOIN file_distributors f ON f.org_id = o.org_id AND f.id = o.distributor_id
+     CROSS JOIN outlets ON outlets.org_id = :orgId AND outlets.number = wanted.value
+     LEFT JOIN file_distributors f ON f.org_id = :orgId AND f.id = outlets.distributor_id
      ORDER BY wanted.key`,
     { orgId, numbers: JSON.stringify(numbers) },
   );

@@ -5,6 +5,7 @@ import { presentGrid } from './grids.js';
 import { presentHeadline } from './headline.js';
 import { loadShipments, presentMonths } from './months.js';
 import { missingReports, uncomparedMonths } from './notices.js';
+import { partlySeenPlaces } from './partlySeen.js';
 import { photoShare } from './photoShare.js';
 import { lastSaleMonth, monthsWithSales, presentMonthOf } from './salesMonths.js';
 import { resolveScope } from './scope.js';
@@ -29,6 +30,7 @@ export function workOutFigures(ctx, query) {
   const counts = countSales(db, scope, period, query.measure);
   const shipments = loadShipments(ctx, scope, counts.months);
   const rows = rankRows(counts);
+  const missing = missingReports(counts.censuses);
 
   return {
     period: { ...period, soFar: period.from <= presentMonth && presentMonth <= period.to },
@@ -37,7 +39,8 @@ export function workOutFigures(ctx, query) {
     filters: describeFilters(scope),
     hasData: counts.hasData,
     nearest: counts.hasData ? null : nearestPeriod(period, monthsWithSales(db, scope.books)),
-    missing: missingReports(counts.censuses),
+    missing,
+    partlySeen: partlySeenPlaces({ censuses: counts.censuses, chains: scope.chains, period, missing }),
     notCompared: uncomparedMonths(counts.censuses),
     leftOut: leftOutSkus(counts, shipments),
     headline: presentHeadline(counts),
@@ -60,11 +63,11 @@ function lighten(grid) {
 
 /** The figures with their findings, less the bulk that only the findings need. */
 export function readDashboard(ctx, query) {
-  const figures = workOutFigures(ctx, query);
+  const { partlySeen, ...figures } = workOutFigures(ctx, query);
   return {
     ...figures,
     grids: { distributor: lighten(figures.grids.distributor), chain: lighten(figures.grids.chain) },
     stock: figures.stock.slice(0, STOCK_ROWS),
-    findings: findInsights(figures),
+    findings: findInsights({ ...figures, partlySeen }),
   };
 }
