@@ -1,11 +1,14 @@
 import { addMonths, dayIn, earlier, firstDayOf, lastDayOf, later } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
 import { compareNames } from '../../domain/names.js';
+import { todayOf } from '../today.js';
 
 const countProducts = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId', { orgId });
 
-function fileDistributors({ db, now, actor: { orgId, org } }) {
+function fileDistributors(ctx) {
+  const { db } = ctx;
+  const { orgId } = ctx.actor;
   const reports = db.all(
     `SELECT distributor_id, number, from_day, to_day, overlap FROM reports
      WHERE org_id = :orgId AND kind = 'sales' AND state = 'published' ORDER BY publish_order`,
@@ -13,7 +16,7 @@ function fileDistributors({ db, now, actor: { orgId, org } }) {
   );
   const reportsOf = groupBy(reports, (report) => report.distributorId);
   const products = Int32Array.from({ length: countProducts(db, orgId) }, (_, number) => number);
-  const today = dayIn(org.timeZone, now);
+  const today = todayOf(ctx);
 
   return db.all('SELECT id, name, end_month FROM file_distributors WHERE org_id = :orgId', { orgId }).map((row) => {
     const own = reportsOf.get(row.id) ?? [];

@@ -3,6 +3,7 @@ import { dayIn } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { toMajor } from '../../../domain/money.js';
 import { toCsv } from '../../tables/write.js';
+import { todayOf } from '../../today.js';
 import { findOrderIds } from './finding.js';
 import * as queries from './queries.js';
 
@@ -45,6 +46,6 @@ export function exportOrders(ctx, filters) {
     const heading = Buffer.from(toCsv([Object.keys({ ...ORDER_COLUMNS, ...LINE_COLUMNS })]));
     // Each order becomes bytes at once, less its byte order mark, so that a million rows are never held as cells.
     const orders = ids.map((id) => Buffer.from(toCsv(rowsOf(ctx, id)).slice(1)));
-    return { name: `orders-${dayIn(ctx.actor.org.timeZone, ctx.now)}.csv`, body: Buffer.concat([heading, ...orders]) };
+    return { name: `orders-${todayOf(ctx)}.csv`, body: Buffer.concat([heading, ...orders]) };
   });
 }

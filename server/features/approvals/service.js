@@ -1,6 +1,7 @@
 import { documentUrl, orderWarnings, queueOf, VIEW_STATES } from '../../../domain/approvals.js';
-import { dayIn, monthOf } from '../../../domain/calendar.js';
+import { monthOf } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
+import { presentMonthOf } from '../../today.js';
 import { downloadDocument } from '../documents/service.js';
 import { approveOrders } from '../orders/service.js';
 import { findNextId, findOrderIds } from './finding.js';
@@ -32,7 +33,8 @@ export function listOrders(ctx, filters) {
 }
 
 /** How long the queues are, and what the lists can be narrowed by. */
-export function readOverview({ db, actor, now }) {
+export function readOverview(ctx) {
+  const { db, actor } = ctx;
   const { orgId } = actor;
   const count = (state) => queries.countOrders(db, { orgId, state });
   const firstDays = VIEW_STATES.past.map((state) => queries.firstSaleDay(db, { orgId, state }));
@@ -40,7 +42,7 @@ export function readOverview({ db, actor, now }) {
     counts: { waiting: count('submitted'), toDeliver: count('approved') },
     agents: queries.listAgents(db, orgId),
     firstMonth: firstDays.filter(Boolean).map(monthOf).sort()[0] ?? null,
-    latestMonth: monthOf(dayIn(actor.org.timeZone, now)),
+    latestMonth: presentMonthOf(ctx),
   };
 }
 

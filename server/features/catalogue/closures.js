@@ -1,15 +1,15 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { found } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
 import { closedAfter, CLOSED_ON_ARRIVAL } from '../../../domain/outletActivity.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { lastSaleMonths } from '../../supplierView/outlets.js';
+import { todayOf } from '../../today.js';
 import * as queries from './outletQueries.js';
 
 /** Gives a function that archives or restores an outlet from today, and leaves earlier days as they were. */
 export function outletCloser(ctx) {
   const { db, actor, now } = ctx;
-  const today = dayIn(actor.org.timeZone, now);
+  const today = todayOf(ctx);
   const lastSales = new Map();
 
   function firstClosedDay({ closedOn, distributorId, number }) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
 import { nameKey } from '../../../domain/names.js';
 import { can } from '../../../domain/permissions.js';
+import { todayOf } from '../../today.js';
 import { findById } from './nameQueries.js';
 import { listNamed } from './names.js';
 import * as queries from './outletQueries.js';
@@ -33,7 +33,8 @@ function findOutlet({ db, actor }, id) {
 
 export const getOutlet = (ctx, { id }) => found(findOutlet(ctx, id));
 
-export function addOutlet({ db, actor, now }, { id = randomUUID(), origin = 'app', closedOn = null, ...outlet }) {
+export function addOutlet(ctx, { id = randomUUID(), origin = 'app', closedOn = null, ...outlet }) {
+  const { db, actor, now } = ctx;
   return queries.insertOutlet(db, {
     ...outlet,
     id,
@@ -41,7 +42,7 @@ export function addOutlet({ db, actor, now }, { id = randomUUID(), origin = 'app
     closedOn,
     orgId: actor.orgId,
     searchKey: outletSearchKey(outlet),
-    addedOn: dayIn(actor.org.timeZone, now),
+    addedOn: todayOf(ctx),
     createdBy: actor.personId,
     updatedAt: now.toISOString(),
   });

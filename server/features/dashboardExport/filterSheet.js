@@ -1,4 +1,4 @@
-import { dayIn } from '../../../domain/calendar.js';
+import { todayOf } from '../../today.js';
 import { placeName, unitName } from './tables.js';
 
 const OWED = { missing: 'Report missing', partial: 'Partly reported' };
@@ -7,13 +7,11 @@ const periodText = ({ from, to }) => `${from} to ${to}`;
 const productText = ({ sku, name }) => `${name} (${sku})`;
 
 /** A workbook's first sheet: the view that it holds, and all that its figures leave out. */
-export function filterSheet(
-  { now, actor: { org } },
-  { period, previous, measure, filters, missing, notCompared, leftOut },
-) {
+export function filterSheet(ctx, { period, previous, measure, filters, missing, notCompared, leftOut }) {
+  const { org } = ctx.actor;
   const rows = [
     ['Dashboard', org.name],
-    ['Exported on', dayIn(org.timeZone, now)],
+    ['Exported on', todayOf(ctx)],
     ['Period', periodText(period) + (period.soFar ? ', so far' : '')],
     ['Compared with', periodText(previous) + (period.soFar ? ', the same days' : '')],
     ['Distributor', filters.distributor?.name ?? 'All'],

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn, monthOf } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
+import { presentMonthOf } from '../../today.js';
 import * as queries from './queries.js';
 
 const ownDistributor = ({ db, actor }, id) => found(queries.findDistributor(db, { orgId: actor.orgId, id }));
@@ -34,7 +34,7 @@ export function addFileDistributor({ db, actor, now }, { name }) {
 }
 
 export function listDistributors(ctx) {
-  const thisMonth = monthOf(dayIn(ctx.actor.org.timeZone, ctx.now));
+  const thisMonth = presentMonthOf(ctx);
   return { thisMonth, distributors: loadDistributors(ctx).map(withCoverage) };
 }
 

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { addMonths, dayIn, lastDayOf, monthOf, monthRange } from '../../../domain/calendar.js';
+import { addMonths, lastDayOf, monthRange } from '../../../domain/calendar.js';
 import { createForecaster } from '../../../domain/forecast/forecaster.js';
 import { buildHistories, historyMonths, partlyReportedMonth } from '../../../domain/forecast/history.js';
 import { sum } from '../../../domain/lists.js';
@@ -7,6 +7,7 @@ import { LONG_HORIZON, METHODS } from '../../../domain/schemas/forecast.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { remember } from '../../supplierView/memory.js';
 import { monthlySales, stampUpTo } from '../../supplierView/sales.js';
+import { presentMonthOf } from '../../today.js';
 
 const BYTES_PER_MONTH = 160;
 const BYTES_PER_FORECAST = 4000;
@@ -81,7 +82,7 @@ export function loadOutlook(ctx) {
   const distributors = loadDistributors(ctx);
   const past = historyMonths(distributors);
   const lastHistoryMonth = past.at(-1) ?? null;
-  const next = lastHistoryMonth ? addMonths(lastHistoryMonth, 1) : monthOf(dayIn(ctx.actor.org.timeZone, ctx.now));
+  const next = lastHistoryMonth ? addMonths(lastHistoryMonth, 1) : presentMonthOf(ctx);
   return {
     hasSales: distributors.some(({ firstDay }) => firstDay),
     lastHistoryMonth,

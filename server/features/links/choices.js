@@ -1,4 +1,4 @@
-import { dayIn, monthOf } from '../../../domain/calendar.js';
+import { presentMonthOf } from '../../today.js';
 import { listProducts } from '../catalogue/service.js';
 import { acceptableInvitation } from './answers.js';
 import { planCopies } from './copies.js';
@@ -9,7 +9,7 @@ import * as terms from './termQueries.js';
 const idOf = ({ id }) => id;
 
 function supplierChoices(ctx, link) {
-  const { db, actor, now } = ctx;
+  const { db, actor } = ctx;
   const listed = new Set(link && terms.listSkus(db, link.id).map(idOf));
   return {
     terms: {
@@ -24,7 +24,7 @@ function supplierChoices(ctx, link) {
       .listFileDistributors(db, actor.orgId)
       .filter(({ linkId }) => !linkId || linkId === link?.id)
       .map(({ id, name, endMonth }) => ({ id, name, endMonth })),
-    thisMonth: monthOf(dayIn(actor.org.timeZone, now)),
+    thisMonth: presentMonthOf(ctx),
   };
 }
 

@@ -1,5 +1,6 @@
-import { addMonths, dayIn, monthOf } from '../../../domain/calendar.js';
+import { addMonths } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
+import { presentMonthOf } from '../../today.js';
 import { isSupplier } from './sides.js';
 import * as queries from './termQueries.js';
 
@@ -14,14 +15,15 @@ export function storeSharing({ db, actor }, { id, categoryIds, sharesImages, sha
   queries.setSharing(db, { id, images: Number(sharesImages), stock: Number(sharesStock) });
 }
 
-export function storeHandover({ db, actor, now }, { id, continuesDistributorId: distributorId, endMonth }) {
+export function storeHandover(ctx, { id, continuesDistributorId: distributorId, endMonth }) {
+  const { db, actor } = ctx;
   if (!distributorId) {
     queries.setHandover(db, { id, distributorId: null, month: null });
     return;
   }
   const file = found(queries.listFileDistributors(db, actor.orgId).find((each) => each.id === distributorId));
   if (file.linkId && file.linkId !== id) throw new Problem('already_continued', { name: file.name });
-  const lastMonth = addMonths(monthOf(dayIn(actor.org.timeZone, now)), -1);
+  const lastMonth = addMonths(presentMonthOf(ctx), -1);
   queries.setHandover(db, { id, distributorId, month: endMonth ?? file.endMonth ?? lastMonth });
 }
 

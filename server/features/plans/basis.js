@@ -1,7 +1,7 @@
-import { dayIn, monthOf } from '../../../domain/calendar.js';
 import { groupBy, indexBy } from '../../../domain/lists.js';
 import { compareNames } from '../../../domain/names.js';
 import { planningMonths } from '../../../domain/plans.js';
+import { presentMonthOf } from '../../today.js';
 import { listProducts } from '../catalogue/service.js';
 import { finalForecasts } from '../forecast/service.js';
 import { listPlans } from './queries.js';
@@ -20,7 +20,7 @@ export async function loadBasis(ctx) {
   const forecasts = indexBy(skus, ({ productId }) => productId);
   const products = listProducts(ctx).products.sort((a, b) => compareNames(a.sku, b.sku));
   return {
-    ...planningMonths(lastHistoryMonth, monthOf(dayIn(ctx.actor.org.timeZone, ctx.now))),
+    ...planningMonths(lastHistoryMonth, presentMonthOf(ctx)),
     products: products.map((product) => {
       const { history = [], forecast } = forecasts.get(product.id) ?? {};
       return { ...product, history, forecast: qtyByMonth(forecast) };

@@ -1,6 +1,6 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { Download } from '../../http/download.js';
+import { todayOf } from '../../today.js';
 import { task } from '../../workers/pools.js';
 import { exportTable } from '../imports/service.js';
 import { listMovements, listStock } from '../stock/service.js';
@@ -42,10 +42,10 @@ export function readMovements(ctx, query) {
 }
 
 export function writePositions(ctx, { format }) {
-  const { currency, timeZone } = ctx.actor.org;
+  const { currency } = ctx.actor.org;
   const { products } = ctx.db.atomically(() => listPositions(ctx));
   const records = products.map((product) => ({ ...product, counted: null }));
-  return exportTable({ table: EXPORTED, name: `stock-${dayIn(timeZone, ctx.now)}`, type: format, records, currency });
+  return exportTable({ table: EXPORTED, name: `stock-${todayOf(ctx)}`, type: format, records, currency });
 }
 
 export const exportPositions = async (ctx, file) => new Download(await ctx.workers.job(ctx, WRITE_FILE, file));

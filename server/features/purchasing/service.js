@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { indexBy } from '../../../domain/lists.js';
 import { exactTotal, sameLines } from '../../../domain/orders.js';
 import { outstandingQty, supplierKey } from '../../../domain/procurement.js';
+import { todayOf } from '../../today.js';
 import { loadStock, moveStock } from '../stock/service.js';
 import { issuePurchaseDocument } from './document.js';
 import * as queries from './queries.js';
@@ -102,9 +102,9 @@ function arrivals(purchase, lines) {
 
 /** Adds what arrived to stock. The order stays sent until nothing is left to come. */
 export function receivePurchase(ctx, { id, receiptId, lines }) {
-  const { db, actor, now } = ctx;
+  const { db, actor } = ctx;
   const purchase = loadPurchase(ctx, { id });
-  const receipt = { orgId: actor.orgId, id, receiptId, day: dayIn(actor.org.timeZone, now) };
+  const receipt = { orgId: actor.orgId, id, receiptId, day: todayOf(ctx) };
   const recorded = new Map(queries.listReceipt(db, receipt));
   if (isRepeat(purchase, recorded, lines)) return purchase;
   if (recorded.size > 0) throw new Problem('receipt_differs');

@@ -1,9 +1,10 @@
-import { dayIn, earlier, later } from '../../../domain/calendar.js';
+import { earlier, later } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { matchOutlets, productMatcher } from '../../../domain/reportMatches.js';
 import { daysOf, toUnits } from '../../../domain/reportRows.js';
 import { cellFault, faultAt, valueAt } from '../../tables/rows.js';
+import { todayOf } from '../../today.js';
 import * as queries from './queries.js';
 
 const DATE_FAULTS = ['row_in_future', 'row_outside_range'];
@@ -47,9 +48,10 @@ function rangeOf(report, { firstDay, lastDay }, today) {
  * indexes of the rows that publishing would write, and `units` their quantities by row index; `bad` lists those that it
  * would skip, each explained by `faultOf(index)`.
  */
-export function assess({ db, now, actor }, report, contents) {
+export function assess(ctx, report, contents) {
+  const { db } = ctx;
   const { rows, itemAt, outletAt } = contents;
-  const today = dayIn(actor.org.timeZone, now);
+  const today = todayOf(ctx);
   const products = queries.listProducts(db, report);
   const items = resolveItems(db, report, contents.items, products);
   const { dates, dateAt } = readDates(rows, today);

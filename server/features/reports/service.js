@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { Download } from '../../http/download.js';
 import { badRowsName } from '../../tables/rows.js';
+import { todayOf } from '../../today.js';
 import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo, unsavedFailureOf } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
@@ -105,7 +105,7 @@ export async function changeFormat(ctx, { id, ...format }) {
 
 export function changeRange(ctx, { id, fromDay, toDay }) {
   const { number, kind } = readyReport(ctx, id);
-  if (toDay > dayIn(ctx.actor.org.timeZone, ctx.now)) throw new Problem('range_in_future');
+  if (toDay > todayOf(ctx)) throw new Problem('range_in_future');
   if (kind === 'outlets') throw new Problem('list_has_no_range');
   queries.saveRange(ctx.db, { number, fromDay: kind === 'stock' ? toDay : fromDay, toDay });
   return { id };

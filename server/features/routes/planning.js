@@ -1,8 +1,9 @@
-import { dayIn, later } from '../../../domain/calendar.js';
+import { later } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { sameOutlets } from '../../../domain/stops.js';
 import { followingWeeks } from '../../../domain/weeks.js';
+import { todayOf } from '../../today.js';
 import * as queries from './queries.js';
 import { findAgent, findRoute, saveRoute } from './service.js';
 
@@ -32,7 +33,7 @@ function repeatWeekly(ctx, agent, { date, outletIds, repeatWeeks, replaceOthers 
 export function assignRoute(ctx, plan) {
   const { agentId, date, outletIds, basedOn } = plan;
   const agent = findAgent(ctx, agentId);
-  if (date < dayIn(ctx.actor.org.timeZone, ctx.now)) throw new Problem('route_in_past');
+  if (date < todayOf(ctx)) throw new Problem('route_in_past');
 
   const { outletIds: before = [], updatedAt = null } = findRoute(ctx, plan) ?? {};
   // Saving what is already there loses nothing, so a repeat after a lost reply is no conflict.
@@ -46,9 +47,9 @@ export function assignRoute(ctx, plan) {
 
 /** Moves unvisited stops to the end of another agent's route. Those of a past day stay missed, and are planned for today. */
 export function handOverStops(ctx, { agentId, date, toAgentId, outletIds }) {
-  const { db, actor, now } = ctx;
+  const { db, actor } = ctx;
   const [giver, taker] = [findAgent(ctx, agentId), findAgent(ctx, toAgentId)];
-  const toDate = later(date, dayIn(actor.org.timeZone, now));
+  const toDate = later(date, todayOf(ctx));
   if (giver.id === taker.id && date === toDate) throw new Problem('hand_over_to_self');
 
   const planned = stopsOf(ctx, agentId, date);

@@ -1,4 +1,3 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { found } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
 import { can } from '../../../domain/permissions.js';
@@ -6,6 +5,7 @@ import { routeId } from '../../../domain/route.js';
 import { MAX_REPEAT_WEEKS } from '../../../domain/schemas/routes.js';
 import { sameOutlets } from '../../../domain/stops.js';
 import { followingWeeks } from '../../../domain/weeks.js';
+import { todayOf } from '../../today.js';
 import * as queries from './queries.js';
 
 /** One of the organisation's agents, past or present. */
@@ -19,7 +19,8 @@ export const findRoute = ({ db, actor }, { agentId, date }) =>
   queries.findRoute(db, { orgId: actor.orgId, id: routeId(agentId, date) });
 
 /** A day's routes: the whole team's for a supervisor, and their own for an agent. */
-export function listRoutes({ db, actor, now }, { date = dayIn(actor.org.timeZone, now), agentId = null }) {
+export function listRoutes(ctx, { date = todayOf(ctx), agentId = null }) {
+  const { db, actor } = ctx;
   const whose = can(actor.role, 'supervise') ? agentId : actor.personId;
   found(!agentId || agentId === whose);
   return { routes: queries.listRoutes(db, { orgId: actor.orgId, date, agentId: whose }) };

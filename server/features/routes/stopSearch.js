@@ -1,11 +1,12 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { nameKey } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
+import { todayOf } from '../../today.js';
 import * as queries from './stopQueries.js';
 
 /** As many open outlets as a route can take, each with its last visit and who already has it on `date`. */
-export function searchStops({ db, actor, now }, { search, chainId = null, visitedBy = null, date }) {
+export function searchStops(ctx, { search, chainId = null, visitedBy = null, date }) {
+  const { db, actor } = ctx;
   const { orgId } = actor;
   // Most searches have at most two words, and those are tested faster than a list is.
   const [firstWord, secondWord = '', ...words] = search
@@ -26,7 +27,7 @@ export function searchStops({ db, actor, now }, { search, chainId = null, visite
 
   const outlets = queries.listMatches(db, filter);
   const ids = JSON.stringify(outlets.map(({ id }) => id));
-  const planned = new Map(queries.listPlannedStops(db, { orgId, ids, date: date ?? dayIn(actor.org.timeZone, now) }));
+  const planned = new Map(queries.listPlannedStops(db, { orgId, ids, date: date ?? todayOf(ctx) }));
   return {
     outlets: outlets.map((outlet) => ({ ...outlet, plannedFor: planned.get(outlet.id) ?? null })),
     total: outlets.length < limit ? outlets.length : queries.countMatches(db, filter),

@@ -1,9 +1,9 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { toMajor } from '../../../domain/money.js';
 import { keyMatcher, nameKey } from '../../../domain/names.js';
 import { lineAmount, outstandingQty, purchaseProgress } from '../../../domain/procurement.js';
 import { nameStock, narrowStock, stockSearchText } from '../../../domain/stockCover.js';
 import { toCsv } from '../../tables/write.js';
+import { todayOf } from '../../today.js';
 import { readPurchase, readWholeInbox } from './inbox.js';
 import { readStock } from './stock.js';
 
@@ -55,7 +55,7 @@ export function exportStock(ctx, filters) {
 
 export function exportInbox(ctx, filters) {
   const orders = ctx.db.atomically(() => readWholeInbox(ctx, filters));
-  const today = dayIn(ctx.actor.org.timeZone, ctx.now);
+  const today = todayOf(ctx);
   return csvFile(`purchase-orders-${today}`, PURCHASE_COLUMNS, orders.flatMap(lineRecords));
 }
 

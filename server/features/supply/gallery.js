@@ -1,10 +1,11 @@
-import { addMonths, dayIn, earlier, firstDayOf, lastDayOf, later, monthOf } from '../../../domain/calendar.js';
+import { addMonths, earlier, firstDayOf, lastDayOf, later, monthOf } from '../../../domain/calendar.js';
 import { found } from '../../../domain/errors/index.js';
 import { sum } from '../../../domain/lists.js';
 import { Download } from '../../http/download.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { loadNames } from '../../supplierView/names.js';
 import { findImage, imageDays, listImages, photoCounts, sharingImages } from '../../supplierView/photos.js';
+import { todayOf } from '../../today.js';
 import { chosenDistributors, idAndName, newestPage } from './narrowing.js';
 
 const PAGE_SIZE = 60;
@@ -12,7 +13,7 @@ const OPENING_MONTHS = 3;
 
 /** The period asked for, or the months that end with the newest image, and the months that there are to choose from. */
 function choosePeriod(ctx, distributors, { from, to }) {
-  const today = dayIn(ctx.actor.org.timeZone, ctx.now);
+  const today = todayOf(ctx);
   const days = imageDays(ctx, distributors);
   const [first, newest] = [days?.fromDay ?? today, days?.toDay ?? today].map(monthOf);
   const end = to ?? later(newest, from ?? newest);

@@ -1,8 +1,8 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { unitsOnOrder } from '../../supplierView/purchaseOrders.js';
 import { stockCover } from '../../supplierView/stock.js';
+import { todayOf } from '../../today.js';
 import { listProducts } from '../catalogue/service.js';
 
 const cover = (row) => row.daysOfCover ?? Number.MAX_SAFE_INTEGER;
@@ -24,7 +24,7 @@ export function readStock(ctx) {
   const stocked = new Set(rows.map((row) => row.productNumber));
 
   return {
-    today: dayIn(ctx.actor.org.timeZone, ctx.now),
+    today: todayOf(ctx),
     distributors: distributors.map(({ id, name, lastDay, today }) => ({ id, name, ended: lastDay < today })),
     products: products
       .filter(({ number }) => stocked.has(number))

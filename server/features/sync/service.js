@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, dayIn } from '../../../domain/calendar.js';
+import { addDays } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { todayOf } from '../../today.js';
 import { pull } from './pull.js';
 import { takeEntry } from './push.js';
 import * as queries from './queries.js';
@@ -21,7 +22,7 @@ export function sync(ctx, { records, sentAt, cursor, historyOf }) {
   const results = records.map((entry) => takeEntry(ctx, { agent, skewMs }, entry));
 
   const { name, timeZone, currency } = actor.org;
-  const today = dayIn(timeZone, now);
+  const today = todayOf(ctx);
   const changes = pull(db, agent, { today, cursor, sent: records, historyOf });
   if (changes.full) queries.forgetReceipts(db, { ...agent, before: addDays(today, -RECEIPT_DAYS) });
   queries.storeLastSync(db, { ...agent, at: now.toISOString() });

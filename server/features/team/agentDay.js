@@ -1,6 +1,6 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { groupBy } from '../../../domain/lists.js';
 import { stopStatus } from '../../../domain/stops.js';
+import { todayOf } from '../../today.js';
 import { countRepeats, findAgent, findRoute } from '../routes/service.js';
 import * as queries from './agentQueries.js';
 import { listPositions } from './overview.js';
@@ -30,9 +30,9 @@ function describeStops(db, day, outletIds) {
 }
 
 export function readAgentDay(ctx, { id: agentId, date }) {
-  const { db, actor, now } = ctx;
+  const { db, actor } = ctx;
   const agent = findAgent(ctx, agentId);
-  const today = dayIn(actor.org.timeZone, now);
+  const today = todayOf(ctx);
   const day = { orgId: actor.orgId, agentId, date: date ?? today, today };
   const route = findRoute(ctx, day);
   const [position = null] = listPositions(ctx, day).positions;

@@ -1,12 +1,12 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { countProgress } from '../../../domain/stops.js';
 import { OFFSITE_LIMIT_M } from '../../../domain/visits.js';
+import { todayOf } from '../../today.js';
 import { listRoutes } from '../routes/service.js';
 import * as queries from './queries.js';
 
 const agentOf = (row) => row.agentId;
-const today = ({ actor, now }) => ({ orgId: actor.orgId, date: dayIn(actor.org.timeZone, now) });
+const today = (ctx) => ({ orgId: ctx.actor.orgId, date: todayOf(ctx) });
 
 export const listPositions = ({ db, actor }, { agentId = null } = {}) => ({
   positions: queries.listPositions(db, { orgId: actor.orgId, agentId }),

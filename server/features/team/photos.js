@@ -1,7 +1,7 @@
-import { dayIn } from '../../../domain/calendar.js';
 import { found } from '../../../domain/errors/index.js';
 import { spanAround } from '../../../domain/weeks.js';
 import { Download } from '../../http/download.js';
+import { todayOf } from '../../today.js';
 import { findAgent } from '../routes/service.js';
 import * as queries from './photoQueries.js';
 
@@ -9,8 +9,8 @@ const PAGE_SIZE = 60;
 
 /** One page of an agent's photos. The first also gives their number, and the choices for the filters. */
 export function readAgentPhotos(ctx, { id, span, date, ...filters }) {
-  const { db, actor, now } = ctx;
-  const days = span && spanAround(span, date ?? dayIn(actor.org.timeZone, now));
+  const { db, actor } = ctx;
+  const days = span && spanAround(span, date ?? todayOf(ctx));
   const filter = { ...filters, ...days, orgId: actor.orgId, agentId: findAgent(ctx, id).id };
 
   const rows = queries.listPhotos(db, { ...filter, limit: PAGE_SIZE + 1 });

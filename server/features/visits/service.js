@@ -2,6 +2,7 @@ import { dayIn, earlier, later, MINUTE_MS } from '../../../domain/calendar.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { eventTime, nextUpdatedAt } from '../../../domain/instants.js';
 import { canMoveVisit, hasBegun, judgeCheckIn, OFFSITE_LIMIT_M } from '../../../domain/visits.js';
+import { todayOf } from '../../today.js';
 import * as queries from './queries.js';
 
 // A fix that was asked for at check-out arrives a little after it.
@@ -37,10 +38,10 @@ function checkIn({ actor, now }, { checkInLat, checkInLng, offsiteReason, ...vis
 }
 
 function arrival(ctx, visit) {
-  const { db, actor, now } = ctx;
+  const { db, actor } = ctx;
   const outlet = found(queries.findOutletPlace(db, { orgId: actor.orgId, id: visit.outletId }));
   if (hasBegun(visit)) return checkIn(ctx, visit, visit.outletPlace ?? outlet);
-  return { ...NO_CHECK_IN, date: visit.date ?? dayIn(actor.org.timeZone, now) };
+  return { ...NO_CHECK_IN, date: visit.date ?? todayOf(ctx) };
 }
 
 /** Takes an agent's whole visit, new or changed, and gives it as stored. A check-in or check-out is recorded once. */

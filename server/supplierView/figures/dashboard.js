@@ -1,5 +1,6 @@
 import { findInsights } from '../../../domain/insights/index.js';
 import { completePeriod, nearestPeriod, previousPeriod } from '../../../domain/periods.js';
+import { presentMonthOf } from '../../today.js';
 import { countSales } from './count.js';
 import { presentGrid } from './grids.js';
 import { presentHeadline } from './headline.js';
@@ -7,7 +8,7 @@ import { loadShipments, presentMonths } from './months.js';
 import { missingReports, uncomparedMonths } from './notices.js';
 import { partlySeenPlaces } from './partlySeen.js';
 import { photoShare } from './photoShare.js';
-import { lastSaleMonth, monthsWithSales, presentMonthOf } from './salesMonths.js';
+import { lastSaleMonth, monthsWithSales } from './salesMonths.js';
 import { resolveScope } from './scope.js';
 import { leftOutSkus, presentSku, rankRows } from './skus.js';
 import { stockLevels } from './stockLevels.js';

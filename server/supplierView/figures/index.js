@@ -1,8 +1,9 @@
 import { compareNames } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
+import { presentMonthOf } from '../../today.js';
 import { countSales } from './count.js';
 import { readDashboard } from './dashboard.js';
-import { firstSaleMonth, lastSaleMonth, presentMonthOf } from './salesMonths.js';
+import { firstSaleMonth, lastSaleMonth } from './salesMonths.js';
 import { resolveScope } from './scope.js';
 import { distributionOf, rankRows } from './skus.js';
 

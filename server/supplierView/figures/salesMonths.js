@@ -1,8 +1,6 @@
-import { dayIn, earlier, later, monthOf } from '../../../domain/calendar.js';
+import { earlier, later } from '../../../domain/calendar.js';
 import { DAY_BITS, forEachOutlet } from '../ledger.js';
 import { loadLedger, loadMonthTotals, openSales } from '../sales.js';
-
-export const presentMonthOf = ({ actor, now }) => monthOf(dayIn(actor.org.timeZone, now));
 
 function edgeMonth(db, distributors, find, pick) {
   const months = distributors.flatMap((distributor) => {
