@@ -20,6 +20,7 @@ function setLayers(next) {
 /**
  * Covers the screen on iOS, which ignores a second modal beside the first, and can freeze when one closes together with
  * the one that holds it. So the first to open owns the only native modal, and draws later ones as layers inside it.
+ * Those get new props one commit late, so a text box in one must keep its text inside the layer, or its cursor jumps.
  */
 export function SharedModal({ children }) {
   const id = useId();
@@ -44,7 +45,7 @@ export function SharedModal({ children }) {
     <Modal transparent supportedOrientations={ORIENTATIONS}>
       {shown.map((layer) => (
         <View key={layer.id} aria-hidden={layer !== shown.at(-1)} collapsable={false} style={StyleSheet.absoluteFill}>
-          {layer.children}
+          {layer.id === id ? children : layer.children}
         </View>
       ))}
     </Modal>

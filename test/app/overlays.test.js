@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
 import { NumberField } from '../../src/components/NumberField';
+import { Select } from '../../src/components/Select';
 import { Sheet } from '../../src/components/Sheet';
 import { FeedbackProvider, useFeedback } from '../../src/context/FeedbackContext';
 import '../../src/locales';
@@ -54,6 +55,23 @@ test('a toast shows over the open sheet, and stays when that closes', async () =
 
   screen.rerender(<Scene sheet={false} />);
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('a search opens over a dialog, and gives its choice back to it', async () => {
+  const options = ['Oslo', 'Lima'].map((name) => ({ value: name, label: name }));
+  const onChange = jest.fn();
+  show(
+    <Dialog title="Place">
+      <Select searchable label="City" options={options} onChange={onChange} />
+    </Dialog>,
+  );
+  await press('City');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'li');
+  await waitFor(() => expect(screen.queryByText('Oslo')).toBeNull());
+  fireEvent.press(screen.getByText('Lima'));
+  expect(onChange).toHaveBeenCalledWith('Lima');
+  expect(screen.queryByLabelText('Search')).toBeNull();
+  expect(screen.getByText('Place')).toBeOnTheScreen();
 });
 
 test('a number pad has a key that closes it', () => {
