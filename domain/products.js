@@ -3,3 +3,5 @@ export const outletPrice = ({ sellingPrice, price }) => sellingPrice ?? price;
 
 /** What the distributor pays for it. */
 export const buyingPrice = ({ linked, price, cost }) => (linked ? price : cost);
+
+export const skuSearchText = ({ name, sku }) => `${name} ${sku}`;

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/SessionContext';
 import { colors } from '../styles/theme';
+import { joinFacts } from '../utils/format';
 import { linkingFor } from './linking';
 import { mapFor } from './maps';
 import { RoleTabs } from './RoleTabs';
@@ -28,7 +29,7 @@ export function Navigation() {
       theme={THEME}
       linking={linking}
       initialState={role && returnTo ? (linking.getStateFromPath(returnTo) ?? FIRST_TAB) : undefined}
-      documentTitle={{ formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · ') }}
+      documentTitle={{ formatter: (options) => joinFacts(options?.title, t('appName')) }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={(screen) => <WithSidebar map={map} {...screen} />}>
         {map.tabs && <Stack.Screen name="Tabs">{() => <RoleTabs tabs={map.tabs} />}</Stack.Screen>}

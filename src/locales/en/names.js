@@ -25,7 +25,6 @@ export const names = {
     message: 'They become one in all your figures. Your distributors’ own names do not change.',
     name: 'Name to show',
     done: 'Merged into {{name}}',
-    includes: 'Includes {{name}}',
     separate: 'Separate',
     separateNamed: 'Separate {{name}}',
     separated: '{{name}} is on its own again',

@@ -4,7 +4,7 @@ import { isPrivateTransport } from '../../../domain/addresses.js';
 const TIMEOUT_MS = 30_000;
 
 /** A failed call. `status` is 0 where no answer came. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, { code, message = code, details = {} }) {
     super(message);
     Object.assign(this, { status, code, details });

@@ -9,7 +9,7 @@ import { test as base } from './fixtures.js';
 export const CODE_IN_VIEW = '5901234123457';
 
 /** Writes a film of one frame, larger than a photo may be, in which an EAN-13 hangs a little askew. */
-export async function filmBarcode(file) {
+async function filmBarcode(file) {
   const label = await toBuffer({
     bcid: 'ean13',
     text: CODE_IN_VIEW,

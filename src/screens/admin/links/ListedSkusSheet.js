@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { skuSearchText } from '../../../../domain/products';
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { NoMatches } from '../../../components/NoMatches';
 import { Row } from '../../../components/Row';
@@ -8,11 +9,9 @@ import { Sheet } from '../../../components/Sheet';
 import { useSearch } from '../../../hooks/useSearch';
 import { ruleBelow, space } from '../../../styles/theme';
 
-const textOf = ({ name, sku }) => `${name} ${sku}`;
-
 export function ListedSkusSheet({ products, onClose }) {
   const { t } = useTranslation();
-  const { query, setQuery, matches } = useSearch(products, textOf);
+  const { query, setQuery, matches } = useSearch(products, skuSearchText);
 
   return (
     <Sheet title={t('links.skus.title')} onClose={onClose} scroll={false}>

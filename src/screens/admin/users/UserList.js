@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/SearchField';
 import { useSession } from '../../../context/SessionContext';
 import { useSearch } from '../../../hooks/useSearch';
 import { isMember } from '../../../hooks/useUsers';
-import { formatAge, NO_VALUE } from '../../../utils/format';
+import { formatAge, joinFacts, NO_VALUE } from '../../../utils/format';
 import { StateBadge } from './StateBadge';
 import { UserAvatar } from './UserAvatar';
 import { rolesText, syncText } from './wording';
@@ -59,9 +59,7 @@ export function UserList({ users, kind, notice }) {
     <RowCard
       leading={<UserAvatar user={user} />}
       title={titleOf(user)}
-      detail={[!isMember(user) && t(`users.states.${user.state}`), rolesText(t, user.roles)]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={joinFacts(!isMember(user) && t(`users.states.${user.state}`), rolesText(t, user.roles))}
       badge={user.state === 'deactivated' && <StateBadge state={user.state} />}
       onPress={() => open(user)}
     />

@@ -7,7 +7,7 @@ import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { Text } from '../../../components/Text';
-import { formatInstant, formatMoney } from '../../../utils/format';
+import { formatInstant, formatMoney, joinFacts } from '../../../utils/format';
 import { OrderActions } from './OrderActions';
 import { RejectionNotice } from './RejectionNotice';
 
@@ -29,7 +29,7 @@ export const OrderCard = memo(function OrderCard({ order, currency }) {
   return (
     <RowCard
       title={order.outletName}
-      detail={[formatInstant(order.at), order.number].filter(Boolean).join(' · ')}
+      detail={joinFacts(formatInstant(order.at), order.number)}
       footer={footer}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >

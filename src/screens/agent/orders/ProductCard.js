@@ -7,7 +7,7 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { colors, radius, size, space, surface } from '../../../styles/theme';
-import { formatMoney } from '../../../utils/format';
+import { formatMoney, joinFacts } from '../../../utils/format';
 import { Stepper } from './Stepper';
 import { stockText } from './wording';
 
@@ -33,7 +33,7 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
           {name}
         </Text>
         <Text variant="caption" color="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(...facts)}
         </Text>
       </Column>
       <Row style={[styles.offer, wide && styles.wideOffer]}>

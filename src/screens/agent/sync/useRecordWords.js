@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFieldOrg, useRecordWrites } from '../../../hooks/useRecords';
-import { formatMoney, formatWeekday } from '../../../utils/format';
+import { formatMoney, formatWeekday, joinFacts } from '../../../utils/format';
 
 const ICONS = {
   outlet: 'storefront-outline',
@@ -38,7 +38,7 @@ export function useRecordWords({ kind, record, deleted }) {
   return {
     icon: ICONS[kind],
     title: kind === 'route' ? formatWeekday(record.date) : (outlet?.name ?? t('sync.unknown')),
-    detail: [t(`sync.${deleted ? 'deletion' : 'kinds'}.${kind}`), ...facts].filter(Boolean).join(' · '),
+    detail: joinFacts(t(`sync.${deleted ? 'deletion' : 'kinds'}.${kind}`), ...facts),
     screen: get(kind, record.id) && screens[kind],
   };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { skuSearchText } from '../../../../domain/products';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
 import { useSearch } from '../../../hooks/useSearch';
@@ -6,11 +7,9 @@ import { FigureCard } from './FigureCard';
 import { Ranking } from './Ranking';
 import { productName } from './wording';
 
-const textOf = ({ name, sku }) => `${name} ${sku}`;
-
 export function SkuCard({ figures, onNarrow }) {
   const { t } = useTranslation();
-  const { query, setQuery, matches } = useSearch(figures.skus, textOf);
+  const { query, setQuery, matches } = useSearch(figures.skus, skuSearchText);
   const [leader] = figures.skus;
   const note = leader?.outlets > 0 && t('dashboard.skus.note', { ...leader, product: productName(t, leader) });
 

@@ -10,12 +10,13 @@ import { SearchCheckList } from '../../../components/SearchCheckList';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useChangeMerges, useMergeNames, useNames } from '../../../hooks/useNames';
+import { joinFacts } from '../../../utils/format';
 import { MergedNames } from './MergedNames';
 
 const toRow = (t, kind, { id, name, count, distributors, merged }) => ({
   value: id,
   label: name,
-  detail: [t(`names.${kind}.count`, { count }), distributors.join(', ')].filter(Boolean).join(' · '),
+  detail: joinFacts(t(`names.${kind}.count`, { count }), distributors.join(', ')),
   keywords: merged.map((member) => member.name).join(' '),
   count,
   merged,

@@ -11,16 +11,17 @@ import { useFeedback } from '../../../context/FeedbackContext';
 import { useNames, useOutletChains, useRestoreChains, useSetOutletsChain } from '../../../hooks/useNames';
 import { useSearchTicks } from '../../../hooks/useSearchTicks';
 import { useSettled } from '../../../hooks/useSettled';
+import { joinFacts } from '../../../utils/format';
 import { ChainSheet } from './ChainSheet';
 import { OutletFilters } from './OutletFilters';
 
 const NO_CHAINS = [];
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
 const toRow = (t, { number, name, code, address, chain, distributor }) => ({
   value: number,
   label: name,
-  detail: [joined(code, address), joined(chain ?? t('names.outlets.noChain'), distributor)].filter(Boolean).join('\n'),
+  detail: [joinFacts(code, address), joinFacts(chain ?? t('names.outlets.noChain'), distributor)]
+    .filter(Boolean)
+    .join('\n'),
 });
 
 /** A search of file distributors' outlets, to set the chain of many at once. */

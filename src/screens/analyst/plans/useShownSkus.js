@@ -1,13 +1,12 @@
 import { useEffect, useMemo } from 'react';
+import { skuSearchText } from '../../../../domain/products';
 import { useHeld } from '../../../hooks/useHeld';
 import { useSearch } from '../../../hooks/useSearch';
 import { figuresOf } from './figures';
 
-const searchText = ({ name, sku }) => `${name} ${sku}`;
-
 /** The SKUs that the search and "short only" leave. One that is mended stays until the view changes. */
 export function useShownSkus(skus, { page, shortOnly, askedSku }) {
-  const { query, setQuery, matches } = useSearch(skus, searchText, askedSku);
+  const { query, setQuery, matches } = useSearch(skus, skuSearchText, askedSku);
   useEffect(() => setQuery(askedSku), [askedSku, setQuery]);
 
   const short = shortOnly ? skus.filter((sku) => figuresOf(sku, page).isShort).map(({ sku }) => sku) : [];

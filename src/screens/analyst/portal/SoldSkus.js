@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { skuSearchText } from '../../../../domain/products';
 import { Card } from '../../../components/Card';
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { NoMatches } from '../../../components/NoMatches';
@@ -12,12 +13,10 @@ import { formatNumber } from '../../../utils/format';
 
 const PAGE_SIZE = 5;
 
-const textOf = ({ sku, name }) => `${sku} ${name}`;
-
 export function SoldSkus({ skus, period, onOpen }) {
   const { t } = useTranslation();
   const ranked = useMemo(() => [...skus].sort((a, b) => b.qty - a.qty), [skus]);
-  const { query, setQuery, matches } = useSearch(ranked, textOf);
+  const { query, setQuery, matches } = useSearch(ranked, skuSearchText);
   const { page, pager } = usePages(matches, PAGE_SIZE);
   const title = t('portal.overview.skus');
   const figure = (key, heading, width) => ({

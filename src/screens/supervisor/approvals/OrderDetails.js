@@ -9,11 +9,11 @@ import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
-import { formatMoney } from '../../../utils/format';
+import { formatMoney, joinFacts } from '../../../utils/format';
 import { DocumentButton } from './DocumentButton';
 import { OrderFacts } from './OrderFacts';
 import { WarningBadges } from './WarningBadges';
-import { joined, lineNote } from './wording';
+import { lineNote } from './wording';
 
 export function OrderDetails({ order }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function OrderDetails({ order }) {
               {order.outlet}
             </Text>
             <Text variant="small" color="secondary">
-              {joined(order.chain, order.address)}
+              {joinFacts(order.chain, order.address)}
             </Text>
           </Column>
           <Column align="flex-end" gap="xs">

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { formatInstant } from '../../../utils/format';
-import { joined } from './wording';
+import { formatInstant, joinFacts } from '../../../utils/format';
 
 export function OrderFacts({ order }) {
   const { t } = useTranslation();
-  const event = (at, by) => at && joined(by, formatInstant(at));
+  const event = (at, by) => at && joinFacts(by, formatInstant(at));
   const facts = [
     ['submitted', event(order.submittedAt, order.agent)],
     [order.state === 'rejected' ? 'rejected' : 'approved', event(order.decidedAt, order.decider)],

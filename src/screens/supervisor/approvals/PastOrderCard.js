@@ -3,11 +3,10 @@ import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
-import { formatInstant, formatMoney } from '../../../utils/format';
-import { joined } from './wording';
+import { formatInstant, formatMoney, joinFacts } from '../../../utils/format';
 
 export function PastOrderCard({ order, currency, onPress }) {
-  const detail = joined(order.number && orderNumber(order.number), order.agent);
+  const detail = joinFacts(order.number && orderNumber(order.number), order.agent);
   return (
     <RowCard title={order.outlet} detail={detail} badge={<OrderStateBadge state={order.state} />} onPress={onPress}>
       <Row wrap justify="space-between">

@@ -1,10 +1,8 @@
 import { lineWarnings, orderNumber } from '../../../../domain/approvals';
-import { formatAge, formatMoney } from '../../../utils/format';
-
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
+import { formatAge, formatMoney, joinFacts } from '../../../utils/format';
 
 export const queueDetail = ({ number, agent, submittedAt }) =>
-  joined(number && orderNumber(number), agent, formatAge(submittedAt));
+  joinFacts(number && orderNumber(number), agent, formatAge(submittedAt));
 
 /** A line's warnings as sentences. */
 export function lineNote(t, line, currency) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TroubleBar } from '../../../components/cells/TroubleBar';
 import { useStock } from '../../../hooks/useProcurement';
-import { formatNumber } from '../../../utils/format';
+import { formatNumber, joinFacts } from '../../../utils/format';
 
 export function StockTroubles({ troubles, editor }) {
   const { t } = useTranslation();
@@ -9,7 +9,7 @@ export function StockTroubles({ troubles, editor }) {
 
   function describe({ row, column }) {
     const { sku, name } = products?.find(({ productId }) => productId === row) ?? {};
-    return { place: [t(`procurement.stock.${column}`), sku, name].filter(Boolean).join(' · '), amount: formatNumber };
+    return { place: joinFacts(t(`procurement.stock.${column}`), sku, name), amount: formatNumber };
   }
   return <TroubleBar troubles={troubles} describe={describe} editor={editor} />;
 }
