@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { monthRange } from '../../domain/calendar.js';
 import { gridCell } from '../../domain/distribution.js';
 import { assertRefused } from '../support/client.js';
+import { addLinkedTeam } from '../support/fieldTrade.js';
 import { fileTradeFor } from '../support/figures/fileTrade.js';
 import { publishCsv } from '../support/reports.js';
 
@@ -157,6 +158,20 @@ test('past fifty chains, the smallest share the last column of the heat grid', a
   assert.deepEqual([grid.columns.length, grid.columns[0].name, gridCell(grid, 0, 0).percent], [50, 'Top', 50]);
   assert.deepEqual(grid.columns[49], { id: null, name: null, outlets: 1, activeOutlets: 7, percent: 14.3 });
   assert.equal(gridCell(grid, 0, 49).percent, 14.3);
+});
+
+test('the chain id of an own outlet filters figures, and a linked distributor’s does not', async (t) => {
+  const { server, supplier, analyst, addFileDistributor, colaIn, sellIn } = await fileTradeFor(t);
+  const east = await addFileDistributor('East');
+  await east.list([...open('AB'), ...open('C', 'Daily')]);
+  await east.report('2025-01', ['05,A,COLA,3', '06,C,COLA,4']);
+
+  const { chainId } = (await analyst.get('/outlets')).outlets.find(({ code }) => code === 'A');
+  assert.equal(await colaIn('2025-01', '2025-01', { chainId }), '1 of 2: 50%');
+  assert.deepEqual(await sellIn('2025-01', '2025-01', { chainId }), [3]);
+
+  const theirs = { from: '2025-01', to: '2025-01', chainId: (await addLinkedTeam(server, supplier)).chainId };
+  await assertRefused(analyst.attempt.get('/analytics/sellin', theirs), 404, 'not_found');
 });
 
 test('a wrong period or an unknown filter is refused', async (t) => {

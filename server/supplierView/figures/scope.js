@@ -14,6 +14,13 @@ const listProducts = ({ db, actor: { orgId } }) =>
     },
   );
 
+const isOwnChain = ({ db, actor: { orgId } }, id) =>
+  db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND id = :id', { orgId, id });
+
+/** A chain answers to its id among the filters, and to the one that the supplier's own outlets carry. */
+const findChain = (ctx, chainId, { chains, positionOf }) =>
+  found(isOwnChain(ctx, chainId) ? chains[positionOf.get(chainId)] : chains.find(({ id }) => id === chainId));
+
 /** `chainOf` leads from an outlet's number to one of its owner's chains, and `chainPositions` on to the supplier's. */
 function ownersChains(db, orgId, { chains, chain, positionOf }) {
   const { chainIds, chainOf } = loadOutletChains(db, orgId);
@@ -40,7 +47,7 @@ export function resolveScope(ctx, { distributorId, chainId, sku }) {
   const chains = [...entries, { id: NO_CHAIN, name: null }];
 
   const distributor = distributorId ? found(everyDistributor.find(({ id }) => id === distributorId)) : null;
-  const chain = chainId ? found(chains.find(({ id }) => id === chainId)) : null;
+  const chain = chainId ? findChain(ctx, chainId, { chains, positionOf }) : null;
   const product = sku ? found(findProductBySku(ctx, sku)) : null;
   const distributors = distributor ? [distributor] : everyDistributor;
   const products = product ? [product] : listProducts(ctx);
