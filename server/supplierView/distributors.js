@@ -2,6 +2,7 @@ import { addMonths, dayIn, earlier, firstDayOf, lastDayOf, later } from '../../d
 import { groupBy } from '../../domain/lists.js';
 import { compareNames } from '../../domain/names.js';
 import { todayOf } from '../today.js';
+import { latestChange, remember } from './memory.js';
 
 const countProducts = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId', { orgId });
@@ -26,7 +27,7 @@ function fileDistributors(ctx) {
   });
 }
 
-function linkedProducts(db, link) {
+function pairProducts(db, link) {
   const products = new Int32Array(countProducts(db, link.orgId)).fill(-1);
   const pairs = db.rows(
     `SELECT copy.number, original.number FROM products copy
@@ -37,6 +38,13 @@ function linkedProducts(db, link) {
   );
   for (const [theirs, ours] of pairs) products[theirs] = ours;
   return products;
+}
+
+function linkedProducts(db, link) {
+  const listed = db.value('SELECT group_concat(product_id) FROM link_skus WHERE link_id = :id', link);
+  const stamp = `${latestChange(db, link.orgId, 'product')} ${listed}`;
+  const bytesOf = (products) => products.byteLength + stamp.length;
+  return remember(db, { key: `products ${link.id}`, stamp, load: () => pairProducts(db, link), bytesOf });
 }
 
 function linkedDistributors({ db, now, actor }) {

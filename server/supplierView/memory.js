@@ -37,5 +37,9 @@ export function createMemory(budgetBytes) {
 /** The reader thread's copies of stored sales, and the forecasts made from them, for all tenants together. */
 export const remember = createMemory(BUDGET_BYTES);
 
+/** A stamp for an organisation's records of one kind. A product also counts as changed when its stock moves. */
+export const latestChange = (db, orgId, entity) =>
+  db.value('SELECT max(seq) FROM changes WHERE org_id = :orgId AND entity = :entity', { orgId, entity });
+
 export const bytesOfArrays = (record) =>
   Object.values(record).reduce((bytes, array) => bytes + (array.byteLength ?? 0), 0);

@@ -2,13 +2,10 @@ import { dayNumber } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
 import { activeSpans, CLOSED_ON_ARRIVAL } from '../../domain/outletActivity.js';
 import { DAY_BITS } from './ledger.js';
-import { bytesOfArrays, remember } from './memory.js';
+import { bytesOfArrays, latestChange, remember } from './memory.js';
 import { loadLedger, openSales } from './sales.js';
 
 const BYTES_PER_RECORD = 150;
-
-const latestChange = (db, orgId) =>
-  db.value("SELECT max(seq) FROM changes WHERE org_id = :orgId AND entity = 'outlet'", { orgId });
 
 const countNumbers = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM outlets WHERE org_id = :orgId', { orgId });
@@ -105,7 +102,7 @@ export function loadActivity(db, sales) {
 
   return remember(db, {
     key: `activity ${id}`,
-    stamp: `${latestChange(db, orgId)} ${stamp}`,
+    stamp: `${latestChange(db, orgId, 'outlet')} ${stamp}`,
     load: () => readSpans(db, distributor, loadReported()),
     bytesOf: bytesOfArrays,
   });
@@ -124,5 +121,5 @@ export function loadOutletChains(db, orgId) {
     return { chainIds: [null, ...chains.map(([id]) => id)], chainOf };
   }
   const bytesOf = ({ chainIds, chainOf }) => chainIds.length * BYTES_PER_RECORD + chainOf.byteLength;
-  return remember(db, { key: `chains ${orgId}`, stamp: latestChange(db, orgId), load, bytesOf });
+  return remember(db, { key: `chains ${orgId}`, stamp: latestChange(db, orgId, 'outlet'), load, bytesOf });
 }

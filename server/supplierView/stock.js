@@ -1,18 +1,31 @@
 import { dayIn } from '../../domain/calendar.js';
 import { sum } from '../../domain/lists.js';
 import { daysOfCover, recentWindow } from '../../domain/stockCover.js';
+import { latestChange, remember } from './memory.js';
 import { monthlySales } from './sales.js';
 
-function linkedLevels(db, { orgId, timeZone, sharesStock, products }) {
-  if (!sharesStock) return [];
-  return db
-    .all(
-      `SELECT p.number, s.qty, s.moved_at FROM stock s CROSS JOIN products p ON p.org_id = s.org_id AND p.id = s.product_id
-       WHERE s.org_id = :orgId AND s.moved_at IS NOT NULL`,
-      { orgId },
+const BYTES_PER_LEVEL = 100;
+
+const readLevels = (db, { id, timeZone }) =>
+  db
+    .rows(
+      `SELECT p.number, s.qty, s.moved_at FROM products p CROSS JOIN stock s ON s.org_id = p.org_id AND s.product_id = p.id
+       WHERE p.link_id = :id AND s.moved_at IS NOT NULL ORDER BY p.id`,
+      { id },
     )
+    .map(([number, qty, movedAt]) => ({ number, qty, day: dayIn(timeZone, movedAt) }));
+
+function linkedLevels(db, distributor) {
+  const { id, orgId, timeZone, sharesStock, products } = distributor;
+  if (!sharesStock) return [];
+  return remember(db, {
+    key: `stock ${id}`,
+    stamp: `${latestChange(db, orgId, 'product')} ${timeZone}`,
+    load: () => readLevels(db, distributor),
+    bytesOf: (levels) => levels.length * BYTES_PER_LEVEL,
+  })
     .filter(({ number }) => products[number] >= 0)
-    .map(({ number, qty, movedAt }) => ({ productNumber: products[number], qty, day: dayIn(timeZone, movedAt) }));
+    .map(({ number, qty, day }) => ({ productNumber: products[number], qty, day }));
 }
 
 function reportedLevels(db, { orgId, id, lastDay, today }) {

@@ -25,7 +25,7 @@ const asDownload = ({ handle }) => ({
 const PURCHASE = '/supply/purchase-orders/:distributorId/:number';
 
 export const endpoints = [
-  { route: 'GET /supply/stock', schema: nothing, ...inWorker('read', './stock.js', 'readStock') },
+  { route: 'GET /supply/stock', schema: nothing, ...inWorker('read', './stock.js', 'readStockJson') },
   {
     route: 'GET /supply/stock/export',
     schema: stockQuery,

@@ -16,9 +16,9 @@ export function readStock(ctx) {
   const rows = distributors.flatMap((distributor) => {
     const awaited = distributor.kind === 'linked' ? unitsOnOrder(ctx, distributor) : null;
     return stockCover(ctx, [distributor]).map((row) => ({
+      onOrder: awaited && (awaited.get(productOf.get(row.productNumber).id) ?? 0),
       ...row,
       dailyRate: row.dailyRate && Number(row.dailyRate.toFixed(2)),
-      onOrder: awaited && (awaited.get(productOf.get(row.productNumber).id) ?? 0),
     }));
   });
   const stocked = new Set(rows.map((row) => row.productNumber));
@@ -32,3 +32,6 @@ export function readStock(ctx) {
     rows: rows.sort(lowestFirst),
   };
 }
+
+/** Text crosses to the main thread far quicker than thousands of rows. */
+export const readStockJson = (ctx) => JSON.stringify(readStock(ctx));
