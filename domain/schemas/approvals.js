@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX_DECIDED_AT_ONCE, VIEW_STATES } from '../approvals.js';
-import { id, list, month, withPeriodRules } from './common.js';
+import { id, list, month, search, withPeriodRules } from './common.js';
 
 const filters = {
-  search: z.string().max(200).default(''),
+  search,
   agentId: id.optional(),
   state: z.enum(VIEW_STATES.past).optional(),
   from: month.optional(),

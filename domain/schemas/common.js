@@ -15,6 +15,8 @@ export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const day = z.iso.date();
 export const month = z.string().refine((text) => /^(19|20)\d\d-(0[1-9]|1[0-2])$/.test(text), problem('month'));
 export const money = z.int().min(0).max(1e11);
+export const search = z.string().max(200).default('');
+export const fileType = z.enum(['csv', 'xlsx']).default('csv');
 
 /** One line of text that must be filled in. */
 export const line = (maximum = 200) => z.string().max(maximum).transform(tidyName).refine(nameKey, problem('required'));

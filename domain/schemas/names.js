@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, line, list } from './common.js';
+import { id, line, list, search } from './common.js';
 
 const MOST_NAMES = 20_000;
 const outletNumbers = list(z.int().min(0), { max: LIMITS.tableRows });
@@ -14,7 +14,7 @@ export const mergeChanges = nameKind.extend({
 });
 
 const outletFilter = z.object({
-  search: z.string().max(200).default(''),
+  search,
   distributorId: id.optional(),
   chainId: id.optional(),
 });

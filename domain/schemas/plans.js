@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { PLANNING } from '../plans.js';
-import { line, list, month, withPeriodRules } from './common.js';
+import { fileType, line, list, month, withPeriodRules } from './common.js';
 
 export const planQty = z.int().min(0).max(PLANNING.maxQty).nullable();
 
@@ -13,7 +13,7 @@ export const planChanges = z
   .object({ plans: figures, stocks: figures })
   .refine(({ plans, stocks }) => plans || stocks, problem('required', {}, ['plans']));
 
-const file = { format: z.enum(['csv', 'xlsx']).default('csv'), measure: z.enum(['units', 'cases']).default('units') };
+const file = { format: fileType, measure: z.enum(['units', 'cases']).default('units') };
 const period = { from: month, to: month };
 
 export const planExport = z.object(file);

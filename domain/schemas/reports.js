@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { FIELDS } from '../tables/fields.js';
 import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, UNITS } from '../tables/formats.js';
-import { day, id, list } from './common.js';
+import { day, fileType, id, list } from './common.js';
 
 export const REPORT_KINDS = ['sales', 'stock', 'outlets'];
 
@@ -72,4 +72,4 @@ export const reportFilter = z.object({
   limit: z.coerce.number().int().min(1).max(2000).default(200),
 });
 
-export const templateChoice = z.object({ kind, type: z.enum(['csv', 'xlsx']).default('csv') });
+export const templateChoice = z.object({ kind, type: fileType });

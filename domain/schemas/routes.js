@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { LIMITS } from '../limits.js';
-import { day, id, list } from './common.js';
+import { day, id, list, search } from './common.js';
 import { plainDay } from './team.js';
 
 const stops = (min) =>
@@ -24,7 +24,7 @@ export const routeAssignment = routePlan.extend({
 export const handOver = z.object({ agentId: id, date: plainDay, toAgentId: id, outletIds: stops(1) });
 
 export const stopQuery = z.object({
-  search: z.string().max(200).default(''),
+  search,
   chainId: id.optional(),
   visitedBy: id.optional(),
   date: day.optional(),

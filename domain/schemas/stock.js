@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LEVELS, LEVELS_PER_SAVE, MAX_PURCHASE_LINES, MAX_STOCK_QTY, PURCHASE_STATES } from '../procurement.js';
-import { id, list } from './common.js';
+import { fileType, id, list, search } from './common.js';
 import { productLines } from './fieldWork.js';
 
 export const stockQty = z.int().min(0).max(MAX_STOCK_QTY);
@@ -16,7 +16,7 @@ export const stockCount = countedQty.extend({ id, productId: id });
 const levelChange = z.object({ productId: id, level: z.enum(LEVELS), qty: stockQty, seen: z.int().optional() });
 export const stockLevels = z.object({ levels: list(levelChange, { max: LEVELS_PER_SAVE }) });
 
-export const stockExport = z.object({ format: z.enum(['csv', 'xlsx']).default('csv') });
+export const stockExport = z.object({ format: fileType });
 
 export const movementQuery = z.object({ id, after: z.coerce.number().int().min(1).optional() });
 
@@ -29,6 +29,6 @@ export const purchaseReceipt = z.object({ id, receiptId: id, lines: quantities.o
 
 export const purchaseList = z.object({
   state: z.enum(PURCHASE_STATES).optional(),
-  search: z.string().max(200).default(''),
+  search,
   after: z.string().max(200).optional(),
 });

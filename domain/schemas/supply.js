@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { SENT_STATES } from '../procurement.js';
-import { id, month, withPeriodRules } from './common.js';
+import { id, month, search, withPeriodRules } from './common.js';
 
 const distributorId = id.optional();
-const search = z.string().max(200).default('');
 
 /** Where the page before ended, as its reply gave it in `next`. */
 const after = z.string().min(10).max(200).optional();

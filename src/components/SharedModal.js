@@ -1,20 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useId, useLayoutEffect, useSyncExternalStore } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { createListeners } from '../utils/listeners';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
-const listeners = new Set();
+const listeners = createListeners();
 let layers = [];
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 function setLayers(next) {
   layers = next;
-  listeners.forEach((listener) => listener());
+  listeners.notify();
 }
 
 /**
@@ -25,7 +21,7 @@ function setLayers(next) {
 export function SharedModal({ children }) {
   const id = useId();
   const screen = use(NavigationContext);
-  const open = useSyncExternalStore(subscribe, () => layers);
+  const open = useSyncExternalStore(listeners.subscribe, () => layers);
 
   useLayoutEffect(() => {
     // A keyboard that is up already would cover the new layer, which hears only of one that appears.

@@ -38,7 +38,7 @@ function photosInMemory() {
 }
 
 /** The app's own store, sync and API client for `agent`, with no screens and no timers: it syncs when told to. */
-export async function openPhone(server, agent, { clockErrorMs = 0, photoFiles = photosInMemory() } = {}) {
+async function openPhone(server, agent, { clockErrorMs = 0, photoFiles = photosInMemory() } = {}) {
   const databases = createDatabases();
   const clock = () => new Date(server.services.clock().getTime() + phone.clockErrorMs);
   const now = () => clock().toISOString();

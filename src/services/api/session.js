@@ -1,5 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import { SIGN_IN } from '../../../domain/signIn';
+import { createListeners } from '../../utils/listeners';
 import { createApi } from './client';
 
 const base64Url = (bytes) =>
@@ -19,13 +20,13 @@ export function readIdentity(token) {
 
 /** Who is signed in on this device, as a store to subscribe to. Its state is null until `start()` has finished. */
 export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, crypto }) {
-  const listeners = new Set();
+  const listeners = createListeners();
   let state = null;
 
   function show(token, extra) {
     const api = createApi({ apiUrl, token, onUnauthorised: () => end(token, { failed: true }) });
     state = { token, api, ...readIdentity(token), ...extra };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   async function adopt(token, returnTo = '/') {
@@ -61,10 +62,7 @@ export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, cr
 
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     async start() {
       const returned = signInBrowser.resume();

@@ -1,3 +1,5 @@
+import { createListeners } from '../../utils/listeners.js';
+
 const TROUBLES = ['conflict', 'failed', 'invalid'];
 
 export const isTroubled = (draft) => TROUBLES.includes(draft?.state);
@@ -9,7 +11,7 @@ export const sameDrafts = (a, b) => a.length === b.length && a.every((draft, at)
  */
 export function createCellDrafts() {
   const rows = new Map();
-  const listeners = new Set();
+  const listeners = createListeners();
   let troubles = [];
   let status = 'idle';
 
@@ -21,7 +23,7 @@ export function createCellDrafts() {
     if (!sameDrafts(troubled, troubles)) troubles = troubled;
     if (troubled.length > 0) status = 'unsaved';
     else status = drafts.some(({ state }) => state !== 'saved') ? 'saving' : 'saved';
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   return {
@@ -39,10 +41,7 @@ export function createCellDrafts() {
       ofRow: (row) => rows.get(row),
       troubles: () => troubles,
       status: () => status,
-      subscribe(listener) {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
-      },
+      subscribe: listeners.subscribe,
     },
   };
 }

@@ -1,4 +1,5 @@
 import { dayIn } from '../../../domain/calendar.js';
+import { createListeners } from '../../utils/listeners.js';
 import { readDatabase, writeChange } from './database.js';
 import { createMemory } from './memory.js';
 import { placeInSeries, supersededBy, withDependants } from './outbox.js';
@@ -13,7 +14,7 @@ export async function openFieldStore({ sqlite, photoFiles, agentId, randomBytes,
   memory.apply(await readDatabase(sqlite));
 
   const inTurn = createQueue();
-  const writeListeners = new Set();
+  const writeListeners = createListeners();
   let lastSeq = Math.max(0, memory.outbox().at(-1)?.seq ?? 0);
   let lastSeqOnDisk = lastSeq;
 
@@ -67,7 +68,7 @@ export async function openFieldStore({ sqlite, photoFiles, agentId, randomBytes,
       memory.apply({ cleared: queued });
       throw error;
     }
-    writeListeners.forEach((listener) => listener());
+    writeListeners.notify();
   }
 
   function saveAll(edits) {
@@ -97,7 +98,7 @@ export async function openFieldStore({ sqlite, photoFiles, agentId, randomBytes,
     dismissLoss: (id) => commit(() => ({ removed: [['loss', id]] })),
     /** The entries that are on disk. Only these are sent, or a restart could give one step number to two edits. */
     sendable: () => inTurn(() => memory.outbox().filter(({ seq }) => seq <= lastSeqOnDisk)),
-    onWrite: (listener) => writeListeners.add(listener),
+    onWrite: writeListeners.subscribe,
     close: () => inTurn(() => sqlite.closeAsync()),
   };
 }

@@ -1,3 +1,4 @@
+import { createListeners } from '../../utils/listeners.js';
 import { createTable } from './table.js';
 
 const SYNCED = { syncState: 'synced', syncError: null };
@@ -20,7 +21,7 @@ export function createMemory() {
   const copies = madeOnDemand(() => new Map());
   const table = madeOnDemand(createTable);
   const entriesByRecord = new Map();
-  const listeners = new Set();
+  const listeners = createListeners();
   let unsent = null;
 
   const entriesOf = (kind, id) => entriesByRecord.get(keyOf(kind, id)) ?? [];
@@ -64,12 +65,9 @@ export function createMemory() {
       }
       for (const entry of cleared) replaceEntry(entry, []);
       for (const entry of queued) replaceEntry(entry, [entry]);
-      listeners.forEach((listener) => listener());
+      listeners.notify();
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
   };
 }

@@ -1,3 +1,4 @@
+import { createListeners } from '../../utils/listeners.js';
 import { createLane } from './lane.js';
 import { sendPhotos } from './sendPhotos.js';
 import { sendRecords } from './sendRecords.js';
@@ -5,14 +6,14 @@ import { sendRecords } from './sendRecords.js';
 /** Moves a store's outbox to the server and the server's changes back. Photos never hold up the other records. */
 export function createSyncEngine({ store, api, lastSyncAt = null, onSynced }) {
   const link = { store, api, deliveredPhotos: new Map(), wantedHistories: new Set() };
-  const listeners = new Set();
+  const listeners = createListeners();
   let status = { syncing: false, connected: true, failure: null, lastSyncAt };
   let runs = 0;
   let stopped = false;
 
   function show(change) {
     status = { ...status, ...change };
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   const runRecords = createLane(async (options) => {
@@ -30,10 +31,7 @@ export function createSyncEngine({ store, api, lastSyncAt = null, onSynced }) {
 
   return {
     getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     /** Sends all that is waiting. Gives the error that stopped it, or null. */
     async sync() {
