@@ -11,7 +11,7 @@ export function Segments({ label, options, value, onChange, style }) {
         const chosen = option.value === value;
         return (
           <Touchable
-            key={option.value}
+            key={String(option.value)}
             role="radio"
             aria-checked={chosen}
             label={option.label}
