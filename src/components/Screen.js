@@ -38,6 +38,7 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refresh} />}
             contentContainerStyle={[column, styles.scrolling]}
