@@ -4,6 +4,7 @@ import { Problem } from '../../../domain/errors/index.js';
 import { toMajor } from '../../../domain/money.js';
 import { toCsv } from '../../tables/write.js';
 import { todayOf } from '../../today.js';
+import { listPrintedLines } from '../orders/service.js';
 import { findOrderIds } from './finding.js';
 import * as queries from './queries.js';
 
@@ -34,7 +35,7 @@ const LINE_COLUMNS = {
 function rowsOf({ db, actor: { orgId, org } }, id) {
   const cells = (columns, record) => Object.values(columns).map((cell) => cell(record, org));
   const order = cells(ORDER_COLUMNS, queries.findOrder(db, { orgId, id }));
-  return queries.listLines(db, { orgId, id }).map((line) => [...order, ...cells(LINE_COLUMNS, line)]);
+  return listPrintedLines(db, { orgId, id }).map((line) => [...order, ...cells(LINE_COLUMNS, line)]);
 }
 
 /** A job: the past orders inside the filters as a CSV file with a row for each line. */
