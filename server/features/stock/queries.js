@@ -13,13 +13,10 @@ const SOURCE = `${SUPPLIER}, iif(p.link_id IS NULL, p.cost, p.price) AS price`;
 export const findStock = (db, key) =>
   db.get(`SELECT ${FIGURES}, ${SOURCE}, p.active FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.id = :productId`, key);
 
-// The condition on the number has products read in the order in which they are stored.
 export const listStock = (db, orgId) =>
-  db.all(
-    `SELECT ${FIGURES}, ${SOURCE} FROM ${PRODUCTS}
-     WHERE p.org_id = :orgId AND p.number >= 0 AND p.active ORDER BY p.sku_key`,
-    { orgId },
-  );
+  db.all(`SELECT ${FIGURES}, ${SOURCE} FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.active ORDER BY p.sku_key`, {
+    orgId,
+  });
 
 export const listLowStock = (db, orgId) =>
   db.all(
