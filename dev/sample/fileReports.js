@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { firstDayOf, lastDayOf } from '../../domain/calendar.js';
+import { findProductBySku } from '../../server/features/catalogue/service.js';
 import { addFileDistributor } from '../../server/features/distributors/service.js';
 import { loadReport } from './loadReport.js';
 import { inventOutlets } from './outlets.js';
@@ -7,17 +8,20 @@ import { inventLevels } from './warehouse.js';
 
 const MONTHLY_FILES = 3;
 
+const ledgerCode = ({ sku }) => `H${sku.replace(/\D/g, '')}0`;
+
 // Each distributor's system writes a sale in its own way.
 const LAYOUTS = {
   ledger: {
     delimiter: ',',
+    itemCode: ledgerCode,
     row: (day, outlet, { product, qty }) => ({
       'Invoice date': day.split('-').reverse().join('/'),
       'Customer code': outlet.code,
       'Customer name': outlet.name,
       Address: outlet.address,
       Chain: outlet.chain,
-      SKU: product.sku,
+      'Item code': ledgerCode(product),
       Description: product.name,
       Quantity: qty,
     }),
@@ -46,6 +50,12 @@ function salesFile({ demand, pastDaysOf }, { layout, outlets, products }, months
   };
 }
 
+function matchedCodes(analyst, { layout, products }) {
+  const { itemCode } = LAYOUTS[layout];
+  const match = (one) => ({ code: itemCode(one), action: 'match', productId: findProductBySku(analyst, one.sku).id });
+  return itemCode && products.map(match);
+}
+
 function stockFile({ random }, { outlets, products }, day) {
   const rows = products.map((product) => ({
     Date: day,
@@ -67,7 +77,10 @@ export async function addFileReports(world, cast, suppliers) {
     const loadAfter = (month, file) =>
       loadReport({ ...analyst, now: world.instant(lastDayOf(month), 82) }, { distributorId, ...file });
 
-    for (const months of batches) await loadAfter(months.at(-1), salesFile(world, trade, months));
+    for (const months of batches) {
+      const codes = months === batches[0] ? matchedCodes(analyst, trade) : undefined;
+      await loadAfter(months.at(-1), { ...salesFile(world, trade, months), codes });
+    }
     if (!cast.late) await loadAfter(reported.at(-1), stockFile(world, trade, lastDayOf(reported.at(-1))));
   }
 }

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { changeRange, getReport, publishReport, uploadReport } from '../../server/features/reports/service.js';
+import {
+  changeRange,
+  chooseCodes,
+  getReport,
+  publishReport,
+  uploadReport,
+} from '../../server/features/reports/service.js';
 
 // Slow enough, in the end, to stay under the limit of requests a minute.
 const LONGEST_PAUSE_MS = 80;
@@ -16,8 +22,14 @@ export async function untilSettled(fetchReport) {
   }
 }
 
-/** Uploads and publishes a file as the analyst of `ctx`, adding its unknown products. `range` is `{fromDay, toDay}`. */
-export async function loadReport(ctx, { distributorId, kind = 'sales', name, text, format = {}, range, ...choices }) {
+/**
+ * Uploads and publishes a file as the analyst of `ctx`, adding the unknown products that `codes` does not settle.
+ * `range` is `{fromDay, toDay}`.
+ */
+export async function loadReport(
+  ctx,
+  { distributorId, kind = 'sales', name, text, format = {}, range, codes, ...choices },
+) {
   const file = { name, path: path.join(ctx.media.incomingDir, randomUUID()) };
   await writeFile(file.path, text);
   const { id } = await uploadReport(ctx, { distributorId, kind, format, file });
@@ -29,6 +41,7 @@ export async function loadReport(ctx, { distributorId, kind = 'sales', name, tex
   }
   await reach('ready');
   if (range) await ctx.db.write(() => changeRange(ctx, { id, ...range }));
+  if (codes) await ctx.db.write(() => chooseCodes(ctx, { id, codes }));
   await publishReport(ctx, { id, addUnknownProducts: true, ...choices });
   return reach('published');
 }

@@ -1,13 +1,24 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { colors, size, space } from '../styles/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MOST_ROOMY_TABS = 3;
+const ROOM_BEFORE = 120;
+
 /** The parts of one screen, as `{value, label}` tabs for a Screen's `tabs`. */
 export function InnerTabs({ options, value, onChange }) {
   const scroller = useRef(null);
-  const reveal = ({ nativeEvent }) => scroller.current.scrollTo({ x: nativeEvent.layout.x - 120, animated: false });
+  const { isPhone } = useLayout();
+  const isCrowded = isPhone && options.length > MOST_ROOMY_TABS;
+  const [lefts, setLefts] = useState({});
+  const chosenLeft = lefts[value] ?? 0;
+
+  useEffect(() => {
+    scroller.current.scrollTo({ x: Math.max(0, chosenLeft - ROOM_BEFORE), animated: false });
+  }, [chosenLeft]);
 
   return (
     <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
@@ -20,9 +31,9 @@ export function InnerTabs({ options, value, onChange }) {
               role="tab"
               aria-selected={chosen}
               onPress={() => onChange(option.value)}
-              onLayout={(event) => chosen && reveal(event)}
+              onLayout={({ nativeEvent: { layout } }) => setLefts((known) => ({ ...known, [option.value]: layout.x }))}
               activeColor={colors.page}
-              style={[styles.tab, chosen && styles.chosen]}
+              style={[styles.tab, isCrowded && styles.crowded, chosen && styles.chosen]}
             >
               <Text variant="label" color={chosen ? 'accent' : 'secondary'}>
                 {option.label}
@@ -44,5 +55,6 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: space.md,
   },
+  crowded: { alignItems: 'center', minWidth: size.touch, paddingHorizontal: space.sm },
   chosen: { borderBottomColor: colors.accent },
 });

@@ -33,6 +33,7 @@ const inBrowser = Platform.OS === 'web';
 export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, onRevert, onUndo, onMove, ...props }) {
   const input = useRef(null);
   const mark = MARKS[state];
+  const isLong = text.length > LONG_FIGURE;
   useImperativeHandle(ref, () => input.current, []);
 
   // A cell that scrolls out of a long list is removed without ever losing focus.
@@ -75,8 +76,13 @@ export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, o
       enterKeyHint="next"
       autoComplete="off"
       autoCorrect={false}
-      boxStyle={[styles.box, dense && styles.flat, mark?.tint && { backgroundColor: mark.tint }]}
-      style={[styles.text, dense && styles.dense, text.length > LONG_FIGURE && styles.long]}
+      boxStyle={[
+        styles.box,
+        dense && styles.flat,
+        isLong && styles.longBox,
+        mark?.tint && { backgroundColor: mark.tint },
+      ]}
+      style={[styles.text, dense && styles.dense, isLong && styles.long]}
       after={
         mark && (
           <View style={styles.mark}>
@@ -94,7 +100,9 @@ const styles = StyleSheet.create({
   box: { gap: 0, minHeight: size.touch, paddingHorizontal: 0 },
   flat: { backgroundColor: colors.accentTint, borderColor: colors.clear, borderRadius: 0 },
   text: { fontVariant: ['tabular-nums'], fontWeight: '600', paddingHorizontal: space.sm, textAlign: 'right' },
-  dense: { fontSize: type.small.fontSize },
+  dense: { fontSize: type.small.fontSize, paddingLeft: 0 },
+  // In a narrow column, nine digits take the gaps on either side.
+  longBox: { alignSelf: 'center', minWidth: 76, width: '100%' },
   long: { fontSize: type.caption.fontSize, paddingLeft: 0, paddingRight: space.xs },
   mark: { left: 2, pointerEvents: 'none', position: 'absolute', top: 2 },
 });

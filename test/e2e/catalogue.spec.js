@@ -75,9 +75,9 @@ test('a price list is imported, searched, archived from, exported and imported b
   await expect(shown(page, '=Tea')).toBeHidden();
   await page.getByRole('row', { name: /Ice.*\$1\.25/ }).click();
   await button(page, 'Archive').click();
-  await expect(page.getByRole('checkbox', { name: 'Archived · 1' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Archived (1)' })).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(page.getByRole('checkbox', { name: 'Archived · 0' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Archived (0)' })).toBeVisible();
 
   await button(page, 'Export').click();
   const download = page.waitForEvent('download');

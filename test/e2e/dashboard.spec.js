@@ -31,6 +31,8 @@ test('an analyst reads the answers, follows one, goes back, narrows and exports'
   await expect(stat(page, 'Sell-in')).toContainText('2,040');
 
   await press(page, 'Chain', 'radio');
+  await expect(page).toHaveURL(/by=chain/);
+  await page.reload();
   await press(page, 'Iced tea (TEA) at Fresh Mart: 100.0%, 20 of 20 active outlets');
   await press(page, 'Value', 'radio');
   await expect(page).toHaveURL(/measure=value/);

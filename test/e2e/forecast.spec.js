@@ -77,3 +77,28 @@ test('on a phone an analyst finds a SKU, compares the methods and takes the bett
   await expect(page.getByRole('button', { name: /^Drink TEA/ })).toBeVisible();
   await expect(seasonal).toBeChecked();
 });
+
+test('a launch opened by its link is in sight in the list, and its own figure reaches Plans', async ({
+  page,
+  server,
+}) => {
+  const { analyst } = await server.addSupplier();
+  const { report } = await addReporter(analyst);
+  await report('2026-01', Object.fromEntries(Array.from({ length: 60 }, (_, at) => [`S${at}`, [50, 50, 50]])));
+  await report('2026-03', { NEW: [7] }, { overlap: 'add' });
+  await openAs(page, analyst, '/forecast?sku=NEW');
+  await expect(page.getByRole('row', { name: 'Drink NEW' })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Add your figure for May 2026' }).click();
+  await page.getByLabel('Units', { exact: true }).fill('900');
+  await page.getByLabel('Reason').fill('Launch');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Edit your figure for May 2026' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Open in Plans' }).click();
+  await expect(page.getByRole('row', { name: 'Drink NEW' })).toContainText('900');
+
+  await page.getByRole('searchbox').fill('S10');
+  await page.getByRole('button', { name: /Drink S10/ }).click();
+  await expect(page.getByRole('row', { name: /Drink S10.*Standard/ })).toBeInViewport();
+});

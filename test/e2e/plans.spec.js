@@ -122,3 +122,17 @@ test('on a phone a plan is entered on its card, and later stands beside what was
   await button(page, 'Earlier months').click();
   await expect(page.getByRole('main')).toContainText('Apr121130150Plan − sold−20');
 });
+
+test('on a tablet plans of any length are shown whole', async ({ page, server }) => {
+  const { analyst } = await addPlanningSupplier(server);
+  const plans = [888_888, 8_888_888, 888_888_888].map((qty, at) => ({ sku: 'COLA', month: `2026-0${4 + at}`, qty }));
+  await analyst.put('/plans', { plans });
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await openAs(page, analyst, '/plans');
+
+  await expect(planCell(page, 'COLA', 'Jun')).toHaveValue('888,888,888');
+  for (const month of ['Apr', 'May', 'Jun']) {
+    expect(await planCell(page, 'COLA', month).evaluate((cell) => cell.scrollWidth - cell.clientWidth)).toBe(0);
+  }
+  await expectAccessible(page);
+});

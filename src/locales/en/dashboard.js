@@ -7,7 +7,7 @@ export const dashboard = {
   outlets_one: '{{count, number}} outlet',
   outlets_other: '{{count, number}} outlets',
   noChain: 'No chain',
-  independents: 'independents',
+  noChainInSentence: 'outlets with no chain',
   otherChains: 'Other chains',
   filters: {
     label: 'Filters',
@@ -82,7 +82,7 @@ export const dashboard = {
     lossAt: '{{product}} is in {{outlets, number}} fewer outlets, and fell hardest at {{place}} ({{moved}}).',
     gain: '{{product}} is in {{outlets, number}} more outlets, and now reaches {{reach}}.',
     gainAt: '{{product}} is in {{outlets, number}} more outlets, and grew fastest at {{place}} ({{moved}}).',
-    gapAt: '{{product}} reaches {{percent}} of outlets at {{place}}, against {{usual}} elsewhere.',
+    gapAt: '{{product}} has {{percent}} distribution at {{place}}, against {{usual}} elsewhere.',
     stockAt_zero: '{{product}} has less than a day of stock at {{place}}.',
     stockAt_one: '{{product}} has {{count, number}} day of stock left at {{place}}.',
     stockAt_other: '{{product}} has {{count, number}} days of stock left at {{place}}.',

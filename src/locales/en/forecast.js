@@ -19,10 +19,13 @@ export const forecast = {
   },
   notEnough: {
     title: 'Not enough history',
-    message_zero: 'A forecast needs three complete months of sales, and this SKU has none yet.',
-    message_one: 'A forecast needs three complete months of sales, and this SKU has one.',
-    message_other: 'A forecast needs three complete months of sales, and this SKU has two.',
-    action: 'Plan without it',
+    message_zero:
+      'A forecast needs three complete months of sales, and this SKU has none yet. Until then, add your own figures below.',
+    message_one:
+      'A forecast needs three complete months of sales, and this SKU has one. Until then, add your own figures below.',
+    message_other:
+      'A forecast needs three complete months of sales, and this SKU has two. Until then, add your own figures below.',
+    action: 'Open in Plans',
   },
   headline: {
     label: 'Forecast for {{month}}',
@@ -68,6 +71,7 @@ export const forecast = {
   own: {
     title: 'Your figure for {{month}}',
     message: 'It takes the place of the computed {{computed, number}}, here and in Plans.',
+    alone: 'Plans will use it as this month’s forecast.',
     qty: 'Units',
     reason: 'Reason',
     reasonHint: 'What the sales so far cannot know, such as a new listing.',

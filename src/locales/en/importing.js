@@ -33,7 +33,7 @@ export const importing = {
   templates: 'Any layout will do. To start from nothing, fill in a template.',
   startOver: 'Change file',
   whoseOutlets: 'Whose outlets are these?',
-  counts: { added: 'New', changed: 'Changed', unchanged: 'Unchanged' },
+  counts: { added: 'New', changed: 'Changed', unchanged: 'Unchanged', badRows: 'Bad rows' },
   lists: { added: 'What is new', changed: 'What changes', first: 'The first {{count, number}} of {{total, number}}.' },
   statuses: { active: 'Active', closed: 'Archived' },
   upToDate: 'You already have all that this file says. There is nothing to import.',
@@ -45,7 +45,7 @@ export const importing = {
   file: {
     choose: 'Choose a file',
     chooseOrDrop: 'Choose a file, or drop it here',
-    types: 'CSV up to {{csvMegabytes}} MB, or Excel (XLSX) up to {{xlsxMegabytes}} MB',
+    types: 'CSV up to {{csvMegabytes}}\u00a0MB, or Excel (XLSX) up to {{xlsxMegabytes}}\u00a0MB',
     another: 'Choose another file',
     unopened: 'That file could not be opened. Save it on this device and choose it again.',
   },

@@ -9,15 +9,17 @@ import { TotalsNotice } from '../../components/import/TotalsNotice';
 import { Notice } from '../../components/Notice';
 import { StatCard } from '../../components/StatCard';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLayout } from '../../hooks/useLayout';
 import { formatNumber } from '../../utils/format';
 import { DistributorChoice } from './DistributorChoice';
 import { EntryList } from './EntryList';
 import { ImportFrame } from './ImportFrame';
 
-const COUNTS = ['added', 'changed', 'unchanged'];
+const COUNTS = ['added', 'changed', 'unchanged', 'badRows'];
 
 export function PreviewStep({ flow, onColumns }) {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const { reading, apply, reread } = flow;
@@ -53,7 +55,7 @@ export function PreviewStep({ flow, onColumns }) {
   return (
     <ImportFrame flow={flow} step="preview" footer={footer}>
       {table.fields.distributor && !format.columns.distributor && <DistributorChoice flow={flow} />}
-      <Grid columns={COUNTS.length}>
+      <Grid columns={isPhone ? 2 : COUNTS.length}>
         {COUNTS.map((name) => (
           <StatCard key={name} label={t(`importing.counts.${name}`)} value={formatNumber(preview[name])} />
         ))}

@@ -22,8 +22,8 @@ export function productColumns(t, { kind, currency }) {
 
   return [
     text(t, 'name', { flex: 3, render: (row) => <NameWithDetail name={row.name} detail={row.sku} /> }),
-    buys && text(t, 'supplierName', { flex: 2, render: showSupplier }),
-    text(t, 'barcode', { width: 130 }),
+    buys && text(t, 'supplierName', { flex: 2.4, render: showSupplier }),
+    text(t, 'barcode', { width: 116 }),
     column(t, 'unitsPerCase', { width: '10%', numeric: true }, undefined, formatNumber),
     buys && money('cost', buyingPrice),
     money(buys ? 'sellingPrice' : 'price', outletPrice),

@@ -1,8 +1,8 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useDashboard, useDashboardChoices } from '../../../hooks/useDashboard';
 import { useLayout } from '../../../hooks/useLayout';
@@ -62,9 +62,9 @@ export function DashboardScreen() {
       scrollRef={scroller}
     >
       {isPhone && !neverSold && (
-        <Row wrap>
+        <ChipRow>
           <FilterChips {...filters} />
-        </Row>
+        </ChipRow>
       )}
       <Loaded query={dashboard} skeleton={<DashboardSkeleton />}>
         {(figures) =>

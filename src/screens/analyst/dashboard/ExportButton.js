@@ -4,15 +4,14 @@ import { StyleSheet } from 'react-native';
 import { DASHBOARD_CARDS } from '../../../../domain/schemas/dashboardExport';
 import { Button } from '../../../components/Button';
 import { Grid } from '../../../components/Grid';
+import { HeaderExport } from '../../../components/HeaderExport';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useDashboardExport } from '../../../hooks/useDashboard';
-import { useLayout } from '../../../hooks/useLayout';
 import { space } from '../../../styles/theme';
 
 export function ExportButton({ figures }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
   const [open, setOpen] = useState(false);
   const { start, isBusy } = useDashboardExport(figures);
   const close = () => setOpen(false);
@@ -20,14 +19,7 @@ export function ExportButton({ figures }) {
 
   return (
     <>
-      <Button
-        small
-        variant={isPhone ? 'plain' : 'secondary'}
-        icon="download-outline"
-        iconOnly={isPhone}
-        label={t('actions.export')}
-        onPress={() => setOpen(true)}
-      />
+      <HeaderExport onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('actions.export')} onClose={close}>
           <Button icon="grid-outline" label={t('dashboard.export.workbook')} {...exporting()} />

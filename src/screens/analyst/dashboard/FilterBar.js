@@ -17,7 +17,7 @@ const unlessUnits = (measure) => (measure === 'units' ? undefined : measure);
  */
 export function FilterBar({ view, period, choices, onChange }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, isDesktop } = useLayout();
   const { from, to } = periodQuery.safeParse(view).data ?? period ?? {};
   const measure = {
     label: t('measures.label'),
@@ -36,7 +36,7 @@ export function FilterBar({ view, period, choices, onChange }) {
         )}
         {isPhone ? <Select chip {...measure} /> : <FilterChips {...{ view, choices, onChange }} />}
       </Row>
-      {!isPhone && <Segments {...measure} />}
+      {!isPhone && (isDesktop ? <Segments {...measure} /> : <Select chip {...measure} />)}
     </Row>
   );
 }

@@ -19,35 +19,38 @@ function optionsOf(t, { distributors = [], chains = [], skus = [] } = {}) {
   };
 }
 
-/** The distributor, chain and SKU filters, for a row that wraps. */
+/** The distributor, chain and SKU filters, for a row of chips. */
 export function FilterChips({ view, choices, onChange }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, isDesktop } = useLayout();
   const options = useMemo(() => optionsOf(t, choices), [t, choices]);
+  const clear = Object.values(PARAMS).some((param) => view[param]) && (
+    <Button
+      small
+      variant="quiet"
+      icon="close"
+      iconOnly={!isDesktop}
+      label={t('dashboard.filters.clear')}
+      onPress={() => onChange(UNFILTERED)}
+    />
+  );
 
+  // A phone's row scrolls, and its end may be out of sight.
   return (
     <>
+      {isPhone && clear}
       {Object.entries(PARAMS).map(([kind, param]) => (
         <Select
           key={kind}
           chip
           label={t(`dashboard.filters.${kind}`)}
-          text={isPhone && !view[param] ? t(`dashboard.filters.${kind}`) : undefined}
+          text={!isDesktop && !view[param] ? t(`dashboard.filters.${kind}`) : undefined}
           options={options[kind]}
           value={view[param] || undefined}
           onChange={(value) => onChange({ [param]: value })}
         />
       ))}
-      {Object.values(PARAMS).some((param) => view[param]) && (
-        <Button
-          small
-          variant="quiet"
-          icon="close"
-          iconOnly={isPhone}
-          label={t('dashboard.filters.clear')}
-          onPress={() => onChange(UNFILTERED)}
-        />
-      )}
+      {!isPhone && clear}
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segments } from '../../../components/Segments';
 import { useLayout } from '../../../hooks/useLayout';
+import { useViewParams } from '../../../hooks/useViewParams';
 import { space } from '../../../styles/theme';
 import { FigureCard } from './FigureCard';
 import { PlaceRanking } from './PlaceRanking';
@@ -24,11 +24,11 @@ function noteOf(t, skus, { columns }) {
 export function PlacesCard({ figures, onNarrow }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const [preferred, setPreferred] = useState('distributor');
+  const [{ by }, setView] = useViewParams();
   const { grids, skus } = figures;
 
   const telling = tellingGrids(figures);
-  const kind = telling.includes(preferred) ? preferred : (telling[0] ?? 'distributor');
+  const kind = telling.includes(by) ? by : (telling[0] ?? 'distributor');
   const breakdown = { figures, kind, onNarrow };
 
   const kindSwitch = telling.length > 1 && (
@@ -36,7 +36,7 @@ export function PlacesCard({ figures, onNarrow }) {
       label={t('dashboard.places.by')}
       options={telling.map((value) => ({ value, label: t(`dashboard.filters.${value}`) }))}
       value={kind}
-      onChange={setPreferred}
+      onChange={(chosen) => setView({ by: chosen === 'chain' ? chosen : undefined })}
       style={!isPhone && styles.besideTitle}
     />
   );

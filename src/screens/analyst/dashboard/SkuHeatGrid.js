@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { gridCell } from '../../../../domain/distribution';
 import { HeatGrid } from '../../../components/charts/HeatGrid';
@@ -9,7 +10,7 @@ import { formatWholePercent, lateNote, placeInSentence, placeName, productName }
 
 const PAGE_SIZE = 8;
 
-export function SkuHeatGrid({ figures, kind, onNarrow }) {
+export const SkuHeatGrid = memo(function SkuHeatGrid({ figures, kind, onNarrow }) {
   const { t } = useTranslation();
   const { page, pager } = usePages(figures.skus, PAGE_SIZE);
   const grid = figures.grids[kind];
@@ -53,4 +54,4 @@ export function SkuHeatGrid({ figures, kind, onNarrow }) {
       <Pager {...pager} />
     </>
   );
-}
+});

@@ -10,7 +10,7 @@ export const placeName = (t, { id, name }) =>
   name ?? t(id === NO_CHAIN ? 'dashboard.noChain' : 'dashboard.otherChains');
 
 export const placeInSentence = (t, place) =>
-  place.id === NO_CHAIN ? t('dashboard.independents') : placeName(t, place);
+  place.id === NO_CHAIN ? t('dashboard.noChainInSentence') : placeName(t, place);
 
 /** Marks a distributor whose figures are low only because it is among those with `missing` reports. */
 export const lateNote = (t, missing, place) =>

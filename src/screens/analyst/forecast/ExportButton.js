@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
+import { HeaderExport } from '../../../components/HeaderExport';
 import { RadioList } from '../../../components/RadioList';
 import { useForecastExport } from '../../../hooks/useForecast';
-import { useLayout } from '../../../hooks/useLayout';
 
 export function ExportButton({ sku, name, count, horizon }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
   const download = useForecastExport();
   const [scope, setScope] = useState(null);
   const close = () => setScope(null);
-  const label = t('actions.export');
 
   const start = () => download.mutate({ sku: scope === 'one' ? sku : undefined, horizon }, { onSettled: close });
   const options = [
@@ -22,14 +19,7 @@ export function ExportButton({ sku, name, count, horizon }) {
 
   return (
     <>
-      <Button
-        small
-        label={label}
-        icon="download-outline"
-        iconOnly={isPhone}
-        variant={isPhone ? 'plain' : 'secondary'}
-        onPress={() => setScope('one')}
-      />
+      <HeaderExport onPress={() => setScope('one')} />
       {scope && (
         <Dialog
           icon="download-outline"

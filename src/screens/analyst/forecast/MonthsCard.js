@@ -13,7 +13,7 @@ import { formatMonth, formatMonthName, formatNumber } from '../../../utils/forma
 import { OwnFigureDialog } from './OwnFigureDialog';
 import { OwnFigureRow } from './OwnFigureRow';
 
-export function MonthsCard({ figures: { sku, forecast } }) {
+export function MonthsCard({ sku, months }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const removal = useRemoveOwnFigure();
@@ -49,7 +49,7 @@ export function MonthsCard({ figures: { sku, forecast } }) {
     <Card fill title={t('forecast.months.title')} note={t('forecast.months.note')}>
       <View role="table" aria-label={t('forecast.months.title')} style={styles.table}>
         <TableHead columns={columns} />
-        {forecast.map((figure) => (
+        {months.map((figure) => (
           <Fragment key={figure.month}>
             <TableRow columns={columns} row={figure} />
             {figure.own && (

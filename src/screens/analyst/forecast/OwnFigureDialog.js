@@ -11,7 +11,7 @@ export function OwnFigureDialog({ sku, figure: { month, computed, own }, onClose
     <FormDialog
       icon="create-outline"
       title={t('forecast.own.title', { month: formatMonth(month, 'long') })}
-      message={t('forecast.own.message', { computed })}
+      message={computed === null ? t('forecast.own.alone') : t('forecast.own.message', { computed })}
       schema={ownFigure}
       values={{ sku, month, qty: own?.qty ?? null, reason: own?.reason ?? '' }}
       fields={[

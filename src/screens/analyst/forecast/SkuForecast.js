@@ -21,14 +21,16 @@ export function SkuForecast({ figures: all, horizon, partlyReportedMonth, onChan
     <>
       <ChartCard figures={figures} onChangeHorizon={onChangeHorizon} />
       <ReportingNotice history={figures.history} partlyReportedMonth={partlyReportedMonth} />
-      {figures.forecast.length > 0 && (
+      {figures.forecast.length > 0 ? (
         <>
           <Grid columns={twoAcross ? 2 : 1}>
-            <MonthsCard figures={figures} />
+            <MonthsCard sku={figures.sku} months={figures.forecast} />
             <MethodCard figures={figures} />
           </Grid>
           <WorkingCard figures={figures} />
         </>
+      ) : (
+        <MonthsCard sku={figures.sku} months={figures.ownMonths} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GridRows } from '../../../components/GridRows';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
 import { TableHead } from '../../../components/TableHead';
@@ -10,7 +11,7 @@ import { space } from '../../../styles/theme';
 import { skuColumns } from './skuColumns';
 import { SkuRow } from './SkuRow';
 
-const PINNED_HEAD = [0];
+const ROW_HEIGHT = 64;
 const textOf = ({ name, sku }) => `${name} ${sku}`;
 
 /** Every SKU with next month's figure and its past error, filling a card or a sheet. Enter takes the first match. */
@@ -19,6 +20,15 @@ export function SkuList({ list, chosen, onChoose }) {
   const columns = useMemo(() => skuColumns(t, list), [t, list]);
   const { query, setQuery, matches } = useSearch(list.skus, textOf);
   const { sorted, sort, onSort } = useSort(matches, columns);
+  const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const rows = useRef(null);
+
+  function revealChosen() {
+    const index = sorted.findIndex(({ sku }) => sku === chosen);
+    if (index >= 0) rows.current.reveal(index);
+  }
+  const onChosen = useEffectEvent(revealChosen);
+  useEffect(() => onChosen(), [chosen]);
 
   return (
     <>
@@ -31,26 +41,24 @@ export function SkuList({ list, chosen, onChoose }) {
       {sorted.length === 0 ? (
         <NoMatches />
       ) : (
-        <FlatList
-          role="table"
-          aria-label={t('forecast.list.title')}
-          data={sorted}
-          keyExtractor={({ sku }) => sku}
-          renderItem={({ item }) => (
-            <SkuRow columns={columns} row={item} chosen={item.sku === chosen} onChoose={onChoose} />
-          )}
-          ListHeaderComponent={<TableHead columns={columns} sort={sort} onSort={onSort} />}
-          stickyHeaderIndices={PINNED_HEAD}
-          initialNumToRender={14}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          style={styles.list}
-        />
+        <View style={styles.list}>
+          <GridRows
+            ref={rows}
+            label={t('forecast.list.title')}
+            head={<TableHead columns={columns} sort={sort} onSort={onSort} />}
+            rows={sorted}
+            rowHeight={height}
+            renderRow={(row) => (
+              <SkuRow key={row.sku} chosen={row.sku === chosen} {...{ columns, row, height, onChoose }} />
+            )}
+            onMeasured={revealChosen}
+          />
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -space.lg, marginTop: -space.sm },
+  list: { flexShrink: 1, marginHorizontal: -space.lg, marginTop: -space.sm },
 });

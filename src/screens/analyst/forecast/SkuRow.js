@@ -4,14 +4,14 @@ import { cellLayout } from '../../../components/TableRow';
 import { Touchable } from '../../../components/Touchable';
 import { colors, space } from '../../../styles/theme';
 
-export const SkuRow = memo(function SkuRow({ columns, row, chosen, onChoose }) {
+export const SkuRow = memo(function SkuRow({ columns, row, height, chosen, onChoose }) {
   return (
     <Touchable
       role="row"
       aria-current={chosen}
       onPress={() => onChoose(row.sku)}
       activeColor={chosen ? colors.accentTint : colors.page}
-      style={[styles.row, chosen && styles.chosen]}
+      style={[styles.row, { height }, chosen && styles.chosen]}
     >
       {columns.map((column) => (
         <View key={column.key} role="cell" style={cellLayout(column)}>
@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingLeft: space.lg - MARK_WIDTH,
     paddingRight: space.lg,
-    paddingVertical: 10,
   },
   chosen: { backgroundColor: colors.accentTint, borderLeftColor: colors.accent },
 });

@@ -22,7 +22,7 @@ export function skuColumns(t, { skus, nextMonth }) {
           <Text variant="label" lines={2}>
             {row.name}
           </Text>
-          <Text variant="caption" color="onQuiet" lines={2}>
+          <Text variant="caption" color="onQuiet" lines={1}>
             {`${row.sku} · ${sourceOf(t, row)}`}
           </Text>
         </>

@@ -30,7 +30,7 @@ export function GridHead({ page, totals, shape }) {
         name={!shape.stacked && <FigureTitle name="product" align="left" />}
         start={<FigureTitle name="stock" />}
         months={page.months.map(() => titles)}
-        end={<FigureTitle name={page.isPast ? 'planLessSold' : 'closing'} />}
+        end={<FigureTitle name={shape.endTitle} />}
         style={styles.titles}
       />
       <GridLine
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   head: { backgroundColor: colors.card },
   month: { paddingTop: space.sm },
   titles: { ...ruleBelow, minHeight: 28 },
-  totals: { ...ruleBelow, backgroundColor: colors.page, minHeight: 36 },
+  totals: { ...ruleBelow, backgroundColor: colors.page, minHeight: 36, paddingVertical: space.xs },
 });

@@ -14,7 +14,10 @@ function useShape({ isPast }) {
   const { width, fontScale } = useWindowDimensions();
   const stacked = width - (useLayout().isDesktop ? size.sidebar : 0) < WIDTH_FOR_ONE_LINE;
   const rowHeight = Math.round((ROW_HEIGHT + (stacked ? size.touch : 0)) * Math.max(1, fontScale));
-  return useMemo(() => ({ stacked, rowHeight, hasStart: !isPast }), [stacked, rowHeight, isPast]);
+  return useMemo(
+    () => ({ stacked, rowHeight, hasStart: !isPast, endTitle: isPast ? 'planLessSold' : 'closing' }),
+    [stacked, rowHeight, isPast],
+  );
 }
 
 export function PlanGrid({ skus, totals, sheet }) {

@@ -7,35 +7,23 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Segments } from '../../../components/Segments';
 import { useLayout } from '../../../hooks/useLayout';
-import { ExportDialog } from './ExportDialog';
 import { FillDialog } from './FillDialog';
 import { MonthPager } from './MonthPager';
 
 export function PlanToolbar({ skus, search, view, editor }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const [dialog, setDialog] = useState(null);
-  const close = () => setDialog(null);
+  const [filling, setFilling] = useState(false);
   const measures = ['units', 'cases'].map((value) => ({ value, label: t(`measures.${value}`) }));
 
   const shortOnly = (
     <Chip label={t('plans.shortOnly')} chosen={view.shortOnly} onPress={() => view.showShortOnly(!view.shortOnly)} />
   );
-  const exporter = (
-    <Button
-      small
-      variant="secondary"
-      icon="download-outline"
-      iconOnly={isPhone}
-      label={t('actions.export')}
-      onPress={() => setDialog('export')}
-    />
-  );
 
   return (
     <Row wrap justify="space-between">
       <MonthPager view={view} />
-      {isPhone ? exporter : shortOnly}
+      {!isPhone && shortOnly}
       <Row style={styles.searchLine}>
         <SearchField label={t('plans.search')} {...search} style={styles.grow} />
         <Segments label={t('measures.label')} options={measures} value={view.measure} onChange={view.showMeasure} />
@@ -47,19 +35,17 @@ export function PlanToolbar({ skus, search, view, editor }) {
           icon="color-wand-outline"
           label={t('plans.fill.open')}
           disabled={view.page.isPast || skus.length === 0}
-          onPress={() => setDialog('fill')}
+          onPress={() => setFilling(true)}
           style={isPhone && styles.grow}
         />
-        {!isPhone && exporter}
       </Row>
-      {dialog === 'fill' && <FillDialog skus={skus} page={view.page} editor={editor} onClose={close} />}
-      {dialog === 'export' && <ExportDialog view={view} editor={editor} onClose={close} />}
+      {filling && <FillDialog skus={skus} page={view.page} editor={editor} onClose={() => setFilling(false)} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  searchLine: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  searchLine: { flexBasis: 400, flexGrow: 1, flexShrink: 1 },
   grow: { flex: 1 },
   wide: { width: '100%' },
 });

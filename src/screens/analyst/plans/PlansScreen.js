@@ -5,6 +5,7 @@ import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useTroubles } from '../../../hooks/useCellEditor';
 import { usePlanEditor, usePlanGrid } from '../../../hooks/usePlans';
+import { ExportButton } from './ExportButton';
 import { PlanBoard } from './PlanBoard';
 import { PlanTroubles } from './PlanTroubles';
 
@@ -18,7 +19,12 @@ export function PlansScreen({ navigation }) {
     <Screen
       title={t('tabs.Plans')}
       scroll={false}
-      actions={<SaveStatus editor={editor} />}
+      actions={
+        <>
+          <SaveStatus editor={editor} />
+          {query.data?.skus.length > 0 && <ExportButton grid={query.data} editor={editor} />}
+        </>
+      }
       footer={
         query.data && troubles.length > 0 && <PlanTroubles troubles={troubles} grid={query.data} editor={editor} />
       }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
@@ -21,11 +22,13 @@ export function DistributorOutlets({ distributor: { id: distributorId } }) {
   const search = useSettled(typed);
   const { query, loadMore } = useOutletChains({ distributorId, search });
   const uploadList = () => navigation.navigate('Upload', { distributorId, kind: 'outlets' });
+  const closedBadge = <Badge label={t('portal.outlets.closed')} />;
 
   const columns = [
     { key: 'name', flex: 2, render: ({ name, code }) => <NameWithDetail name={name} detail={code} /> },
     { key: 'address', flex: 2, render: ({ address }) => address || NO_VALUE },
     { key: 'chain', render: ({ chain }) => chain ?? NO_VALUE },
+    { key: 'state', width: 72, render: ({ closed }) => (closed ? closedBadge : t('portal.outlets.active')) },
   ].map((column) => ({ ...column, title: t(`portal.outlets.${column.key}`) }));
   const header = (count) => (
     <Row justify="space-between">
@@ -55,8 +58,12 @@ export function DistributorOutlets({ distributor: { id: distributorId } }) {
             header={total > 0 ? header(total) : null}
             empty={search ? undefined : noOutlets}
             onEndReached={loadMore}
-            renderCard={({ name, code, address, chain }) => (
-              <RowCard title={name} detail={[code, address, chain].filter(Boolean).join(' · ')} />
+            renderCard={({ name, code, address, chain, closed }) => (
+              <RowCard
+                title={name}
+                detail={[code, address, chain].filter(Boolean).join(' · ')}
+                badge={closed && closedBadge}
+              />
             )}
           />
         )}

@@ -32,12 +32,12 @@ export function ReportTable({ reports, ...list }) {
       flex: 2,
       render: (one) => <NameWithDetail name={coverOf(one) ?? NO_VALUE} detail={kindOf(one)} />,
     },
-    { key: 'rows', width: 72, numeric: true, render: ({ rows }) => formatNumber(rows || null) },
+    { key: 'rows', width: 64, numeric: true, render: ({ rows }) => formatNumber(rows || null) },
     { key: 'units', width: 88, numeric: true, render: (one) => formatNumber(unitsOf(one)) },
-    { key: 'state', width: 140, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
+    { key: 'state', width: 120, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
     {
       key: 'uploaded',
-      flex: 2,
+      flex: 2.3,
       render: (one) => <NameWithDetail name={one.uploadedBy} detail={formatInstant(one.uploadedAt)} />,
     },
   ].map((column) => ({ ...column, title: t(`reports.list.${column.key}`) }));

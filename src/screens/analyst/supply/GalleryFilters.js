@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { NO_CHAIN } from '../../../../domain/schemas/analytics';
-import { PeriodSelect } from '../../../components/PeriodSelect';
-import { Row } from '../../../components/Row';
-import { DistributorFilter } from './DistributorFilter';
+import { ChipRow } from '../../../components/ChipRow';
 import { NameFilter } from '../../../components/NameFilter';
+import { PeriodSelect } from '../../../components/PeriodSelect';
+import { DistributorFilter } from './DistributorFilter';
 
 export function GalleryFilters({ gallery, filters, onChange }) {
   const { t } = useTranslation();
   return (
-    <Row wrap>
+    <ChipRow>
       <PeriodSelect {...gallery.period} onChange={onChange} />
       <DistributorFilter distributors={gallery.distributors} />
       <NameFilter
@@ -25,6 +25,6 @@ export function GalleryFilters({ gallery, filters, onChange }) {
         value={filters.chainId}
         onChange={(chainId) => onChange({ chainId })}
       />
-    </Row>
+    </ChipRow>
   );
 }
