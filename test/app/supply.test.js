@@ -17,8 +17,10 @@ test('an analyst reads stock, opens a purchase order and shares a photo', async 
 
   await pressFirst('Photos');
   fireEvent.press((await screen.findAllByLabelText(/^Shelf, /))[0]);
-  fireEvent.press(await screen.findByLabelText('Next photo'));
-  expect(await screen.findByText(/^2 of \d+$/)).toBeOnTheScreen();
+  // The newest photo need not be of a shelf.
+  const opened = parseInt((await screen.findByText(/^\d+ of \d+$/)).props.children, 10);
+  fireEvent.press(screen.getByLabelText('Next photo'));
+  expect(await screen.findByText(new RegExp(`^${opened + 1} of \\d+$`))).toBeOnTheScreen();
   fireEvent.press(screen.getByLabelText('Share'));
   await waitFor(() => expect(shareFile.mock.calls[0]?.[0].mimeType).toBe('image/jpeg'));
 });

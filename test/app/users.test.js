@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+// fireEvent gives back the handler's promise, which for a question lasts until it is answered.
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 
 test('an admin invites an agent, and finds the invitation among the users', async () => {
   const email = `agent.${process.pid}.${Date.now()}@example.com`;
