@@ -20,7 +20,7 @@ export function OrderLines({ lines, currency }) {
         {lines.map(({ productId, sku, name, qty, price, note }) => (
           <Column key={productId} role="listitem" gap="xs" style={styles.line}>
             <Row gap="md" align="flex-start" justify="space-between">
-              <NameWithDetail name={name} detail={sku} />
+              <NameWithDetail name={name} detail={sku} lines={4} />
               <Column align="flex-end">
                 <Text variant="label">{money(qty * price)}</Text>
                 <Text variant="caption" color="secondary">

@@ -1,8 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inOrderOf, lastPlace, optimiseDay, stopsOfDay, withLegs } from '../../domain/agentDay';
+import { inOrderOf, isToVisit, lastPlace, optimiseDay, stopsOfDay, withLegs } from '../../domain/agentDay';
 import { LIMITS } from '../../domain/limits';
 import { routeId } from '../../domain/route';
+import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import { useLocate } from './useLocate';
@@ -36,27 +38,41 @@ export function useOwnVisitsToday() {
   return useMemo(() => visits.filter((visit) => visit.mine), [visits]);
 }
 
+/**
+ * Gives where the agent was last found on `date`, and the way to note a newer position. While `wanted`, it looks each
+ * time the screen is shown, if that is already allowed. This only measures the way, and is never stored or sent.
+ */
+function useFix(date, wanted) {
+  const { location } = useDevice();
+  const [fix, setFix] = useState(null);
+  const note = useCallback((position) => setFix({ ...position, at: Date.now(), date }), [date]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (wanted) location.find({ ask: false }).then(({ position }) => position && note(position), console.warn);
+    }, [wanted, location, note]),
+  );
+  return [fix?.date === date ? fix : null, note];
+}
+
 /** The day's `stops` with their distances, and the `optimiser` that reorders them. */
 export function useToday() {
   const { date, outletIds, addStop, reorder } = useTodayRoute();
   const { locate, locating, problem } = useLocate();
   const visits = useOwnVisitsToday();
   const outlets = useRecordMap('outlet');
-  // This position only measures the way. It is never stored or sent.
-  const [fix, setFix] = useState(null);
   const [outcome, setOutcome] = useState(null);
 
-  const stops = useMemo(() => {
-    const day = stopsOfDay(outletIds, visits, outlets);
-    return withLegs(day, lastPlace(day, fix?.date === date ? fix : null));
-  }, [outletIds, visits, outlets, fix, date]);
+  const day = useMemo(() => stopsOfDay(outletIds, visits, outlets), [outletIds, visits, outlets]);
+  const [fix, noteFix] = useFix(date, day.some(isToVisit) && !lastPlace(day));
+  const stops = useMemo(() => withLegs(day, lastPlace(day, fix)), [day, fix]);
   // The distances before and after hold only until a stop is added or settled.
   const stage = [date, stops.length, visits.length].join();
 
   async function optimise() {
     const position = await locate();
     if (!position) return setOutcome(null);
-    setFix({ ...position, at: Date.now(), date });
+    noteFix(position);
     const { order, ...figures } = optimiseDay(stops, position);
     if (!figures.changed || (await reorder(order))) setOutcome({ ...figures, stage, previous: outletIds });
   }

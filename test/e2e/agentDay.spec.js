@@ -35,7 +35,9 @@ test('check 2: a check-in 350 m from the outlet needs a reason, and stores the d
   server,
 }) => {
   const team = await addFieldTeam(server);
+  await standAt(context, 1500);
   await startDay(page, team, [team.outletId]);
+  await expect(stop(page, SHOP.name)).toContainText('1.5 km');
   await context.setOffline(true);
   await standAt(context, 350);
 
@@ -60,6 +62,7 @@ test('check 2: a check-in 350 m from the outlet needs a reason, and stores the d
   await stored(server, 'SELECT status, distance_m, no_gps, offsite_reason, notes FROM visits').toEqual([
     { status: 'done', distanceM: 350, noGps: 0, offsiteReason: 'The road is closed', notes: 'Wants a chiller' },
   ]);
+  await stored(server, 'SELECT DISTINCT lat FROM agent_positions').toEqual([{ lat: northOf(SHOP, 350).lat }]);
 });
 
 test('check 12: unvisited stops are reordered by nearest neighbour from where the agent is', async ({
@@ -108,7 +111,7 @@ test('stops are added and skipped, and a visit left open keeps its notes and rec
   await startDay(page, await addFieldTeam(server), []);
   await button(page, 'Add first stop').click();
   await stop(page, 'Kiosk Zebra').click();
-  await button(page, 'Add a stop').click();
+  await button(page, 'Add stop').click();
   await stop(page, SHOP.name).click();
 
   await stop(page, SHOP.name).click();
@@ -125,13 +128,15 @@ test('stops are added and skipped, and a visit left open keeps its notes and rec
   await stored(server, `SELECT distance_m, notes FROM visits WHERE status = 'inProgress'`).toEqual([
     { distanceM: 0, notes: 'Back on Friday' },
   ]);
-  await page.goto('/today');
-  await button(page, 'Return to visit').click();
-  await expect(page.getByLabel('Visit notes')).toHaveValue('Back on Friday');
-
+  await page.goto('/sync');
+  await shown(page, 'Everything is synced');
   await standAt(context, 930);
   await page.clock.fastForward('05:00');
   await stored(server, 'SELECT lat FROM agent_positions').toContainEqual({ lat: northOf(SHOP, 930).lat });
+
+  await page.goto('/today');
+  await button(page, 'Return to visit').click();
+  await expect(page.getByLabel('Visit notes')).toHaveValue('Back on Friday');
 
   await context.clearPermissions();
   await context.grantPermissions([]);

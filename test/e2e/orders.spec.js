@@ -1,5 +1,5 @@
 import { recordOrder } from '../../dev/sample/fieldWork.js';
-import { linesOf } from '../support/fieldTrade.js';
+import { addProductAs, linesOf } from '../support/fieldTrade.js';
 import { CODE_IN_VIEW, test } from './support/camera.js';
 import { expect, expectAccessible, openAs, PHONE } from './support/fixtures.js';
 import { addTeamInShop, button, openVisit, shown } from './support/openVisit.js';
@@ -25,6 +25,41 @@ const addOrder = (server, team, state, quantities) =>
 
 test.describe('on a phone', () => {
   test.use({ viewport: PHONE, permissions: ['camera'] });
+
+  test('a submitted order that is longer than the screen scrolls by keyboard, and leads to its outlet', async ({
+    page,
+    server,
+  }) => {
+    const team = await addTeamInShop(server, CATALOGUE);
+    await addOrder(server, team, 'submitted', { OIL: 1, TEA: 2, MINT: 3 });
+    await page.setViewportSize({ width: 360, height: 400 });
+    await openAs(page, team.agent, `/orders/${server.db.value('SELECT id FROM orders')}`);
+
+    await button(page, 'Outlet details').focus();
+    await expect(shown(page, 'Total')).not.toBeInViewport();
+    await expectAccessible(page);
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('End');
+    await expect(shown(page, 'Total')).toBeInViewport();
+    await button(page, 'Outlet details').press('Enter');
+    await expect(page).toHaveURL(`/outlets/${team.outletId}`);
+  });
+
+  test('with no catalogue the builder says so, and opens once the first product has synced', async ({
+    page,
+    server,
+  }) => {
+    const team = await addTeamInShop(server, {});
+    await openVisit(page, team);
+    await button(page, 'Take order').click();
+    await expect(page.getByText(/^Ask your admin/)).toBeInViewport({ ratio: 1 });
+    await expect(button(page, 'Review order')).toHaveCount(0);
+
+    await button(page, 'Sync now').focus();
+    await addProductAs(team.admin, { sku: 'OIL', ...CATALOGUE.OIL });
+    await page.keyboard.press('Enter');
+    await expect(product(page, 'OIL')).toBeVisible();
+  });
 
   test('check 3: an order taken offline outlives a reload, comes to 45.50, and is pending until it syncs', async ({
     page,

@@ -12,7 +12,7 @@ export function lineColumns(t, { currency, narrow }) {
     key: 'name',
     title: t('supply.product'),
     flex,
-    render: (line) => <NameWithDetail name={line.name} detail={detailOf(line)} />,
+    render: (line) => <NameWithDetail name={line.name} detail={detailOf(line)} lines={4} />,
   });
 
   if (narrow) {

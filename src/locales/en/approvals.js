@@ -30,7 +30,7 @@ export const approvals = {
     outlet: 'Outlet',
     agent: 'Agent',
     state: 'State',
-    lines: 'Lines',
+    lines: 'Products',
     total: 'Total',
     submitted: 'Submitted',
     approved: 'Approved',

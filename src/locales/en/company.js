@@ -1,5 +1,6 @@
 export const company = {
   title: 'Company details',
+  open: 'Open company details',
   lead: 'These are printed on every new document. Earlier documents keep what they were printed with.',
   incomplete: 'No document can be made until all four details are filled in. The logo is optional.',
   needed: 'Documents need this.',

@@ -18,7 +18,7 @@ export const orders = {
   units_other: '{{count, number}} units',
   unitNames: { units_one: 'unit', units_other: 'units', cases_one: 'case', cases_other: 'cases' },
 
-  search: 'Search by outlet or number',
+  search: 'Search outlet or number',
   filters: {
     all: 'All ({{count, number}})',
     draft: 'Drafts ({{count, number}})',
@@ -38,7 +38,7 @@ export const orders = {
     unsent: 'Saved on this device. Your supervisor gets it once it has synced.',
     submitted: 'Waiting for your supervisor. Its prices are fixed.',
     approved: 'Approved, and waiting for delivery.',
-    rejected: 'Edit it to make it a draft again, then submit it anew.',
+    rejected: 'Edit it as a draft, then submit it again.',
     delivered: 'Delivered to the outlet.',
     colleague: 'Taken by {{name}}.',
   },
@@ -67,7 +67,7 @@ export const orders = {
     panel: 'This order',
     search: 'Search name, SKU or barcode',
     countIn: 'Count in',
-    filters: { all: 'All', usual: 'Usual', ordered: 'In order', stocked: 'In stock' },
+    filters: { all: 'All', usual: 'Usual', ordered: 'Added', stocked: 'In stock' },
     noProducts: {
       title: 'No products yet',
       message: 'Ask your admin to add the catalogue. It arrives with the next sync.',
@@ -100,6 +100,7 @@ export const orders = {
   },
   stepper: { less: 'Less', more: 'More', type: '{{qty, number}} {{unitName}}. Type a quantity' },
   quantity: {
+    title: 'Quantity',
     units: 'Number of units',
     cases: 'Number of cases',
     inUnits: '{{cases, number}} × {{step, number}} = {{count, number}} units',

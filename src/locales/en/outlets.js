@@ -10,7 +10,7 @@ export const outlets = {
   empty: { title: 'No outlets yet', message: 'Add the shops that you call on. This works with no signal too.' },
   noMatch: 'Check the spelling, or add it as a new outlet.',
   missing: { title: 'This outlet is not on this device', message: 'Look for it in the list of outlets.' },
-  openList: 'Open outlets',
+  openList: 'Open Outlets',
   columns: { name: 'Outlet', address: 'Address', chain: 'Chain', visited: 'Last visit' },
   visited: 'Visited {{day}}',
   archivedNotice: 'This outlet has been archived. An admin can restore it.',

@@ -3,10 +3,8 @@ export const procurement = {
   noSupplier: 'No supplier named',
   noProducts: {
     title: 'No products yet',
-    asAdmin: 'Products are added in your admin role, or come with a link to a supplier. Their stock is then kept here.',
-    addFirst: 'Add first product',
-    ask: 'Your admin adds products or links a supplier. Meanwhile, check the company details that purchase orders carry.',
-    company: 'Open company details',
+    message: 'Once an admin has added products or linked a supplier, you keep their stock and buy them here.',
+    action: 'Add first product',
   },
   buy: {
     noLevels: {
@@ -19,7 +17,7 @@ export const procurement = {
       message: 'Every product is at its minimum or above, or enough is on order.',
       action: 'See stock',
     },
-    linked: 'Goes to their Shelfward inbox',
+    linked: 'Goes straight to their Shelfward portal',
     private: 'You get a PDF to share',
     nothingLow: 'Nothing to reorder',
     products_one: '{{count, number}} product',
@@ -28,7 +26,7 @@ export const procurement = {
     openDraft: 'Open draft',
   },
   editor: {
-    working: 'Target {{target}} − stock {{stock}} − on order {{onOrder}} = {{suggested}}',
+    working: 'Target {{target}} − stock {{stock}} − on order {{onOrder}} =\u00A0{{suggested}}',
     below: 'Stock is below the minimum of {{minimum}}',
     position: 'Stock {{stock}} · on order {{onOrder}}',
     levels: 'Minimum {{minimum}} · target {{target}}',
@@ -74,7 +72,7 @@ export const procurement = {
   },
   receipt: {
     title: 'What arrived?',
-    hint: 'Lower what came short. The rest stays on order.',
+    hint: 'If less came, lower the figure. The rest stays on order.',
     qty: 'Units of {{sku}} that arrived',
     toCome: '{{sku}} · {{count, number}} to come',
     clear: 'Clear all',

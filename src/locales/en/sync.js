@@ -33,10 +33,11 @@ export const sync = {
   open: 'Open',
   advice: {
     other: 'It is tried again at every sync. If it stays here, show this to your supervisor.',
-    parent_missing: 'If that one is no longer on this device, enter this anew and discard this one.',
+    parent_missing: 'If that one is no longer on this device, enter this again and discard this one.',
     visit_in_progress: 'That visit was begun on another device. Find it on Today, or simply check out of this one.',
     forbidden: 'Ask your admin to check your role. It is tried again at every sync.',
-    not_found: 'Something that it names is gone from the catalogue. Correct it, or enter it anew and discard this one.',
+    not_found:
+      'Something that it names is gone from the catalogue. Correct it, or enter it again and discard this one.',
     invalid_input: 'Open it and correct that field.',
     photo_limit: 'Photos from another device count too. Delete one in the visit, or discard this one.',
     photo_file_missing: 'Discard it, and take the photo again.',

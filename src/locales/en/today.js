@@ -2,7 +2,7 @@ export const today = {
   title: 'Today',
   empty: { title: 'No stops today', message: 'Your supervisor plans your route, and you can add to it yourself.' },
   addFirst: 'Add first stop',
-  add: 'Add a stop',
+  add: 'Add stop',
   noneToAdd: { title: 'No outlets to choose from', message: 'Add a new one, and it joins today’s route.' },
   added: '{{name}} is on today’s route',
   full: 'A route holds at most {{limit}} stops.',

@@ -17,15 +17,17 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
   return (
     <Column role="group" aria-label={`${product.name}, ${product.sku}`} gap="xs" style={styles.line}>
       <NameWithDetail name={product.name} detail={product.sku} lines={4} />
-      <Row gap="xs">
-        <Column grow>
+      <Row wrap gap="xs" justify="flex-end">
+        <Column style={styles.amount}>
           <Text variant="label">{formatMoney(qty * price, till.currency)}</Text>
           <Text variant="caption" color="secondary">
             {t('orders.timesPrice', { qty, price: formatMoney(price, till.currency) })}
           </Text>
         </Column>
-        <IconButton icon="trash-outline" label={t('actions.remove')} onPress={() => till.setQty(product, 0)} />
-        <Stepper product={product} qty={qty} till={till} />
+        <Row gap="xs">
+          <IconButton icon="trash-outline" label={t('actions.remove')} onPress={() => till.setQty(product, 0)} />
+          <Stepper product={product} qty={qty} till={till} />
+        </Row>
       </Row>
       <LineWarning text={lineWarning(t, product, qty)} />
     </Column>
@@ -34,4 +36,5 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
 
 const styles = StyleSheet.create({
   line: { ...ruleBelow, paddingBottom: space.md },
+  amount: { flexGrow: 1 },
 });

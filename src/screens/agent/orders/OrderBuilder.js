@@ -12,6 +12,7 @@ import { useFieldOrg, useRecord } from '../../../hooks/useRecords';
 import { formatMoney } from '../../../utils/format';
 import { DraftFooter } from './DraftFooter';
 import { DraftLines } from './DraftLines';
+import { NoCatalogue } from './NoCatalogue';
 import { OrderBar } from './OrderBar';
 import { OrderPanel } from './OrderPanel';
 import { ProductList } from './ProductList';
@@ -50,17 +51,20 @@ export function OrderBuilder({ id, visitId, outletId, submitting, onSubmitting }
     navigation.goBack();
   }
 
+  const header = { back: true, title: t('orders.builder.title'), subtitle: outlet?.name };
+  if (range.products.length === 0 && draft.lines.length === 0) {
+    return (
+      <Screen {...header}>
+        <NoCatalogue />
+      </Screen>
+    );
+  }
+
   const lines = <DraftLines draft={draft} till={till} repeat={repeat} />;
   const footer = <DraftFooter {...{ draft, currency, submitting }} onSubmit={submit} onLeave={leave} />;
 
   return (
-    <Screen
-      back
-      scroll={false}
-      title={t('orders.builder.title')}
-      subtitle={outlet?.name}
-      actions={<UnitSegments value={unit} onChange={setUnit} />}
-    >
+    <Screen {...header} scroll={false} actions={<UnitSegments value={unit} onChange={setUnit} />}>
       <Row grow gap="gutter" align="stretch">
         <ProductList range={range} draft={draft} till={till} onScan={isPhone ? undefined : scan} />
         {!isPhone && (

@@ -13,6 +13,7 @@ import { useOrdersBy } from '../../../hooks/useOrders';
 import { useFieldOrg, useRecordMap } from '../../../hooks/useRecords';
 import { errorText } from '../../../utils/errorText';
 import { formatInstant, formatMoney } from '../../../utils/format';
+import { OutletButton } from '../outlets/OutletButton';
 import { hasActions, OrderActions } from './OrderActions';
 import { RejectionNotice } from './RejectionNotice';
 import { lineWarning, standingText } from './wording';
@@ -48,6 +49,7 @@ export function OrderScreen({ route, navigation }) {
       width="reading"
       title={order.number ? t('orders.numbered', { number: order.number }) : t('orders.one')}
       subtitle={formatInstant(order.at)}
+      actions={<OutletButton id={order.outletId} />}
       footer={footer}
     >
       {order.syncState === 'error' && (
@@ -59,12 +61,12 @@ export function OrderScreen({ route, navigation }) {
         />
       )}
       <Card title={order.outletName} note={order.address}>
-        <Row>
-          <OrderStateBadge state={order.state} />
-          {order.mine && <SyncBadge state={order.syncState} />}
-          <Row grow justify="flex-end">
-            <Text variant="section">{formatMoney(order.total, currency)}</Text>
+        <Row wrap justify="space-between">
+          <Row>
+            <OrderStateBadge state={order.state} />
+            {order.mine && <SyncBadge state={order.syncState} />}
           </Row>
+          <Text variant="section">{formatMoney(order.total, currency)}</Text>
         </Row>
         <RejectionNotice reason={order.rejectReason} />
         <Text variant="small" color="secondary">

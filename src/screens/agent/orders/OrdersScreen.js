@@ -5,6 +5,7 @@ import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListTools } from '../../../components/ListTools';
 import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../hooks/useLayout';
 import { useOrdersBy } from '../../../hooks/useOrders';
 import { useFieldOrg } from '../../../hooks/useRecords';
 import { useSearch } from '../../../hooks/useSearch';
@@ -26,7 +27,8 @@ export function OrdersScreen({ navigation }) {
   const [{ show }, setParams] = useViewParams();
   const filter = FILTERS.includes(show) ? show : 'all';
   const { query, setQuery, matches } = useSearch(orders, textOf);
-  const columns = useMemo(() => orderColumns(t, currency), [t, currency]);
+  const wide = useLayout().isDesktop;
+  const columns = useMemo(() => orderColumns(t, { currency, wide }), [t, currency, wide]);
   const open = useCallback(({ id }) => navigation.navigate('Order', { id }), [navigation]);
 
   const chips = FILTERS.map((name) => ({ name, count: matches.filter(passes(name)).length })).filter(

@@ -40,7 +40,7 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
         {canOrder(product) || qty > 0 ? (
           <>
             <Column grow>
-              <Text variant="row" color="accent" lines={1}>
+              <Text variant="row" color="accent">
                 {formatMoney(price, till.currency)}
                 {unitsPerCase > 1 && (
                   <Text variant="caption" color="secondary">{` ${t('orders.product.perUnit')}`}</Text>

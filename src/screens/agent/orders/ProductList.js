@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { Column } from '../../../components/Column';
-import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
 import { ProductCards } from './ProductCards';
 
@@ -15,6 +15,7 @@ const textOf = ({ name, sku, barcode }) => `${name}|${sku}|${barcode}`;
 
 export function ProductList({ range: { products, usual }, draft: { order, quantities }, till, onScan }) {
   const { t } = useTranslation();
+  const { isDesktop } = useLayout();
   const list = useRef(null);
   // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
   const [{ filter, ordered }, setChoice] = useState({ filter: 'all' });
@@ -37,9 +38,6 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  if (products.length === 0) {
-    return <EmptyState icon="cube-outline" {...t('orders.builder.noProducts', { returnObjects: true })} />;
-  }
   return (
     <Column grow gap="md">
       <Row>
@@ -51,7 +49,14 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
           style={styles.search}
         />
         {onScan && (
-          <Button small variant="secondary" icon="barcode-outline" label={t('orders.scan.title')} onPress={onScan} />
+          <Button
+            small
+            variant="secondary"
+            icon="barcode-outline"
+            iconOnly={!isDesktop}
+            label={t('orders.scan.title')}
+            onPress={onScan}
+          />
         )}
       </Row>
       <ChipRow>

@@ -5,6 +5,7 @@ import { stepOf } from '../../../../domain/orderDraft';
 import { typedQuantity } from '../../../../domain/schemas/orderDraft';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
+import { NameWithDetail } from '../../../components/NameWithDetail';
 import { NumberField } from '../../../components/NumberField';
 import { Sheet } from '../../../components/Sheet';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -27,12 +28,13 @@ export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
 
   return (
     <Sheet
-      title={`${product.name} · ${product.sku}`}
+      title={t('orders.quantity.title')}
       width={WIDTH}
       footer={<Button label={t('orders.quantity.set')} onPress={submit} />}
       holdOpen={form.formState.isDirty}
       onClose={onClose}
     >
+      <NameWithDetail name={product.name} detail={product.sku} lines={4} />
       {product.unitsPerCase > 1 && <UnitSegments value={unit} onChange={setUnit} />}
       <FormField
         form={form}

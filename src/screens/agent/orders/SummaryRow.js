@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { NameWithDetail } from '../../../components/NameWithDetail';
+import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { colors, size, space } from '../../../styles/theme';
 
-/** A line from edge to edge of a Card that leads on, with badges as its children. */
-export function SummaryRow({ name, detail, onPress, children }) {
+/** A line from edge to edge of a Card that leads on, with badges as its children. With `wrap` they make way for the name. */
+export function SummaryRow({ name, detail, wrap, onPress, children }) {
   return (
     <Touchable onPress={onPress} activeColor={colors.page} style={styles.row}>
-      <Column grow>
+      <Row grow wrap={wrap} justify="space-between">
         <NameWithDetail name={name} detail={detail} />
-      </Column>
-      {children}
+        <Row>{children}</Row>
+      </Row>
       <Icon name="chevron-forward" size={18} color="outline" />
     </Touchable>
   );
@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
     marginVertical: -space.md / 2,
     minHeight: size.control,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
   },
 });

@@ -24,6 +24,7 @@ export function VisitOrders({ visit }) {
       {orders.map((order) => (
         <SummaryRow
           key={order.id}
+          wrap
           name={formatMoney(order.total, currency)}
           detail={t('orders.products', { count: order.lines.length })}
           onPress={() => navigation.navigate('Order', { id: order.id })}

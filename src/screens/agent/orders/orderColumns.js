@@ -3,7 +3,7 @@ import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { formatInstant, formatMoney, formatNumber } from '../../../utils/format';
 
-export function orderColumns(t, currency) {
+export function orderColumns(t, { currency, wide }) {
   const column = (key, render, layout) => ({
     key,
     title: t(`orders.columns.${key}`),
@@ -17,10 +17,11 @@ export function orderColumns(t, currency) {
       (order) => <NameWithDetail name={order.outletName} detail={order.rejectReason ?? order.address} />,
       { flex: 3 },
     ),
-    column('at', (order) => formatInstant(order.at), { flex: 1.6 }),
+    column('at', (order) => formatInstant(order.at), { flex: 1.9 }),
     column('state', (order) => <OrderStateBadge state={order.state} />, { width: 96 }),
     column('syncState', (order) => <SyncBadge state={order.syncState} />, { width: 104 }),
-    column('lines', (order) => formatNumber(order.lines.length), { width: 72, numeric: true, sortBy: undefined }),
-    column('total', (order) => formatMoney(order.total, currency), { flex: 1.2, numeric: true }),
-  ];
+    wide &&
+      column('lines', (order) => formatNumber(order.lines.length), { width: 72, numeric: true, sortBy: undefined }),
+    column('total', (order) => formatMoney(order.total, currency), { width: 116, numeric: true }),
+  ].filter(Boolean);
 }

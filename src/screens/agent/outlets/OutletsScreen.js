@@ -62,7 +62,7 @@ export function OutletsScreen({ navigation }) {
       title={t('outlets.title')}
       subtitle={t('outlets.count', { count: matches.length })}
       scroll={false}
-      actions={<Button small variant="quiet" {...add('outlets.add')} />}
+      actions={<Button small {...add('outlets.add')} />}
     >
       <SearchField label={t('outlets.search')} value={query} onChange={setQuery} />
       <DataTable

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SyncContext } from '../../../context/SyncContext';
 import { useOpenFieldWork } from '../../../hooks/useOpenFieldWork';
+import { VisitPositions } from '../visit/VisitPositions';
 import { FirstSync } from './FirstSync';
 import { Opening } from './Opening';
 
@@ -14,6 +15,7 @@ export function AgentStore({ children }) {
   if (!fieldWork) return <Opening busy />;
   return (
     <SyncContext value={fieldWork}>
+      <VisitPositions />
       <FirstSync>{children}</FirstSync>
     </SyncContext>
   );

@@ -6,7 +6,7 @@ import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { useToday } from '../../../hooks/useToday';
-import { useOpenVisit, useVisitPositions } from '../../../hooks/useVisit';
+import { useOpenVisit } from '../../../hooks/useVisit';
 import { formatWeekday } from '../../../utils/format';
 import { AddStopSheet } from './AddStopSheet';
 import { DayProgress } from './DayProgress';
@@ -24,7 +24,6 @@ export function TodayScreen({ navigation }) {
   const open = useOpenVisit();
   const [adding, setAdding] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
-  useVisitPositions();
 
   const next = stops.find(isToVisit);
   const finished = stops.findIndex(isAhead);

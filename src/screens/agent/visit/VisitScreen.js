@@ -1,15 +1,14 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasBegun } from '../../../../domain/visits';
 import { Column } from '../../../components/Column';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useLayout } from '../../../hooks/useLayout';
 import { useFieldDay, useRecord } from '../../../hooks/useRecords';
 import { useVisitAt } from '../../../hooks/useVisit';
 import { VisitOrders } from '../orders/VisitOrders';
 import { MissingOutlet } from '../outlets/MissingOutlet';
+import { OutletButton } from '../outlets/OutletButton';
 import { OutletHistory } from '../outlets/OutletHistory';
 import { VisitPhotos } from '../photos/VisitPhotos';
 import { VisitActions } from './VisitActions';
@@ -18,8 +17,7 @@ import { VisitSummary } from './VisitSummary';
 
 const HISTORY_AT_THE_DOOR = 3;
 
-export function VisitScreen({ navigation, route }) {
-  const { t } = useTranslation();
+export function VisitScreen({ route }) {
   const { outletId, visitId } = route.params;
   const outlet = useRecord('outlet', outletId);
   const visit = useVisitAt(outletId, visitId);
@@ -30,7 +28,6 @@ export function VisitScreen({ navigation, route }) {
 
   const begun = visit && hasBegun(visit);
   const lookingBack = visit && visit.id === visitId && visit.status !== 'inProgress';
-  const openOutlet = () => navigation.navigate('Outlet', { id: outletId }, { pop: true });
 
   return (
     <Screen
@@ -39,7 +36,7 @@ export function VisitScreen({ navigation, route }) {
       subtitle={outlet.address}
       width="reading"
       scrollRef={scrollRef}
-      actions={<IconButton icon="storefront-outline" label={t('visit.outletDetails')} onPress={openOutlet} />}
+      actions={<OutletButton id={outletId} />}
       footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} />}
     >
       <Column gap="md" style={!isPhone && styles.sideBySide}>

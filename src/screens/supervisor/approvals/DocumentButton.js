@@ -4,5 +4,12 @@ import { DownloadButton } from '../../../components/DownloadButton';
 
 export function DocumentButton({ order, ...button }) {
   const { t } = useTranslation();
-  return <DownloadButton path={documentPath(order.id)} label={t('approvals.actions.document')} {...button} />;
+  return (
+    <DownloadButton
+      icon="document-text-outline"
+      path={documentPath(order.id)}
+      label={t('approvals.actions.document')}
+      {...button}
+    />
+  );
 }

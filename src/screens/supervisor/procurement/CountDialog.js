@@ -15,7 +15,7 @@ export function CountDialog({ product: { productId, name, sku, qty }, onClose })
     <FormDialog
       icon="clipboard-outline"
       title={t('procurement.count.title')}
-      message={`${name} · ${sku}`}
+      message={`${name}\n${sku}`}
       schema={countedQty}
       values={{ qty: null }}
       fields={[{ name: 'qty', as: NumberField, label: t('procurement.count.qty'), hint }]}

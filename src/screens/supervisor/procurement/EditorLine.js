@@ -35,6 +35,7 @@ export const EditorLine = memo(function EditorLine({ changes, currency, focus, .
         <Column grow={isDesktop && 3}>
           <NameWithDetail
             name={name}
+            lines={4}
             detail={unitsPerCase > 1 ? t('procurement.editor.caseOf', { sku, count: unitsPerCase }) : sku}
           />
         </Column>

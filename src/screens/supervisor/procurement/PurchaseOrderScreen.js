@@ -40,7 +40,7 @@ export function PurchaseOrderScreen({ route, navigation }) {
     />
   ) : (
     order?.number && (
-      <Button small variant="secondary" icon="share-outline" label={t('procurement.order.pdf')} {...sharing} />
+      <Button small variant="secondary" icon="document-text-outline" label={t('procurement.order.pdf')} {...sharing} />
     )
   );
 

@@ -54,6 +54,7 @@ export function ReceiveSheet({ order, onClose }) {
       <Row gap="md" justify="space-between" style={styles.line}>
         <NameWithDetail
           name={name}
+          lines={4}
           detail={t('procurement.receipt.toCome', { sku, count: outstandingQty(entry.product) })}
         />
         <QtyCell label={t('procurement.receipt.qty', { sku })} entry={entry} focus={focus} onType={type} />

@@ -8,7 +8,8 @@ import { StockBadge } from './StockBadge';
 // The levels cannot be sorted by, or a row would jump away while it is typed in.
 export function stockColumns(t, { sheet, wide }) {
   const column = (key, more) => ({ key, title: t(`procurement.stock.${key}`), ...more });
-  const figure = (key, render) => column(key, { width: 92, numeric: true, sortBy: (product) => product[key], render });
+  const figure = (key, width, render) =>
+    column(key, { width, numeric: true, sortBy: (product) => product[key], render });
 
   return [
     column('product', {
@@ -22,9 +23,9 @@ export function stockColumns(t, { sheet, wide }) {
         sortBy: ({ supplierName }) => supplierName,
         render: ({ supplierName }) => supplierName || NO_VALUE,
       }),
-    column('status', { width: 104, render: (product) => <StockBadge product={product} /> }),
-    figure('qty', (product) => <CountButton product={product} onCount={sheet.onCount} />),
-    figure('onOrder', ({ onOrder }) => formatNumber(onOrder || null)),
+    column('status', { width: 100, render: (product) => <StockBadge product={product} /> }),
+    figure('qty', 92, (product) => <CountButton product={product} onCount={sheet.onCount} />),
+    figure('onOrder', wide ? 92 : 72, ({ onOrder }) => formatNumber(onOrder || null)),
     ...LEVELS.map((level) =>
       column(level, {
         width: wide ? 112 : 84,

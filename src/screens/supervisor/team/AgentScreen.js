@@ -31,7 +31,7 @@ export function AgentScreen({ navigation, route: { params } }) {
       scroll={false}
       title={agent?.name ?? t('team.agent.title')}
       subtitle={agent && standing}
-      actions={agent && <Button small icon="trail-sign-outline" label={t('team.day.plan')} onPress={plan} />}
+      actions={agent && <Button small label={t('team.day.plan')} onPress={plan} />}
       tabs={<InnerTabs options={options} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />}
     >
       <Loaded query={query}>

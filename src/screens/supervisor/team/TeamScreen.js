@@ -3,12 +3,13 @@ import { AskAdmin } from '../../../components/AskAdmin';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useTeam } from '../../../hooks/useTeam';
+import { useCompanyAction } from '../useCompanyAction';
 import { TeamBoard } from './TeamBoard';
 
-export function TeamScreen({ navigation }) {
+export function TeamScreen() {
   const { t } = useTranslation();
   const query = useTeam();
-  const meanwhile = { label: t('team.empty.meanwhile'), onPress: () => navigation.navigate('Company') };
+  const meanwhile = useCompanyAction();
 
   return (
     <Screen scroll={false} title={t('tabs.Team')}>
