@@ -11,7 +11,6 @@ export const team = {
     visiting: '{{count, number}} in a visit now',
     visits: 'Visits done',
     left: '{{count, number}} still to do',
-    orders: 'Orders',
     flagged: 'Offsite or no GPS',
     flaggedNote: 'Check-ins to look at',
   },
@@ -86,7 +85,6 @@ export const team = {
     times: '{{from}} – {{to}} · {{minutes, number}} min',
     offsite: 'Offsite, {{distance}} away',
     noGps: 'No GPS',
-    skipped: 'Why it was skipped',
     order: 'Order of {{total}}, {{state}}',
   },
   photos: {

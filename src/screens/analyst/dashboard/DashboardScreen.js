@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { useDashboard, useDashboardChoices } from '../../../hooks/useDashboard';
 import { useLayout } from '../../../hooks/useLayout';
 import { useViewParams } from '../../../hooks/useViewParams';
+import { joinFacts } from '../../../utils/format';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { ExportButton } from './ExportButton';
 import { Figures } from './Figures';
@@ -17,7 +18,7 @@ import { OPENING_VIEW } from './views';
 import { placeName, productName } from './wording';
 
 const narrowedTo = (t, { sku, distributor, chain }) =>
-  [sku && productName(t, sku), distributor?.name, chain && placeName(t, chain)].filter(Boolean).join(' · ');
+  joinFacts(sku && productName(t, sku), distributor?.name, chain && placeName(t, chain));
 
 export function DashboardScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { skuSearchText } from '../../../../domain/products';
 import { GridRows } from '../../../components/GridRows';
 import { NoMatches } from '../../../components/NoMatches';
 import { SearchField } from '../../../components/SearchField';
@@ -12,13 +13,12 @@ import { skuColumns } from './skuColumns';
 import { SkuRow } from './SkuRow';
 
 const ROW_HEIGHT = 64;
-const textOf = ({ name, sku }) => `${name} ${sku}`;
 
 /** Every SKU with next month's figure and its past error, filling a card or a sheet. Enter takes the first match. */
 export function SkuList({ list, chosen, onChoose }) {
   const { t } = useTranslation();
   const columns = useMemo(() => skuColumns(t, list), [t, list]);
-  const { query, setQuery, matches } = useSearch(list.skus, textOf);
+  const { query, setQuery, matches } = useSearch(list.skus, skuSearchText);
   const { sorted, sort, onSort } = useSort(matches, columns);
   const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const rows = useRef(null);

@@ -13,7 +13,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { useOutletChains } from '../../../hooks/useNames';
 import { useSettled } from '../../../hooks/useSettled';
-import { NO_VALUE } from '../../../utils/format';
+import { joinFacts, NO_VALUE } from '../../../utils/format';
 
 export function DistributorOutlets({ distributor: { id: distributorId } }) {
   const { t } = useTranslation();
@@ -59,11 +59,7 @@ export function DistributorOutlets({ distributor: { id: distributorId } }) {
             empty={search ? undefined : noOutlets}
             onEndReached={loadMore}
             renderCard={({ name, code, address, chain, closed }) => (
-              <RowCard
-                title={name}
-                detail={[code, address, chain].filter(Boolean).join(' · ')}
-                badge={closed && closedBadge}
-              />
+              <RowCard title={name} detail={joinFacts(code, address, chain)} badge={closed && closedBadge} />
             )}
           />
         )}

@@ -7,7 +7,7 @@ import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
 import { firstDayOf, lastDayOf, monthOf } from '../../../../domain/calendar';
-import { formatDayRange, formatInstant, formatNumber, formatPeriod, NO_VALUE } from '../../../utils/format';
+import { formatDayRange, formatInstant, formatNumber, formatPeriod, joinFacts, NO_VALUE } from '../../../utils/format';
 import { ReportBadge } from './ReportBadge';
 
 function coverOf({ fromDay, toDay }) {
@@ -45,9 +45,7 @@ export function ReportTable({ reports, ...list }) {
   const card = (report) => (
     <RowCard
       title={report.distributorName}
-      detail={[kindOf(report), coverOf(report), unitsOf(report) && t('reports.units', { count: report.qty })]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={joinFacts(kindOf(report), coverOf(report), unitsOf(report) && t('reports.units', { count: report.qty }))}
       onPress={() => open(report)}
     >
       <Row gap="md">
@@ -56,7 +54,7 @@ export function ReportTable({ reports, ...list }) {
             {report.fileName}
           </Text>
           <Text variant="caption" color="secondary" lines={1}>
-            {[report.uploadedBy, formatInstant(report.uploadedAt)].join(' · ')}
+            {joinFacts(report.uploadedBy, formatInstant(report.uploadedAt))}
           </Text>
         </Column>
         <ReportBadge state={report.state} />
