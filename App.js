@@ -16,7 +16,7 @@ export function App({ device }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <CrashBoundary>
+          <CrashBoundary restart={device.restart}>
             <FeedbackProvider>
               <SessionProvider>
                 <ReadCacheProvider>

@@ -12,7 +12,7 @@ export class CrashBoundary extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    const reopen = () => this.setState({ crashed: false });
+    const reopen = this.props.restart ?? (() => this.setState({ crashed: false }));
     return (
       <Translation>
         {(t) => (

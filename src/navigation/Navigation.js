@@ -1,42 +1,35 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSession } from '../context/SessionContext';
 import { colors } from '../styles/theme';
-import { joinFacts } from '../utils/format';
-import { linkingFor } from './linking';
-import { mapFor } from './maps';
-import { RoleTabs } from './RoleTabs';
-import { WithSidebar } from './WithSidebar';
+import { MapNavigator } from './MapNavigator';
+import { loadMap } from './maps';
 
-const Stack = createStackNavigator();
-
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page } };
-// In a browser a card scrolls only if it is held to the window's height.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-const FIRST_TAB = { routes: [{ name: 'Tabs' }] };
-
+/** Starts navigation afresh for each person, organisation and role. */
 export function Navigation() {
   const { t } = useTranslation();
-  const { personId, orgId, role, returnTo } = useSession();
-  const map = useMemo(() => mapFor({ personId, role }), [personId, role]);
-  const linking = useMemo(() => linkingFor(map), [map]);
+  const { personId, orgId, role } = useSession();
+  const identity = `${personId} ${orgId} ${role}`;
+  const [loaded, setLoaded] = useState(null);
 
-  return (
-    <NavigationContainer
-      key={`${personId} ${orgId} ${role}`}
-      theme={THEME}
-      linking={linking}
-      initialState={role && returnTo ? (linking.getStateFromPath(returnTo) ?? FIRST_TAB) : undefined}
-      documentTitle={{ formatter: (options) => joinFacts(options?.title, t('appName')) }}
-    >
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={(screen) => <WithSidebar map={map} {...screen} />}>
-        {map.tabs && <Stack.Screen name="Tabs">{() => <RoleTabs tabs={map.tabs} />}</Stack.Screen>}
-        {map.screens.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
+  useEffect(() => {
+    let wanted = true;
+    const show = (outcome) => wanted && setLoaded({ identity, ...outcome });
+    loadMap({ personId, role }).then(
+      (map) => show({ map }),
+      (fault) => show({ fault }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [identity, personId, role]);
+
+  if (loaded?.identity !== identity) {
+    return (
+      <ActivityIndicator aria-label={t('reading.loading')} color={colors.outline} style={StyleSheet.absoluteFill} />
+    );
+  }
+  if (loaded.fault) throw loaded.fault;
+  return <MapNavigator map={loaded.map} />;
 }

@@ -2,14 +2,16 @@ import { AccountScreen } from '../screens/auth/AccountScreen';
 import { NewOrganisationScreen } from '../screens/auth/NewOrganisationScreen';
 import { OrganisationsScreen } from '../screens/auth/OrganisationsScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
-import { adminMap } from './adminMap';
-import { agentMap } from './agentMap';
-import { analystMap } from './analystMap';
-import { supervisorMap } from './supervisorMap';
 
 // A map lists what one kind of user can open: `tabs` of {name, path, icon, component},
 // and `screens` of {name, path, tab, component} that stack over them.
-const ROLE_MAPS = { agent: agentMap, supervisor: supervisorMap, analyst: analystMap, admin: adminMap };
+// A browser downloads only the map of the role in use.
+const ROLE_MAPS = {
+  agent: async () => (await import('./agentMap')).agentMap,
+  supervisor: async () => (await import('./supervisorMap')).supervisorMap,
+  analyst: async () => (await import('./analystMap')).analystMap,
+  admin: async () => (await import('./adminMap')).adminMap,
+};
 
 const ACCOUNT_SCREENS = [
   { name: 'Account', path: 'account', component: AccountScreen },
@@ -19,8 +21,8 @@ const ACCOUNT_SCREENS = [
 const SIGNED_OUT = { screens: [{ name: 'Welcome', path: '', component: WelcomeScreen }] };
 const CHOOSING = { screens: [{ name: 'Organisations', path: 'organisations', component: OrganisationsScreen }] };
 
-export function mapFor({ personId, role }) {
+export async function loadMap({ personId, role }) {
   if (!personId) return SIGNED_OUT;
-  const map = ROLE_MAPS[role] ?? CHOOSING;
+  const map = role ? await ROLE_MAPS[role]() : CHOOSING;
   return { ...map, screens: [...map.screens, ...ACCOUNT_SCREENS] };
 }

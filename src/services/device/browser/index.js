@@ -89,5 +89,7 @@ export const browserDevice = {
   watchKeys: (handlers) =>
     listen({ keydown: ({ key, altKey, ctrlKey, metaKey }) => !(altKey || ctrlKey || metaKey) && handlers[key]?.() }),
 
+  // A page left open across an upgrade asks for scripts that are gone, and only a reload mends that.
+  restart: () => location.reload(),
   askBeforeClosing: () => listen({ beforeunload: (event) => event.preventDefault() }),
 };
