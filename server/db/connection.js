@@ -17,6 +17,8 @@ export function openDatabase(file, { readonly = false, takeTurn = createTurns() 
   const sqlite = new Database(file, { readonly });
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // By this many pages the checkpointer thread has left a commit little to copy.
+  sqlite.pragma('wal_autocheckpoint = 16000');
 
   const prepared = new Map();
   function prepare(sql) {

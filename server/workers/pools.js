@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { setTimeout as pause } from 'node:timers/promises';
-import { MessageChannel } from 'node:worker_threads';
+import { MessageChannel, Worker } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { Problem } from '../../domain/errors/index.js';
 
@@ -51,10 +52,14 @@ export function createWorkers({ db, media }) {
   const jobs = pool(false, {
     maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
     idleTimeout: 2000,
+    // Where cores are short, the threads that people are waiting on go first.
+    niceIncrement: 15,
     // A ceiling also has the garbage collected sooner, which keeps a large import's peak down.
     resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 },
   });
 
+  const checkpointer = new Worker(new URL('./checkpointer.js', import.meta.url), { workerData: db.file });
+  const checkpointerEnded = once(checkpointer, 'exit');
   const running = new Set();
 
   async function run(threads, { now, actor }, message, options) {
@@ -89,6 +94,9 @@ export function createWorkers({ db, media }) {
       while (running.size > 0) await Promise.allSettled(running).then(() => pause(BETWEEN_JOBS_MS));
     },
 
-    close: () => Promise.all([readers.destroy(), drawers.destroy(), jobs.destroy()]),
+    close() {
+      checkpointer.postMessage('stop');
+      return Promise.all([readers.destroy(), drawers.destroy(), jobs.destroy(), checkpointerEnded]);
+    },
   };
 }
