@@ -30,13 +30,11 @@ export function searchOutlets(ctx, { after: offset, ...filter }) {
   const { rows, chainOf } = findOutlets(ctx, filter);
   const end = offset + PAGE_LENGTH;
   const numbers = rows.slice(offset, end).map(([number]) => number);
-  const outlets = queries
-    .listOutlets(ctx.db, { orgId: ctx.actor.orgId, numbers })
-    .map(({ chainId, ...outlet }) => ({
-      ...outlet,
-      closed: Boolean(outlet.closed),
-      chain: chainOf(chainId)?.name ?? null,
-    }));
+  const outlets = queries.listOutlets(ctx.db, { orgId: ctx.actor.orgId, numbers }).map(({ chainId, ...outlet }) => ({
+    ...outlet,
+    closed: Boolean(outlet.closed),
+    chain: chainOf(chainId)?.name ?? null,
+  }));
   return { items: outlets, total: rows.length, next: end < rows.length ? end : null };
 }
 
