@@ -8,7 +8,7 @@ import { newPath, pathsIn } from '../support/hosting/folders.js';
 import { startProduction } from '../support/production.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const ENTRY_POINTS = /(server\/main|workers\/thread|public\/page)\.js$/;
+const ENTRY_POINTS = /(server\/main|workers\/(thread|checkpointer)|public\/page)\.js$/;
 
 /** The server's own folders, among the production dependencies and nothing else. */
 function makeRelease() {
