@@ -17,7 +17,11 @@ for (const [kind, add, price] of [
     server,
   }) => {
     if (kind === 'distributor') await page.setViewportSize(PHONE);
-    await openAs(page, (await server[add]()).admin, '/settings/catalogues');
+    await openAs(page, (await server[add]()).admin, '/settings');
+    const products = page.getByRole('button', { name: /^Products/ });
+    await expect(products).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Photo categories/ })).toHaveCount(kind === 'distributor' ? 1 : 0);
+    await products.click();
     const openTab = (name) => page.getByRole('tab', { name }).click();
 
     await button(page, 'Add first product').click();

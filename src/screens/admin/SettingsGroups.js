@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '../../components/Grid';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
+import { useMe } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
-
-const CATALOGUES = {
-  products: 'cube-outline',
-  outlets: 'storefront-outline',
-  chains: 'git-network-outline',
-  categories: 'camera-outline',
-};
+import { LIST_ICONS, listsOf } from './catalogue/lists';
 
 export function SettingsGroups({ counts, company }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const lists = listsOf(useMe().data?.org.kind);
   const columns = useLayout().isPhone ? 1 : 2;
   const active = t('settings.users.active', { count: counts.users });
 
@@ -38,10 +34,10 @@ export function SettingsGroups({ counts, company }) {
       </Section>
       <Section title={t('settings.catalogues.title')}>
         <Grid columns={columns}>
-          {Object.entries(CATALOGUES).map(([tab, icon]) => (
+          {lists.map((tab) => (
             <RowCard
               key={tab}
-              icon={icon}
+              icon={LIST_ICONS[tab]}
               title={t(`settings.catalogues.${tab}`)}
               detail={t('settings.catalogues.count', { count: counts[tab] })}
               onPress={() => navigate('Catalogues', { tab })}

@@ -3,13 +3,12 @@ import { InnerTabs } from '../../../components/InnerTabs';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useMe } from '../../../hooks/useAccount';
+import { listsOf } from './lists';
 import { NamesTab } from './NamesTab';
 import { OutletsTab } from './OutletsTab';
 import { ProductsTab } from './ProductsTab';
 
-const SHARED_TABS = { products: ProductsTab, outlets: OutletsTab, chains: NamesTab };
-// Only a distributor's agents take photos.
-const TABS = { supplier: SHARED_TABS, distributor: { ...SHARED_TABS, categories: NamesTab } };
+const TABS = { products: ProductsTab, outlets: OutletsTab, chains: NamesTab, categories: NamesTab };
 
 /** Takes the param `tab`. */
 export function CataloguesScreen({ navigation, route: { params } }) {
@@ -25,10 +24,10 @@ export function CataloguesScreen({ navigation, route: { params } }) {
   }
 
   const { org } = me.data;
-  const lists = Object.keys(TABS[org.kind]);
+  const lists = listsOf(org.kind);
   const list = lists.includes(params?.tab) ? params.tab : lists[0];
   const options = lists.map((value) => ({ value, label: t(`catalogue.${value}.title`) }));
   const tabs = <InnerTabs options={options} value={list} onChange={(tab) => navigation.setParams({ tab })} />;
-  const Tab = TABS[org.kind][list];
+  const Tab = TABS[list];
   return <Tab key={list} list={list} org={org} frame={{ ...header, tabs }} />;
 }

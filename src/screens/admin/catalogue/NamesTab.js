@@ -6,9 +6,8 @@ import { RowCard } from '../../../components/RowCard';
 import { useArchiving, useCatalogue } from '../../../hooks/useCatalogue';
 import { CatalogueTab } from './CatalogueTab';
 import { nameColumns } from './columns';
+import { LIST_ICONS } from './lists';
 import { NameDialog } from './NameDialog';
-
-const ICONS = { chains: 'git-network-outline', categories: 'images-outline' };
 
 const textOf = (record) => record.name;
 
@@ -47,12 +46,12 @@ export function NamesTab({ frame, list }) {
   return (
     <CatalogueTab
       {...{ frame, list, textOf, renderCard }}
-      icon={ICONS[list]}
+      icon={LIST_ICONS[list]}
       query={useCatalogue(list)}
       columns={nameColumns(t, list, renderActions)}
       onAdd={() => setEdited({ name: '' })}
     >
-      {edited && <NameDialog list={list} icon={ICONS[list]} record={edited} onClose={() => setEdited(null)} />}
+      {edited && <NameDialog list={list} icon={LIST_ICONS[list]} record={edited} onClose={() => setEdited(null)} />}
     </CatalogueTab>
   );
 }
