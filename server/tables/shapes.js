@@ -16,7 +16,10 @@ export function totalsTest(fields, required) {
   const texts = fields.filter((field) => !CELL_TYPES[field.type].isFigure).map((field) => field.index);
   // A list without quantities may end in a count of its rows, under any heading.
   const codes = indexOf('qty') === undefined ? fields.filter((field) => field.type === 'code') : [];
+  const dates = fields.filter((field) => field.type === 'date');
   return (cells) => {
+    // A sum dragged along the whole row adds up numeric codes too, but no sale is dated "Total".
+    if (dates.some(({ index }) => IS_TOTAL.test(trimCell(cells[index])))) return true;
     if (codes.some(({ index }) => IS_TOTAL.test(trimCell(cells[index])))) {
       return cells.filter((cell) => /\p{L}/u.test(cell)).length === 1;
     }

@@ -125,6 +125,15 @@ test('a count under an outlet list is no outlet, but a filling station named Tot
   assert.deepEqual(await valuesOf(list, 'outletName'), ['Total', 'Kiosk']);
 });
 
+test('a totals row that also sums numeric codes is neither a sale nor a bad row', async () => {
+  const { records, faults } = await readContent(lines('2024-03-01;11;100;2', '2024-03-02;12;200;3', 'Total;23;300;5'));
+  assert.deepEqual(
+    records.map(({ qty }) => qty),
+    [2, 3],
+  );
+  assert.deepEqual(Object.fromEntries(faults), {});
+});
+
 test('text in another encoding is asked about, never patched', async () => {
   const text = lines('2024-03-01;Café;A1;1');
   for (const [saved, encoding] of Object.entries({ latin1: 'windows-1252', utf16le: 'utf-16le' })) {
