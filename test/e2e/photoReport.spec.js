@@ -57,6 +57,40 @@ test('check 7: an eleventh photo in a category is blocked, and photos taken offl
   await expect.poll(() => [team.shelf, team.rivals].map(stored)).toEqual([9, 1]);
 });
 
+test('the shutter waits for a slow camera’s first picture, and a camera that will not start says so', async ({
+  page,
+  context,
+  server,
+}) => {
+  await context.grantPermissions(['camera']);
+  await page.addInitScript(() => {
+    const film = document.createElement('canvas');
+    let isBusy = true;
+    window.freeCamera = () => (isBusy = false);
+    window.startFilming = () => setInterval(() => film.getContext('2d').fillRect(0, 0, 9, 9), 50);
+    // Asking for permission names no direction, and succeeds.
+    navigator.mediaDevices.getUserMedia = async ({ video }) => {
+      if (isBusy && video.facingMode) throw new DOMException('In use', 'NotReadableError');
+      return film.captureStream();
+    };
+  });
+  await openVisit(page, await addTeamInShop(server));
+
+  await button(page, 'Take photos').click();
+  const sheet = page.getByRole('dialog');
+  await expect(button(sheet, 'Try again')).toBeVisible();
+  await expect(button(sheet, 'Take photo')).toBeDisabled();
+
+  await page.evaluate(() => window.freeCamera());
+  await button(sheet, 'Try again').click();
+  await page.waitForFunction(() => document.querySelector('video')?.srcObject);
+  await expect(button(sheet, 'Take photo')).toBeDisabled();
+
+  await page.evaluate(() => window.startFilming());
+  await button(sheet, 'Take photo').click();
+  await expect(shown(sheet, '1 of 10')).toBeVisible();
+});
+
 test('a refused camera is explained and takes no photo, and a barcode can still be typed', async ({
   page,
   context,

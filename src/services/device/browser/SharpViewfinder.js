@@ -1,13 +1,24 @@
+import { useCallback } from 'react';
 import { PHOTO_LONG_EDGE } from '../../../../domain/visits';
 import { Viewfinder } from '../camera/Viewfinder';
 
 const FULL_SIZE = { width: { ideal: PHOTO_LONG_EDGE }, height: { ideal: (PHOTO_LONG_EDGE * 3) / 4 } };
 
-const sharpen = ({ target }) => target.srcObject?.getVideoTracks()[0].applyConstraints(FULL_SIZE).catch(console.warn);
+/**
+ * expo-camera asks a browser for no size and gets 640 × 480, at which a shelf's labels cannot be read. It also calls the
+ * camera ready before there is a picture to take, and even after it has failed, so here the playing video decides that.
+ */
+export function SharpViewfinder({ onStatus, ...props }) {
+  const onOtherStatus = useCallback((status) => status !== 'ready' && onStatus(status), [onStatus]);
 
-/** expo-camera asks a browser for no size and gets 640 × 480, at which a shelf's labels cannot be read. */
-export const SharpViewfinder = (props) => (
-  <div onPlayingCapture={sharpen}>
-    <Viewfinder {...props} />
-  </div>
-);
+  async function sharpen({ target: video }) {
+    await video.srcObject?.getVideoTracks()[0].applyConstraints(FULL_SIZE).catch(console.warn);
+    video.requestVideoFrameCallback(() => onStatus('ready'));
+  }
+
+  return (
+    <div onPlayingCapture={sharpen}>
+      <Viewfinder {...props} onStatus={onOtherStatus} />
+    </div>
+  );
+}
