@@ -24,14 +24,22 @@ const monthNumber = (month) => Number(month.slice(0, 4)) * 12 + Number(month.sli
 /** How many months `to` lies after `from`. */
 export const monthsBetween = (from, to) => monthNumber(to) - monthNumber(from);
 
+const monthNames = new Map();
+
 export function addMonths(month, count) {
   const number = monthNumber(month) + count;
-  return `${String(Math.floor(number / 12)).padStart(4, '0')}-${String((number % 12) + 1).padStart(2, '0')}`;
+  if (!monthNames.has(number)) {
+    const [year, ofYear] = [Math.floor(number / 12), (number % 12) + 1];
+    monthNames.set(number, `${String(year).padStart(4, '0')}-${String(ofYear).padStart(2, '0')}`);
+  }
+  return monthNames.get(number);
 }
 
 /** Every month from `from` to `to`, both included. */
 export function monthRange(from, to) {
-  return Array.from({ length: Math.max(0, monthsBetween(from, to) + 1) }, (_, index) => addMonths(from, index));
+  const months = [];
+  for (let left = monthsBetween(from, to); left >= 0; left -= 1) months.push(addMonths(to, -left));
+  return months;
 }
 
 export const earlier = (a, b) => (a < b ? a : b);

@@ -64,11 +64,17 @@ const isOneTotal = (month, days) =>
  * The period's months that compare like with like, as `{month, counterpart, days}`. `days` is set for the month in
  * progress: only that many days of each side count. `saleDaysOf(month)` gives the days on which it has sales.
  */
-export function comparableMonths(distributor, period, saleDaysOf) {
+export function comparableMonths(
+  distributor,
+  period,
+  saleDaysOf,
+  statusOf = (month) => monthStatus(distributor, month),
+) {
+  const length = lengthOf(period);
   return monthRange(period.from, earlier(period.to, monthOf(distributor.today))).flatMap((month) => {
-    const counterpart = addMonths(month, -lengthOf(period));
-    if (monthStatus(distributor, counterpart) !== 'reported') return [];
-    const status = monthStatus(distributor, month);
+    const counterpart = addMonths(month, -length);
+    if (statusOf(counterpart) !== 'reported') return [];
+    const status = statusOf(month);
     if (status === 'reported') return [{ month, counterpart }];
     const days = status === 'notDue' ? daysReportedSoFar(distributor) : 0;
     if (days === 0 || (distributor.kind === 'file' && isOneTotal(counterpart, saleDaysOf(counterpart)))) return [];

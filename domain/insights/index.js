@@ -8,7 +8,7 @@ const byStake = (a, b) => (b.volume ?? 0) - (a.volume ?? 0) || b.qty - a.qty;
 
 /**
  * What changed, from a dashboard's figures: the largest finding of each kind, then the next largest about other SKUs,
- * ranked by the volume at stake.
+ * ranked by the volume at stake. `figures.gridsOfSku(position)` gives one SKU's grids, with outlets gained and lost.
  *
  * A finding is `{kind, sku, name, place, qty, volume}`. What is at stake is `qty` in units and `volume` in the
  * dashboard's measure (null where that leaves the SKU out). `place` is `{kind, id, name}` or null. Further, by kind:

@@ -1,8 +1,8 @@
 import { addMonths, dayIn, earlier, firstDayOf, lastDayOf, later } from '../../domain/calendar.js';
-import { groupBy } from '../../domain/lists.js';
 import { compareNames } from '../../domain/names.js';
 import { todayOf } from '../today.js';
 import { latestChange, remember } from './memory.js';
+import { loadPublishedReports } from './publishedReports.js';
 
 const countProducts = (db, orgId) =>
   db.value('SELECT coalesce(max(number) + 1, 0) FROM products WHERE org_id = :orgId', { orgId });
@@ -10,20 +10,14 @@ const countProducts = (db, orgId) =>
 function fileDistributors(ctx) {
   const { db } = ctx;
   const { orgId } = ctx.actor;
-  const reports = db.all(
-    `SELECT distributor_id, number, from_day, to_day, overlap FROM reports
-     WHERE org_id = :orgId AND kind = 'sales' AND state = 'published' ORDER BY publish_order`,
-    { orgId },
-  );
-  const reportsOf = groupBy(reports, (report) => report.distributorId);
-  const products = Int32Array.from({ length: countProducts(db, orgId) }, (_, number) => number);
+  const publishedBy = loadPublishedReports(db, orgId);
+  const products = new Int32Array(countProducts(db, orgId)).map((_, number) => number);
   const today = todayOf(ctx);
 
   return db.all('SELECT id, name, end_month FROM file_distributors WHERE org_id = :orgId', { orgId }).map((row) => {
-    const own = reportsOf.get(row.id) ?? [];
-    const firstDay = own.length > 0 ? own.map((report) => report.fromDay).reduce(earlier) : null;
-    const lastDay = row.endMonth ? earlier(today, lastDayOf(row.endMonth)) : today;
-    return { ...row, kind: 'file', bookId: row.id, orgId, today, firstDay, lastDay, reports: own, products };
+    const { id, name, endMonth } = row;
+    const lastDay = endMonth ? earlier(today, lastDayOf(endMonth)) : today;
+    return { id, name, endMonth, kind: 'file', bookId: id, orgId, today, lastDay, products, ...publishedBy(id) };
   });
 }
 

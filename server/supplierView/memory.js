@@ -5,8 +5,7 @@ const OVERHEAD_BYTES = 1500;
 
 /**
  * Gives `remember(db, {key, stamp, load, bytesOf})`, which keeps what `load()` reads from the database for as long as
- * its `stamp` stays the same. After that `load` is handed the stale value, if it is still there. Past the budget, what
- * was used longest ago is dropped.
+ * its `stamp` stays the same. Past the budget, what was used longest ago is dropped.
  */
 export function createMemory(budgetBytes) {
   const kept = new Map();
@@ -23,7 +22,7 @@ export function createMemory(budgetBytes) {
 
     let copy = kept.get(key);
     if (!copy || copy.stamp !== stamp) {
-      const value = load(copy?.value);
+      const value = load();
       copy = { stamp, value, bytes: OVERHEAD_BYTES + bytesOf(value) };
     }
     forget(key);

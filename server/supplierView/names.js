@@ -1,10 +1,14 @@
 import { hash } from 'node:crypto';
 import { groupBy } from '../../domain/lists.js';
 import { compareNames, nameKey } from '../../domain/names.js';
+import { latestChange, remember } from './memory.js';
+
+const BYTES_PER_NAME = 300;
+
+const ownersOf = (distributors) => [...new Set(distributors.map(({ orgId }) => orgId))];
 
 function visibleChains(db, distributors) {
-  const owners = new Set(distributors.map(({ orgId }) => orgId));
-  return [...owners].flatMap((orgId) =>
+  return ownersOf(distributors).flatMap((orgId) =>
     db.all('SELECT id, name, name_key FROM chains WHERE org_id = :orgId', { orgId }),
   );
 }
@@ -27,16 +31,8 @@ export const loadOwnersNames = ({ db }, kind, distributors) =>
 // Files often shout, so "Fresh Mart" is shown rather than "FRESH MART" or "fresh mart".
 const isMixedCase = (name) => name !== name.toUpperCase() && name !== name.toLowerCase();
 
-/**
- * The chains or photo categories of `distributors` as the acting supplier knows them: names that match are one, and
- * its merges are applied. `entries` are the `{id, name}` that a reply may hold, in order of name, and `positionOf`
- * leads from an owner's id to its place among them.
- */
-export function loadNames(ctx, kind, distributors) {
-  const { orgId } = ctx.actor;
-  const mergedInto = new Map(
-    ctx.db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', { orgId, kind }),
-  );
+function matchNames(ctx, kind, distributors, merges) {
+  const mergedInto = new Map(merges);
   const records = loadOwnersNames(ctx, kind, distributors).map((own) => ({
     ...own,
     into: mergedInto.get(own.nameKey),
@@ -52,4 +48,24 @@ export function loadNames(ctx, kind, distributors) {
     entries: groups.map(({ key, name }) => ({ id: hash('sha256', `${kind} ${key}`).slice(0, 16), name })),
     positionOf: new Map(groups.flatMap(({ members }, position) => members.map(({ id }) => [id, position]))),
   };
+}
+
+/**
+ * The chains or photo categories of `distributors` as the acting supplier knows them: names that match are one, and
+ * its merges are applied. `entries` are the `{id, name}` that a reply may hold, in order of name, and `positionOf`
+ * leads from an owner's id to its place among them.
+ */
+export function loadNames(ctx, kind, distributors) {
+  const { db } = ctx;
+  const { orgId } = ctx.actor;
+  const merges = db.rows('SELECT name_key, into_name FROM name_merges WHERE org_id = :orgId AND kind = :kind', {
+    orgId,
+    kind,
+  });
+  const load = () => matchNames(ctx, kind, distributors, merges);
+  if (kind === 'category') return load();
+
+  const stamp = JSON.stringify([merges, ownersOf(distributors).map((id) => [id, latestChange(db, id, 'chain')])]);
+  const bytesOf = ({ positionOf }) => positionOf.size * BYTES_PER_NAME + stamp.length;
+  return remember(db, { key: `names ${distributors.length} ${orgId}`, stamp, load, bytesOf });
 }

@@ -1,9 +1,9 @@
 import { dayNumber } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
 import { activeSpans, CLOSED_ON_ARRIVAL } from '../../domain/outletActivity.js';
-import { DAY_BITS } from './ledger.js';
+import { loadLedgers } from './ledgers.js';
 import { bytesOfArrays, latestChange, remember } from './memory.js';
-import { loadLedger, openSales } from './sales.js';
+import { openSales } from './sales.js';
 
 const BYTES_PER_RECORD = 150;
 
@@ -13,19 +13,19 @@ const countNumbers = (db, orgId) =>
 const PUBLISHED = "r.org_id = :orgId AND r.distributor_id = :id AND r.state = 'published'";
 
 /** A Map from outlet number to the month in which it last bought. */
-function lastPurchases({ months, outlets, starts, days, quantities }) {
+function lastPurchases(db, sales) {
   const monthOfOutlet = new Map();
-  outlets.forEach((outlet, at) => {
-    let last = -1;
-    for (let line = starts[at]; line < starts[at + 1]; line += 1) {
-      if (quantities[line] > 0) last = Math.max(last, days[line]);
-    }
-    if (last >= 0) monthOfOutlet.set(outlet, months[last >> DAY_BITS]);
-  });
+  for (const { months, outlets, purchases } of loadLedgers(db, sales)) {
+    const { starts, values } = purchases;
+    outlets.forEach((outlet, at) => {
+      const bought = values.subarray(starts[at], starts[at + 1]).reduce((all, own) => all | own);
+      if (bought !== 0) monthOfOutlet.set(outlet, months[31 - Math.clz32(bought)]);
+    });
+  }
   return monthOfOutlet;
 }
 
-export const lastSaleMonths = (db, distributor) => lastPurchases(loadLedger(db, openSales(db, distributor)));
+export const lastSaleMonths = (db, distributor) => lastPurchases(db, openSales(db, distributor));
 
 /** A Map from outlet number to what the distributor's published reports say of that outlet. */
 function readReported(db, distributor, sales) {
@@ -39,7 +39,7 @@ function readReported(db, distributor, sales) {
      WHERE ${PUBLISHED} AND r.kind = 'outlets' ORDER BY r.publish_order`,
     distributor,
   );
-  const lastSales = listings.some(([, closed]) => closed) ? lastPurchases(loadLedger(db, sales)) : new Map();
+  const lastSales = listings.some(([, closed]) => closed) ? lastPurchases(db, sales) : new Map();
 
   const reported = new Map(firstNamed.map(([number, day]) => [number, { firstNamed: day }]));
   for (const [number, closed] of listings) {
@@ -85,12 +85,8 @@ function readSpans(db, distributor, reported) {
  */
 export function loadActivity(db, sales) {
   const { distributor } = sales;
-  const { id, kind, orgId } = distributor;
-  const lists = db.rows(
-    `SELECT number FROM reports r WHERE ${PUBLISHED} AND kind = 'outlets' ORDER BY publish_order`,
-    distributor,
-  );
-  const stamp = kind === 'file' ? `${sales.stamp} ${lists}` : '';
+  const { id, kind, orgId, outletLists } = distributor;
+  const stamp = kind === 'file' ? `${sales.stamp} ${outletLists}` : '';
   // Kept apart, so that editing one outlet does not have every distributor's reports read again.
   const loadReported = () =>
     remember(db, {

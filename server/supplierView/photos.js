@@ -35,7 +35,7 @@ function ownersIds({ entries, positionOf }, id) {
  * `{categoryId, category, chainId, chain, count}`. Outlets in no chain have the id NO_CHAIN and no name.
  */
 export function photoCounts(ctx, { distributors, fromDay, toDay }) {
-  const labels = loadLabels(ctx, distributors);
+  let labels;
   const counts = linked(distributors)
     .flatMap((distributor) =>
       ctx.db.all(
@@ -47,7 +47,7 @@ export function photoCounts(ctx, { distributors, fromDay, toDay }) {
         { ...linkOf(distributor), fromDay, toDay },
       ),
     )
-    .map((own) => ({ ...labelled(labels, own), count: own.count }));
+    .map((own) => ({ ...labelled((labels ??= loadLabels(ctx, distributors)), own), count: own.count }));
   const merged = groupBy(counts, ({ categoryId, chainId }) => `${categoryId} ${chainId}`);
   return [...merged.values()].map((alike) => ({ ...alike[0], count: sum(alike.map(({ count }) => count)) }));
 }

@@ -1,21 +1,16 @@
 import { hash } from 'node:crypto';
-import { earlier, later, monthOf } from '../../domain/calendar.js';
+import { monthOf } from '../../domain/calendar.js';
 import { reportsCountedOn } from '../../domain/coverage.js';
-import { groupBy } from '../../domain/lists.js';
-import { dayOfMonth, daysReportedSoFar } from '../../domain/periods.js';
+import { groupBy, sum } from '../../domain/lists.js';
 import { ENTRY_LENGTH, latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
-import { buildLedger, DAY_SLOTS } from './ledger.js';
-import { updateLedger } from './ledgerUpdate.js';
 import { bytesOfArrays, remember } from './memory.js';
 
 const BYTES_PER_DAY = 120;
-const RECENT_MONTHS = 36;
 
 /** The `{day, version}` parts of the sales index that count for a distributor: no hidden, undone or replaced report. */
-function countedDays(db, distributor, { fromDay = distributor.firstDay, toDay = distributor.lastDay } = {}) {
-  const { kind, bookId, firstDay, lastDay, reports } = distributor;
+function countedDays(db, { kind, bookId, firstDay, lastDay, reports }) {
   if (!firstDay) return [];
-  const days = listSalesDays(db, { bookId, fromDay: later(fromDay, firstDay), toDay: earlier(toDay, lastDay) });
+  const days = listSalesDays(db, { bookId, fromDay: firstDay, toDay: lastDay });
   if (kind === 'linked') return days;
   return days.filter(({ day, source }) => reportsCountedOn(reports, day).some(({ number }) => number === source));
 }
@@ -27,60 +22,39 @@ function countedDays(db, distributor, { fromDay = distributor.firstDay, toDay = 
 export function openSales(db, distributor) {
   const { id, kind, bookId, firstDay, lastDay, reports, products } = distributor;
   const shown = kind === 'linked' ? hash('sha1', products) : '';
-  const published = reports.map(({ number, fromDay, toDay, overlap }) => number + overlap + fromDay + toDay);
-  const stamp = [latestSalesVersion(db, bookId), firstDay, lastDay, shown, ...published].join();
+  const stamp = `${latestSalesVersion(db, bookId)} ${firstDay} ${lastDay} ${shown} ${reports.map(({ number }) => number)}`;
   const daysByMonth = remember(db, {
     key: `days ${id}`,
     stamp,
     load: () => groupBy(countedDays(db, distributor), ({ day }) => monthOf(day)),
-    bytesOf: (months) => [...months.values()].flat().length * BYTES_PER_DAY,
+    bytesOf: (months) => sum([...months.values()].map(({ length }) => length)) * BYTES_PER_DAY,
   });
   return { distributor, daysByMonth, stamp, shown };
 }
 
-const versionsOf = (days) => days.map(({ version }) => version).join();
+/** Changes whenever what the supplier may see of these counted days does. */
+export const stampOfDays = ({ shown }, days) => `${shown} ${days.map(({ version }) => version)}`;
 
 /** Changes whenever the sales up to the end of `lastMonth` do, and not with later ones. */
 export function stampUpTo(db, distributor, lastMonth) {
-  const { daysByMonth, shown } = openSales(db, distributor);
-  return hash(
-    'sha1',
-    shown + [...daysByMonth].flatMap(([month, days]) => (month <= lastMonth ? versionsOf(days) : [])),
-  );
-}
-
-/** A ledger (see ledger.js) that reaches back to `fromMonth` at least. Few requests need a long history's early years. */
-export function loadLedger(db, { distributor, daysByMonth, stamp, shown }, fromMonth = '') {
-  const all = [...daysByMonth.keys()];
-  const isRecent = all.length > RECENT_MONTHS && fromMonth >= all.at(-RECENT_MONTHS);
-  const months = isRecent ? all.slice(-RECENT_MONTHS) : all;
-  const partsOf = (month, position) =>
-    daysByMonth.get(month).map(({ day, version }) => ({
-      day: position * DAY_SLOTS + dayOfMonth(day),
-      entries: readSales(db, version),
-    }));
+  const sales = openSales(db, distributor);
+  const days = () => [...sales.daysByMonth].flatMap(([month, own]) => (month <= lastMonth ? own : []));
   return remember(db, {
-    key: `${isRecent ? 'recent' : 'whole'} ledger ${distributor.id}`,
-    stamp,
-    load(stale) {
-      const splitDay = daysReportedSoFar(distributor);
-      const stamps = months.map((month) => `${shown} ${splitDay} ${versionsOf(daysByMonth.get(month))}`);
-      let kept = 0;
-      while (kept < months.length && stamps[kept] === stale?.stamps[kept]) kept += 1;
-      const parts = months.flatMap((month, position) => (position < kept ? [] : partsOf(month, position)));
-      const latest = buildLedger({ months, parts, productOf: distributor.products, splitDay });
-      return { stamps, ledger: kept > 0 ? updateLedger(stale.ledger, latest, kept) : latest };
-    },
-    bytesOf: ({ ledger, stamps }) => bytesOfArrays(ledger) + bytesOfArrays(ledger.totals) + stamps.join().length,
-  }).ledger;
+    key: `stamp ${distributor.id}`,
+    stamp: `${sales.stamp} ${lastMonth}`,
+    load: () => hash('sha1', stampOfDays(sales, days())),
+    bytesOf: ({ length }) => length,
+  });
 }
 
-function sumByProduct(db, days, productOf) {
+export const readDays = (db, days) => days.map(({ version }) => readSales(db, version));
+
+/** From parts of the sales index: the net `units[i]` of each product numbered `products[i]` that sold. */
+export function sumByProduct(parts, productOf) {
   const totals = new Float64Array(productOf.reduce((highest, product) => Math.max(highest, product), -1) + 1);
   const isSold = new Uint8Array(totals.length);
   const products = [];
-  for (const { version } of days) {
-    const entries = readSales(db, version);
+  for (const entries of parts) {
     for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
       const product = productOf[entries[at + 1]] ?? -1;
       if (product < 0) continue;
@@ -92,12 +66,13 @@ function sumByProduct(db, days, productOf) {
   return { products: new Int32Array(products), units: new Float64Array(products.map((product) => totals[product])) };
 }
 
-/** The net `units[i]` of each product numbered `products[i]` that sold in a month, or on some of its counted days. */
-export function loadMonthTotals(db, { distributor, daysByMonth, shown }, month, days = daysByMonth.get(month)) {
+/** The `sumByProduct` of a month, or of some of its counted days. */
+export function loadMonthTotals(db, sales, month, days = sales.daysByMonth.get(month)) {
+  const { distributor, daysByMonth } = sales;
   return remember(db, {
     key: `${days.length < daysByMonth.get(month).length ? 'part of' : 'whole'} ${month} ${distributor.id}`,
-    stamp: shown + versionsOf(days),
-    load: () => sumByProduct(db, days, distributor.products),
+    stamp: stampOfDays(sales, days),
+    load: () => sumByProduct(readDays(db, days), distributor.products),
     bytesOf: bytesOfArrays,
   });
 }

@@ -28,16 +28,12 @@ function linkedLevels(db, distributor) {
     .map(({ number, qty, day }) => ({ productNumber: products[number], qty, day }));
 }
 
-function reportedLevels(db, { orgId, id, lastDay, today }) {
+function reportedLevels(db, { stockReport, lastDay, today }) {
   const hasEnded = lastDay < today;
-  if (hasEnded) return [];
+  if (hasEnded || !stockReport) return [];
   return db.all(
-    `SELECT s.product_number, s.qty, newest.to_day AS day
-     FROM (SELECT number, to_day FROM reports
-           WHERE org_id = :orgId AND distributor_id = :id AND state = 'published' AND kind = 'stock'
-           ORDER BY to_day DESC, publish_order DESC LIMIT 1) newest
-     JOIN report_stock s ON s.report_number = newest.number`,
-    { orgId, id },
+    'SELECT product_number, qty, :toDay AS day FROM report_stock WHERE report_number = :number',
+    stockReport,
   );
 }
 

@@ -17,11 +17,15 @@ function figuresOf({
     ...{ sku, name: sku, outlets: active.map((count) => count / 2), gained: none, lost: none },
     ...{ qtyPerBuyer: 10, volumePerBuyer: product.qtyPerBuyer ?? 10, ...product },
   }));
-  const gridOf = (columns, fold) => ({
+  const gridOf = (shown, columns, fold) => ({
     columns: columns.map((id) => ({ id, name: id })),
-    ...Object.fromEntries(['outlets', 'gained', 'lost'].map((key) => [key, rows.map((row) => fold(row[key]))])),
+    ...Object.fromEntries(['outlets', 'gained', 'lost'].map((key) => [key, shown.map((row) => fold(row[key]))])),
     bases: [fold(active)],
-    baseOf: rows.map(() => 0),
+    baseOf: shown.map(() => 0),
+  });
+  const gridsOf = (shown) => ({
+    distributor: gridOf(shown, ['North'], (counts) => [sum(counts)]),
+    chain: gridOf(shown, ids, (counts) => counts),
   });
   return {
     period: { from: '2025-04', to: '2025-06' },
@@ -33,7 +37,8 @@ function figuresOf({
       lost: sum(row.lost),
       activeOutlets: sum(active),
     })),
-    grids: { distributor: gridOf(['North'], (counts) => [sum(counts)]), chain: gridOf(ids, (counts) => counts) },
+    grids: gridsOf(rows),
+    gridsOfSku: (position) => gridsOf([rows[position]]),
     stock,
     partlySeen,
   };

@@ -14,13 +14,17 @@ import { serverFor } from '../support/server.js';
 const keyOf = ({ name }) => name?.toLowerCase() ?? NO_CHAIN;
 
 /** A reply in the form that the SQL gives: keyed by SKU and place, whatever their order. */
-function comparable({ hasData, headline, months, skus, grids, missing, photos }) {
-  const cellsOf = (grid, column) => Object.fromEntries(skus.map(({ sku }, row) => [sku, gridCell(grid, row, column)]));
-  const byPlace = (grid, key) =>
+function comparable({ hasData, headline, months, skus, grids, gridsOfSku, missing, photos }) {
+  const cellOf = (kind, row, column) => ({
+    ...gridCell(grids[kind], row, column),
+    ...(gridsOfSku && gridCell(gridsOfSku(row)[kind], 0, column)),
+  });
+  const cellsOf = (kind, column) => Object.fromEntries(skus.map(({ sku }, row) => [sku, cellOf(kind, row, column)]));
+  const byPlace = (kind, key) =>
     Object.fromEntries(
-      grid.columns.map(({ id, name, ...reach }, column) => [
+      grids[kind].columns.map(({ id, name, ...reach }, column) => [
         key({ id, name }),
-        { ...reach, cells: cellsOf(grid, column) },
+        { ...reach, cells: cellsOf(kind, column) },
       ]),
     );
   const nameIn = (list, id) => keyOf(list.find((each) => each.id === id));
@@ -29,7 +33,7 @@ function comparable({ hasData, headline, months, skus, grids, missing, photos })
     headline,
     months: months.map(({ inPeriod, soFar, incomplete, ...figures }) => figures),
     skus: Object.fromEntries(skus.map(({ sku, name, qtyPerBuyer, volumePerBuyer, ...figures }) => [sku, figures])),
-    grids: { distributor: byPlace(grids.distributor, ({ id }) => id), chain: byPlace(grids.chain, keyOf) },
+    grids: { distributor: byPlace('distributor', ({ id }) => id), chain: byPlace('chain', keyOf) },
     missing: missing.flatMap(({ id, months: owed }) => owed.map(({ month }) => `${id} ${month}`)).sort(),
     photos: Object.fromEntries(
       photos.cells.map(({ categoryId, chainId, ...share }) => [

@@ -1,83 +1,132 @@
-import { DAY_BITS, forEachOutlet } from '../ledger.js';
-import { STATES } from './tally.js';
+import { firstFrom } from '../ledger.js';
+import { BEFORE, IN_PERIOD, NOW, STATES } from './tally.js';
 
-// Copies that the compiler can treat as constants in the loop below, which runs for millions of lines.
-const MONTH_SHIFT = DAY_BITS;
+// Copies that the compiler can treat as constants in the loops below, which run for millions of purchases.
 const CELL_SIZE = STATES;
+const PERIOD_BIT = IN_PERIOD;
+const NOW_BIT = NOW;
+const BEFORE_BIT = BEFORE;
 
-const NOBODY = 2 ** 30;
-
-/** Writes down in `cells` each product that an outlet has lines of, with the sets in which it bought it. Gives their count. */
-function findPurchases({ keys, days, quantities, dayStates, lastBuyerIn, cells }, outlet, start, end) {
-  let count = 0;
-  let bought = 0;
-  for (let line = start; line < end; line += 1) {
-    if (quantities[line] > 0) {
-      bought |= dayStates[days[line]];
-      lastBuyerIn[days[line] >> MONTH_SHIFT] = outlet;
-    }
-    // No branch on a product's last line: the processor would keep guessing it wrong.
-    const key = keys[line];
-    cells[count] = Math.imul(key >> 1, CELL_SIZE) | bought;
-    count += key & 1;
-    bought &= (key & 1) - 1;
-  }
-  return count;
+/** A reader of a ledger's purchases. `inPeriod`, `now` and `before` have a bit for each of its months in that set. */
+function openScan({ ledger: { months, outlets, purchases }, states, isCharted }, chartMonths) {
+  const monthsIn = (set) => states.reduce((bits, state, month) => (state & set ? bits | (1 << month) : bits), 0);
+  const bitOf = ({ month }) => (isCharted && months.includes(month) ? 1 << months.indexOf(month) : 0);
+  return {
+    outlets,
+    starts: purchases.starts,
+    keys: purchases.keys,
+    values: purchases.values,
+    inPeriod: monthsIn(IN_PERIOD),
+    now: monthsIn(NOW),
+    before: monthsIn(BEFORE),
+    chartBits: new Int32Array(chartMonths.map(bitOf)),
+    next: 0,
+    start: 0,
+    end: 0,
+    bought: 0,
+  };
 }
 
-/** Tallies those purchases, but only in the sets in which the outlet is `eligible`. */
-function tallyPurchases({ cells, firstCell, anyCell, ownTally }, count, eligible, chainTally) {
-  const mask = -CELL_SIZE | eligible;
-  let boughtAny = 0;
-  for (let at = 0; at < count; at += 1) {
-    const cell = (cells[at] & mask) - firstCell;
+/** Moves a scan on to an outlet's purchases: all of them, or that of one product. Gives their count. */
+function moveTo(scan, outlet, product) {
+  const { outlets, starts, keys } = scan;
+  let at = scan.next;
+  while (at < outlets.length && outlets[at] < outlet) at += 1;
+  let start = starts[at];
+  let end = at < outlets.length && outlets[at] === outlet ? starts[at + 1] : start;
+  if (product >= 0) {
+    start = firstFrom(keys, product, start, end);
+    end = start < end && keys[start] === product ? start + 1 : start;
+  }
+  scan.next = at;
+  scan.start = start;
+  scan.end = end;
+  return end - start;
+}
+
+// No branches, which the processor would keep guessing wrong.
+const bitIfAny = (months, bit) => ((0 - months) >> 31) & bit;
+const stateOf = (months, inPeriod, now, before) =>
+  bitIfAny(months & inPeriod, PERIOD_BIT) | bitIfAny(months & now, NOW_BIT) | bitIfAny(months & before, BEFORE_BIT);
+
+/** Marks in `carried`, for each product, the sets in which the scan's outlet bought it. */
+function carry(scan, { carried, firstProduct }) {
+  const { keys, values, start, end, inPeriod, now, before } = scan;
+  for (let at = start; at < end; at += 1) {
+    carried[keys[at] - firstProduct] |= stateOf(values[at], inPeriod, now, before);
+  }
+}
+
+/** Tallies the outlet's products in the `eligible` sets that they are carried in or, if `isMain`, bought in. */
+function tallyPurchases(scan, isMain, { carried, firstProduct, ownTally }, eligible, chainTally) {
+  const { keys, values, start, end, inPeriod, now, before } = scan;
+  const counted = isMain ? eligible : 0;
+  let bought = 0;
+  let states = 0;
+  for (let at = start; at < end; at += 1) {
+    const row = keys[at] - firstProduct;
+    const months = values[at];
+    const state = (stateOf(months, inPeriod, now, before) & counted) | (carried[row] & eligible);
+    const cell = Math.imul(row, CELL_SIZE) | state;
+    carried[row] = 0;
     ownTally[cell] += 1;
     chainTally[cell] += 1;
-    boughtAny |= cell & eligible;
+    bought |= months;
+    states |= state;
   }
-  ownTally[anyCell + boughtAny] += 1;
-  chainTally[anyCell + boughtAny] += 1;
+  scan.bought = bought;
+  return states;
+}
+
+/** A product in several ledgers must count once. So the others' purchases are carried to the main one, which is first. */
+function tallyOutlet(scans, tallies, eligible, chainTally) {
+  for (let at = 1; at < scans.length; at += 1) carry(scans[at], tallies);
+  let states = 0;
+  for (let at = 0; at < scans.length; at += 1) {
+    states |= tallyPurchases(scans[at], at === 0, tallies, eligible, chainTally);
+  }
+  tallies.ownTally[tallies.anyCell + states] += 1;
+  chainTally[tallies.anyCell + states] += 1;
 }
 
 /** Counts the outlet in each month of the chart in which it bought and whose counting day is within a span. */
-function countInMonths({ lastBuyerIn, positions, monthDays, buyersByMonth }, outlet, from, until) {
-  for (let at = 0; at < positions.length; at += 1) {
-    const hasBought = ((lastBuyerIn[positions[at]] ^ outlet) - 1) >>> 31; // 1 if equal, again without a branch
-    if (from <= monthDays[at] && monthDays[at] < until) buyersByMonth[at] += hasBought;
+function countInMonths({ bought, chartBits }, { monthDays, buyersByMonth }, from, until) {
+  if (bought === 0) return;
+  for (let at = 0; at < chartBits.length; at += 1) {
+    const day = monthDays[at];
+    if (from <= day && day < until) buyersByMonth[at] += bitIfAny(bought & chartBits[at], 1);
   }
 }
 
-/** Adds a distributor's buyers to the `grids`, and gives how many it had in each of the chart's `months`. */
-export function countBuyers(ledger, { book, states, monthDays }, dayStates, { scope, months, grids }) {
+/** Adds the buyers in a distributor's `readings` to the `grids`, and gives how many it had in each of the chart's `months`. */
+export function countBuyers(readings, { book, states, monthDays }, { scope, months, grids }) {
+  const { chainOf, wantedChains } = book;
   const { numbers, from, until } = book.activity;
+  const product = scope.product?.number ?? -1;
+  const scans = readings.map((reading) => openScan(reading, months)).sort((a, b) => b.keys.length - a.keys.length);
   const { ownTally, chainTallies } = grids.talliesOf(book);
-  // One position more than the ledger has months, which nobody buys in, stands for the months that it lacks.
-  const slots = ledger.months.length + 1;
-  const scan = {
-    keys: ledger.keys,
-    days: ledger.days,
-    quantities: ledger.quantities,
-    dayStates,
-    monthDays,
+  const tallies = {
     ownTally,
-    cells: new Int32Array(scope.anyRow),
-    firstCell: scope.firstProduct * CELL_SIZE,
+    monthDays,
+    firstProduct: scope.firstProduct,
     anyCell: scope.anyRow * CELL_SIZE,
-    positions: new Int32Array(months.map(({ month }) => ledger.positionOf.get(month) ?? slots - 1)),
-    lastBuyerIn: new Int32Array(slots).fill(NOBODY),
+    carried: new Uint8Array(scope.anyRow),
     buyersByMonth: new Int32Array(months.length),
   };
 
-  let span = 0;
-  forEachOutlet(ledger, book, (outlet, start, end) => {
-    const count = findPurchases(scan, outlet, start, end);
+  for (let span = 0, end = 0; span < numbers.length; span = end) {
+    const outlet = numbers[span];
     let eligible = 0;
-    while (span < numbers.length && numbers[span] < outlet) span += 1;
-    for (; span < numbers.length && numbers[span] === outlet; span += 1) {
-      eligible |= states[span];
-      countInMonths(scan, outlet, from[span], until[span]);
+    for (; end < numbers.length && numbers[end] === outlet; end += 1) eligible |= states[end];
+    if (wantedChains[chainOf[outlet]] === 0) continue;
+    let purchases = 0;
+    for (let at = 0; at < scans.length; at += 1) purchases += moveTo(scans[at], outlet, product);
+    if (purchases === 0) continue;
+
+    tallyOutlet(scans, tallies, eligible, chainTallies[chainOf[outlet]]);
+    for (; span < end; span += 1) {
+      for (let at = 0; at < scans.length; at += 1) countInMonths(scans[at], tallies, from[span], until[span]);
     }
-    tallyPurchases(scan, count, eligible, chainTallies[book.chainOf[outlet]]);
-  });
-  return scan.buyersByMonth;
+  }
+  return tallies.buyersByMonth;
 }

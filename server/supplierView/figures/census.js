@@ -1,10 +1,6 @@
-import { dayNumber } from '../../../domain/calendar.js';
-import { comparableMonths, countingDay, previousPeriod } from '../../../domain/periods.js';
+import { comparableMonths, previousPeriod } from '../../../domain/periods.js';
+import { countingDayNumber, NEVER } from '../reportedMonths.js';
 import { BEFORE, createTally, IN_PERIOD, NOW, STATES } from './tally.js';
-
-const NEVER = -(2 ** 30);
-
-const numberOf = (day) => (day ? dayNumber(day) : NEVER);
 
 /**
  * A distributor's active outlets inside the filters:
@@ -17,14 +13,12 @@ export function takeCensus(book, { period, months, chains }) {
   const { distributor, chainOf, chainPositions, wantedChains } = book;
   const { numbers, from, until } = book.activity;
   const saleDaysOf = (month) => book.sales.daysByMonth.get(month)?.map((part) => part.day) ?? [];
-  const pairs = comparableMonths(distributor, period, saleDaysOf);
-  const day = numberOf(countingDay(distributor, period));
+  const pairs = comparableMonths(distributor, period, saleDaysOf, (month) => book.reported(month).status);
+  const day = countingDayNumber(distributor, period);
   const isCompared = day !== NEVER && pairs.length > 0;
   const stateNow = isCompared ? IN_PERIOD | NOW : IN_PERIOD;
-  const dayBefore = numberOf(isCompared && countingDay(distributor, previousPeriod(period)));
-  const monthDays = new Int32Array(
-    months.map(({ month }) => numberOf(countingDay(distributor, { from: month, to: month }))),
-  );
+  const dayBefore = isCompared ? countingDayNumber(distributor, previousPeriod(period)) : NEVER;
+  const monthDays = new Int32Array(months.map(({ month }) => book.reported(month).countingDay));
   const counted = monthDays.filter((each) => each !== NEVER);
   const [firstDay = NEVER, lastDay = NEVER] = [counted[0], counted.at(-1)];
 

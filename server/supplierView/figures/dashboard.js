@@ -2,7 +2,7 @@ import { findInsights } from '../../../domain/insights/index.js';
 import { completePeriod, nearestPeriod, previousPeriod } from '../../../domain/periods.js';
 import { presentMonthOf } from '../../today.js';
 import { countSales } from './count.js';
-import { presentGrid } from './grids.js';
+import { presentGrids } from './grids.js';
 import { presentHeadline } from './headline.js';
 import { loadShipments, presentMonths } from './months.js';
 import { missingReports, uncomparedMonths } from './notices.js';
@@ -47,28 +47,16 @@ export function workOutFigures(ctx, query) {
     headline: presentHeadline(counts),
     months: presentMonths(counts, shipments, presentMonth),
     skus: rows.map((row) => presentSku(counts, row)),
-    grids: {
-      distributor: presentGrid(counts.grids, 'distributor', rows),
-      chain: presentGrid(counts.grids, 'chain', rows),
-    },
+    grids: presentGrids(counts.grids, rows),
+    gridsOfSku: (position) => presentGrids(counts.grids, [rows[position]]),
     photos: photoShare(ctx, scope, period),
     stock: stockLevels(ctx, scope, counts.measure),
   };
 }
 
-/** The outlets gained and lost in each place are two thirds of a grid, and are shown only for a single SKU. */
-function lighten(grid) {
-  const { gained, lost, ...rest } = grid;
-  return grid.outlets.length > 1 ? rest : grid;
-}
-
-/** The figures with their findings, less the bulk that only the findings need. */
+/** The figures with their findings, less what only the findings need. */
 export function readDashboard(ctx, query) {
-  const { partlySeen, ...figures } = workOutFigures(ctx, query);
-  return {
-    ...figures,
-    grids: { distributor: lighten(figures.grids.distributor), chain: lighten(figures.grids.chain) },
-    stock: figures.stock.slice(0, STOCK_ROWS),
-    findings: findInsights({ ...figures, partlySeen }),
-  };
+  const figures = workOutFigures(ctx, query);
+  const { partlySeen, gridsOfSku, stock, ...shown } = figures;
+  return { ...shown, stock: stock.slice(0, STOCK_ROWS), findings: findInsights(figures) };
 }

@@ -1,10 +1,8 @@
 import { percentOf } from '../../../domain/distribution.js';
-import { BEFORE, createTally, gainedIn, IN_PERIOD, lostIn, readTally, sumTallies, totalIn } from './tally.js';
+import { BEFORE, createTally, gainedIn, inPeriod, lostIn, readTally, sumTallies, totalIn } from './tally.js';
 
 const MOST_COLUMNS = 50;
 const POOLED = { id: null, name: null };
-
-const inPeriod = (tally, cell) => totalIn(tally, cell, IN_PERIOD);
 
 /** The active outlets of some distributors: in `total`, and with a cell for each `distributor` and each `chain`. */
 function tallyActive(censuses, isCounted, chains) {
@@ -83,37 +81,38 @@ export function readRows({ columns, everyone, anyRow, baseOf }, { products, firs
   };
 }
 
-function readCells(columns, row, zeros) {
-  const cells = { outlets: zeros.slice(), gained: zeros.slice(), lost: zeros.slice() };
-  for (let at = 0; at < columns.length; at += 1) {
-    const { tally } = columns[at];
-    // `| 0` keeps these arrays as small integers, which are much the quickest to write as JSON.
-    cells.outlets[at] = inPeriod(tally, row) | 0;
-    cells.gained[at] = gainedIn(tally, row);
-    cells.lost[at] = lostIn(tally, row);
-  }
-  return cells;
+/** A figure of each of `rows` in each column. `| 0` keeps them small integers, much the quickest to write as JSON. */
+function readCells(columns, rows, figureIn) {
+  const tallies = columns.map(({ tally }) => tally);
+  const zeros = Array.from(tallies, () => 0);
+  return rows.map(({ row }) => {
+    const cells = zeros.slice();
+    for (let at = 0; at < tallies.length; at += 1) cells[at] = figureIn(tallies[at], row) | 0;
+    return cells;
+  });
 }
 
-/** The grid of `rows` by 'distributor' or 'chain', in the form that `gridCell` reads. */
-export function presentGrid({ columns: byKind, everyone, anyRow }, kind, rows) {
+function presentGrid({ columns: byKind, everyone, anyRow }, kind, rows) {
   const columns = byKind[kind];
   const activeIn = (base) =>
     columns.map(({ members }) => members.reduce((total, at) => total + inPeriod(base[kind], at), 0));
   const bases = new Map([...new Set(rows.map(({ base }) => base))].map((base, at) => [base, at]));
   const active = activeIn(everyone);
-  const zeros = Array.from(columns, () => 0);
-  const cells = rows.map(({ row }) => readCells(columns, row, zeros));
 
   return {
     columns: columns.map(({ id, name, tally }, at) => {
       const outlets = inPeriod(tally, anyRow);
       return { id, name, outlets, activeOutlets: active[at], percent: percentOf(outlets, active[at]) };
     }),
-    outlets: cells.map((row) => row.outlets),
-    gained: cells.map((row) => row.gained),
-    lost: cells.map((row) => row.lost),
+    outlets: readCells(columns, rows, inPeriod),
+    ...(rows.length <= 1 && { gained: readCells(columns, rows, gainedIn), lost: readCells(columns, rows, lostIn) }),
     bases: [...bases.keys()].map(activeIn),
     baseOf: rows.map(({ base }) => bases.get(base)),
   };
 }
+
+/** The heat grids of `rows`, in the form that `gridCell` reads. Only those of one row have outlets gained and lost. */
+export const presentGrids = (grids, rows) => ({
+  distributor: presentGrid(grids, 'distributor', rows),
+  chain: presentGrid(grids, 'chain', rows),
+});

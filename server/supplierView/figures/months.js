@@ -1,8 +1,7 @@
 import { addMonths, firstDayOf, lastDayOf, monthRange } from '../../../domain/calendar.js';
-import { owesMonth } from '../../../domain/coverage.js';
 import { percentOf } from '../../../domain/distribution.js';
 import { groupBy, sum } from '../../../domain/lists.js';
-import { chartPeriod, hasReported } from '../../../domain/periods.js';
+import { chartPeriod } from '../../../domain/periods.js';
 import { monthlyShipments } from '../purchaseOrders.js';
 import { roundVolume } from './measure.js';
 
@@ -14,7 +13,7 @@ export function emptyMonths(period) {
 }
 
 export function addToMonths(months, { book, activeByMonth }, { buyersByMonth, soldIn }) {
-  const isReported = (month) => hasReported(book.distributor, { from: month, to: month });
+  const isReported = (month) => book.reported(month).hasReport;
   months.forEach((totals, at) => {
     if (isReported(totals.yearBefore)) totals.lastYear += soldIn(totals.yearBefore).volume;
     if (!isReported(totals.month)) return;
@@ -42,7 +41,7 @@ export function presentMonths({ scope, period, months, measure }, shipments, pre
     month,
     inPeriod: month >= period.from,
     soFar: month === presentMonth,
-    incomplete: scope.books.some(({ distributor }) => owesMonth(distributor, month)),
+    incomplete: scope.books.some(({ reported }) => reported(month).isOwed),
     volume: roundVolume(volume),
     qty,
     lastYear: roundVolume(lastYear),

@@ -1,5 +1,4 @@
 import { earlier, monthOf, monthRange } from '../../../domain/calendar.js';
-import { monthStatus, owesMonth } from '../../../domain/coverage.js';
 import { hasReported, previousPeriod } from '../../../domain/periods.js';
 
 function distributorsWith(censuses, monthsOf) {
@@ -13,10 +12,8 @@ function distributorsWith(censuses, monthsOf) {
 
 /** The distributors that still owe all or part of some months of the period. */
 export const missingReports = (censuses) =>
-  distributorsWith(censuses, (months, distributor) =>
-    months
-      .filter((month) => owesMonth(distributor, month))
-      .map((month) => ({ month, status: monthStatus(distributor, month) })),
+  distributorsWith(censuses, (months, distributor, { book: { reported } }) =>
+    months.filter((month) => reported(month).isOwed).map((month) => ({ month, status: reported(month).status })),
   );
 
 /** The distributors with sales on either side of the comparison, and the months of the period that it leaves out. */

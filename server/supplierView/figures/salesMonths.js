@@ -1,6 +1,7 @@
 import { earlier, later } from '../../../domain/calendar.js';
-import { DAY_BITS, forEachOutlet } from '../ledger.js';
-import { loadLedger, loadMonthTotals, openSales } from '../sales.js';
+import { forEachRun, MONTH_MASK } from '../ledger.js';
+import { loadLedgers } from '../ledgers.js';
+import { loadMonthTotals, openSales } from '../sales.js';
 
 function edgeMonth(db, distributors, find, pick) {
   const months = distributors.flatMap((distributor) => {
@@ -14,15 +15,16 @@ function edgeMonth(db, distributors, find, pick) {
 export const firstSaleMonth = (db, distributors) => edgeMonth(db, distributors, 'find', earlier);
 export const lastSaleMonth = (db, distributors) => edgeMonth(db, distributors, 'findLast', later);
 
+function monthsSoldIn(ledger, book) {
+  let sold = 0;
+  forEachRun(ledger, book, (start, end) => {
+    for (let line = start; line < end; line += 1) sold |= 1 << (ledger.lines.keys[line] & MONTH_MASK);
+  });
+  return ledger.months.filter((month, at) => (sold >> at) & 1);
+}
+
 /** The months with a sale inside the filters, oldest first. */
 export function monthsWithSales(db, books) {
-  const months = books.flatMap((book) => {
-    const ledger = loadLedger(db, book.sales);
-    const hasSales = new Uint8Array(ledger.months.length);
-    forEachOutlet(ledger, book, (outlet, start, end) => {
-      for (let line = start; line < end; line += 1) hasSales[ledger.days[line] >> DAY_BITS] = 1;
-    });
-    return ledger.months.filter((month, position) => hasSales[position]);
-  });
+  const months = books.flatMap((book) => loadLedgers(db, book.sales).flatMap((ledger) => monthsSoldIn(ledger, book)));
   return [...new Set(months)].sort();
 }

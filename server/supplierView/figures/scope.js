@@ -4,15 +4,9 @@ import { findProductBySku } from '../../features/catalogue/service.js';
 import { loadDistributors } from '../distributors.js';
 import { loadNames } from '../names.js';
 import { loadActivity, loadOutletChains } from '../outlets.js';
+import { loadProducts } from '../products.js';
+import { loadReportedMonths } from '../reportedMonths.js';
 import { openSales } from '../sales.js';
-
-const listProducts = ({ db, actor: { orgId } }) =>
-  db.all(
-    'SELECT number, sku, name, price, units_per_case, active FROM products WHERE org_id = :orgId ORDER BY number',
-    {
-      orgId,
-    },
-  );
 
 const isOwnChain = ({ db, actor: { orgId } }, id) =>
   db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND id = :id', { orgId, id });
@@ -50,7 +44,7 @@ export function resolveScope(ctx, { distributorId, chainId, sku }) {
   const chain = chainId ? findChain(ctx, chainId, { chains, positionOf }) : null;
   const product = sku ? found(findProductBySku(ctx, sku)) : null;
   const distributors = distributor ? [distributor] : everyDistributor;
-  const products = product ? [product] : listProducts(ctx);
+  const products = product ? [product] : loadProducts(ctx).byNumber;
   const firstProduct = products[0]?.number ?? 0;
   const anyRow = (products.at(-1)?.number ?? -1) + 1 - firstProduct;
 
@@ -60,7 +54,8 @@ export function resolveScope(ctx, { distributorId, chainId, sku }) {
     if (!products.some(lists)) return [];
     const sales = openSales(db, each);
     chainsOf[each.orgId] ??= ownersChains(db, each.orgId, { chains, chain, positionOf });
-    return { distributor: each, sales, activity: loadActivity(db, sales), lists, product, ...chainsOf[each.orgId] };
+    const [activity, reported] = [loadActivity(db, sales), loadReportedMonths(db, sales)];
+    return { distributor: each, sales, activity, reported, lists, product, ...chainsOf[each.orgId] };
   });
 
   return { everyDistributor, distributors, chains, products, books, distributor, chain, product, firstProduct, anyRow };

@@ -1,5 +1,5 @@
 import { differenceOf, percentOf, ratioOf, roundTo } from '../../../domain/distribution.js';
-import { BEFORE, IN_PERIOD, STATES, totalIn } from './tally.js';
+import { BEFORE, inPeriod, STATES, totalIn } from './tally.js';
 
 /** The like-for-like distribution of a grid's row, in percent. */
 export const comparedPercents = ({ buyers, active }) => ({
@@ -17,7 +17,7 @@ const reach = ({ buyers, active }) => ratioOf(buyers.outlets, active.outlets) ??
 
 /** The rows worth showing, best distributed first. A product that nobody bought stays, unless it is archived. */
 export function rankRows({ scope, rows, qtyByState }) {
-  const qtyOf = ({ row }) => totalIn(qtyByState, row, IN_PERIOD);
+  const qtyOf = ({ row }) => inPeriod(qtyByState, row);
   return rows
     .filter((each) => {
       const isOnOffer = each.active.outlets > 0 && (scope.product || each.product.active);
@@ -29,7 +29,7 @@ export function rankRows({ scope, rows, qtyByState }) {
 export function presentSku({ qtyByState, measure }, { product, row, buyers, active }) {
   const { now, before } = comparedPercents({ buyers, active });
   const { outlets, activeOutlets, percent } = distributionOf({ buyers, active });
-  const qty = totalIn(qtyByState, row, IN_PERIOD);
+  const qty = inPeriod(qtyByState, row);
   const qtyPerBuyer = ratioOf(qty, outlets) ?? ratioOf(totalIn(qtyByState, row, BEFORE), buyers.before);
   return {
     sku: product.sku,

@@ -22,8 +22,14 @@ export function totalIn(tally, cell, set) {
   return total;
 }
 
+/** The total of the odd states, spelt out since it is read for every cell of a grid. */
+export function inPeriod(tally, cell) {
+  const at = cell * STATES;
+  return tally[at + 1] + tally[at + 3] + tally[at + 5] + tally[at + 7];
+}
+
 export const readTally = (tally, cell) => ({
-  outlets: totalIn(tally, cell, IN_PERIOD),
+  outlets: inPeriod(tally, cell),
   now: totalIn(tally, cell, NOW),
   before: totalIn(tally, cell, BEFORE),
   gained: gainedIn(tally, cell),
