@@ -1,3 +1,5 @@
+import { unpackRecords } from './lists.js';
+
 const SCALES = [1, 10, 100];
 
 /** Rounds halves away from zero, so that a fall and a rise of one size read alike. Null stays null. */
@@ -26,3 +28,6 @@ export function gridCell(grid, row, column) {
   const percent = percentOf(outlets, activeOutlets);
   return { outlets, activeOutlets, percent, gained: grid.gained?.[row][column], lost: grid.lost?.[row][column] };
 }
+
+/** A dashboard's figures from its reply. */
+export const unpackDashboard = (reply) => ({ ...reply, skus: unpackRecords(reply.skus) });

@@ -13,3 +13,16 @@ export function groupBy(items, keyOf) {
 }
 
 export const indexBy = (items, keyOf) => new Map(items.map((item) => [keyOf(item), item]));
+
+/** Records of one shape as `{fields, rows}`, which is a third as long in JSON. */
+export const packRecords = (records) => ({ fields: Object.keys(records[0] ?? {}), rows: records.map(Object.values) });
+
+export function unpackRecords({ fields, rows }) {
+  return rows.map((values) => toRecord(fields, values));
+}
+
+export function toRecord(fields, values) {
+  const record = {};
+  for (let index = 0; index < fields.length; index += 1) record[fields[index]] = values[index];
+  return record;
+}

@@ -5,8 +5,10 @@ function startWorkers({ db, media }) {
     return () => work({ db, media, now, actor, progress }, input);
   }
   const run = async (...task) => (await prepare(...task))();
+  const read = async (...task) => db.atomically(await prepare(...task));
   return {
-    read: async (...task) => db.atomically(await prepare(...task)),
+    read,
+    analyse: read,
     job: run,
     draw: run,
     close: async () => {},

@@ -29,7 +29,10 @@ export function findGaps({ skus, grids, partlySeen }) {
     const isRareEverywhere = sku.outlets * 100 < (FEWEST_POINTS - 1) * (sku.activeOutlets - largestPlace);
     if (isRareEverywhere) return [];
 
-    const place = bestPlace(grids, row, (cell, id) => (excused.has(id) ? 0 : outletsShort(sku, cell)));
+    // Under two thirds of the rate elsewhere, which leaves room for rounding.
+    const isWellBelow = (outlets, active) =>
+      3 * outlets * (sku.activeOutlets - active) < 2 * (sku.outlets - outlets) * active;
+    const place = bestPlace(grids, row, (cell, id) => (excused.has(id) ? 0 : outletsShort(sku, cell)), isWellBelow);
     if (!place) return [];
     return {
       kind: 'gap',

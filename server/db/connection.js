@@ -1,13 +1,8 @@
 import Database from 'better-sqlite3';
+import { toRecord } from '../../domain/lists.js';
 import { createTurns } from './turns.js';
 
 const camelCase = (column) => column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
-
-function toRecord(fields, values) {
-  const record = {};
-  for (let index = 0; index < fields.length; index += 1) record[fields[index]] = values[index];
-  return record;
-}
 
 /**
  * Opens the database for plain SQL with `:named` parameters. Statements are prepared once, and rows come back with

@@ -33,7 +33,7 @@ export function createMemory(budgetBytes) {
   };
 }
 
-/** The reader thread's copies of stored sales, and the forecasts made from them, for all tenants together. */
+/** A thread's copies of stored sales, and the forecasts made from them, for all tenants together. */
 export const remember = createMemory(BUDGET_BYTES);
 
 /** A stamp for an organisation's records of one kind. A product also counts as changed when its stock moves. */

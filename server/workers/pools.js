@@ -14,6 +14,9 @@ export const task = (base, file, name) => ({ url: new URL(file, base).href, name
 /** A service that runs such a task in the reader thread. */
 export const inReader = (base, file, name) => (ctx, input) => ctx.workers.read(ctx, task(base, file, name), input);
 
+/** A service that runs such a task in the thread that keeps sales in memory. */
+export const inAnalyser = (base, file, name) => (ctx, input) => ctx.workers.analyse(ctx, task(base, file, name), input);
+
 /** A service that runs such a task as a job. */
 export const inJob = (base, file, name) => (ctx, input) => ctx.workers.job(ctx, task(base, file, name), input);
 
@@ -45,9 +48,10 @@ export function createWorkers({ db, media }) {
       minThreads: 0,
       ...options,
     });
-  // One reader that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
+  // One analyser that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
+  const analysers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
+  // Lists and documents wait neither for a dashboard nor for an import.
   const readers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
-  // Documents wait neither for a dashboard nor for an import.
   const drawers = pool(true, { maxThreads: 2, idleTimeout: 600_000 });
   const jobs = pool(false, {
     maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
@@ -71,6 +75,9 @@ export function createWorkers({ db, media }) {
   return {
     /** Runs a task that only reads, on one snapshot. */
     read: (ctx, target, input) => run(readers, ctx, { target, input }),
+
+    /** Runs a task that reads sales, on one snapshot. */
+    analyse: (ctx, target, input) => run(analysers, ctx, { target, input }),
 
     /** Runs a task that draws a document. */
     draw: (ctx, target, input) => run(drawers, ctx, { target, input }),
@@ -96,7 +103,10 @@ export function createWorkers({ db, media }) {
 
     close() {
       checkpointer.postMessage('stop');
-      return Promise.all([readers.destroy(), drawers.destroy(), jobs.destroy(), checkpointerEnded]);
+      return Promise.all([
+        ...[analysers, readers, drawers, jobs].map((threads) => threads.destroy()),
+        checkpointerEnded,
+      ]);
     },
   };
 }

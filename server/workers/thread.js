@@ -17,9 +17,12 @@ const db = openDatabase(databaseFile, { readonly, takeTurn });
 const media = createMedia(dataDir);
 const progress = (value) => mainThread.postMessage({ type: 'progress', value });
 
+const modules = new Map();
+
 export default async function runTask({ target, input, now, actor, port }) {
   mainThread = port;
-  const work = (await import(target.url))[target.name];
+  if (!modules.has(target.url)) modules.set(target.url, await import(target.url));
+  const work = modules.get(target.url)[target.name];
   const ctx = { db, media, now, actor, progress };
   try {
     return { result: readonly ? db.atomically(() => work(ctx, input)) : await work(ctx, input) };

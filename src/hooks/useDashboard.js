@@ -1,3 +1,4 @@
+import { unpackDashboard } from '../../domain/distribution';
 import { useDownload } from './useDownload';
 import { useRead } from './useRead';
 
@@ -5,7 +6,11 @@ import { useRead } from './useRead';
 export const useDashboardChoices = () => useRead('/analytics/filters');
 
 export const useDashboard = ({ from, to, distributorId, chainId, sku, measure }) =>
-  useRead('/analytics/dashboard', { from, to, distributorId, chainId, sku, measure }, { keepPrevious: true });
+  useRead(
+    '/analytics/dashboard',
+    { from, to, distributorId, chainId, sku, measure },
+    { keepPrevious: true, select: unpackDashboard },
+  );
 
 /** `start(card)` exports one card of the `figures` on screen as CSV, and `start()` all of them as a workbook. */
 export function useDashboardExport({ period: { from, to }, filters: { distributor, chain, sku }, measure }) {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createRandom } from '../../dev/sample/random.js';
 import { addDays, addMonths, monthOf } from '../../domain/calendar.js';
-import { gridCell } from '../../domain/distribution.js';
+import { gridCell, unpackDashboard } from '../../domain/distribution.js';
 import { MEASURES, NO_CHAIN } from '../../domain/schemas/analytics.js';
 import { workOutFigures } from '../../server/supplierView/figures/dashboard.js';
 import { EVENTS } from '../support/figures/events.js';
@@ -70,12 +70,12 @@ async function assertEqualToSql(analyst, trade) {
   });
   assert.deepEqual(comparable(workOutFigures(analyst.ctx, query)), expected);
 
-  // The same through the reader thread, whose copies must have followed every change.
+  // The same through the analyser thread, whose copies must have followed every change.
   for (const place of Object.values(expected.grids).flatMap(Object.values)) {
     const cells = Object.values(place.cells);
     if (cells.length > 1) for (const cell of cells) Object.assign(cell, { gained: undefined, lost: undefined });
   }
-  assert.deepEqual(comparable(await analyst.get('/analytics/dashboard', query)), expected);
+  assert.deepEqual(comparable(unpackDashboard(await analyst.get('/analytics/dashboard', query))), expected);
 
   const reachOf = ({ sku, outlets, activeOutlets, percent }) =>
     activeOutlets > 0 ? `${sku} ${outlets} ${activeOutlets} ${percent}` : [];

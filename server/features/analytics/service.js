@@ -1,6 +1,6 @@
-import { inReader } from '../../workers/pools.js';
+import { inAnalyser } from '../../workers/pools.js';
 
-const figures = (name) => inReader(import.meta.url, '../../supplierView/figures/index.js', name);
+const figures = (name) => inAnalyser(import.meta.url, '../../supplierView/figures/index.js', name);
 
 export const getFilters = figures('readFilters');
 export const getDashboard = figures('readDashboard');

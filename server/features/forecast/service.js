@@ -1,7 +1,7 @@
 import { found, Problem } from '../../../domain/errors/index.js';
 import { LONG_HORIZON } from '../../../domain/schemas/forecast.js';
 import { Download } from '../../http/download.js';
-import { inReader } from '../../workers/pools.js';
+import { inAnalyser } from '../../workers/pools.js';
 import { findProductBySku } from '../catalogue/service.js';
 import * as queries from './queries.js';
 
@@ -9,12 +9,12 @@ import * as queries from './queries.js';
  * What plans are made against: `{lastHistoryMonth, months, skus: [{productId, history, forecast}]}`, for every product.
  * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one.
  */
-export const finalForecasts = inReader(import.meta.url, './reads.js', 'finalForecasts');
-export const listForecasts = inReader(import.meta.url, './reads.js', 'listForecasts');
-export const compareMethods = inReader(import.meta.url, './reads.js', 'compareMethods');
-export const skuForecast = inReader(import.meta.url, './oneSku.js', 'skuForecast');
+export const finalForecasts = inAnalyser(import.meta.url, './reads.js', 'finalForecasts');
+export const listForecasts = inAnalyser(import.meta.url, './reads.js', 'listForecasts');
+export const compareMethods = inAnalyser(import.meta.url, './reads.js', 'compareMethods');
+export const skuForecast = inAnalyser(import.meta.url, './oneSku.js', 'skuForecast');
 
-const forecastFile = inReader(import.meta.url, './export.js', 'forecastFile');
+const forecastFile = inAnalyser(import.meta.url, './export.js', 'forecastFile');
 export const exportForecast = async (ctx, input) => new Download(await forecastFile(ctx, input));
 
 const keyOf = (ctx, sku) => ({ orgId: ctx.actor.orgId, productId: found(findProductBySku(ctx, sku)).id });

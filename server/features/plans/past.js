@@ -9,7 +9,10 @@ const SOLD_BY_MONTH = task(import.meta.url, './sales.js', 'soldByMonth');
  * distributor still owes its report.
  */
 export async function readPast(ctx, { from, to }) {
-  const [{ products }, sold] = await Promise.all([loadBasis(ctx), ctx.workers.read(ctx, SOLD_BY_MONTH, { from, to })]);
+  const [{ products }, sold] = await Promise.all([
+    loadBasis(ctx),
+    ctx.workers.analyse(ctx, SOLD_BY_MONTH, { from, to }),
+  ]);
   const plans = plansByProduct(ctx, { from, to });
   const months = monthRange(from, to);
 

@@ -25,17 +25,17 @@ const asDownload = ({ handle }) => ({
 const PURCHASE = '/supply/purchase-orders/:distributorId/:number';
 
 export const endpoints = [
-  { route: 'GET /supply/stock', schema: nothing, ...inWorker('read', './stock.js', 'readStockJson') },
+  { route: 'GET /supply/stock', schema: nothing, ...inWorker('analyse', './stock.js', 'readStockJson') },
   {
     route: 'GET /supply/stock/export',
     schema: stockQuery,
-    ...asDownload(inWorker('read', './exports.js', 'exportStock')),
+    ...asDownload(inWorker('analyse', './exports.js', 'exportStock')),
   },
   { route: 'GET /supply/purchase-orders', schema: purchaseQuery, ...inWorker('read', './inbox.js', 'readInbox') },
   {
     route: 'GET /supply/purchase-orders/export',
     schema: purchaseQuery,
-    // Years of lines would hold up the one reader that dashboards wait for.
+    // Years of lines would hold up the one reader that lists wait for.
     ...asDownload(inWorker('job', './exports.js', 'exportInbox')),
   },
   { route: `GET ${PURCHASE}`, schema: purchaseAddress, handle: readPurchase },

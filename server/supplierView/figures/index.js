@@ -1,3 +1,4 @@
+import { packRecords } from '../../../domain/lists.js';
 import { compareNames } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { presentMonthOf } from '../../today.js';
@@ -7,12 +8,15 @@ import { firstSaleMonth, lastSaleMonth } from './salesMonths.js';
 import { resolveScope } from './scope.js';
 import { distributionOf, rankRows } from './skus.js';
 
-// The tasks that the reader thread runs for the analytics routes.
+// The tasks that the analyser thread runs for the analytics routes.
 
 export { readDashboard };
 
 /** Text crosses to the main thread far quicker than the grids' many small arrays, and leaves it nothing to do. */
-export const readDashboardJson = (ctx, query) => JSON.stringify(readDashboard(ctx, query));
+export function readDashboardJson(ctx, query) {
+  const figures = readDashboard(ctx, query);
+  return JSON.stringify({ ...figures, skus: packRecords(figures.skus) });
+}
 
 export function readFilters(ctx) {
   const { distributors, chains, products } = resolveScope(ctx, {});

@@ -1,4 +1,5 @@
 import { firstDayOf, lastDayOf } from '../../../domain/calendar.js';
+import { unpackDashboard } from '../../../domain/distribution.js';
 import { addDrinksSupplier } from '../fieldTrade.js';
 import { publishCsv } from '../reports.js';
 import { serverFor } from '../server.js';
@@ -10,7 +11,10 @@ export async function fileTradeFor(t) {
   const server = await serverFor(t, { now: '2025-12-10T12:00:00Z' });
   const supplier = await addDrinksSupplier(server);
   const { analyst } = supplier;
-  const ask = (name, from, to = from, filters = {}) => analyst.get(`/analytics/${name}`, { from, to, ...filters });
+  const ask = (name, from, to = from, filters = {}) =>
+    analyst
+      .get(`/analytics/${name}`, { from, to, ...filters })
+      .then((reply) => (name === 'dashboard' ? unpackDashboard(reply) : reply));
 
   async function addFileDistributor(name) {
     const { id } = await analyst.post('/distributors', { name });
