@@ -9,6 +9,11 @@ const answer = (code) => (request, response) => {
 const FAULTS = {
   timeout: (request, response, next, silenceMs) => setTimeout(() => request.socket.destroy(), silenceMs).unref(),
   500: answer('server_fault'),
+  // What a proxy says while the server behind it is down.
+  502(request, response) {
+    request.resume();
+    response.status(502).send('<h1>502 Bad Gateway</h1>');
+  },
   409: answer('edit_conflict'),
   403: answer('forbidden'),
   401: answer('unauthenticated'),

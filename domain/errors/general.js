@@ -10,6 +10,7 @@ export const generalErrors = {
   not_json: [415, 'Send the body as a JSON object, with "Content-Type: application/json".'],
   too_many_requests: [429, 'The limit is {{limit}} requests a minute. Wait a moment and try again.'],
   server_fault: [500, 'Something went wrong on our side. Try again.'],
+  server_unavailable: [502, 'The server cannot be reached just now. Try again in a few minutes.'],
   mail_unavailable: [503, 'The mail could not be sent. Try again in a few minutes.'],
   unreachable: [503, 'Shelfward cannot be reached. Check your connection and try again.'],
   storage_full: [507, 'The server has run out of space, so nothing was saved. Try again later.'],

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useConnected } from '../hooks/useConnected';
 import { colors, space } from '../styles/theme';
 import { errorText } from '../utils/errorText';
 import { formatAge } from '../utils/format';
+import { isUnanswered, outageOf } from '../utils/outage';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
@@ -13,13 +15,14 @@ import { Skeleton } from './Skeleton';
  */
 export function Loaded({ query, skeleton = <Skeleton count={4} />, children }) {
   const { t } = useTranslation();
+  const connected = useConnected();
   const { data, error, dataUpdatedAt, isPlaceholderData } = query;
-  const offline = error?.code === 'unreachable';
-  const icon = offline ? 'cloud-offline-outline' : 'alert-circle-outline';
+  const outage = isUnanswered(error) && outageOf({ connected, error });
+  const icon = outage ? 'cloud-offline-outline' : 'alert-circle-outline';
   const retry = error && { label: t('actions.retry'), onPress: query.refetch, busy: query.isFetching };
 
   if (data === undefined && error) {
-    const title = t(offline ? 'reading.offline' : 'reading.failed');
+    const title = t(outage === 'offline' ? 'reading.offline' : 'reading.failed');
     return <EmptyState icon={icon} tone="warning" title={title} message={errorText(t, error)} action={retry} />;
   }
   if (data === undefined) {
@@ -31,8 +34,7 @@ export function Loaded({ query, skeleton = <Skeleton count={4} />, children }) {
     );
   }
 
-  const stale =
-    error && t(offline ? 'reading.offlineWithAge' : 'reading.staleWithAge', { age: formatAge(dataUpdatedAt) });
+  const stale = error && t(`reading.withAge.${outage || 'failed'}`, { age: formatAge(dataUpdatedAt) });
   return (
     <View aria-busy={isPlaceholderData} style={[styles.content, isPlaceholderData && styles.dimmed]}>
       {stale && <Notice tone="warning" icon={icon} message={stale} action={retry} />}

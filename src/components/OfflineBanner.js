@@ -8,14 +8,14 @@ import { Text } from './Text';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  const { online } = useSyncStatus();
-  if (online) return null;
+  const { outage } = useSyncStatus();
+  if (!outage) return null;
 
   return (
     <Row role="status" justify="center" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={14} color="onQuiet" />
       <Text variant="caption" color="onQuiet">
-        {t('sync.banner')}
+        {t(`sync.banner.${outage}`)}
       </Text>
     </Row>
   );

@@ -7,6 +7,7 @@ import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
 import { useFieldWork } from '../context/SyncContext';
 import { errorText } from '../utils/errorText';
+import { outageOf } from '../utils/outage';
 
 // The agent's records, from memory. A record or list keeps its identity until it changes.
 
@@ -73,7 +74,7 @@ export function useSyncStatus() {
   const { connected, ...status } = useSyncExternalStore(engine.subscribe, engine.getStatus);
   const pending = useMemory((memory) => memory.unsent().length);
   const errors = useMemory((memory) => memory.unsent().filter(({ error }) => error).length);
-  return { ...status, pending, errors, online: connected && status.failure?.code !== 'unreachable', syncNow };
+  return { ...status, pending, errors, outage: outageOf({ connected, error: status.failure }), syncNow };
 }
 
 /** Each write shows at once, and gives true when it is on disk, or false when it was undone and a toast has said why. */

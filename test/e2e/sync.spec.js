@@ -54,7 +54,7 @@ test('A signs out with two pending orders: B neither sees nor sends them, and th
   expect(stored()).toEqual([team.agent.user.id, team.agent.user.id]);
 });
 
-test('Sync explains a fault, a refusal and an edit that lost', async ({ page, server }) => {
+test('Sync explains a fault, a server that is down, a refusal and an edit that lost', async ({ page, server }) => {
   const team = await addTeamInShop(server);
   await openAs(page, team.agent, `/outlets/${team.outletId}/edit`);
   await page.getByRole('textbox', { name: 'Address' }).fill('9 Market Street');
@@ -63,6 +63,12 @@ test('Sync explains a fault, a refusal and an edit that lost', async ({ page, se
   await page.getByText('Corner Shop Zebra was saved').waitFor();
   await page.goto('/sync');
   await expect(shown(page, 'The last sync did not finish')).toBeVisible();
+  await expect(pending(page)).toHaveText('Pending1');
+
+  faults.set('502');
+  await button(page, 'Sync now').click();
+  await expect(shown(page, 'The server cannot be reached just now')).toBeVisible();
+  await expect(shown(page, BANNER)).toBeHidden();
   await expect(pending(page)).toHaveText('Pending1');
 
   faults.set('403');

@@ -152,3 +152,23 @@ test('an empty team leads its founder to inviting agents', async ({ page, server
   await button(page, 'Add first agent').click();
   await expect(page).toHaveURL(/\/settings\/users\/new$/);
 });
+
+test('only a device with no connection is told that it is offline', async ({ page, context, server }) => {
+  const { supervisor } = await addRouteTeam(server);
+  const answerWith = (handler) => context.route('**/api/team', handler);
+  await answerWith((route) => route.fulfill({ status: 502, body: '<h1>502 Bad Gateway</h1>' }));
+  await page.clock.install({ time: NOW });
+  await openAs(page, supervisor, '/team');
+  await expect(page.getByText('The server cannot be reached just now. Try again')).toBeVisible();
+  await expect(page.getByText(/offline/)).toBeHidden();
+
+  await answerWith((route) => route.continue());
+  await button(page, 'Try again').click();
+  await expect(button(page, /Ana Silva.*No route today/)).toBeVisible();
+  await answerWith((route) => route.abort('connectionrefused'));
+  await page.clock.fastForward(21_000);
+  await expect(page.getByText('The server cannot be reached just now. This is from')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText('You are offline. This is from')).toBeVisible();
+});

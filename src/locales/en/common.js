@@ -38,8 +38,11 @@ export const common = {
     loading: 'Loading',
     failed: 'This could not be loaded',
     offline: 'You are offline',
-    offlineWithAge: 'You are offline. This is from {{age}}.',
-    staleWithAge: 'This could not be refreshed. It is from {{age}}.',
+    withAge: {
+      offline: 'You are offline. This is from {{age}}.',
+      noServer: 'The server cannot be reached just now. This is from {{age}}.',
+      failed: 'This could not be refreshed. It is from {{age}}.',
+    },
   },
   crash: { title: 'Something went wrong', message: 'What you had saved is safe. Open the screen again to go on.' },
   unsaved: {

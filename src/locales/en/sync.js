@@ -11,11 +11,18 @@ export const sync = {
   never: 'Not yet',
   count_one: '{{count, number}} record pending',
   count_other: '{{count, number}} records pending',
-  banner: 'Offline. Your work is saved on this device.',
+  banner: {
+    offline: 'Offline. Your work is saved on this device.',
+    noServer: 'Cannot reach the server. Your work is saved here.',
+  },
   standing: {
     synced: { title: 'Everything is synced', message: 'Your work is sent by itself whenever there is a signal.' },
     sending: { title: 'Sending your work', message: 'You can go on working meanwhile.' },
     offline: { title: 'No connection', message: 'Keep working. Everything is sent when the signal is back.' },
+    noServer: {
+      title: 'The server cannot be reached just now',
+      message: 'Keep working. Everything is sent as soon as it answers.',
+    },
     failed: { title: 'The last sync did not finish', message: 'Your work is safe here, and is tried again by itself.' },
     refused: {
       title: 'Some work was not accepted',

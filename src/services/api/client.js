@@ -17,7 +17,7 @@ function toApiError({ response }) {
   const sentAsBytes = config.responseType === 'arraybuffer' && headers['content-type']?.includes('json');
   const body = sentAsBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
   // An answer in any other shape is from something in between, such as a proxy.
-  return new ApiError(status, body?.error?.code ? body.error : { code: 'unreachable' });
+  return new ApiError(status, body?.error?.code ? body.error : { code: 'server_unavailable' });
 }
 
 function attachmentName(disposition) {

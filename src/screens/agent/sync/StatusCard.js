@@ -17,13 +17,14 @@ const LOOKS = {
   synced: { name: 'cloud-done-outline', tone: 'success' },
   sending: { name: 'cloud-upload-outline', tone: 'accent' },
   offline: { name: 'cloud-offline-outline', tone: 'neutral' },
+  noServer: { name: 'cloud-offline-outline', tone: 'warning' },
   failed: { name: 'warning-outline', tone: 'warning' },
   lost: { name: 'git-compare-outline', tone: 'warning' },
   refused: { name: 'alert-circle-outline', tone: 'danger' },
 };
 
-function standingOf({ online, failure, errors, pending }, hasLosses) {
-  if (!online) return 'offline';
+function standingOf({ outage, failure, errors, pending }, hasLosses) {
+  if (outage) return outage;
   if (errors > 0) return 'refused';
   if (failure) return 'failed';
   if (pending > 0) return 'sending';
