@@ -49,7 +49,7 @@ export function coverLevel(row) {
 
 export const isRunningLow = (row) => ['out', 'low'].includes(coverLevel(row));
 
-export const isOldStock = (day, today) => addDays(day, OLD_STOCK_DAYS) < today;
+export const isOldStock = (day, today) => dayNumber(today) - dayNumber(day) > OLD_STOCK_DAYS;
 
 // The screen and its export narrow the same rows in the same way.
 export const stockSearchText = (row) => `${row.sku} ${row.name} ${row.distributor}`;

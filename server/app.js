@@ -9,8 +9,14 @@ import { answerErrors, notFound } from './http/errors.js';
 import { logRequests } from './http/requestLog.js';
 import { requireTls, securityHeaders } from './http/security.js';
 
+// Each chunk is a trip to another thread and back.
+const CHUNK_BYTES = 65_536;
 // At the default levels, packing a dashboard takes half as long as working it out.
-const QUICKEST = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+const QUICKEST = {
+  level: 1,
+  chunkSize: CHUNK_BYTES,
+  brotli: { chunkSize: CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 /** Builds the Express app. `browserApp` answers every address that is not the API or the sign-in page. */
 export function createApp(services, { browserApp = notFound, trustProxy = false } = {}) {

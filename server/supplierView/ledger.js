@@ -5,6 +5,8 @@ import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
 // `outlets[i]` has a run in each of two lists, from that list's `starts[i]` up to its `starts[i + 1]`:
 // - `lines`, one for each sale: its key is the supplier's product number over MONTH_BITS of month, its value the units;
 // - `purchases`, one for each product: its key is that number, and its value has a bit for each month it was bought in.
+// Its `totals` are for all outlets together: `products[i]` has a bit in `sold[i]` for each month with a line, and its
+// units at `units[month * products.length + i]`.
 
 export const MONTH_BITS = 5;
 export const MONTH_MASK = 2 ** MONTH_BITS - 1;
@@ -83,13 +85,30 @@ function indexSales({ outlets: outletOfLine, keys, quantities }, { keys: product
   };
 }
 
+/** From sales that are in order of product. */
+function sumSales({ keys, quantities }, monthCount) {
+  const products = [];
+  for (let line = 0; line < keys.length; line = firstFrom(keys, (keys[line] | MONTH_MASK) + 1, line, keys.length)) {
+    products.push(keys[line] >> MONTH_BITS);
+  }
+  const [sold, units] = [new Int32Array(products.length), new Float64Array(products.length * monthCount)];
+  for (let line = 0, at = 0; line < keys.length; line += 1) {
+    if (keys[line] >> MONTH_BITS !== products[at]) at += 1;
+    const month = keys[line] & MONTH_MASK;
+    sold[at] |= 1 << month;
+    units[month * products.length + at] += quantities[line];
+  }
+  return { products: new Int32Array(products), sold, units };
+}
+
 /** From each month's parts of the sales index. `productOf` leads to the supplier's numbers, or to -1 for what is hidden. */
 export function buildLedger(entriesByMonth, productOf) {
   const sales = visibleSales(entriesByMonth, productOf);
   const spare = createSales(sales.keys.length);
   sortSales(sales, sales.keys, MONTH_BITS, spare);
+  const totals = sumSales(spare, entriesByMonth.length);
   sortSales(spare, spare.outlets, 0, sales);
-  return indexSales(sales, spare);
+  return { totals, ...indexSales(sales, spare) };
 }
 
 /** The first place from `start` up to `end` whose key is at least `key`. */

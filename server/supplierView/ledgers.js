@@ -3,7 +3,7 @@ import { sum } from '../../domain/lists.js';
 import { dayOfMonth } from '../../domain/periods.js';
 import { buildLedger, MOST_MONTHS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
-import { readDays, stampOfDays, sumByProduct } from './sales.js';
+import { readDays, stampOfDays } from './sales.js';
 
 /** The months that share a ledger, oldest first. Those that approvals still change have a small one of their own. */
 function divideMonths({ kind, today }, months) {
@@ -33,12 +33,14 @@ const loadLedger = (db, { id, products }, { name, months, days, stamp }) =>
   remember(db, {
     key: `ledger ${name} ${id}`,
     stamp,
-    load() {
-      const entries = days.map((ofMonth) => readDays(db, ofMonth));
-      const totals = entries.map((ofMonth) => sumByProduct(ofMonth, products));
-      return { months, totals, ...buildLedger(entries, products) };
-    },
-    bytesOf: (ledger) => sum([ledger, ledger.lines, ledger.purchases, ...ledger.totals].map(bytesOfArrays)),
+    load: () => ({
+      months,
+      ...buildLedger(
+        days.map((ofMonth) => readDays(db, ofMonth)),
+        products,
+      ),
+    }),
+    bytesOf: (ledger) => sum([ledger, ledger.lines, ledger.purchases, ledger.totals].map(bytesOfArrays)),
   });
 
 /**

@@ -50,7 +50,7 @@ export function stampUpTo(db, distributor, lastMonth) {
 export const readDays = (db, days) => days.map(({ version }) => readSales(db, version));
 
 /** From parts of the sales index: the net `units[i]` of each product numbered `products[i]` that sold. */
-export function sumByProduct(parts, productOf) {
+function sumByProduct(parts, productOf) {
   const totals = new Float64Array(productOf.reduce((highest, product) => Math.max(highest, product), -1) + 1);
   const isSold = new Uint8Array(totals.length);
   const products = [];

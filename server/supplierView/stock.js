@@ -2,9 +2,14 @@ import { dayIn } from '../../domain/calendar.js';
 import { sum } from '../../domain/lists.js';
 import { daysOfCover, recentWindow } from '../../domain/stockCover.js';
 import { latestChange, remember } from './memory.js';
-import { monthlySales } from './sales.js';
+import { monthlySales, openSales } from './sales.js';
 
 const BYTES_PER_LEVEL = 100;
+
+const bytesOf = (levels) => levels.length * BYTES_PER_LEVEL;
+
+const stampOfLevels = (db, { kind, orgId, timeZone, stockReport }) =>
+  kind === 'linked' ? `${latestChange(db, orgId, 'product')} ${timeZone}` : stockReport?.number;
 
 const readLevels = (db, { id, timeZone }) =>
   db
@@ -16,26 +21,15 @@ const readLevels = (db, { id, timeZone }) =>
     .map(([number, qty, movedAt]) => ({ number, qty, day: dayIn(timeZone, movedAt) }));
 
 function linkedLevels(db, distributor) {
-  const { id, orgId, timeZone, sharesStock, products } = distributor;
-  if (!sharesStock) return [];
-  return remember(db, {
-    key: `stock ${id}`,
-    stamp: `${latestChange(db, orgId, 'product')} ${timeZone}`,
-    load: () => readLevels(db, distributor),
-    bytesOf: (levels) => levels.length * BYTES_PER_LEVEL,
-  })
+  const { id, products } = distributor;
+  const load = () => readLevels(db, distributor);
+  return remember(db, { key: `stock ${id}`, stamp: stampOfLevels(db, distributor), load, bytesOf })
     .filter(({ number }) => products[number] >= 0)
     .map(({ number, qty, day }) => ({ productNumber: products[number], qty, day }));
 }
 
-function reportedLevels(db, { stockReport, lastDay, today }) {
-  const hasEnded = lastDay < today;
-  if (hasEnded || !stockReport) return [];
-  return db.all(
-    'SELECT product_number, qty, :toDay AS day FROM report_stock WHERE report_number = :number',
-    stockReport,
-  );
-}
+const reportedLevels = (db, { stockReport }) =>
+  db.all('SELECT product_number, qty, :toDay AS day FROM report_stock WHERE report_number = :number', stockReport);
 
 function coverOf(db, distributor) {
   const levels = distributor.kind === 'linked' ? linkedLevels(db, distributor) : reportedLevels(db, distributor);
@@ -57,8 +51,19 @@ function coverOf(db, distributor) {
   });
 }
 
+const hasStock = ({ sharesStock, stockReport, lastDay, today }) => (sharesStock || stockReport) && lastDay >= today;
+
+const loadCover = (db, distributor) =>
+  remember(db, {
+    key: `cover ${distributor.id}`,
+    stamp: `${stampOfLevels(db, distributor)} ${distributor.today} ${openSales(db, distributor).stamp}`,
+    load: () => coverOf(db, distributor),
+    bytesOf,
+  });
+
 /**
  * Stock that the supplier may see, as `{distributorId, productNumber, qty, day, dailyRate, daysOfCover}` with its own
  * product numbers. The rate is null where no sales are reported, and the cover wherever nothing is selling.
  */
-export const stockCover = ({ db }, distributors) => distributors.flatMap((distributor) => coverOf(db, distributor));
+export const stockCover = ({ db }, distributors) =>
+  [].concat(...distributors.filter(hasStock).map((distributor) => loadCover(db, distributor)));

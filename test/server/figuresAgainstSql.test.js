@@ -11,10 +11,12 @@ import { figuresBySql } from '../support/figures/oracle.js';
 import { randomTrade } from '../support/figures/randomTrade.js';
 import { serverFor } from '../support/server.js';
 
+const DIRECTIONS = { gain: 1, loss: -1 };
+
 const keyOf = ({ name }) => name?.toLowerCase() ?? NO_CHAIN;
 
 /** A reply in the form that the SQL gives: keyed by SKU and place, whatever their order. */
-function comparable({ hasData, headline, months, skus, grids, gridsOfSku, missing, photos }) {
+function comparable({ hasData, headline, months, skus, grids, gridsOfSku, missing, stock, photos }) {
   const cellOf = (kind, row, column) => ({
     ...gridCell(grids[kind], row, column),
     ...(gridsOfSku && gridCell(gridsOfSku(row)[kind], 0, column)),
@@ -35,6 +37,9 @@ function comparable({ hasData, headline, months, skus, grids, gridsOfSku, missin
     skus: Object.fromEntries(skus.map(({ sku, name, qtyPerBuyer, volumePerBuyer, ...figures }) => [sku, figures])),
     grids: { distributor: byPlace('distributor', ({ id }) => id), chain: byPlace('chain', keyOf) },
     missing: missing.flatMap(({ id, months: owed }) => owed.map(({ month }) => `${id} ${month}`)).sort(),
+    stock: stock
+      .map(({ name, distributorName, dailyVolume, ...level }) => level)
+      .sort((a, b) => (a.distributorId + a.sku < b.distributorId + b.sku ? -1 : 1)),
     photos: Object.fromEntries(
       photos.cells.map(({ categoryId, chainId, ...share }) => [
         `${nameIn(photos.categories, categoryId)} ${nameIn(photos.chains, chainId)}`,
@@ -60,6 +65,27 @@ async function randomQuery(analyst, { random, today }) {
   };
 }
 
+/** Each number in a finding is the one that SQL gives, and a large enough move is never passed over. */
+function assertFindingsHold(findings, { skus, grids, stock }) {
+  for (const { kind, sku, place, outlets, days } of findings) {
+    if (kind === 'stock') {
+      assert.equal(days, stock.find((level) => level.sku === sku && level.distributorId === place.id).daysOfCover);
+    } else if (place) {
+      const { kind: grid, id, name, ...cell } = place;
+      const expected = grids[grid][grid === 'chain' ? keyOf(place) : id].cells[sku];
+      assert.deepEqual(kind === 'gap' ? { ...cell, gained: expected.gained, lost: expected.lost } : cell, expected);
+    }
+    if (kind in DIRECTIONS) assert.equal(outlets, DIRECTIONS[kind] * (skus[sku].gained - skus[sku].lost));
+  }
+  for (const [kind, direction] of Object.entries(DIRECTIONS)) {
+    const isLarge = ({ gained, lost, activeOutlets }) => direction * (gained - lost) >= 3 && activeOutlets >= 10;
+    assert.equal(
+      findings.some((finding) => finding.kind === kind),
+      Object.values(skus).some(isLarge),
+    );
+  }
+}
+
 async function assertEqualToSql(analyst, trade) {
   const { chain, ...query } = await randomQuery(analyst, trade);
   const expected = figuresBySql(trade.ctx.db.file, {
@@ -69,13 +95,16 @@ async function assertEqualToSql(analyst, trade) {
     today: trade.today,
   });
   assert.deepEqual(comparable(workOutFigures(analyst.ctx, query)), expected);
+  const whole = structuredClone(expected);
 
   // The same through the analyser thread, whose copies must have followed every change.
   for (const place of Object.values(expected.grids).flatMap(Object.values)) {
     const cells = Object.values(place.cells);
     if (cells.length > 1) for (const cell of cells) Object.assign(cell, { gained: undefined, lost: undefined });
   }
-  assert.deepEqual(comparable(unpackDashboard(await analyst.get('/analytics/dashboard', query))), expected);
+  const reply = unpackDashboard(await analyst.get('/analytics/dashboard', query));
+  assert.deepEqual(comparable(reply), expected);
+  assertFindingsHold(reply.findings, whole);
 
   const reachOf = ({ sku, outlets, activeOutlets, percent }) =>
     activeOutlets > 0 ? `${sku} ${outlets} ${activeOutlets} ${percent}` : [];

@@ -50,7 +50,7 @@ export function workOutFigures(ctx, query) {
     grids: presentGrids(counts.grids, rows),
     gridsOfSku: (position) => presentGrids(counts.grids, [rows[position]]),
     photos: photoShare(ctx, scope, period),
-    stock: stockLevels(ctx, scope, counts.measure),
+    stock: stockLevels(ctx, scope, counts.measure, STOCK_ROWS),
   };
 }
 

@@ -1,4 +1,4 @@
-import { forEachRun, MONTH_BITS, MONTH_MASK } from '../ledger.js';
+import { firstFrom, forEachRun, MONTH_BITS, MONTH_MASK } from '../ledger.js';
 import { IN_PERIOD, STATES } from './tally.js';
 
 // Copies that the compiler can treat as constants in the loops below.
@@ -7,11 +7,11 @@ const PRODUCT_SHIFT = MONTH_BITS;
 const MONTH_OF_KEY = MONTH_MASK;
 
 function addLines(sums, { keys, values }, start, end) {
-  const { states, shown, firstProduct, perUnit, qtyByState, qtyByMonth, volumeByMonth } = sums;
+  const { states, firstMonth, endMonth, firstProduct, perUnit, qtyByState, qtyByMonth, volumeByMonth } = sums;
   let sold = 0;
   for (let line = start; line < end; line += 1) {
     const month = keys[line] & MONTH_OF_KEY;
-    if (((shown >> month) & 1) === 0) continue;
+    if (month < firstMonth || month >= endMonth) continue;
     const row = (keys[line] >> PRODUCT_SHIFT) - firstProduct;
     const qty = values[line];
     sold |= 1 << month;
@@ -22,33 +22,50 @@ function addLines(sums, { keys, values }, start, end) {
   sums.sold |= sold;
 }
 
-function addTotals(sums, { products, units }, month, product) {
-  const { firstProduct, perUnit, qtyByState } = sums;
-  const start = product ? products.indexOf(product.number) : 0;
-  const end = product ? start + 1 : products.length;
-  if (((sums.shown >> month) & 1) === 0 || end === 0) return;
-  const state = sums.states[month];
-  let qty = 0;
-  let volume = 0;
-  for (let at = start; at < end; at += 1) {
-    const row = products[at] - firstProduct;
-    const sold = units[at];
-    qtyByState[row * CELL_SIZE + state] += sold;
-    qty += sold;
-    volume += sold * perUnit[row];
+function addTotalsByMonth(sums, { products, units }, start, end) {
+  const { firstMonth, endMonth, firstProduct, perUnit, qtyByMonth, volumeByMonth } = sums;
+  for (let month = firstMonth; month < endMonth; month += 1) {
+    const first = month * products.length;
+    let qty = 0;
+    let volume = 0;
+    for (let at = start; at < end; at += 1) {
+      qty += units[first + at];
+      volume += units[first + at] * perUnit[products[at] - firstProduct];
+    }
+    qtyByMonth[month] = qty;
+    volumeByMonth[month] = volume;
   }
-  sums.qtyByMonth[month] = qty;
-  sums.volumeByMonth[month] = volume;
-  sums.sold |= 1 << month;
 }
 
-/** `shown` and `sold` have a bit for each of the ledger's months that any panel shows, and that has a sale. */
+/** Takes each run of months that have one state together. */
+function addTotalsByState({ states, firstMonth, endMonth, firstProduct, qtyByState }, { products, units }, start, end) {
+  const count = products.length;
+  for (let month = firstMonth, next = month; month < endMonth; month = next) {
+    while (next < endMonth && states[next] === states[month]) next += 1;
+    for (let at = start; at < end; at += 1) {
+      let qty = 0;
+      for (let cell = month * count + at; cell < next * count; cell += count) qty += units[cell];
+      qtyByState[(products[at] - firstProduct) * CELL_SIZE + states[month]] += qty;
+    }
+  }
+}
+
+function addTotals(sums, totals, product) {
+  const { products, sold } = totals;
+  const edgeOf = (number) => firstFrom(products, number, 0, products.length);
+  const [start, end] = product ? [edgeOf(product.number), edgeOf(product.number + 1)] : [0, products.length];
+  for (let at = start; at < end; at += 1) sums.sold |= sold[at];
+  addTotalsByMonth(sums, totals, start, end);
+  addTotalsByState(sums, totals, start, end);
+}
+
+/** Sums the months that any panel shows, from `firstMonth` up to `endMonth`. `sold` has a bit for each with a sale. */
 function sumReading({ ledger, states }, book, { scope, shownPeriod, measure, qtyByState }) {
   const { months, totals, lines } = ledger;
-  const isShown = (month) => shownPeriod.from <= month && month <= shownPeriod.to;
   const sums = {
     states,
-    shown: months.reduce((bits, month, at) => (isShown(month) ? bits | (1 << at) : bits), 0),
+    firstMonth: months.findLastIndex((month) => month < shownPeriod.from) + 1,
+    endMonth: months.findLastIndex((month) => month <= shownPeriod.to) + 1,
     firstProduct: scope.firstProduct,
     perUnit: measure.perUnit,
     qtyByState,
@@ -57,7 +74,7 @@ function sumReading({ ledger, states }, book, { scope, shownPeriod, measure, qty
     sold: 0,
   };
   if (scope.chain) forEachRun(ledger, book, (start, end) => addLines(sums, lines, start, end));
-  else totals.forEach((ofMonth, month) => addTotals(sums, ofMonth, month, scope.product));
+  else addTotals(sums, totals, scope.product);
   return sums;
 }
 

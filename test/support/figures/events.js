@@ -58,6 +58,28 @@ export const EVENTS = {
       insert(ctx.db, 'report_outlets', { reportNumber, outletNumber: number, closed: random.pick([0, 1, 1, null]) });
     }
   },
+  reportStock({ ctx, random, files, products, anyDay }) {
+    const day = anyDay();
+    const reportNumber = insertReport(ctx, {
+      distributorId: random.pick(files).id,
+      kind: 'stock',
+      fromDay: day,
+      toDay: day,
+    });
+    for (const { number } of products.filter(() => random.chance(0.8))) {
+      insert(ctx.db, 'report_stock', { reportNumber, productNumber: number, qty: random.integer(0, 9) });
+    }
+  },
+  countStock({ random, links, anyDay }) {
+    const { ctx, products } = random.pick(links);
+    for (const { id } of products.filter(() => random.chance(0.6))) {
+      ctx.db.run(
+        `INSERT INTO stock (org_id, product_id, qty, moved_at) VALUES (:orgId, :id, :qty, :day || 'T12:00:00.000Z')
+         ON CONFLICT DO UPDATE SET qty = excluded.qty, moved_at = excluded.moved_at`,
+        { orgId: ctx.actor.orgId, id, qty: random.integer(-3, 30), day: anyDay() },
+      );
+    }
+  },
   takeOrders({ random, links, anyDay }) {
     const { ctx, outlets, products } = random.pick(links);
     some(random, 12, () => {

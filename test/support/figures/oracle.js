@@ -65,7 +65,7 @@ function monthsOf({ reach, sold, value, all, has }) {
   );
   return all(
     `SELECT month, strftime('%Y-%m', first_day, '-1 year') AS yearBefore FROM months, asked
-     WHERE month >= min(from_month, strftime('%Y-%m', to_month || '-01', '-11 months'))`,
+     WHERE month BETWEEN min(from_month, strftime('%Y-%m', to_month || '-01', '-11 months')) AND to_month`,
   ).map(({ month, yearBefore }) => ({
     month,
     ...(has(month) ? sold({ side: month }) : { qty: null, volume: null }),
@@ -99,9 +99,13 @@ function readFigures(reader) {
     })),
     grids: { distributor: gridBy('seller'), chain: gridBy('chain') },
     missing: values(
-      `SELECT DISTINCT d.id || ' ' || month FROM asked, months, sellers d JOIN published r ON r.distributor_id = d.id
-       WHERE month BETWEEN from_month AND end_month AND month < substr(today, 1, 7) AND last_day >= r.from_day
+      `SELECT DISTINCT d.id || ' ' || month FROM asked, months, sellers d JOIN published r ON r.distributor_id = d.id AND r.kind = 'sales'
+       WHERE month BETWEEN from_month AND min(to_month, end_month) AND month < substr(today, 1, 7) AND last_day >= r.from_day
          AND (d.id, month) NOT IN (SELECT seller, month FROM whole_months) ORDER BY 1`,
+    ),
+    stock: all(
+      `SELECT seller AS distributorId, sku, qty, day, daily_rate AS dailyRate, days_of_cover AS daysOfCover
+       FROM stock_cover ORDER BY seller, sku`,
     ),
     photos: Object.fromEntries(
       all(

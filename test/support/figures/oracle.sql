@@ -3,8 +3,8 @@
 
 CREATE TEMP TABLE calendar AS
 WITH RECURSIVE days(day) AS (
-  SELECT date(from_month || '-01', '-24 months') FROM asked
-  UNION ALL SELECT date(day, '+1 day') FROM days, asked WHERE day < date(to_month || '-01', '+1 month', '-1 day'))
+  SELECT date(today, 'start of month', '-48 months') FROM asked
+  UNION ALL SELECT date(day, '+1 day') FROM days, asked WHERE day < date(max(to_month || '-01', today), 'start of month', '+1 month', '-1 day'))
 SELECT day, substr(day, 1, 7) AS month FROM days;
 
 CREATE TEMP TABLE months AS SELECT month, min(day) AS first_day, max(day) AS last_day FROM calendar GROUP BY month;
@@ -43,19 +43,20 @@ WHERE substr(s.day, 1, 7) <= d.end_month AND NOT EXISTS (
   SELECT 1 FROM published newer WHERE newer.distributor_id = d.id AND newer.kind = 'sales' AND newer.overlap = 'replace'
     AND newer.publish_order > r.publish_order AND s.day BETWEEN newer.from_day AND newer.to_day);
 
-CREATE TEMP TABLE sales AS
+CREATE TEMP TABLE sales_in_any_chain AS
 SELECT s.seller, s.day, o.id AS outlet, l.sku, s.qty, s.qty * per_unit AS volume
 FROM counted_rows s
-JOIN places o ON o.org_id = s.org_id AND o.number = s.outlet_number
+JOIN outlets o ON o.org_id = s.org_id AND o.number = s.outlet_number
 JOIN listings l ON l.seller = s.seller AND l.number = s.product_number
 UNION ALL
-SELECT d.id, r.sale_day, o.id, l.sku, s.qty, s.qty * per_unit
+SELECT d.id, r.sale_day, r.outlet_id, l.sku, s.qty, s.qty * per_unit
 FROM sellers d
 JOIN orders r ON r.org_id = d.org_id AND r.state IN ('approved', 'delivered') AND substr(r.sale_day, 1, 7) > d.after_month
 JOIN order_lines s ON s.org_id = r.org_id AND s.order_id = r.id
-JOIN places o ON o.id = r.outlet_id
 JOIN products copy ON copy.org_id = s.org_id AND copy.id = s.product_id
 JOIN listings l ON l.seller = d.id AND l.product_id = copy.supplier_product_id;
+
+CREATE TEMP TABLE sales AS SELECT * FROM sales_in_any_chain WHERE outlet IN (SELECT id FROM places);
 
 -- The days that each distributor has reported.
 CREATE TEMP TABLE covered AS
@@ -68,6 +69,8 @@ JOIN (SELECT org_id, substr(min(sale_day), 1, 7) AS month FROM orders WHERE stat
   ON first.org_id = d.org_id
 JOIN calendar c ON c.month >= first.month AND c.month > d.after_month AND c.day <= today
 WHERE d.id IN (SELECT seller FROM listings);
+
+CREATE INDEX covered_days ON covered (seller, day);
 
 -- Months with no gap of five days, and how many of their days compare: the month in progress only as far as it is reported.
 CREATE TEMP TABLE whole_months AS
@@ -139,3 +142,40 @@ JOIN photo_categories k ON k.id = shared.category_id
 JOIN photos p ON p.category_id = k.id
 LEFT JOIN chain_names c ON c.id = p.chain_id
 WHERE substr(p.day, 1, 7) BETWEEN from_month AND to_month AND coalesce(only_chain, chain) = chain;
+
+-- The rate of sale is from the last four reported weeks, stretched back to the first of the month.
+CREATE TEMP TABLE recent_days AS
+WITH reported AS (
+  SELECT c.* FROM sellers d JOIN covered c ON c.seller = d.id
+  WHERE d.kind = 'file' OR c.day >= (SELECT min(sale_day) FROM orders WHERE org_id = d.org_id AND state IN ('approved', 'delivered'))),
+ends AS (
+  SELECT seller, max(day) AS day FROM (
+    SELECT seller, day FROM reported
+    UNION ALL SELECT seller, last_day FROM asked, whole_months JOIN months USING (month) WHERE month < substr(today, 1, 7))
+  GROUP BY seller)
+SELECT e.seller, c.day FROM ends e JOIN sellers d ON d.id = e.seller
+JOIN calendar c ON c.day BETWEEN date(e.day, '-27 days', 'start of month') AND e.day
+WHERE (e.seller, c.day) IN (SELECT seller, day FROM reported)
+   OR (d.kind = 'file' AND (e.seller, c.month) IN (SELECT seller, month FROM reported) AND NOT EXISTS (
+     SELECT 1 FROM calendar gap WHERE gap.month = c.month AND date(gap.day, '+4 days') <= min(e.day, c.month || '-31')
+       AND NOT EXISTS (SELECT 1 FROM covered r WHERE r.seller = e.seller AND r.day BETWEEN gap.day AND date(gap.day, '+4 days'))));
+
+CREATE TEMP TABLE stock_cover AS
+WITH levels AS (
+  SELECT d.id AS seller, l.sku, s.qty, r.to_day AS day
+  FROM asked, sellers d
+  JOIN published r ON r.number = (
+    SELECT number FROM published WHERE distributor_id = d.id AND kind = 'stock' ORDER BY to_day DESC, publish_order DESC)
+  JOIN report_stock s ON s.report_number = r.number
+  JOIN listings l ON l.seller = d.id AND l.number = s.product_number
+  WHERE d.end_month >= substr(today, 1, 7)
+  UNION ALL
+  SELECT l.seller, l.sku, max(0, s.qty), date(s.moved_at)
+  FROM listings l JOIN supply_links link ON link.id = l.seller AND link.shares_stock
+  JOIN products copy ON copy.link_id = link.id AND copy.supplier_product_id = l.product_id
+  JOIN stock s ON s.product_id = copy.id)
+SELECT *, 1.0 * sold / days AS daily_rate, qty * days / sold AS days_of_cover FROM (
+  SELECT *, (SELECT nullif(count(*), 0) FROM recent_days WHERE seller = l.seller) AS days,
+    (SELECT max(0, coalesce(sum(qty), 0)) FROM sales_in_any_chain JOIN recent_days USING (seller, day)
+     WHERE seller = l.seller AND sku = l.sku) AS sold
+  FROM levels l);

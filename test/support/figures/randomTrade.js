@@ -7,7 +7,8 @@ import { addFileDistributor } from '../../../server/features/distributors/servic
 import { EVENTS, reportMonth } from './events.js';
 import { insert } from './rows.js';
 
-const HISTORY_MONTHS = 16;
+// The longest takes more than one ledger.
+const HISTORY_MONTHS = [16, 16, 44];
 const CATALOGUE = [
   { sku: 'A', price: 115, unitsPerCase: 6 },
   { sku: 'B', price: 1999, unitsPerCase: 12 },
@@ -41,7 +42,12 @@ function addLinkedSeller(trade, name) {
   const { orgId } = ctx.actor;
   const { id: linkId } = insert(db, 'supply_links', {
     ...{ id: randomUUID(), supplierOrgId: actor.orgId, distributorOrgId: orgId, state: 'active' },
-    ...{ invitedEmail: org.email, invitedBy: actor.personId, createdAt: '' },
+    ...{
+      invitedEmail: org.email,
+      invitedBy: actor.personId,
+      createdAt: '',
+      sharesStock: Number(trade.random.chance(0.8)),
+    },
   });
 
   // A private product with one of the supplier's SKUs comes first, so that the two sides' product numbers differ.
@@ -57,22 +63,27 @@ function addLinkedSeller(trade, name) {
 
 /** Fills the acting supplier with a small untidy trade, to which EVENTS can then happen. Call it in `db.write()`. */
 export function randomTrade(ctx, random, today) {
+  const historyMonths = random.pick(HISTORY_MONTHS);
   const trade = {
     ctx,
     random,
     today,
-    anyDay: () => addDays(trade.today, -Math.floor(random.next() ** 2 * HISTORY_MONTHS * 30)),
+    anyDay: () => addDays(trade.today, -Math.floor(random.next() ** 2 * historyMonths * 30)),
   };
   trade.products = CATALOGUE.map((product) => ({ ...product, ...storeProduct(ctx.db, ctx.actor.orgId, product) }));
   trade.files = ['File 1', 'File 2'].map((name) => addFileSeller(trade, name));
   trade.links = ['Linked 1', 'Linked 2'].map((name) => addLinkedSeller(trade, name));
 
   for (const seller of trade.files) {
-    const months = monthRange(addMonths(monthOf(today), -random.integer(3, HISTORY_MONTHS)), monthOf(today));
+    const months = monthRange(
+      addMonths(monthOf(today), -random.integer(historyMonths - 13, historyMonths)),
+      monthOf(today),
+    );
     for (const month of months) if (random.chance(0.85)) reportMonth(trade, seller, month);
   }
   for (let round = 0; round < 12; round += 1) {
     for (const name of ['takeOrders', 'takePhoto', 'receiveShipment']) EVENTS[name](trade);
   }
+  for (const name of ['reportStock', 'countStock', 'countStock']) EVENTS[name](trade);
   return trade;
 }
