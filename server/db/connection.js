@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { toRecord } from '../../domain/lists.js';
 import { createTurns } from './turns.js';
+import { createWrites } from './writes.js';
 
 const camelCase = (column) => column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
 
@@ -56,14 +57,6 @@ export function openDatabase(file, { readonly = false, takeTurn = createTurns() 
 
     /** Runs `work` on one snapshot. Inside a write it is a savepoint, undone alone if `work` throws. */
     atomically: (work) => transaction.deferred(work),
-    /** Waits for the write turn, then runs `work` as one transaction. */
-    async write(work) {
-      const endTurn = await takeTurn();
-      try {
-        return transaction.immediate(work);
-      } finally {
-        endTurn();
-      }
-    },
+    write: createWrites(sqlite, takeTurn),
   };
 }

@@ -8,7 +8,7 @@ import { appendSales, ENTRY_LENGTH } from '../salesIndex/service.js';
 import * as queries from './batchQueries.js';
 
 // Everyone else's writes wait for at most one turn.
-const TURN_MS = 25;
+const TURN_MS = 15;
 const ROWS_A_STATEMENT = 200;
 
 async function writeInTurns(db, records, write, onProgress) {

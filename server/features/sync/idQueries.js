@@ -47,15 +47,22 @@ export const photosOfVisits = (db, scope) =>
     scope,
   );
 
-/** The outlets that the agent has on a route or has lately visited. */
-export const ownOutlets = (db, scope) =>
-  listIds(
-    db,
-    `SELECT outlet_id FROM visits WHERE org_id = :orgId AND agent_id = :agentId AND date >= :workFrom
-     UNION SELECT s.outlet_id FROM route_plans r CROSS JOIN route_stops s ON s.org_id = r.org_id AND s.route_id = r.id
-           WHERE r.org_id = :orgId AND r.date >= :routesFrom AND r.agent_id = :agentId`,
-    scope,
-  );
+const OWN_OUTLETS = `SELECT outlet_id FROM visits WHERE org_id = :orgId AND agent_id = :agentId AND date >= :workFrom
+  UNION ALL SELECT s.outlet_id FROM route_plans r CROSS JOIN route_stops s ON s.org_id = r.org_id AND s.route_id = r.id
+            WHERE r.org_id = :orgId AND r.date >= :routesFrom AND r.agent_id = :agentId`;
+
+/** The outlets that the agent has on a route or has lately visited, some more than once. */
+export const ownOutlets = (db, scope) => listIds(db, OWN_OUTLETS, scope);
+
+/** What has changed since `seq`: of colleagues' work, only that at the agent's own outlets. */
+export const changedSince = (db, kind, scope) =>
+  db
+    .rows(
+      `SELECT id FROM changes WHERE org_id = :orgId AND entity = '${kind}' AND seq > :seq
+         AND (agent_id IS NULL OR agent_id = :agentId OR outlet_id IN (${OWN_OUTLETS}))`,
+      scope,
+    )
+    .flat();
 
 const LATEST = {
   visit: "+status <> 'planned' ORDER BY date DESC, check_in_at DESC",
@@ -70,22 +77,4 @@ export const latestAtOutlets = (db, kind, scope) =>
        SELECT rowid FROM ${WORK_TABLES[kind]}
        WHERE org_id = :orgId AND outlet_id = given.value AND ${LATEST[kind]} LIMIT :count)`,
     scope,
-  );
-
-const OWNERS = {
-  route: 'SELECT org_id, id, agent_id, NULL AS outlet_id FROM route_plans',
-  visit: 'SELECT org_id, id, agent_id, outlet_id FROM visits',
-  order: 'SELECT org_id, id, agent_id, outlet_id FROM orders',
-  photo: `SELECT p.org_id, p.id, v.agent_id, NULL AS outlet_id
-          FROM photos p CROSS JOIN visits v ON v.org_id = p.org_id AND v.id = p.visit_id`,
-};
-
-export const OWNED_KINDS = Object.keys(OWNERS);
-
-/** Colleagues' records among these `ids`, each with an `outletId` if it is part of an outlet's history. */
-export const ofColleagues = (db, kind, { ids, ...agent }) =>
-  db.all(
-    `SELECT r.id, r.outlet_id FROM json_each(:ids) given
-     CROSS JOIN (${OWNERS[kind]}) r ON r.org_id = :orgId AND r.id = given.value WHERE r.agent_id <> :agentId`,
-    { ...agent, ids: JSON.stringify(ids) },
   );

@@ -13,11 +13,11 @@ const DAYS_BETWEEN_FULL_PULLS = 14;
 
 const forEachKind = (valueOf) => Object.fromEntries(PULLED_KINDS.map((kind) => [kind, valueOf(kind)]));
 
-function canContinue(db, { orgId, today }, cursor) {
+function canContinue(db, scope, cursor) {
   const epoch = cursor && queries.findEpoch(db, cursor.epoch);
   if (!epoch || cursor.seq > (epoch.endSeq ?? queries.latestSeq(db))) return false;
-  const changedLinks = queries.listChanged(db, { orgId, kind: 'link', seq: cursor.seq });
-  return changedLinks.length === 0 && cursor.fullOn > addDays(today, -DAYS_BETWEEN_FULL_PULLS);
+  const changedLinks = idQueries.changedSince(db, 'link', scope);
+  return changedLinks.length === 0 && cursor.fullOn > addDays(scope.today, -DAYS_BETWEEN_FULL_PULLS);
 }
 
 function allIds(db, scope) {
@@ -27,26 +27,20 @@ function allIds(db, scope) {
   return { ...idQueries.catalogue(db, scope), route: idQueries.ownRoutes(db, scope), visit, order, photo };
 }
 
-function changedIds(db, scope, { seq }) {
-  const ids = forEachKind((kind) => queries.listChanged(db, { ...scope, kind, seq }));
-  let ownOutlets;
-  const isElsewhere = ({ outletId }) => !(ownOutlets ??= new Set(idQueries.ownOutlets(db, scope))).has(outletId);
-  for (const kind of idQueries.OWNED_KINDS) {
-    const elsewhere = idQueries.ofColleagues(db, kind, { ...scope, ids: ids[kind] }).filter(isElsewhere);
-    const unwanted = new Set(elsewhere.map(({ id }) => id));
-    ids[kind] = ids[kind].filter((id) => !unwanted.has(id));
-  }
-  return ids;
-}
-
 /**
  * What has changed since `cursor`, or with `full` everything that the phone should hold. The records just `sent` are
  * always among them, as are the latest visits and orders at the outlets in `historyOf`.
  */
 export function pull(db, agent, { today, cursor, sent, historyOf }) {
-  const scope = { ...agent, today, workFrom: addDays(today, -WORK_DAYS), routesFrom: addDays(today, -ROUTE_DAYS) };
+  const scope = {
+    ...agent,
+    today,
+    seq: cursor?.seq,
+    workFrom: addDays(today, -WORK_DAYS),
+    routesFrom: addDays(today, -ROUTE_DAYS),
+  };
   const full = !canContinue(db, scope, cursor);
-  const ids = full ? allIds(db, scope) : changedIds(db, scope, cursor);
+  const ids = full ? allIds(db, scope) : forEachKind((kind) => idQueries.changedSince(db, kind, scope));
   for (const { kind, record } of sent) ids[kind]?.push(record.id);
 
   const routes = loadCopies(db, agent, 'route', ids.route);

@@ -42,6 +42,3 @@ export const findEpoch = (db, id) =>
      FROM sync_epochs e WHERE id = :id`,
     { id },
   );
-
-export const listChanged = (db, params) =>
-  db.rows('SELECT id FROM changes WHERE org_id = :orgId AND entity = :kind AND seq > :seq', params).flat();
