@@ -6,7 +6,17 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // The library's own pattern misses a formula that runs over several lines.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-export const toCsv = (rows) => `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+const NEWLINE = '\r\n';
+
+const unparse = (rows, newline = NEWLINE) => Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline });
+
+export const toCsv = (rows) => BYTE_ORDER_MARK + unparse(rows) + NEWLINE;
+
+/** Further lines of a CSV file, which all start with the `same` cells. Those are escaped only once. */
+export function toCsvLines(same, rows) {
+  const start = `${unparse([same])},`;
+  return start + unparse(rows, NEWLINE + start) + NEWLINE;
+}
 
 function columnWidths(rows) {
   const widths = [];

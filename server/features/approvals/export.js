@@ -2,7 +2,7 @@ import { MAX_EXPORTED_ORDERS, orderNumber } from '../../../domain/approvals.js';
 import { dayIn } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { toMajor } from '../../../domain/money.js';
-import { toCsv } from '../../tables/write.js';
+import { toCsv, toCsvLines } from '../../tables/write.js';
 import { todayOf } from '../../today.js';
 import { listPrintedLines } from '../orders/service.js';
 import { findOrderIds } from './finding.js';
@@ -32,10 +32,11 @@ const LINE_COLUMNS = {
   Currency: (line, { currency }) => currency,
 };
 
-function rowsOf({ db, actor: { orgId, org } }, id) {
+function linesOf({ db, actor: { orgId, org } }, id) {
   const cells = (columns, record) => Object.values(columns).map((cell) => cell(record, org));
   const order = cells(ORDER_COLUMNS, queries.findOrder(db, { orgId, id }));
-  return listPrintedLines(db, { orgId, id }).map((line) => [...order, ...cells(LINE_COLUMNS, line)]);
+  const lines = listPrintedLines(db, { orgId, id }).map((line) => cells(LINE_COLUMNS, line));
+  return toCsvLines(order, lines);
 }
 
 /** A job: the past orders inside the filters as a CSV file with a row for each line. */
@@ -45,8 +46,8 @@ export function exportOrders(ctx, filters) {
     if (next) throw new Problem('too_many_orders', { limit: MAX_EXPORTED_ORDERS });
 
     const heading = Buffer.from(toCsv([Object.keys({ ...ORDER_COLUMNS, ...LINE_COLUMNS })]));
-    // Each order becomes bytes at once, less its byte order mark, so that a million rows are never held as cells.
-    const orders = ids.map((id) => Buffer.from(toCsv(rowsOf(ctx, id)).slice(1)));
+    // Each order becomes bytes at once, so that a million rows are never held as cells.
+    const orders = ids.map((id) => Buffer.from(linesOf(ctx, id)));
     return { name: `orders-${todayOf(ctx)}.csv`, body: Buffer.concat([heading, ...orders]) };
   });
 }

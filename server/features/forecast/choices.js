@@ -1,6 +1,6 @@
 import { groupBy, sum } from '../../../domain/lists.js';
 import { DEFAULT_METHOD, SHOWN_HISTORY_MONTHS } from '../../../domain/schemas/forecast.js';
-import { listProducts } from '../catalogue/service.js';
+import { loadProducts } from '../../supplierView/products.js';
 import { loadOutlook } from './outlook.js';
 import * as queries from './queries.js';
 
@@ -14,11 +14,11 @@ export function loadForecasts(ctx) {
   const figures = groupBy(stored, ({ productId }) => productId);
 
   const skuOf = (product) => ({
-    ...seriesOf(product),
     product,
     months: outlook.months,
     method: methods.get(product.id) ?? usualMethod,
     figures: figures.get(product.id) ?? [],
+    ...seriesOf(product),
   });
   return { ...outlook, skuOf };
 }
@@ -26,13 +26,14 @@ export function loadForecasts(ctx) {
 /** The SKUs that are not archived, with the best seller of the last year first. */
 export function activeSkus(ctx, { skuOf }) {
   const volumeOf = ({ history }) => sum(history.slice(-SHOWN_HISTORY_MONTHS).map(({ qty }) => qty));
-  const active = listProducts(ctx).products.filter((product) => product.active);
-  return active.map(skuOf).sort((a, b) => volumeOf(b) - volumeOf(a));
+  const active = loadProducts(ctx).bySku.filter((product) => product.active);
+  const volumes = new Map(active.map(skuOf).map((sku) => [sku, volumeOf(sku)]));
+  return [...volumes.keys()].sort((a, b) => volumes.get(b) - volumes.get(a));
 }
 
 export function shownHistory({ history }) {
   const shown = history.slice(-SHOWN_HISTORY_MONTHS);
-  return shown.map((entry) => ({ ...entry, qty: Math.round(entry.qty), estimated: entry.estimatedFor.length > 0 }));
+  return shown.map((entry) => ({ estimated: entry.estimatedFor.length > 0, ...entry, qty: Math.round(entry.qty) }));
 }
 
 /**

@@ -1,16 +1,16 @@
 import { pastError } from '../../../domain/forecast/pastError.js';
 import { sum } from '../../../domain/lists.js';
-import { listProducts } from '../catalogue/service.js';
+import { loadProducts } from '../../supplierView/products.js';
 import { activeSkus, comingMonths, finalFigures, loadForecasts, shownHistory } from './choices.js';
 import { byMethod } from './outlook.js';
 
 export function finalForecasts(ctx) {
   const { lastHistoryMonth, months, skuOf } = loadForecasts(ctx);
-  const skus = listProducts(ctx)
-    .products.map(skuOf)
+  const skus = loadProducts(ctx)
+    .bySku.map(skuOf)
     .map((sku) => ({
-      productId: sku.product.id,
-      history: shownHistory(sku).map(({ month, qty, estimated }) => ({ month, qty, estimated })),
+      product: sku.product,
+      history: shownHistory(sku),
       forecast: finalFigures(sku).map(({ month, qty }) => ({ month, qty })),
     }));
   return { lastHistoryMonth, months, skus };

@@ -6,10 +6,11 @@ import { findProductBySku } from '../catalogue/service.js';
 import * as queries from './queries.js';
 
 /**
- * What plans are made against: `{lastHistoryMonth, months, skus: [{productId, history, forecast}]}`, for every product.
- * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one.
+ * What plans are made against: `{lastHistoryMonth, months, skus: [{product, history, forecast}]}`, for every product.
+ * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one. Call it in the analyser.
  */
-export const finalForecasts = inAnalyser(import.meta.url, './reads.js', 'finalForecasts');
+export { finalForecasts } from './reads.js';
+
 export const listForecasts = inAnalyser(import.meta.url, './reads.js', 'listForecasts');
 export const compareMethods = inAnalyser(import.meta.url, './reads.js', 'compareMethods');
 export const skuForecast = inAnalyser(import.meta.url, './oneSku.js', 'skuForecast');

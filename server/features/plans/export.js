@@ -2,7 +2,7 @@ import { caseDecimals, hasMeasure, inMeasure, outlook } from '../../../domain/pl
 import { Download } from '../../http/download.js';
 import { toCsv, toXlsx } from '../../tables/write.js';
 import { task } from '../../workers/pools.js';
-import { readGrid } from './grid.js';
+import { loadGrid } from './grid.js';
 import { readPast } from './past.js';
 
 const WRITE_WORKBOOK = task(import.meta.url, './export.js', 'writeWorkbook');
@@ -28,7 +28,7 @@ async function download(ctx, name, format, rows) {
 
 /** Every coming month that has a plan or a forecast. */
 export async function exportPlans(ctx, { format, measure }) {
-  const { firstMonth, skus } = await readGrid(ctx);
+  const { firstMonth, skus } = await loadGrid(ctx);
   const used = skus.flatMap(({ plans, forecast }) => [...Object.keys(plans), ...Object.keys(forecast)]);
   const months = [...new Set([firstMonth, ...used])].sort();
 

@@ -1,7 +1,8 @@
 import { addMonths, earlier, monthRange } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { carryStock, PLANNING } from '../../../domain/plans.js';
-import { describeProduct, loadBasis, plansByProduct, qtyByMonth } from './basis.js';
+import { inAnalyser } from '../../workers/pools.js';
+import { describeProduct, plansByProduct, qtyByMonth, readBasis } from './basis.js';
 import { firstPlannedMonth, listLatestStocks } from './queries.js';
 
 /** Gives a lookup of a product's stock at the start of `firstMonth`, carried on from an earlier month if need be. */
@@ -21,8 +22,8 @@ function openingStocks(ctx, firstMonth) {
 }
 
 /** Every month that can still be planned, for every product that is in use or has a plan. */
-export async function readGrid(ctx) {
-  const { products, firstMonth, lastMonth } = await loadBasis(ctx);
+export function readGrid(ctx) {
+  const { products, firstMonth, lastMonth } = readBasis(ctx);
   const plans = plansByProduct(ctx, { from: firstMonth });
   const stockOf = openingStocks(ctx, firstMonth);
   const starts = [firstPlannedMonth(ctx.db, ctx.actor.orgId), ...products.map(({ history }) => history[0]?.month)];
@@ -41,3 +42,8 @@ export async function readGrid(ctx) {
       })),
   };
 }
+
+export const readGridJson = (ctx) => JSON.stringify(readGrid(ctx));
+
+export const loadGrid = inAnalyser(import.meta.url, './grid.js', 'readGrid');
+export const loadGridJson = inAnalyser(import.meta.url, './grid.js', 'readGridJson');
