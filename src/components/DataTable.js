@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { useListWindow } from '../hooks/useListWindow';
 import { useSort } from '../hooks/useSort';
 import { space, surface } from '../styles/theme';
 import { CardList } from './CardList';
@@ -27,6 +28,7 @@ export function DataTable({
   onEndReached,
 }) {
   const { isPhone } = useLayout();
+  const listWindow = useListWindow();
   const { sorted, sort, onSort } = useSort(rows, columns, initialSort);
 
   if (isPhone)
@@ -49,12 +51,12 @@ export function DataTable({
             aria-label={label}
             tabIndex={0}
             data={sorted}
-            keyExtractor={(row) => String(keyOf(row))}
+            keyExtractor={(row, index) => String(keyOf(row, index))}
             renderItem={({ item }) => <TableRow columns={columns} row={item} onPress={onPressRow} />}
             ListHeaderComponent={<TableHead columns={columns} sort={sort} onSort={onSort} />}
             stickyHeaderIndices={PINNED_HEAD}
             initialNumToRender={18}
-            windowSize={5}
+            {...listWindow}
             keyboardShouldPersistTaps="handled"
             onEndReached={onEndReached}
           />

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { noteSearching } from '../hooks/useListWindow';
 import { colors, radius, size } from '../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -8,6 +10,13 @@ import { Input } from './Input';
 export function SearchField({ label, value, onChange, style, ...props }) {
   const { t } = useTranslation();
   const name = label ?? t('actions.search');
+  useEffect(() => () => noteSearching(false), []);
+
+  function search(text) {
+    noteSearching(true);
+    onChange(text);
+  }
+
   return (
     <Input
       role="searchbox"
@@ -15,7 +24,9 @@ export function SearchField({ label, value, onChange, style, ...props }) {
       placeholder={name}
       placeholderTextColor={colors.onQuiet}
       value={value}
-      onChangeText={onChange}
+      onChangeText={search}
+      onFocus={() => noteSearching(true)}
+      onBlur={() => noteSearching(false)}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

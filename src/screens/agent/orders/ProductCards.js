@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CardList } from '../../../components/CardList';
+import { byPlace, CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { useLayout } from '../../../hooks/useLayout';
 import { space } from '../../../styles/theme';
@@ -10,9 +10,6 @@ import { ProductCard } from './ProductCard';
 import { RejectionNotice } from './RejectionNotice';
 
 const ONE_LINE_CARDS_FROM = 1280;
-
-// Keyed by place, a search changes the texts of the cards that are there instead of building new ones.
-const byPlace = (product, index) => String(index);
 
 export const ProductCards = memo(function ProductCards({
   ref,
@@ -31,7 +28,7 @@ export const ProductCards = memo(function ProductCards({
     <CardList
       ref={ref}
       rows={products}
-      keyExtractor={byPlace}
+      keyOf={byPlace}
       renderCard={(product) => (
         <ProductCard {...{ product, till, wide }} qty={quantities.get(product.id)} lastQty={usual.get(product.id)} />
       )}
@@ -46,7 +43,7 @@ export const ProductCards = memo(function ProductCards({
           <EmptyState icon="cart-outline" {...t('orders.builder.empty', { returnObjects: true })} />
         ) : undefined
       }
-      initialNumToRender={7}
+      initialNumToRender={6}
       windowSize={3}
     />
   );

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { byPlace } from '../../../components/CardList';
 import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { NameWithDetail } from '../../../components/NameWithDetail';
@@ -69,6 +70,7 @@ export function OutletsScreen({ navigation }) {
         label={t('outlets.title')}
         columns={columns}
         rows={matches}
+        keyOf={byPlace}
         onPressRow={open}
         renderCard={(outlet) => <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={open} />}
         empty={
