@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { cutIconFont } from './iconFont.js';
 
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -29,10 +30,11 @@ if (process.argv[2] === 'phones') {
   );
 } else {
   expoExport('--platform', 'web', '--output-dir', 'dist');
+  await writeFile('dist/icons.woff2', await cutIconFont());
   const { warnings } = await generateSW({
     globDirectory: 'dist',
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm}'],
-    // Expo files a package's fonts under a folder named node_modules, which would be left out by default.
+    globPatterns: ['**/*.{html,js,css,woff2,png,ico,wasm}'],
+    // Expo files a package's assets under a folder named node_modules, which would be left out by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
@@ -45,7 +47,7 @@ if (process.argv[2] === 'phones') {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   const bulky = (await readdir('dist', { recursive: true })).filter((file) =>
-    /^(_expo|assets).*\.(js|ttf|wasm)$/.test(file),
+    /^(_expo|assets).*\.(js|wasm)$/.test(file),
   );
   await Promise.all(bulky.map((file) => packAhead(`dist/${file}`)));
 }

@@ -1,8 +1,8 @@
-import { expect, openAs, test } from './support/fixtures.js';
+import path from 'node:path';
+import { openSync } from 'fontkit';
+import { BUILT_APP, expect, openAs, test } from './support/fixtures.js';
 
 const BUDGET_KB = 900;
-// Only an agent's browser also fetches SQLite.
-const DATABASE_ENGINE_KB = 280;
 
 // What the service worker then stores for offline use holds nobody up, and is not counted.
 test.use({ serviceWorkers: 'block' });
@@ -16,9 +16,10 @@ const FIRST_SCREENS = {
 };
 
 for (const [heading, personOn] of Object.entries(FIRST_SCREENS)) {
-  const budget = BUDGET_KB + (heading === 'Today' ? DATABASE_ENGINE_KB : 0);
-
-  test(`a first visit that opens on ${heading} downloads at most ${budget} KB`, async ({ page, server }) => {
+  test(`a first visit that opens on ${heading} downloads at most ${BUDGET_KB} KB, with every icon`, async ({
+    page,
+    server,
+  }) => {
     const sizes = [];
     page.on('requestfinished', (request) => sizes.push(request.sizes()));
     await openAs(page, await personOn(server));
@@ -27,6 +28,10 @@ for (const [heading, personOn] of Object.entries(FIRST_SCREENS)) {
 
     const bytes = (await Promise.all(sizes)).reduce((total, { responseBodySize }) => total + responseBodySize, 0);
     expect(bytes).toBeGreaterThan(100_000);
-    expect(bytes).toBeLessThanOrEqual(budget * 1000);
+    expect(bytes).toBeLessThanOrEqual(BUDGET_KB * 1000);
+
+    const font = openSync(path.join(BUILT_APP, 'icons.woff2'));
+    const icons = (await page.locator('body').innerText()).match(/\p{Private_Use}/gu);
+    expect(icons.filter((icon) => !font.hasGlyphForCodePoint(icon.codePointAt(0)))).toEqual([]);
   });
 }
