@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setImmediate as afterPendingWork } from 'node:timers/promises';
 import { createMedia } from './adapters/media.js';
 import { openDatabase } from './db/connection.js';
 import { claimDataFolder, DATABASE_FILE } from './db/dataFolder.js';
@@ -28,6 +29,8 @@ export async function openServices({
 
   async function close() {
     await workers.close();
+    // Writes that have just been asked for join the queue first.
+    await afterPendingWork();
     await db.takeTurn();
     db.close();
     release();
