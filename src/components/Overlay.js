@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../context/DeviceContext';
 import { colors, radius, shadows, space } from '../styles/theme';
 import { SharedModal } from './SharedModal';
 import { ToastOutlet } from './ToastOutlet';
@@ -14,6 +16,9 @@ const sharesModal = Platform.OS === 'ios';
 export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const { prepareOverlay } = useDevice();
+  const [cover] = useState(() => prepareOverlay?.());
+  useEffect(() => cover?.(), [cover]);
 
   const overlay = (
     <Modal

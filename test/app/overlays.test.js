@@ -5,6 +5,7 @@ import { Dialog } from '../../src/components/Dialog';
 import { NumberField } from '../../src/components/NumberField';
 import { Select } from '../../src/components/Select';
 import { Sheet } from '../../src/components/Sheet';
+import { DeviceContext } from '../../src/context/DeviceContext';
 import { FeedbackProvider, useFeedback } from '../../src/context/FeedbackContext';
 import '../../src/locales';
 
@@ -23,7 +24,13 @@ function Scene({ sheet = true, dialog }) {
   );
 }
 
-const show = (scene) => render(scene, { wrapper: FeedbackProvider });
+const Providers = ({ children }) => (
+  <DeviceContext value={{}}>
+    <FeedbackProvider>{children}</FeedbackProvider>
+  </DeviceContext>
+);
+
+const show = (scene) => render(scene, { wrapper: Providers });
 const nativeModals = () => screen.UNSAFE_queryAllByType(Modal);
 const press = (label) => act(async () => void fireEvent.press(screen.getByLabelText(label)));
 

@@ -6,6 +6,7 @@ import { BrowserMap } from './BrowserMap';
 import { watchPaste } from './clipboard';
 import { databases } from './databases';
 import { browserLocation } from './location';
+import { prepareOverlay } from './overlayFocus';
 import './page.css';
 import { photoFiles } from './photoFiles';
 import { signInBrowser } from './signInBrowser';
@@ -29,6 +30,7 @@ export const browserDevice = {
   databases,
   location: browserLocation,
   watchPaste,
+  prepareOverlay,
   MapView: BrowserMap,
   pickImage,
   photoFiles,
