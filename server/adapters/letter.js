@@ -15,8 +15,10 @@ const button = ({ label, url }) =>
 export function letter({ to, subject, title, body, code, action, footnote }) {
   const text = [title, body, code, action && `${action.label}: ${action.url}`, footnote].filter(Boolean).join('\n\n');
   const html = `<!doctype html>
-<html lang="en"><body style="margin:0;padding:24px;background:${palette.page};color:${palette.text};font:16px/24px ${FONT}">
-  <div style="max-width:440px;margin:0 auto;padding:32px;border:1px solid ${palette.hairline};border-radius:16px;background:${palette.card}">
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(subject)}</title></head>
+<body style="margin:0;padding:24px 12px;overflow-wrap:break-word;background:${palette.page};color:${palette.text};font:16px/24px ${FONT}">
+  <div style="max-width:440px;margin:0 auto;padding:24px;border:1px solid ${palette.hairline};border-radius:16px;background:${palette.card}">
     <p style="margin:0 0 24px;color:${palette.accent};font-size:18px;font-weight:700">Shelfward</p>
     <h1 style="margin:0 0 8px;font-size:24px;line-height:32px">${escapeHtml(title)}</h1>
     <p style="margin:0">${escapeHtml(body)}</p>

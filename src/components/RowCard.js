@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 /**
  * One item of a list. `badge` and `children` are part of what is pressed; buttons go in `action` (beside it) or
- * `footer` (under a rule), since one control cannot hold another.
+ * `footer` (under a rule), since one control cannot hold another. A long title is cut short only where a press leads on.
  */
 export function RowCard({ icon, tone, leading, title, detail, badge, action, footer, onPress, children }) {
   const content = (
@@ -17,7 +17,7 @@ export function RowCard({ icon, tone, leading, title, detail, badge, action, foo
       <Row gap="md">
         {icon ? <IconDisc name={icon} tone={tone} size={40} /> : leading}
         <Column grow>
-          <Text variant="row" lines={2}>
+          <Text variant="row" lines={onPress ? 2 : undefined}>
             {title}
           </Text>
           {Boolean(detail) && (

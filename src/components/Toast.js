@@ -48,7 +48,8 @@ export function Toast({ message, tone = 'success', action, raised, atTop, onDone
 
 const styles = StyleSheet.create({
   stage: {
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     left: space.gutter,
     pointerEvents: 'box-none',
     position: 'absolute',
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
   toast: {
     backgroundColor: colors.darkBar,
     borderRadius: radius.card,
+    flexShrink: 1,
     maxWidth: size.form,
     minHeight: size.control,
     padding: space.sm,

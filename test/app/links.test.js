@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './support/renderApp';
+import { AS_READ, renderApp } from './support/renderApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -13,7 +13,7 @@ test('a supplier’s admin invites a distributor with all SKUs', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: /Select all/ }));
   await press('Continue');
   await press('Send invitation');
-  expect(await screen.findByText(email)).toBeOnTheScreen();
+  expect(await screen.findByText(email, AS_READ)).toBeOnTheScreen();
 });
 
 test('a distributor’s admin reads what a supplier can see, and opens the choices behind it', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './support/renderApp';
+import { AS_READ, renderApp } from './support/renderApp';
 
 // fireEvent gives back the handler's promise, which for a question lasts until it is answered.
 const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
@@ -13,7 +13,7 @@ test('an admin invites an agent, and finds the invitation among the users', asyn
   fireEvent.changeText(await screen.findByLabelText('E-mail addresses'), email);
   await press(/^Agent/, 'checkbox');
   await press('Send invitation');
-  expect(await screen.findByText(email)).toBeOnTheScreen();
+  expect(await screen.findByText(email, AS_READ)).toBeOnTheScreen();
 });
 
 test('before deactivating an agent, the admin is told of work that may be unsent', async () => {

@@ -42,3 +42,6 @@ export async function renderApp(account, overrides) {
   renderOn(device);
   return device;
 }
+
+/** Options for finding a text without the unseen points at which a long e-mail address may wrap. */
+export const AS_READ = { normalizer: (text) => text.replaceAll('\u200b', '') };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DataTable } from '../../../components/DataTable';
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { Row } from '../../../components/Row';
@@ -9,6 +10,7 @@ import { SearchField } from '../../../components/SearchField';
 import { useSession } from '../../../context/SessionContext';
 import { useSearch } from '../../../hooks/useSearch';
 import { isMember } from '../../../hooks/useUsers';
+import { size } from '../../../styles/theme';
 import { formatAge, joinFacts, NO_VALUE } from '../../../utils/format';
 import { StateBadge } from './StateBadge';
 import { UserAvatar } from './UserAvatar';
@@ -18,12 +20,12 @@ const columnsOf = (t, titleOf) =>
   [
     {
       key: 'name',
-      flex: 2,
+      flex: 2.5,
       sortBy: titleOf,
       render: (user) => (
         <Row gap="md">
           <UserAvatar user={user} size={36} />
-          <NameWithDetail name={titleOf(user)} detail={user.name && user.email} lines={1} />
+          <NameWithDetail name={titleOf(user)} detail={user.name && user.email} />
         </Row>
       ),
     },
@@ -72,7 +74,13 @@ export function UserList({ users, kind, notice }) {
       rows={matches}
       onPressRow={open}
       renderCard={renderCard}
-      header={notice || <SearchField label={t('users.search')} value={query} onChange={setQuery} />}
+      header={
+        notice || <SearchField label={t('users.search')} value={query} onChange={setQuery} style={styles.search} />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  search: { maxWidth: size.form },
+});
