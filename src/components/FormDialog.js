@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SubmitContext } from '../context/SubmitContext';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { Dialog } from './Dialog';
 import { ErrorNotice } from './ErrorNotice';
@@ -25,9 +26,11 @@ export function FormDialog({ schema, values, fields, write, submitLabel, onSaved
       holdOpen={form.formState.isDirty}
       action={{ label: submitLabel ?? t('actions.save'), busy: write.isPending, onPress: submit }}
     >
-      {fields.map((field, index) => (
-        <FormField key={field.name} form={form} autoFocus={index === 0} onSubmitEditing={() => submit()} {...field} />
-      ))}
+      <SubmitContext value={submit}>
+        {fields.map((field, index) => (
+          <FormField key={field.name} form={form} autoFocus={index === 0} {...field} />
+        ))}
+      </SubmitContext>
       {children}
       <ErrorNotice error={form.formState.isSubmitted && write.error} />
     </Dialog>

@@ -15,7 +15,7 @@ const COORDINATES = ['lat', 'lng'];
  * An outlet's `name`, `chainId`, `address`, `lat` and `lng`, for a form from useSchemaForm. `chains` are
  * `{id, name, active}`. `locate()` resolves to `{lat, lng}`, or to nothing once it has told the user why not.
  */
-export function OutletFields({ form, chains, locate }) {
+export function OutletFields({ form, chains, locate, autoFocus }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'catalogue.outletFields' });
   const [locating, setLocating] = useState(false);
   const offered = chains.filter(({ id, active = true }) => active || id === form.formState.defaultValues.chainId);
@@ -37,7 +37,7 @@ export function OutletFields({ form, chains, locate }) {
 
   return (
     <>
-      <FormField form={form} name="name" label={t('name')} autoCapitalize="words" />
+      <FormField form={form} name="name" label={t('name')} autoCapitalize="words" autoFocus={autoFocus} />
       <FormField form={form} name="chainId" as={Select} label={t('chain')} options={options} />
       <FormField form={form} name="address" label={t('address')} autoCapitalize="words" />
       <Column gap="sm">
@@ -48,6 +48,7 @@ export function OutletFields({ form, chains, locate }) {
               form={form}
               name={name}
               as={CoordinateField}
+              deps={COORDINATES}
               label={t(name)}
               onPosition={setPosition}
               style={styles.half}

@@ -16,7 +16,8 @@ for (const [kind, add, price] of [
     page,
     server,
   }) => {
-    if (kind === 'distributor') await page.setViewportSize(PHONE);
+    const onPhone = kind === 'distributor';
+    if (onPhone) await page.setViewportSize(PHONE);
     await openAs(page, (await server[add]()).admin, '/settings');
     const products = page.getByRole('button', { name: /^Products/ });
     await expect(products).toBeVisible();
@@ -33,7 +34,7 @@ for (const [kind, add, price] of [
     await expect(page.getByText('The last digit does not fit')).toBeVisible();
     await expectAccessible(page);
     await field(page, 'Barcode').fill('012345678905');
-    await button(page, 'Save').click();
+    await (onPhone ? button(page, 'Save').click() : page.keyboard.press('Enter'));
 
     await openTab('Chains');
     await button(page, 'Add first chain').click();

@@ -22,7 +22,7 @@ export function NamesTab({ frame, list }) {
     return (
       <Row gap="xs">
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('catalogue.renameOne', { name })}
           onPress={() => setEdited(record)}
         />
@@ -45,7 +45,8 @@ export function NamesTab({ frame, list }) {
 
   return (
     <CatalogueTab
-      {...{ frame, list, textOf, renderCard }}
+      {...{ list, textOf, renderCard }}
+      frame={{ ...frame, width: 'reading' }}
       icon={LIST_ICONS[list]}
       query={useCatalogue(list)}
       columns={nameColumns(t, list, renderActions)}

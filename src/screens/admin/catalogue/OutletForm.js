@@ -18,7 +18,7 @@ export function OutletForm({ org, record, chains, distributors }) {
   return (
     <RecordForm list="outlets" record={record} form={form} write={useSaveRecord('outlets', record?.id)}>
       <Card>
-        <OutletFields form={form} chains={chains} />
+        <OutletFields form={form} chains={chains} autoFocus={!record} />
       </Card>
       <Card>
         {org.kind === 'supplier' && (

@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { outletPrice } from '../../../../domain/products';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useLayout } from '../../../hooks/useLayout';
 import { CatalogueTab } from './CatalogueTab';
 import { productColumns } from './columns';
 import { ProductCard } from './ProductCard';
@@ -16,7 +17,8 @@ const textOf = ({ name, sku, barcode, supplierName }) =>
 export function ProductsTab({ org: { kind, currency }, ...tab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const columns = useMemo(() => productColumns(t, { kind, currency }), [t, kind, currency]);
+  const { isDesktop } = useLayout();
+  const columns = useMemo(() => productColumns(t, { kind, currency, isDesktop }), [t, kind, currency, isDesktop]);
   const open = useCallback(({ id }) => navigation.navigate('Product', { id }), [navigation]);
 
   const renderCard = (product) => <ProductCard product={product} currency={currency} onPress={open} />;

@@ -8,7 +8,9 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { SubmitContext } from '../../../context/SubmitContext';
 import { useArchiving } from '../../../hooks/useCatalogue';
+import { useLayout } from '../../../hooks/useLayout';
 import { useLeaveWhenSaved } from '../../../hooks/useLeaveWhenSaved';
 
 /** The screen around the fields of a product or outlet: it saves `form` through `write`, and archives or restores. */
@@ -17,6 +19,7 @@ export function RecordForm({ list, record, form, write, children }) {
   const navigation = useNavigation();
   const route = useRoute();
   const { toast } = useFeedback();
+  const { isDesktop } = useLayout();
   const archiving = useArchiving(list);
   const [addsAnother, setAddsAnother] = useState(false);
 
@@ -65,7 +68,8 @@ export function RecordForm({ list, record, form, write, children }) {
       {record && !record.active && (
         <Notice tone="warning" icon="archive-outline" message={t(`catalogue.${list}.isArchived`)} />
       )}
-      {children}
+      {/* On a touch keyboard, Enter is how people close it. */}
+      <SubmitContext value={isDesktop && saving(false).onPress}>{children}</SubmitContext>
     </Screen>
   );
 }

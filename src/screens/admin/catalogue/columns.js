@@ -13,18 +13,20 @@ const column = (t, key, layout, valueOf = (row) => row[key], format = (text) => 
 
 const text = (t, key, layout) => column(t, key, layout, (row) => row[key] || null);
 
-export function productColumns(t, { kind, currency }) {
+export function productColumns(t, { kind, currency, isDesktop }) {
   const money = (key, valueOf) =>
-    column(t, key, { width: '11%', numeric: true }, valueOf, (minor) => formatMoney(minor, currency));
+    column(t, key, { width: 116, numeric: true }, valueOf, (minor) => formatMoney(minor, currency));
   const showSupplier = ({ linked, supplierName }) =>
     linked ? <Badge tone="info" icon="link-outline" label={supplierName} /> : supplierName || NO_VALUE;
   const buys = kind === 'distributor';
+  // A tablet has room for barcode and pack or for supplier and cost, not for both.
+  const showsPack = isDesktop || !buys;
 
   return [
     text(t, 'name', { flex: 3, render: (row) => <NameWithDetail name={row.name} detail={row.sku} /> }),
     buys && text(t, 'supplierName', { flex: 2.4, render: showSupplier }),
-    text(t, 'barcode', { width: 116 }),
-    column(t, 'unitsPerCase', { width: '10%', numeric: true }, undefined, formatNumber),
+    showsPack && text(t, 'barcode', { width: 116 }),
+    showsPack && column(t, 'unitsPerCase', { width: 100, numeric: true }, undefined, formatNumber),
     buys && money('cost', buyingPrice),
     money(buys ? 'sellingPrice' : 'price', outletPrice),
   ].filter(Boolean);
