@@ -11,6 +11,7 @@ export const INPUT_PROBLEMS = {
   unclear_number: 'This could mean thousands or decimals. Type it without the mark, or with fewer decimals.',
   too_precise: 'This has more decimals than the currency has.',
   whole_number: 'Enter a whole number.',
+  unchosen: 'Choose one.',
   choice: 'Choose one of: {{choices}}.',
   email: 'Enter an e-mail address, such as name@company.com.',
   email_in_list: '“{{text}}” is not an e-mail address.',
@@ -48,7 +49,7 @@ export function describeIssue(issue) {
     case 'too_small':
       return { code: { string: 'required', array: 'too_few' }[origin] ?? 'too_small', details: { minimum } };
     case 'invalid_value':
-      return issue.input ? { code: 'choice', details: { choices: issue.values.join(', ') } } : { code: 'required' };
+      return issue.input ? { code: 'choice', details: { choices: issue.values.join(', ') } } : { code: 'unchosen' };
     case 'invalid_format':
       return { code: { email: 'email', date: 'day' }[issue.format] ?? 'invalid' };
     default:

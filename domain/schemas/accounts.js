@@ -31,4 +31,6 @@ export const organisationChange = newOrganisation.pick({ name: true, timeZone: t
 
 export const profile = z.object({ name: line(120) });
 
+export const firstOrganisation = newOrganisation.extend({ founderName: profile.shape.name });
+
 export const signOut = z.object({ everywhere: z.boolean().default(false) });

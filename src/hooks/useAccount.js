@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { FOUNDER_ROLE } from '../../domain/permissions';
 import { useSession } from '../context/SessionContext';
-import { useReceivedInvitations } from './useLinks';
+import { toAccept, useReceivedInvitations } from './useLinks';
 import { useRead } from './useRead';
 import { useJoinInvitations } from './useUsers';
 import { useWrite } from './useWrite';
@@ -29,16 +29,21 @@ export function useSignOutEverywhere() {
   return useWrite(signOutEverywhere);
 }
 
-/** Creates an organisation and enters it in `role`, or else a supplier as its analyst, a distributor as its admin. */
-export function useCreateOrganisation(role) {
+/**
+ * Creates an organisation and enters it: to accept an `invitation` to link, or else a supplier as its analyst,
+ * a distributor as its admin.
+ */
+export function useCreateOrganisation(invitation) {
   const { selectOrg } = useSession();
   // If only entering it fails, a second try must not create a second one.
   const created = useRef(null);
 
-  async function create(api, org) {
+  async function create(api, { founderName, ...org }) {
+    if (founderName) await api.put('/me', { name: founderName });
     created.current ??= { ...org, ...(await api.post('/orgs', org)) };
     const { id, kind } = created.current;
-    await selectOrg({ orgId: id, role: role ?? (kind === 'supplier' ? FOUNDER_ROLE.supplier : 'admin') });
+    const entry = invitation ? toAccept(invitation) : { role: kind === 'supplier' ? FOUNDER_ROLE.supplier : 'admin' };
+    await selectOrg({ orgId: id, ...entry });
   }
   return useWrite(create, { inline: true });
 }

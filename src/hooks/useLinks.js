@@ -5,6 +5,9 @@ const INLINE = { inline: true };
 // A form starts from these, so they are read afresh each time it opens and then left alone.
 const ONCE = { gcTime: 0, staleTime: 'static', meta: { keep: false } };
 
+/** How to enter an organisation in order to accept the invitation `id` for it. */
+export const toAccept = (id) => ({ role: 'admin', landOn: `/settings/invitations/${encodeURIComponent(id)}` });
+
 export const useLinks = () => useRead('/links');
 
 export const useLink = (id) => useRead(`/links/${id}`);
@@ -20,7 +23,7 @@ export const useInvite = () => useWrite((api, invitation) => api.post('/links', 
 
 export const useAccept = (id) => useWrite((api, terms) => api.post(`/link-invitations/${id}/accept`, terms), INLINE);
 
-export const useDecline = (id) => useWrite((api) => api.post(`/link-invitations/${id}/decline`));
+export const useDecline = (id) => useWrite((api) => api.post(`/link-invitations/${id}/decline`), INLINE);
 
 /** `part` is 'skus', 'handover', 'sharing' or 'matches'. */
 export const useChangeTerms = (id, part) => useWrite((api, terms) => api.put(`/links/${id}/${part}`, terms), INLINE);

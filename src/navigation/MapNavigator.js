@@ -16,16 +16,23 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colo
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const FIRST_TAB = { routes: [{ name: 'Tabs' }] };
 
+/** Where the address `returnTo` leads. With no role yet, the first screen takes its params, which may name an invitation. */
+function openingState({ tabs, screens }, linking, returnTo) {
+  const state = linking.getStateFromPath(returnTo);
+  if (tabs) return state ?? FIRST_TAB;
+  return { routes: [{ name: screens[0].name, params: state?.routes.at(-1).params }] };
+}
+
 export function MapNavigator({ map }) {
   const { t } = useTranslation();
-  const { role, returnTo } = useSession();
+  const { returnTo } = useSession();
   const linking = useMemo(() => linkingFor(map), [map]);
 
   return (
     <NavigationContainer
       theme={THEME}
       linking={linking}
-      initialState={role && returnTo ? (linking.getStateFromPath(returnTo) ?? FIRST_TAB) : undefined}
+      initialState={returnTo ? openingState(map, linking, returnTo) : undefined}
       documentTitle={{ formatter: (options) => joinFacts(options?.title, t('appName')) }}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={(screen) => <WithSidebar map={map} {...screen} />}>

@@ -36,6 +36,11 @@ test('a supplier invites, the distributor merges and shares, and the link is cha
   await expect(page.getByText('Invitation sent to')).toBeVisible();
 
   await openAs(page, distributor.admin, addressIn(server.mail.lastTo(distributor.admin.user.email)));
+  await press(page, 'Listed SKUs');
+  await expect(page.getByRole('dialog', { name: 'Listed SKUs' })).toContainText('COLA');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Listed SKUs' })).toBeFocused();
   await press(page, 'Review and accept');
   await tick(page, 'Our cola');
   await press(page, 'Continue');
@@ -79,11 +84,9 @@ test('someone with no account follows the mail, creates their organisation and a
 
   await page.goto(addressIn(server.mail.lastTo(email)));
   await signInByMail(page, server, email);
-  await press(page, 'Wants to distribute your products');
   await press(page, 'A new supplier');
-  await page.getByLabel('Name', { exact: true }).fill('Newco');
+  await page.getByLabel('Company name').fill('Newco');
   await press(page, 'Create organisation');
-  await press(page, 'Review and accept');
   await press(page, 'Accept and link');
   await expect(page.getByRole('button', { name: 'Vans No SKUs listed' })).toBeVisible();
   await expectAccessible(page);
@@ -91,8 +94,10 @@ test('someone with no account follows the mail, creates their organisation and a
 
 test('an analyst declines one invitation, and switches to admin for another', async ({ page, server }) => {
   const { analyst } = await addSupplier(server);
+  const senders = {};
   for (const name of ['Carts', 'Vans']) {
-    await (await server.addDistributor({ name })).admin.post('/links', { email: analyst.user.email });
+    senders[name] = (await server.addDistributor({ name })).admin;
+    await senders[name].post('/links', { email: analyst.user.email });
   }
 
   await openAs(page, analyst, addressIn(server.mail.lastTo(analyst.user.email)));
@@ -104,9 +109,12 @@ test('an analyst declines one invitation, and switches to admin for another', as
 
   await press(page, 'Carts');
   await press(page, 'Continue as admin');
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
-  await press(page, 'Carts');
-  await expect(page.getByRole('button', { name: 'Review and accept' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Accept invitation' })).toBeVisible();
+
+  await openAs(page, senders.Vans, '/settings');
+  await press(page, 'Declined on');
+  await press(page, 'Invite again');
+  await expect(page.getByLabel('e-mail address')).toHaveValue(analyst.user.email);
 });
 
 test('an analyst merges and separates chains, and sets the chain of the outlets that a search finds', async ({

@@ -7,9 +7,11 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await signInByMail(page, server, 'ana.silva@example.com');
 
   await page.getByRole('button', { name: 'Add first organisation' }).click();
-  await page.getByLabel('Name').fill('Sol Foods');
+  await page.getByLabel('Company name').fill('Sol Foods');
+  await expect(page.getByLabel('Your name')).toHaveValue('Ana Silva');
+  await page.getByLabel('Your name').fill('Ana da Silva');
   await page.getByRole('button', { name: 'Create organisation' }).click();
-  await expect(page.getByText('Choose a currency, such as EUR.')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(['Choose one.', 'Choose a currency, such as EUR.']);
   await expectAccessible(page);
   await page.getByRole('radio', { name: /^Supplier/ }).click();
   await page.getByRole('button', { name: 'Currency' }).click();
@@ -21,6 +23,11 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await page.getByRole('button', { name: /Sol Foods.*Admin/ }).click();
   await page.getByRole('button', { name: 'Account' }).click();
   await expect(page.getByRole('button', { name: /Sol Foods.*Analyst/ })).toBeVisible();
+  await expect(page.getByText('Ana da Silva')).toBeVisible();
+  await page.getByRole('button', { name: 'Edit your name' }).press('Enter');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Edit your name' })).toBeFocused();
   await expectAccessible(page);
   await page.getByText('Sign out', { exact: true }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();

@@ -6,7 +6,7 @@ export const account = {
     gather: { title: 'Gather all your distributors', detail: 'Their sales in one portal, linked live or from a file.' },
     plan: { title: 'Plan with confidence', detail: 'See where you sell, forecast demand and plan production.' },
     signIn: 'Sign in',
-    newHere: 'New here? Sign in with your e-mail address to get started.',
+    newHere: 'New here? An e-mail address is all you need.',
   },
   picker: {
     title: 'Your organisations',
@@ -20,7 +20,8 @@ export const account = {
   },
   create: {
     title: 'New organisation',
-    name: 'Name',
+    name: 'Company name',
+    founderHint: 'As your colleagues and partners will see it.',
     kind: 'What does it do?',
     supplier: 'Makes or imports goods, and follows their sales through distributors.',
     distributor: 'Sells to outlets through its own agents.',

@@ -40,7 +40,7 @@ export const links = {
     offer_distributor:
       'Its products join your catalogue, and it sees their sales as totals. You choose what else it sees.',
     acceptFor: 'Accept for',
-    other: 'Switch to it as admin, then answer from Settings.',
+    other: 'Switch to it as admin, and review the terms.',
     newOrg_supplier: 'A new supplier',
     newOrg_distributor: 'A new distributor',
     newOrgDetail: 'Create your company on Shelfward, with prices in {{currency}}.',
@@ -53,6 +53,7 @@ export const links = {
     heading: 'Who should get the invitation?',
     help: 'They can accept for a company whose admin they are, or create one if they are new to Shelfward.',
     label: 'Their admin’s e-mail address',
+    hint: 'Their company must work in {{currency}}, as yours does.',
   },
   skus: {
     title: 'Listed SKUs',
@@ -73,7 +74,7 @@ export const links = {
     help: 'If so, the link takes over where the files end, so that no sale counts twice.',
     label: 'File distributor',
     none: 'No, they are new to us',
-    noneSummary: 'Continues no file distributor',
+    noneSummary: 'They sent no files before this link',
     continues: 'Yes, as {{name}}',
     summary: 'Continues {{name}} after {{month}}',
     endMonth: 'Last month from files',
@@ -83,7 +84,7 @@ export const links = {
   matches: {
     title: 'Matching products',
     heading: 'Which of these are the same product?',
-    help: 'Tick those to merge. A merged product keeps its stock, orders and selling price, and {{name}} sees its sales, past ones too.',
+    help: 'Tick those to merge. A merged product keeps its stock, orders and selling price, and the supplier sees its sales, past ones too.',
     listed: '{{sku}} · {{name}}',
     own: 'Yours: {{sku}} · {{name}}',
     by: { both: 'Same SKU and barcode', barcode: 'Same barcode', sku: 'Same SKU only' },
@@ -99,8 +100,8 @@ export const links = {
   },
   sharing: {
     title: 'Photos and stock',
-    heading: 'What else may they see?',
-    help: 'Only what you tick is shared. You can change this at any time.',
+    heading: 'What may they see besides sales?',
+    help: 'They always see the sales of their own SKUs, as totals. Photos and stock are shared only if you tick them, and you can change this at any time.',
     categories: 'Photo categories',
     categoriesNote: 'They see how many photos each has, by chain.',
     noCategories: 'You have no photo categories yet.',
@@ -151,6 +152,7 @@ export const links = {
     confirm: 'End link',
     done: 'Link ended',
   },
+  askAgain: { action: 'Invite again', detail: 'A new invitation, with the terms that you choose.' },
   again: {
     action: 'Invite again',
     detail: 'Products from an earlier link merge back, with their history.',

@@ -28,6 +28,11 @@ export const settings = {
     title: 'Get started',
     progress: '{{done}} of {{total}} done',
     hide: 'Hide the checklist',
+    hideQuestion: {
+      title: 'Hide the checklist?',
+      message: 'It goes for good, for every admin. Each step can still be done from Settings.',
+      confirmLabel: 'Hide',
+    },
     done: 'Done',
     products: {
       title: 'Bring in your products',
@@ -35,10 +40,10 @@ export const settings = {
       detail_supplier: 'Import a spreadsheet of your SKUs, or add them one by one.',
     },
     outlets: { title: 'Bring in your outlets', detail: 'The shops that your agents visit.' },
-    company: { title: 'Fill in your legal details', detail: 'Needed to approve orders.' },
+    company: { title: 'Fill in your company details', detail: 'Needed to approve orders.' },
     distributors: {
       title: 'Link a distributor',
-      detail: 'Your analyst adds those that send spreadsheets, in the Portal.',
+      detail: 'One that uses Shelfward. An analyst adds those that send spreadsheets, in the Portal.',
     },
     team: {
       title: 'Invite your team',

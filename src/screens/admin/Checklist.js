@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useHideChecklist } from '../../hooks/useSettings';
 import { ChecklistStep } from './ChecklistStep';
 
@@ -18,16 +19,22 @@ const DESTINATIONS = {
 export function Checklist({ steps, kind }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { confirm } = useFeedback();
   const hide = useHideChecklist();
   const open = steps.filter(({ done }) => !done);
   const progress = { done: steps.length - open.length, total: steps.length };
+
+  async function askToHide() {
+    const question = t('settings.checklist.hideQuestion', { returnObjects: true });
+    if (await confirm({ ...question, icon: 'eye-off-outline' })) hide.mutate();
+  }
 
   return (
     <Card
       title={t('settings.checklist.title')}
       note={t('settings.checklist.progress', progress)}
       action={
-        <IconButton icon="close" label={t('settings.checklist.hide')} busy={hide.isPending} onPress={hide.mutate} />
+        <IconButton icon="close" label={t('settings.checklist.hide')} busy={hide.isPending} onPress={askToHide} />
       }
     >
       <ProgressBar value={progress.done / progress.total} height={4} />

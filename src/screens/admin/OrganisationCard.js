@@ -20,7 +20,7 @@ export function OrganisationCard({ org: { name, kind, currency, timeZone } }) {
   return (
     <>
       <RowCard
-        leading={<Avatar name={name} size={56} />}
+        leading={<Avatar name={name} size={44} />}
         title={name}
         detail={t('settings.about', { kind: t(`orgKinds.${kind}`), currency, place: placeOf(timeZone) })}
         action={

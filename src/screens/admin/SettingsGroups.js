@@ -33,7 +33,7 @@ export function SettingsGroups({ counts, company }) {
         </Grid>
       </Section>
       <Section title={t('settings.catalogues.title')}>
-        <Grid columns={columns}>
+        <Grid columns={lists.length % columns === 0 ? columns : lists.length}>
           {lists.map((tab) => (
             <RowCard
               key={tab}

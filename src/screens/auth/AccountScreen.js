@@ -20,7 +20,7 @@ export function AccountScreen() {
   const { t } = useTranslation();
   const { role, signOut } = useSession();
   const { confirm } = useFeedback();
-  const { data: me } = useMe();
+  const { data: me, isPending } = useMe();
   const organisations = useOrganisations();
   const saveProfile = useSaveProfile();
   const signOutEverywhere = useSignOutEverywhere();
@@ -43,7 +43,7 @@ export function AccountScreen() {
           action={<IconButton icon="create-outline" label={t('account.editName')} onPress={() => setRenaming(true)} />}
         />
       ) : (
-        <Skeleton height={90} />
+        isPending && <Skeleton height={78} />
       )}
       <ReceivedInvitations />
       <Section title={t('account.switchTo')}>

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newOrganisation } from '../../../domain/schemas/accounts';
+import { firstOrganisation, newOrganisation } from '../../../domain/schemas/accounts';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -10,23 +10,32 @@ import { RadioList } from '../../components/RadioList';
 import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
 import { TimeZoneSelect } from '../../components/TimeZoneSelect';
-import { useCreateOrganisation, useRegions } from '../../hooks/useAccount';
+import { useSession } from '../../context/SessionContext';
+import { useCreateOrganisation, useMe, useRegions } from '../../hooks/useAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 
-/** An invitation to link names, as params, the `kind` and `currency` that it needs and the `role` that can accept it. */
+/** An `invitation` to link gives, as params, its id and the `kind` and `currency` that it needs. */
 export function NewOrganisationScreen({ route }) {
   const { t } = useTranslation();
-  const { kind, currency = '', role } = route.params ?? {};
+  const { kind, currency = '', invitation } = route.params ?? {};
+  // A newcomer's name is only a guess from their address, and their invitations will carry it.
+  const asksName = !useSession().role;
+  const guessedName = useMe().data?.name;
   const regions = useRegions();
-  const create = useCreateOrganisation(role);
-  const form = useSchemaForm(newOrganisation, {
+  const create = useCreateOrganisation(invitation);
+  const form = useSchemaForm(asksName ? firstOrganisation : newOrganisation, {
+    founderName: guessedName ?? '',
     name: '',
     kind,
     currency,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   useUnsavedGuard(form.formState.isDirty);
+
+  useEffect(() => {
+    if (guessedName && !form.getValues('founderName')) form.setValue('founderName', guessedName);
+  }, [form, guessedName]);
 
   const kinds = ['supplier', 'distributor'].map((value) => ({
     value,
@@ -68,6 +77,15 @@ export function NewOrganisationScreen({ route }) {
               hint={t('account.create.currencyHint')}
               options={currencies}
             />
+            {asksName && (
+              <FormField
+                form={form}
+                name="founderName"
+                label={t('account.yourName')}
+                hint={t('account.create.founderHint')}
+                autoComplete="name"
+              />
+            )}
           </Column>
         )}
       </Loaded>

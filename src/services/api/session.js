@@ -86,7 +86,9 @@ export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, cr
 
     async selectOrg({ landOn, ...choice }) {
       const { token } = await state.api.post('/auth/select-org', choice);
-      await adopt(token, state.role ? landOn : state.returnTo);
+      // The address opened before signing in waits for a role, unless it is Account, for which the picker has stood in.
+      const waits = !state.role && !state.returnTo?.startsWith('/account');
+      await adopt(token, landOn ?? (waits ? state.returnTo : '/'));
     },
 
     async signOut() {

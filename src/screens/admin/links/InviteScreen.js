@@ -6,7 +6,7 @@ import { useInvite } from '../../../hooks/useLinks';
 import { linkingSteps } from './steps';
 import { TermsWizard } from './TermsWizard';
 
-export function InviteScreen({ navigation }) {
+export function InviteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const side = useMe().data?.org.kind;
@@ -20,6 +20,7 @@ export function InviteScreen({ navigation }) {
     <TermsWizard
       title={t('links.invite.title', { context: side })}
       stepsFor={(choices) => ['email', ...linkingSteps(choices)]}
+      email={route.params?.email}
       schema={newInvitation}
       submitLabel={t('links.invite.submit')}
       write={useInvite()}

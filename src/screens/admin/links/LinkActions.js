@@ -7,7 +7,17 @@ const end = { texts: 'links.end', icon: 'unlink-outline', tone: 'danger', action
 
 export function LinkActions({ link: { id, name, side, state } }) {
   const { navigate, goBack } = useNavigation();
-  const again = { texts: 'links.again', icon: 'paper-plane-outline', onPress: () => navigate('InviteToLink') };
-  const rows = { invited: [resend, withdraw], active: [end], declined: [again, clear], ended: [again] }[state];
+  const again = (texts, params) => ({
+    texts,
+    icon: 'paper-plane-outline',
+    onPress: () => navigate('InviteToLink', params),
+  });
+  const rows = {
+    invited: [resend, withdraw],
+    active: [end],
+    // Until it is accepted, an invitation's name is its address.
+    declined: [again('links.askAgain', { email: name }), clear],
+    ended: [again('links.again')],
+  }[state];
   return <ManageSection rows={rows} words={{ name, context: side }} write={useLinkAction(id)} onGone={goBack} />;
 }

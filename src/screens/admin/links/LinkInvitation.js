@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../context/SessionContext';
 import { useSelectOrg } from '../../../hooks/useAccount';
-import { useDecline, useReceivedInvitation } from '../../../hooks/useLinks';
+import { toAccept, useDecline, useReceivedInvitation } from '../../../hooks/useLinks';
 import { InvitationSheet } from '../../auth/InvitationSheet';
 import { AcceptingOrganisations } from './AcceptingOrganisations';
 import { ListedSkus } from './ListedSkus';
@@ -24,8 +24,8 @@ export function LinkInvitation({ id, onClose }) {
   const { orgs = [], side, currency } = query.data ?? {};
   const able = orgs.filter(({ obstacle }) => !obstacle);
   const acting = able.find((org) => org.id === orgId && role === 'admin');
-  const enter = (org) => select.mutate({ orgId: org.id, role: 'admin' });
-  const create = () => leaveFor('NewOrganisation', { kind: side, currency, role: 'admin' });
+  const enter = (org) => select.mutate({ orgId: org.id, ...toAccept(id) });
+  const create = () => leaveFor('NewOrganisation', { kind: side, currency, invitation: id });
 
   function nextStep() {
     if (acting) return { label: t('links.received.accept'), onPress: () => leaveFor('AcceptLink', { id }) };

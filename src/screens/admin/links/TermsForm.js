@@ -15,14 +15,15 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { STEPS } from './steps';
 
 /** Leads through `steps` of a link's terms, hands them to the mutation `write`, and then calls `onSaved(terms)`. */
-export function TermsForm({ title, choices, steps, schema = linkTerms, submitLabel, write, onSaved }) {
+export function TermsForm({ title, choices, steps, email = '', schema = linkTerms, submitLabel, write, onSaved }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const form = useSchemaForm(schema, { email: '', ...choices.terms });
+  const form = useSchemaForm(schema, { email, ...choices.terms });
   const [position, setPosition] = useState(0);
   const step = steps[position];
   const isLast = position === steps.length - 1;
   const { Fields, list, question } = STEPS[step];
+  const addressee = choices.partner ?? (position > 0 && form.getValues('email'));
 
   useLeaveWhenSaved(form, write, onSaved);
 
@@ -56,14 +57,14 @@ export function TermsForm({ title, choices, steps, schema = linkTerms, submitLab
   );
 
   return (
-    <Screen back title={title} subtitle={choices.partner} width="form" scroll={!list} footer={footer}>
+    <Screen back title={title} subtitle={addressee} width="form" scroll={!list} footer={footer}>
       {steps.length > 1 && <WizardProgress step={position + 1} steps={steps.length} />}
       <Column gap="xs">
         <Text variant="section" heading={2}>
           {t(`links.${step}.heading`)}
         </Text>
         <Text variant="small" color="secondary">
-          {t(`links.${step}.help`, { name: choices.partner })}
+          {t(`links.${step}.help`)}
         </Text>
       </Column>
       <Fields form={form} choices={choices} onDone={goOn} />
