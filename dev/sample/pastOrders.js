@@ -23,7 +23,7 @@ function buyIn({ random, instant }, { supervisor, ranges }, month, orders) {
     orders.flatMap((order) => order.lines),
     (line) => line.product,
   );
-  for (const range of ranges) {
+  for (const [index, range] of ranges.entries()) {
     const judgement = random.between(0.88, 1.16);
     const lines = range
       .filter((product) => sold.has(product))
@@ -31,7 +31,8 @@ function buyIn({ random, instant }, { supervisor, ranges }, month, orders) {
         const cases = Math.ceil((sum(sold.get(product).map(({ qty }) => qty)) * judgement) / product.unitsPerCase);
         return { productId: product.id, qty: cases * product.unitsPerCase };
       });
-    const [at, receivedAt] = [instant(addDays(firstDayOf(month), -4), 10), instant(firstDayOf(month), 7)];
+    const at = instant(addDays(firstDayOf(month), -4), 10 + index);
+    const receivedAt = instant(firstDayOf(month), 7);
     if (lines.length > 0) recordPurchase(supervisor, { lines, at, receivedAt, state: 'received' });
   }
 }
@@ -45,8 +46,11 @@ function addMonth(world, distributor, month) {
     );
   buyIn(world, distributor, month, orders);
 
-  return orders.map(({ outlet, day, lines }) => {
-    const at = instant(day, random.between(8, 16));
+  // Stock movements and document numbers run in the order in which they are recorded.
+  const inTimeOrder = orders
+    .map((order) => ({ ...order, at: instant(order.day, random.between(8, 16)) }))
+    .sort((a, b) => a.at - b.at);
+  return inTimeOrder.map(({ outlet, day, at, lines }) => {
     const visitId = recordVisit(outlet.agent, { outletId: outlet.id, at });
     recordOrder(outlet.agent, distributor.supervisor, { visitId, at, lines: orderLines(lines), state: 'delivered' });
     return { outlet, day, at, visitId };

@@ -33,7 +33,6 @@ function addUnlinkedRange({ admin, supervisor }, at) {
 /** Today's stock, with purchase orders that are on their way, partly in and cancelled. */
 export function addWarehouse({ random, today, instant }, { admin, supervisor, ranges, outlets }) {
   addUnlinkedRange({ admin, supervisor }, instant(today, 6));
-  const daysAgo = (count) => instant(addDays(today, -count), 11);
   for (const product of ranges.flat()) {
     recordStock(supervisor, {
       productId: product.id,
@@ -42,18 +41,14 @@ export function addWarehouse({ random, today, instant }, { admin, supervisor, ra
     });
   }
 
-  const ordersFrom = (start) =>
-    ranges.map((range) =>
-      range.slice(start, start + 4).map(({ id, unitsPerCase }) => ({ productId: id, qty: 40 * unitsPerCase })),
-    );
-  for (const lines of ordersFrom(0)) recordPurchase(supervisor, { lines, at: daysAgo(3), state: 'cancelled' });
-  for (const lines of ordersFrom(4)) {
-    recordPurchase(supervisor, {
-      lines,
-      at: daysAgo(2),
-      receivedAt: instant(today, 7),
-      receivedLines: lines.slice(0, 2),
-    });
+  const ordersOf = ({ start, daysAgo }) =>
+    ranges.map((range, index) => ({
+      at: instant(addDays(today, -daysAgo), 11 + index),
+      lines: range.slice(start, start + 4).map(({ id, unitsPerCase }) => ({ productId: id, qty: 40 * unitsPerCase })),
+    }));
+  for (const order of ordersOf({ start: 0, daysAgo: 3 })) recordPurchase(supervisor, { ...order, state: 'cancelled' });
+  for (const order of ordersOf({ start: 4, daysAgo: 2 })) {
+    recordPurchase(supervisor, { ...order, receivedAt: instant(today, 7), receivedLines: order.lines.slice(0, 2) });
   }
-  for (const lines of ordersFrom(8)) recordPurchase(supervisor, { lines, at: daysAgo(1) });
+  for (const order of ordersOf({ start: 8, daysAgo: 1 })) recordPurchase(supervisor, order);
 }
