@@ -1,29 +1,48 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useConnected } from '../hooks/useConnected';
 import { colors, space } from '../styles/theme';
 import { errorText } from '../utils/errorText';
-import { formatAge } from '../utils/format';
 import { isUnanswered, outageOf } from '../utils/outage';
 import { EmptyState } from './EmptyState';
-import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
+import { StaleNotice } from './StaleNotice';
+
+const FAILED_READS = { type: 'active', predicate: ({ state }) => state.error };
 
 /**
  * Shows a read in each of its states: `skeleton` while it loads, a retry if it failed, and `children(data)` once there
  * is data, with its age if it could not be refreshed, and dimmed while the answer to new filters loads.
+ * A failure hides any filters among the children, so while some are set, `onClear` (with its `clearLabel`) is the way back.
  */
-export function Loaded({ query, skeleton = <Skeleton count={4} />, children }) {
+export function Loaded({ query, skeleton = <Skeleton count={4} />, onClear, clearLabel, children }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const connected = useConnected();
   const { data, error, dataUpdatedAt, isPlaceholderData } = query;
   const outage = isUnanswered(error) && outageOf({ connected, error });
   const icon = outage ? 'cloud-offline-outline' : 'alert-circle-outline';
-  const retry = error && { label: t('actions.retry'), onPress: query.refetch, busy: query.isFetching };
+  const retry = error && { label: t('actions.retry'), onPress: tryAgain, busy: query.isFetching };
+
+  function tryAgain() {
+    query.refetch();
+    queryClient.refetchQueries(FAILED_READS, { cancelRefetch: false });
+  }
 
   if (data === undefined && error) {
     const title = t(outage === 'offline' ? 'reading.offline' : 'reading.failed');
-    return <EmptyState icon={icon} tone="warning" title={title} message={errorText(t, error)} action={retry} />;
+    const wayBack = onClear && { label: clearLabel ?? t('supply.clearFilters'), onPress: onClear };
+    return (
+      <EmptyState
+        icon={icon}
+        tone="warning"
+        title={title}
+        message={errorText(t, error)}
+        action={retry}
+        otherAction={wayBack}
+      />
+    );
   }
   if (data === undefined) {
     return (
@@ -34,11 +53,11 @@ export function Loaded({ query, skeleton = <Skeleton count={4} />, children }) {
     );
   }
 
-  const stale = error && t(`reading.withAge.${outage || 'failed'}`, { age: formatAge(dataUpdatedAt) });
   return (
     <View aria-busy={isPlaceholderData} style={[styles.content, isPlaceholderData && styles.dimmed]}>
-      {stale && <Notice tone="warning" icon={icon} message={stale} action={retry} />}
-      {children(data)}
+      <StaleNotice cause={error && (outage || 'failed')} readAt={dataUpdatedAt} icon={icon} action={retry}>
+        {children(data)}
+      </StaleNotice>
     </View>
   );
 }
