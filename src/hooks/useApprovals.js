@@ -86,7 +86,7 @@ const STEPS_FOR_MANY = {
       icon: 'cube-outline',
       title: t('approvals.confirm.deliver', { count: orders.length }),
       message: t('approvals.confirm.deliverMessage', { total }),
-      confirmLabel: t('approvals.facts.delivered'),
+      confirmLabel: t('approvals.actions.deliver'),
     }),
     path: '/orders/deliver',
     tell: (t, orders) => t('approvals.done.deliveredMany', { count: orders.length }),

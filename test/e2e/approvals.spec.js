@@ -65,7 +65,7 @@ test('many orders are approved and delivered together, then found and exported',
   await page.getByRole('tab', { name: 'To deliver (2)' }).click();
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await button(page, 'Mark 2 delivered').click();
-  await button(dialog, 'Delivered').click();
+  await button(dialog, 'Mark delivered').click();
   await button(page, 'See past orders').click();
   expect(server.db.value('SELECT qty FROM stock')).toBe(70);
 
@@ -103,4 +103,44 @@ test('on a phone, deciding an order opens the next, and a double tap decides onl
     ['approved', null],
     ['rejected', 'Unpaid invoices'],
   ]);
+});
+
+test('the arrow keys choose an order, Tab leads to its buttons, and the next order takes the focus', async ({
+  page,
+  server,
+}) => {
+  const team = await addTeamWithDetails(server);
+  for (const COLA of [1, 2, 3]) await team.submit({ COLA });
+  const { items } = await team.supervisor.get('/approvals/orders?view=waiting');
+  await openAs(page, team.supervisor, '/approvals');
+  const rows = page.getByRole('button', { name: /^Corner Shop Zebra/ });
+  const pane = page.getByRole('region', { name: 'Order' });
+  const totalOf = (place) => `$${(items[place].total / 100).toFixed(2)}`;
+
+  await rows.first().press('ArrowDown');
+  await expect(rows.nth(1)).toBeFocused();
+  await expect(pane).toContainText(totalOf(1));
+  for (const key of ['Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(pane.locator(':focus')).toContainText(totalOf(2));
+  expect(server.db.rows("SELECT id FROM orders WHERE state = 'approved'")).toEqual([[items[1].id]]);
+});
+
+test('offline, the queue gives its age once, and a search that fails can be cleared', async ({
+  page,
+  context,
+  server,
+}) => {
+  const team = await addTeamWithDetails(server);
+  await team.submit();
+  await openAs(page, team.supervisor, '/approvals');
+  await button(page, 'Approve').waitFor();
+  await context.setOffline(true);
+  await button(page, 'Approve').click();
+  const notices = page.getByText('You are offline. This is from');
+  await expect(notices).toHaveCount(1);
+
+  await page.getByRole('searchbox').fill('kiosk');
+  await button(page, 'Clear filters').click();
+  await expect(button(page, 'Approve')).toBeVisible();
+  await expect(notices).toHaveCount(1);
 });

@@ -8,17 +8,19 @@ import { useApproval } from '../../../hooks/useApprovals';
 import { space } from '../../../styles/theme';
 import { DecisionButtons } from './DecisionButtons';
 import { OrderDetails } from './OrderDetails';
+import { useFocusWhen } from './useFocusWhen';
 
 /** The chosen order beside its queue. Its buttons stay in one place from order to order. */
-export function OrderPane({ view, id, nextId, onDone }) {
+export function OrderPane({ view, id, nextId, focused, onDone }) {
   const { t } = useTranslation();
+  const scroller = useFocusWhen(focused);
   const query = useApproval(id);
   // Fetched ahead, so that it shows at once.
   useApproval(nextId);
 
   return (
     <Column grow role="region" aria-label={t('approvals.order')}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
         <Loaded query={query}>{(order) => <OrderDetails order={order} />}</Loaded>
       </ScrollView>
       {query.data && queueOf(query.data) === view && (

@@ -1,14 +1,18 @@
-import { orderNumber } from '../../../../domain/approvals';
 import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
-import { formatInstant, formatMoney, joinFacts } from '../../../utils/format';
+import { formatInstant, formatMoney } from '../../../utils/format';
+import { numberAndAgent } from './wording';
 
 export function PastOrderCard({ order, currency, onPress }) {
-  const detail = joinFacts(order.number && orderNumber(order.number), order.agent);
   return (
-    <RowCard title={order.outlet} detail={detail} badge={<OrderStateBadge state={order.state} />} onPress={onPress}>
+    <RowCard
+      title={order.outlet}
+      detail={numberAndAgent(order)}
+      badge={<OrderStateBadge state={order.state} />}
+      onPress={onPress}
+    >
       <Row wrap justify="space-between">
         <Text variant="small" color="secondary">
           {formatInstant(order.submittedAt)}

@@ -56,8 +56,10 @@ export function PastOrders({ overview }) {
     </ListTools>
   );
 
+  const isNarrowed = [search, ...Object.values(filters)].some(Boolean);
+
   return (
-    <Loaded query={query}>
+    <Loaded query={query} onClear={isNarrowed && showAll}>
       {({ items }) => (
         <DataTable
           label={t('approvals.views.past')}

@@ -31,6 +31,7 @@ export function Queue({ view, overview }) {
   const search = useSettled(typed);
   const { query, loadMore } = useQueue({ view, agentId, search });
   const { items: orders = [], currency } = query.data ?? {};
+  const isNarrowed = Boolean(typed || search || agentId);
   const selection = useSelection(orders);
   const queue = { view, orders, currency, selection, hasMore: query.hasNextPage };
   const open = useCallback(
@@ -58,8 +59,8 @@ export function Queue({ view, overview }) {
   const nothingLeft = <NothingLeft onClear={showAll} />;
 
   function renderQueue() {
-    const isNarrowed = typed || search || agentId || query.isPlaceholderData;
-    if (orders.length === 0 && !isNarrowed) return <NoOrders view={view} overview={overview} />;
+    if (orders.length === 0 && !isNarrowed && !query.isPlaceholderData)
+      return <NoOrders view={view} overview={overview} />;
     if (isDesktop) {
       return (
         <>
@@ -94,7 +95,11 @@ export function Queue({ view, overview }) {
     );
   }
 
-  return <Loaded query={query}>{renderQueue}</Loaded>;
+  return (
+    <Loaded query={query} onClear={isNarrowed && showAll}>
+      {renderQueue}
+    </Loaded>
+  );
 }
 
 const styles = StyleSheet.create({

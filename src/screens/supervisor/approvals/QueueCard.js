@@ -7,12 +7,12 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, ruleAbove, space, surface } from '../../../styles/theme';
-import { formatMoney } from '../../../utils/format';
+import { formatAge, formatMoney, joinFacts } from '../../../utils/format';
 import { DecisionButtons } from './DecisionButtons';
 import { DocumentButton } from './DocumentButton';
 import { Tick } from './Tick';
 import { WarningBadges } from './WarningBadges';
-import { queueDetail } from './wording';
+import { numberAndAgent } from './wording';
 
 export const QueueCard = memo(function QueueCard({ order, currency, ticked, onTick, onOpen }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export const QueueCard = memo(function QueueCard({ order, currency, ticked, onTi
                 {order.outlet}
               </Text>
               <Text variant="small" color="secondary">
-                {queueDetail(order)}
+                {joinFacts(numberAndAgent(order), formatAge(order.submittedAt))}
               </Text>
             </Column>
             <Icon name="chevron-forward" size={18} color="outline" />

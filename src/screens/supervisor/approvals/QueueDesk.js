@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
@@ -9,22 +9,35 @@ import { QueueRow } from './QueueRow';
 import { SelectAll } from './SelectAll';
 import { SelectionBar } from './SelectionBar';
 
-/** A queue with its chosen order beside it. Deciding that one opens the next. */
+const STEPS = { ArrowUp: -1, ArrowDown: 1 };
+
+/**
+ * A queue with its chosen order beside it. Deciding that one opens the next. The arrow keys choose among the rows, so that
+ * Tab can lead straight from the chosen one to its order.
+ */
 export function QueueDesk({ view, orders, currency, hasMore, selection, onEndReached }) {
   const { t } = useTranslation();
-  const [chosenId, setChosenId] = useState();
+  const [{ id: chosenId, focus }, choose] = useState({});
+  const open = useCallback((id) => choose({ id }), []);
   const index = Math.max(
     0,
     orders.findIndex(({ id }) => id === chosenId),
   );
   const { id } = orders[index];
   // Holding on to the id keeps a late arrival at the head of the queue from taking the place of the order in view.
-  if (id !== chosenId) setChosenId(id);
+  if (id !== chosenId) choose({ id });
   const nextId = (orders[index + 1] ?? orders[0]).id;
+
+  function step(event) {
+    const order = orders[index + STEPS[event.key]];
+    if (!order) return;
+    event.preventDefault();
+    choose({ id: order.id, focus: 'row' });
+  }
 
   return (
     <Row grow align="stretch" gap="lg" style={styles.panes}>
-      <View style={styles.list}>
+      <View onKeyDown={step} style={styles.list}>
         <SelectAll {...{ orders, hasMore, selection }} style={styles.head} />
         <FlatList
           role="group"
@@ -35,9 +48,10 @@ export function QueueDesk({ view, orders, currency, hasMore, selection, onEndRea
               order={item}
               currency={currency}
               chosen={item.id === id}
+              focused={item.id === id && focus === 'row'}
               ticked={selection.has(item.id)}
               onTick={selection.toggle}
-              onOpen={setChosenId}
+              onOpen={open}
             />
           )}
           windowSize={5}
@@ -46,7 +60,14 @@ export function QueueDesk({ view, orders, currency, hasMore, selection, onEndRea
         />
         <SelectionBar {...{ view, currency, selection }} style={styles.bar} />
       </View>
-      <OrderPane key={id} view={view} id={id} nextId={nextId} onDone={() => setChosenId(nextId)} />
+      <OrderPane
+        key={id}
+        view={view}
+        id={id}
+        nextId={nextId}
+        focused={focus === 'order'}
+        onDone={() => choose({ id: nextId, focus: 'order' })}
+      />
     </Row>
   );
 }

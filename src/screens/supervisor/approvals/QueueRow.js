@@ -5,16 +5,27 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, ruleBelow, space } from '../../../styles/theme';
-import { formatMoney } from '../../../utils/format';
+import { formatAge, formatMoney } from '../../../utils/format';
 import { Tick } from './Tick';
+import { useFocusWhen } from './useFocusWhen';
 import { WarningBadges } from './WarningBadges';
-import { queueDetail } from './wording';
+import { numberAndAgent } from './wording';
 
-export const QueueRow = memo(function QueueRow({ order, currency, chosen, ticked, onTick, onOpen }) {
+export const QueueRow = memo(function QueueRow({ order, currency, chosen, focused, ticked, onTick, onOpen }) {
+  const body = useFocusWhen(focused);
+  const tabIndex = chosen ? 0 : -1;
+
   return (
     <View style={[styles.row, chosen && styles.chosen]}>
-      <Tick {...{ order, ticked, onTick }} />
-      <Touchable aria-current={chosen} activeColor={colors.clear} onPress={() => onOpen(order.id)} style={styles.body}>
+      <Tick {...{ order, ticked, onTick, tabIndex }} />
+      <Touchable
+        ref={body}
+        tabIndex={tabIndex}
+        aria-current={chosen}
+        activeColor={colors.clear}
+        onPress={() => onOpen(order.id)}
+        style={styles.body}
+      >
         <Row gap="md">
           <Column grow>
             <Text variant="row" lines={1}>
@@ -23,9 +34,16 @@ export const QueueRow = memo(function QueueRow({ order, currency, chosen, ticked
           </Column>
           <Text variant="label">{formatMoney(order.total, currency)}</Text>
         </Row>
-        <Text variant="small" color="onQuiet" lines={1}>
-          {queueDetail(order)}
-        </Text>
+        <Row gap="md">
+          <Column grow>
+            <Text variant="small" color="onQuiet" lines={1}>
+              {numberAndAgent(order)}
+            </Text>
+          </Column>
+          <Text variant="caption" color="onQuiet">
+            {formatAge(order.submittedAt)}
+          </Text>
+        </Row>
         <WarningBadges warnings={order.warnings} />
       </Touchable>
     </View>

@@ -5,11 +5,12 @@ import { Touchable } from '../../../components/Touchable';
 import { colors, space } from '../../../styles/theme';
 
 /** An order's checkbox, as high as the row that it leads. */
-export function Tick({ order, ticked, onTick }) {
+export function Tick({ order, ticked, onTick, tabIndex }) {
   const { t } = useTranslation();
   return (
     <Touchable
       role="checkbox"
+      tabIndex={tabIndex}
       aria-checked={ticked}
       label={t('approvals.select.one', { outlet: order.outlet })}
       activeColor={colors.clear}

@@ -1,8 +1,7 @@
 import { lineWarnings, orderNumber } from '../../../../domain/approvals';
-import { formatAge, formatMoney, joinFacts } from '../../../utils/format';
+import { formatMoney, joinFacts } from '../../../utils/format';
 
-export const queueDetail = ({ number, agent, submittedAt }) =>
-  joinFacts(number && orderNumber(number), agent, formatAge(submittedAt));
+export const numberAndAgent = ({ number, agent }) => joinFacts(number && orderNumber(number), agent);
 
 /** A line's warnings as sentences. */
 export function lineNote(t, line, currency) {
