@@ -67,9 +67,14 @@ export function formatPeriod(from, to) {
 
 const CLOCK = { hour: 'numeric', minute: '2-digit' };
 
-export const formatTime = (instant) => dateFormat(CLOCK).format(new Date(instant));
-export const formatInstant = (instant) =>
-  dateFormat({ day: 'numeric', month: 'short', year: 'numeric', ...CLOCK }).format(new Date(instant));
+// A line never breaks between a time and its "PM".
+const clock = (instant, options) =>
+  dateFormat(options)
+    .format(new Date(instant))
+    .replace(/(:\d\d) /, '$1\u00a0');
+
+export const formatTime = (instant) => clock(instant, CLOCK);
+export const formatInstant = (instant) => clock(instant, { day: 'numeric', month: 'short', year: 'numeric', ...CLOCK });
 
 /** "5 minutes ago". A device whose clock runs slow never shows the past as the future. */
 export function formatAge(instant) {

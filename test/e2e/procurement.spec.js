@@ -87,7 +87,9 @@ test('stock is imported, edited in place and counted, and suggestions follow', a
   await page.evaluate(() => navigator.clipboard.writeText('12\t500'));
   await cell(page, 'Minimum of COLA').press('ControlOrMeta+v');
   await expect.poll(() => positionOf(team)).toEqual([40, 12, 500, 0]);
-  await press(page, '3 in stock: count TEA');
+  await cell(page, 'Minimum of TEA').press('Shift+Tab');
+  await expect(page.getByRole('button', { name: '3 in stock: count TEA' })).toBeFocused();
+  await page.keyboard.press('Enter');
   await cell(page, 'Units counted').fill('1');
   await press(page, 'Save count');
   await page.getByRole('button', { name: /^Iced tea/ }).click();

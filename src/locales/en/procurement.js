@@ -64,6 +64,7 @@ export const procurement = {
     cancel: 'Cancel order',
     cancelRest: 'Cancel the rest',
     cancelTitle: 'Cancel {{name}}?',
+    cancelRestTitle: 'Cancel the rest of {{name}}?',
     cancelMessage_one: 'The {{count, number}} unit still to come will no longer be on order.',
     cancelMessage_other: 'The {{count, number}} units still to come will no longer be on order.',
     keep: 'Keep order',
@@ -102,7 +103,8 @@ export const procurement = {
     badges: { low: 'Low', out: 'Out of stock', lacksTarget: 'Target too low' },
     import: 'Import',
     exportTitle: 'Export stock',
-    exportMessage: 'Every product with its stock, minimum and target. You can edit the file and import it again.',
+    exportMessage:
+      'Every product with its stock, minimum and target. Fill in what you count, and import the file again.',
     leftOut: '{{count, number}} had no place in the grid.',
   },
   count: {

@@ -44,7 +44,7 @@ export const EditorLine = memo(function EditorLine({ changes, currency, focus, .
       <Row style={[styles.figures, !isPhone && styles.figuresBeside]}>
         <Row grow wrap>
           <QtyCell label={t('procurement.editor.qty', { sku })} entry={entry} focus={focus} onType={changes.type} />
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" style={styles.cases}>
             {cases}
           </Text>
           <Column style={styles.amount}>
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
   across: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
   words: { gap: space.xs },
   grow: { flex: 1 },
-  amount: { flexGrow: 1 },
+  cases: { flexBasis: 48, flexGrow: 1 },
+  amount: { marginLeft: 'auto' },
   figures: { marginRight: -space.sm },
   figuresBeside: { width: 360 },
 });

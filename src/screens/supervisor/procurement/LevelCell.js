@@ -9,15 +9,18 @@ import { readQty } from '../../../utils/typedQty';
 export function LevelCell({ product, level, sheet }) {
   const { t } = useTranslation();
   const draft = useRowDrafts(sheet.editor, product.productId)?.[level];
+  const cell = { row: product.productId, column: level };
   return (
     <View style={styles.cell}>
       <EditorCell
         label={t('procurement.stock.cell', { level: t(`procurement.stock.${level}`), sku: product.sku })}
         sheet={sheet}
-        cell={{ row: product.productId, column: level }}
+        cell={cell}
         draft={draft}
         text={formatNumber(draft?.value ?? product[level])}
         read={readQty}
+        // Shift+Tab keeps its usual order, which is the keyboard's way to this row's count and name.
+        onMove={(direction) => direction !== 'previous' && sheet.focus.move(cell, direction)}
       />
     </View>
   );

@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DataTable } from '../../../components/DataTable';
-import { Figure } from '../../../components/Figure';
 import { NameLink } from '../../../components/NameLink';
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { purchaseName } from '../../../components/purchase/purchaseName';
-import { RowCard } from '../../../components/RowCard';
-import { Text } from '../../../components/Text';
-import { formatInstant, formatNumber, formatSigned } from '../../../utils/format';
+import { formatInstant, formatNumber } from '../../../utils/format';
+import { MovementCard } from './MovementCard';
+import { StockChange } from './StockChange';
 import { supplierNameOf } from './supplierName';
-
-const LOOKS = {
-  receipt: { icon: 'arrow-down-outline', tone: 'success' },
-  delivery: { icon: 'arrow-up-outline', tone: 'neutral' },
-  count: { icon: 'clipboard-outline', tone: 'info' },
-};
 
 /** A product's movements, each leading to the order behind it. Props are DataTable's. */
 export function MovementList(props) {
@@ -41,17 +34,10 @@ export function MovementList(props) {
   }
 
   const renderCard = (movement) => (
-    <RowCard
-      {...LOOKS[movement.kind]}
+    <MovementCard
+      movement={movement}
       title={kindOf(movement)}
-      detail={`${causeOf(movement) ?? movement.by}\n${formatInstant(movement.at)}`}
-      badge={
-        <Figure
-          variant="row"
-          value={formatSigned(movement.qty)}
-          note={t('procurement.movements.leaves', { qty: formatNumber(movement.balance) })}
-        />
-      }
+      detail={causeOf(movement) ?? movement.by}
       onPress={openerOf(movement)}
     />
   );
@@ -60,15 +46,7 @@ export function MovementList(props) {
     column('what', renderCause, { flex: 2.6 }),
     column('when', ({ at }) => formatInstant(at), { flex: 1.7 }),
     column('by', ({ by }) => by, { flex: 1.3 }),
-    column(
-      'change',
-      ({ qty }) => (
-        <Text variant="label" color={qty > 0 ? 'success' : 'text'}>
-          {formatSigned(qty)}
-        </Text>
-      ),
-      { numeric: true },
-    ),
+    column('change', ({ qty }) => <StockChange qty={qty} />, { numeric: true }),
     column('balance', ({ balance }) => formatNumber(balance), { numeric: true }),
   ];
   return <DataTable label={t('procurement.movements.label')} columns={columns} renderCard={renderCard} {...props} />;

@@ -17,11 +17,12 @@ export function OpenOrderActions({ order, onStale }) {
   const cancellation = useCancelPurchase(order.id);
   // The order as it stood when the sheet opened: a refresh must not turn a second try into a second delivery.
   const [receiving, setReceiving] = useState(null);
-  const cancelLabel = t(order.receivedQty > 0 ? 'procurement.order.cancelRest' : 'procurement.order.cancel');
+  const cancelKey = order.receivedQty > 0 ? 'procurement.order.cancelRest' : 'procurement.order.cancel';
+  const cancelLabel = t(cancelKey);
 
   async function cancel() {
     const confirmed = await confirm({
-      title: t('procurement.order.cancelTitle', { name: purchaseName(t, order) }),
+      title: t(`${cancelKey}Title`, { name: purchaseName(t, order) }),
       message: t('procurement.order.cancelMessage', { count: outstandingQty(order) }),
       confirmLabel: cancelLabel,
       cancelLabel: t('procurement.order.keep'),

@@ -63,5 +63,9 @@ export function OrdersTab({ onOpenTab }) {
       <EmptyState icon="receipt-outline" {...noOrders} action={{ label: action, onPress: () => onOpenTab('buy') }} />
     );
 
-  return <Loaded query={query}>{renderOrders}</Loaded>;
+  return (
+    <Loaded query={query} onClear={Boolean(search || state) && showAll}>
+      {renderOrders}
+    </Loaded>
+  );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { LEVELS } from '../../../../domain/procurement';
 import { CardList } from '../../../components/CardList';
 import { NothingLeft } from '../../../components/NothingLeft';
@@ -14,15 +15,19 @@ import { StockTools } from './StockTools';
 import { useLevelPasting } from './useLevelPasting';
 import { idOf, useShownStock } from './useShownStock';
 
+// In a narrower window, the sidebar and a column of suppliers would cut the products' names short.
+const ROOM_FOR_SUPPLIER = 1280;
+
 export function StockBoard({ products, editor }) {
   const { t } = useTranslation();
-  const { isPhone, isDesktop } = useLayout();
+  const { isPhone } = useLayout();
+  const wide = useWindowDimensions().width >= ROOM_FOR_SUPPLIER;
   const view = useShownStock(products);
   const [counting, setCounting] = useState(null);
   const [focus] = useState(createCellFocus);
   const grid = useRef(null);
   const sheet = useMemo(() => ({ editor, focus, dense: !isPhone, onCount: setCounting }), [editor, focus, isPhone]);
-  const columns = useMemo(() => stockColumns(t, { sheet, wide: isDesktop }), [t, sheet, isDesktop]);
+  const columns = useMemo(() => stockColumns(t, { sheet, wide }), [t, sheet, wide]);
   const { sorted: rows, ...sorting } = useSort(view.shown, columns);
   useLevelPasting({ rows, editor, focus });
 
