@@ -60,7 +60,7 @@ test('a supervisor goes from the map to an agent’s day, shares a photo and sho
   fireEvent.press(await screen.findByText(/^Select all \d\d$/));
   fireEvent.press(screen.getByLabelText(/^Add \d+ stops$/));
   fireEvent.press(screen.getByLabelText('Shorten route'));
-  expect(await screen.findByText(/km saved$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/km shorter$/)).toBeOnTheScreen();
 });
 
 test('with no map key, Android draws the map itself and iOS still shows its own', async () => {

@@ -119,7 +119,7 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   await button(page, 'Add 5 stops').click();
 
   await button(page, 'Shorten route').click();
-  await expect(page.getByText(/^2\.0\skm saved$/)).toBeVisible();
+  await expect(page.getByText(/^2\.0\skm shorter$/)).toBeVisible();
   await button(page, 'Undo').click();
   await button(page, 'Move Birch up').click();
   await button(page, 'Remove Damson').click();

@@ -10,6 +10,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useAgentDay } from '../../../hooks/useTeam';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import { formatWeekday, joinFacts } from '../../../utils/format';
+import { MapSkeleton } from '../team/MapSkeleton';
 import { RepeatSelect } from './RepeatSelect';
 import { RouteEditor } from './RouteEditor';
 import { useRouteDraft } from './useRouteDraft';
@@ -21,6 +22,7 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
   const query = useAgentDay(params.id, params.date);
   const draft = useRouteDraft(query.data);
   const isPlannable = query.data && query.data.date >= query.data.today;
+  const showToday = () => navigation.setParams({ date: undefined });
   useUnsavedGuard(draft.unsaved);
 
   async function changeDay(date) {
@@ -59,9 +61,14 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
       scroll={false}
       title={t('team.route.title')}
       subtitle={query.data && joinFacts(formatWeekday(draft.date), query.data.agent.name)}
-      footer={footer}
+      footer={(query.data || !query.error) && footer}
     >
-      <Loaded query={query}>
+      <Loaded
+        query={query}
+        skeleton={<MapSkeleton />}
+        onClear={Boolean(params.date) && showToday}
+        clearLabel={t('team.week.backToToday')}
+      >
         {(day) => <RouteEditor day={day} draft={draft} startAdding={params.step === 'add'} onChangeDay={changeDay} />}
       </Loaded>
     </Screen>

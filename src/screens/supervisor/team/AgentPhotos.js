@@ -20,6 +20,8 @@ const NO_FILTERS = { span: undefined, categoryId: undefined, chainId: undefined 
 export function AgentPhotos({ agentId, date, filters: { span, categoryId, chainId }, onChange }) {
   const { t } = useTranslation();
   const { query, loadMore } = useAgentPhotos(agentId, { span, date: span && date, categoryId, chainId });
+  const isNarrowed = Boolean(span || categoryId || chainId);
+  const showAll = () => onChange(NO_FILTERS);
   const spans = [
     { value: undefined, label: t('team.photos.allDays') },
     { value: 'day', label: formatWeekday(date) },
@@ -53,19 +55,21 @@ export function AgentPhotos({ agentId, date, filters: { span, categoryId, chainI
   );
 
   const renderPhotos = (photos) =>
-    photos.total > 0 || span || categoryId || chainId ? (
+    photos.total > 0 || isNarrowed ? (
       <PhotoGrid
         photos={photos.items.map((photo) => captioned(t, photo))}
         total={photos.total}
         header={renderHeader(photos)}
-        empty={
-          <NothingLeft icon="images-outline" title={t('team.photos.noMatch')} onClear={() => onChange(NO_FILTERS)} />
-        }
+        empty={<NothingLeft icon="images-outline" title={t('team.photos.noMatch')} onClear={showAll} />}
         onEndReached={loadMore}
       />
     ) : (
       <EmptyState icon="images-outline" {...t('team.photos.empty', { returnObjects: true })} />
     );
 
-  return <Loaded query={query}>{renderPhotos}</Loaded>;
+  return (
+    <Loaded query={query} onClear={isNarrowed && showAll}>
+      {renderPhotos}
+    </Loaded>
+  );
 }

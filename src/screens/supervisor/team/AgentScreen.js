@@ -9,6 +9,7 @@ import { useAgentDay } from '../../../hooks/useTeam';
 import { joinFacts } from '../../../utils/format';
 import { AgentDay } from './AgentDay';
 import { AgentPhotos } from './AgentPhotos';
+import { MapSkeleton } from './MapSkeleton';
 import { positionText, syncText } from './wording';
 
 const PARTS = ['route', 'photos'];
@@ -21,6 +22,7 @@ export function AgentScreen({ navigation, route: { params } }) {
   const tab = PARTS.includes(params.tab) ? params.tab : PARTS[0];
   const options = PARTS.map((value) => ({ value, label: t(`team.agent.tabs.${value}`) }));
   const plan = (more) => navigation.navigate('PlanRoute', { id: params.id, date: later(date, today), ...more });
+  const showToday = () => navigation.setParams({ date: undefined });
   const standing = agent?.active
     ? joinFacts(!isPhone && positionText(t, agent), syncText(t, agent))
     : t('team.agent.former');
@@ -34,7 +36,12 @@ export function AgentScreen({ navigation, route: { params } }) {
       actions={agent && <Button small label={t('team.day.plan')} onPress={plan} />}
       tabs={<InnerTabs options={options} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />}
     >
-      <Loaded query={query}>
+      <Loaded
+        query={query}
+        skeleton={tab === 'route' ? <MapSkeleton /> : undefined}
+        onClear={Boolean(params.date) && showToday}
+        clearLabel={t('team.week.backToToday')}
+      >
         {(day) =>
           tab === 'photos' ? (
             <AgentPhotos agentId={params.id} date={date} filters={params} onChange={navigation.setParams} />

@@ -3,7 +3,7 @@ import { sum } from '../../../../domain/lists';
 import { Grid } from '../../../components/Grid';
 import { StatCard } from '../../../components/StatCard';
 import { useLayout } from '../../../hooks/useLayout';
-import { formatMoney, formatNumber } from '../../../utils/format';
+import { formatMoney, formatNumber, joinFacts } from '../../../utils/format';
 
 // In minor units. A card has no room for the pennies of so large a sum.
 const ROUNDED_FROM = 1e7;
@@ -12,6 +12,7 @@ export function TeamStats({ agents, currency }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const total = (figure) => sum(agents.map((agent) => agent[figure]));
+  const skipped = total('skipped');
   const active = agents.filter((agent) => agent.active);
   const out = active.filter(({ visiting, done, unplanned }) => visiting || done + unplanned > 0);
 
@@ -27,7 +28,10 @@ export function TeamStats({ agents, currency }) {
       <StatCard
         label={t('team.stats.visits')}
         value={t('team.partOf', { part: total('done'), whole: total('planned') })}
-        note={t('team.stats.left', { count: total('planned') - total('done') - total('skipped') })}
+        note={joinFacts(
+          t('team.stats.left', { count: total('planned') - total('done') - skipped }),
+          skipped > 0 && t('team.agent.skipped', { count: skipped }),
+        )}
       />
       <StatCard
         label={t('team.score.value')}
