@@ -4,7 +4,7 @@ import { loadAsync } from 'expo-font';
 import { browserDevice } from './src/services/device/browser';
 import { App } from './App';
 
-// The build cuts this from the whole font, which is fifteen times as large and is then never asked for.
+// The build cuts this from the whole font, which is many times as large and is then never asked for.
 loadAsync(Ionicons.getFontFamily(), '/icons.woff2').catch(console.warn);
 
 registerRootComponent(() => <App device={browserDevice} />);

@@ -7,9 +7,13 @@ const REPORTED = `EXISTS (
   SELECT 1 FROM reports r CROSS JOIN report_outlets n ON n.report_number = r.number
   WHERE ${NAMED_IN_REPORT})`;
 
-const LISTED_CLOSED = `(
+// Worked out once for a statement, which spares most outlets a look through their distributor's reports.
+const HAS_LIST =
+  "outlets.distributor_id IN (SELECT distributor_id FROM reports WHERE org_id = :orgId AND kind = 'outlets')";
+
+const LISTED_CLOSED = `iif(${HAS_LIST}, (
   SELECT n.closed FROM reports r CROSS JOIN report_outlets n ON n.report_number = r.number
-  WHERE ${NAMED_IN_REPORT} AND r.kind = 'outlets' AND n.closed IS NOT NULL ORDER BY r.publish_order DESC LIMIT 1)`;
+  WHERE ${NAMED_IN_REPORT} AND r.kind = 'outlets' AND n.closed IS NOT NULL ORDER BY r.publish_order DESC LIMIT 1), NULL)`;
 
 /** SQL for whether a row of `outlets` is in sight. One that only unfinished or undone reports name is not. */
 export const OUTLET_IN_SIGHT = `(origin <> 'report' OR ${REPORTED})`;
