@@ -15,3 +15,5 @@ i18n.init({
 
 // "{{count, number}}" follows the device's region, not the language of the texts.
 i18n.services.formatter.add('number', (value) => formatNumber(value));
+// A limit in an error may have decimals, or come already written.
+i18n.services.formatter.add('figure', (value) => (typeof value === 'number' ? formatNumber(value, 6) : value));

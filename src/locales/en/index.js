@@ -27,6 +27,9 @@ import { plans } from './plans';
 import { forecast } from './forecast';
 import { dashboard } from './dashboard';
 
+// The server shares these texts, so they cannot say for themselves which of their details are numbers.
+const withFigures = (text) => text.replace(/\{\{(limit|maximum|minimum|distance)\}\}/g, '{{$1, figure}}');
+
 export const en = {
   ...common,
   account,
@@ -54,6 +57,6 @@ export const en = {
   plans,
   forecast,
   dashboard,
-  errors: Object.fromEntries(Object.entries(ERRORS).map(([code, [, text]]) => [code, text])),
-  inputs: INPUT_PROBLEMS,
+  errors: Object.fromEntries(Object.entries(ERRORS).map(([code, [, text]]) => [code, withFigures(text)])),
+  inputs: Object.fromEntries(Object.entries(INPUT_PROBLEMS).map(([code, text]) => [code, withFigures(text)])),
 };
