@@ -14,8 +14,9 @@ export const visit = {
   noGps: 'No GPS',
   reason: 'Reason',
   reasonHint: 'Tap one above, or type',
+  away: 'You are {{distance}} from the outlet',
   offsite: {
-    title: 'You are {{distance}} from the outlet',
+    title: 'Check in from here?',
     message: 'Give a reason to check in from more than {{limit}} away.',
     reasons: ['Phone order', 'Met elsewhere', 'Outlet’s position is wrong'],
   },

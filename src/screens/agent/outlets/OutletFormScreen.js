@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { likelyDuplicates } from '../../../../domain/duplicateOutlets';
 import { outletDetails } from '../../../../domain/schemas/catalogue';
@@ -8,7 +8,9 @@ import { Column } from '../../../components/Column';
 import { LocationNotice } from '../../../components/LocationNotice';
 import { OutletFields } from '../../../components/OutletFields';
 import { Screen } from '../../../components/Screen';
+import { SubmitContext } from '../../../context/SubmitContext';
 import { useChainChoices, useSaveOutlet } from '../../../hooks/useFieldOutlets';
+import { useLayout } from '../../../hooks/useLayout';
 import { useLocate } from '../../../hooks/useLocate';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -28,12 +30,14 @@ const valuesOf = ({ name = '', chainId = null, address = '', lat = null, lng = n
 export function OutletFormScreen({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'outlets.form' });
   const { id, name, purpose } = route.params ?? {};
+  const { isDesktop } = useLayout();
   const outlet = useRecord('outlet', id);
   const outlets = useRecords('outlet');
   const chains = useChainChoices();
   const form = useSchemaForm(outletDetails, valuesOf(outlet ?? { name }));
   const { locate, problem } = useLocate();
   const saveOutlet = useSaveOutlet(id, { asStop: purpose === 'stop' });
+  const scrollRef = useRef(null);
   const [doubt, setDoubt] = useState(null);
   // Leaving takes a render, so that the guard has stood down by then.
   const [exit, setExit] = useState(null);
@@ -43,6 +47,11 @@ export function OutletFormScreen({ navigation, route }) {
     if (exit?.id) navigation.replace('Outlet', exit);
     else if (exit) navigation.goBack();
   }, [exit, navigation]);
+
+  // The notice ends the form, below the edge of a small phone, and has its place only in the next frame.
+  useEffect(() => {
+    if (problem) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }, [problem]);
 
   if (id && !outlet) return <MissingOutlet />;
 
@@ -69,11 +78,15 @@ export function OutletFormScreen({ navigation, route }) {
       back
       title={t(id ? 'editTitle' : 'newTitle')}
       width="form"
+      scrollRef={scrollRef}
       footer={<Button label={t('save')} busy={form.formState.isSubmitting} onPress={submit} />}
     >
       <Card>
         <Column gap="lg">
-          <OutletFields form={form} chains={chains} locate={() => locate(outlet)} />
+          {/* On a touch keyboard, Enter is the way on to the position's button and must not save without it. */}
+          <SubmitContext value={isDesktop ? submit : undefined}>
+            <OutletFields form={form} chains={chains} locate={() => locate(outlet)} />
+          </SubmitContext>
           <LocationNotice problem={problem} />
         </Column>
       </Card>

@@ -15,13 +15,15 @@ import { HistoryLine } from './HistoryLine';
 const byWhom = (record) => !record.mine && record.agentName;
 
 /** The outlet's last `limit` visits and orders, whoever made them. */
-export function OutletHistory({ outletId, limit }) {
+export function OutletHistory({ outletId, limit, exceptVisitId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPhone } = useLayout();
   const { currency, timeZone } = useFieldOrg();
   const history = useOutletHistory(outletId);
-  const visits = history.visits.filter((visit) => visit.status !== 'planned').slice(0, limit);
+  const visits = history.visits
+    .filter(({ id, status }) => status !== 'planned' && id !== exceptVisitId)
+    .slice(0, limit);
   const orders = history.orders.slice(0, limit);
 
   const openerOf = (visit) =>

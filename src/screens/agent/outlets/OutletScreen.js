@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
+import { FooterButtons } from '../../../components/FooterButtons';
 import { Screen } from '../../../components/Screen';
 import { useRecord } from '../../../hooks/useRecords';
 import { useTodayRoute } from '../../../hooks/useToday';
@@ -24,7 +24,7 @@ export function OutletScreen({ navigation, route }) {
 
   const edit = () => navigation.navigate('EditOutlet', { id });
   const footer = (
-    <Row gap="md">
+    <FooterButtons>
       {!visited && !outletIds.includes(id) && (
         <Button variant="secondary" label={t('outlets.addToRoute')} onPress={() => addStop(outlet)} />
       )}
@@ -34,7 +34,7 @@ export function OutletScreen({ navigation, route }) {
           onPress={() => navigation.navigate('Visit', { outletId: id }, { pop: true })}
         />
       </Column>
-    </Row>
+    </FooterButtons>
   );
 
   return (

@@ -62,8 +62,8 @@ export function CameraSheet({ visitId, categories, chosenId, onChoose, onClose }
 
   return (
     <Sheet title={t('camera.open')} holdOpen footer={footer} onClose={onClose}>
-      <CategoryChips categories={categories} chosenId={chosenId} onChoose={choose} />
       <CameraStage ref={viewfinder} camera={camera} purpose="photo" style={{ height: height * STAGE_SHARE }} />
+      <CategoryChips categories={categories} chosenId={chosenId} onChoose={choose} />
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
 import { EmptyState } from '../../../components/EmptyState';
+import { FooterButtons } from '../../../components/FooterButtons';
 import { PhotoGrid } from '../../../components/PhotoGrid';
 import { Screen } from '../../../components/Screen';
 import { useRecord } from '../../../hooks/useRecords';
@@ -46,9 +48,16 @@ export function PhotoReportScreen({ route, navigation }) {
     ],
     action: <DeletePhotoButton key={photo.id} id={photo.id} />,
   }));
+  const footer = (
+    <FooterButtons>
+      <Column grow>
+        <Button {...shoot('camera.open')} />
+      </Column>
+    </FooterButtons>
+  );
 
   return (
-    <Screen {...frame} scroll={false} footer={open && photos.length > 0 && <Button {...shoot('camera.open')} />}>
+    <Screen {...frame} scroll={false} footer={open && photos.length > 0 && footer}>
       <CategoryChips {...choice} />
       <PhotoGrid
         photos={photos}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -9,17 +8,16 @@ import { SummaryRow } from '../orders/SummaryRow';
 import { CameraSheet } from './CameraSheet';
 import { countText } from './countText';
 
-/** A visit's photo categories with their counts, and the way into the camera. */
-export function VisitPhotos({ visit }) {
+/** A visit's photo categories with their counts, and the camera while `shootingId` names one of them. */
+export function VisitPhotos({ visit, shootingId, onShoot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = usePhotoReport(visit.id);
-  const [shootingId, setShootingId] = useState(null);
   const open = visit.status === 'inProgress';
   const shown = open ? categories : categories.filter(({ photos }) => photos.length > 0);
 
   function choose({ id, photos }) {
-    if (photos.length === 0) setShootingId(id);
+    if (photos.length === 0) onShoot(id);
     else navigation.navigate('PhotoReport', { visitId: visit.id, categoryId: id });
   }
 
@@ -35,7 +33,7 @@ export function VisitPhotos({ visit }) {
           variant="secondary"
           icon="camera-outline"
           label={t('camera.open')}
-          onPress={() => setShootingId(shown[0].id)}
+          onPress={() => onShoot(shown[0].id)}
         />
       )}
       {shootingId && (
@@ -43,8 +41,8 @@ export function VisitPhotos({ visit }) {
           visitId={visit.id}
           categories={categories}
           chosenId={shootingId}
-          onChoose={setShootingId}
-          onClose={() => setShootingId(null)}
+          onChoose={onShoot}
+          onClose={() => onShoot(null)}
         />
       )}
     </Card>

@@ -4,20 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { FIX_WAIT_MS } from '../../../../domain/visits';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
-import { Row } from '../../../components/Row';
+import { FooterButtons } from '../../../components/FooterButtons';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useCheckIn } from '../../../hooks/useCheckIn';
+import { useRecordsBy } from '../../../hooks/useRecords';
 import { useSettled } from '../../../hooks/useSettled';
 import { useTodayRoute } from '../../../hooks/useToday';
 import { useCheckOut, useSkip } from '../../../hooks/useVisit';
 import { CheckInReason } from './CheckInReason';
-import { ReasonDialog } from './ReasonDialog';
+import { ReasonSheet } from './ReasonSheet';
 
-// Check out takes the place of Check in, where one impatient tap too many would end the visit for good.
+// Check out takes the place of Check in and of the camera's Done, where one tap too many would end the visit for good.
 const STRAY_TAP_MS = 800;
 
-export function VisitActions({ outlet, visit }) {
+export function VisitActions({ outlet, visit, shooting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useFeedback();
@@ -27,7 +28,10 @@ export function VisitActions({ outlet, visit }) {
   const onRoute = useTodayRoute().outletIds.includes(outlet.id);
   const [skipping, setSkipping] = useState(false);
   const status = visit?.status ?? 'planned';
-  const justArrived = useSettled(status, STRAY_TAP_MS) !== status;
+  const underThumb = shooting ? 'camera' : status;
+  const justShown = useSettled(underThumb, STRAY_TAP_MS) !== underThumb;
+  const orders = useRecordsBy('order', 'visitId', visit?.id);
+  const ordered = orders.length > 0 && orders.every((order) => order.state !== 'draft');
 
   const moveOn = () => navigation.popTo('Tabs', { screen: 'Today' });
 
@@ -38,10 +42,11 @@ export function VisitActions({ outlet, visit }) {
   }
 
   const begin = { icon: 'location-outline', label: t('visit.checkIn'), busy: checkIn.locating, onPress: checkIn.begin };
+  const end = { icon: 'log-out-outline', label: t('visit.checkOut'), disabled: justShown, onPress: leave };
   const [main, other] = {
     planned: [begin, onRoute && { label: t('today.skip.action'), onPress: () => setSkipping(true) }],
     skipped: [begin, { label: t('today.skip.restore'), onPress: restore }],
-    inProgress: [{ icon: 'log-out-outline', label: t('visit.checkOut'), disabled: justArrived, onPress: leave }],
+    inProgress: [{ ...end, variant: ordered ? 'primary' : 'secondary' }],
     done: [{ ...begin, variant: 'secondary', label: t('visit.again') }],
   }[status];
 
@@ -52,16 +57,15 @@ export function VisitActions({ outlet, visit }) {
           {t('visit.locating', { seconds: FIX_WAIT_MS / 1000 })}
         </Text>
       )}
-      <Row gap="md">
+      <FooterButtons>
         {other && <Button variant="secondary" disabled={checkIn.locating} {...other} />}
         <Column grow>
           <Button {...main} />
         </Column>
-      </Row>
+      </FooterButtons>
       {checkIn.held && <CheckInReason checkIn={checkIn} />}
       {skipping && (
-        <ReasonDialog
-          icon="play-skip-forward-outline"
+        <ReasonSheet
           {...t('today.skip.prompt', { returnObjects: true, name: outlet.name })}
           save={skip}
           onSaved={moveOn}

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasBegun } from '../../../../domain/visits';
 import { Column } from '../../../components/Column';
@@ -24,6 +24,7 @@ export function VisitScreen({ route }) {
   const today = useFieldDay();
   const { isPhone } = useLayout();
   const scrollRef = useRef(null);
+  const [shootingId, setShootingId] = useState(null);
   if (!outlet) return <MissingOutlet />;
 
   const begun = visit && hasBegun(visit);
@@ -37,7 +38,7 @@ export function VisitScreen({ route }) {
       width="reading"
       scrollRef={scrollRef}
       actions={<OutletButton id={outletId} />}
-      footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} />}
+      footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} shooting={Boolean(shootingId)} />}
     >
       <Column gap="md" style={!isPhone && styles.sideBySide}>
         <Column gap="md" grow={!isPhone}>
@@ -46,14 +47,14 @@ export function VisitScreen({ route }) {
         </Column>
         {begun && (
           <Column grow={!isPhone}>
-            <VisitPhotos visit={visit} />
+            <VisitPhotos visit={visit} shootingId={shootingId} onShoot={setShootingId} />
           </Column>
         )}
       </Column>
       {begun ? (
         <VisitNotes key={visit.id} visit={visit} scrollRef={scrollRef} />
       ) : (
-        <OutletHistory outletId={outletId} limit={HISTORY_AT_THE_DOOR} />
+        <OutletHistory outletId={outletId} limit={HISTORY_AT_THE_DOOR} exceptVisitId={visit?.id} />
       )}
     </Screen>
   );

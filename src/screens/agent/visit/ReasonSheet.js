@@ -1,14 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { visitReason } from '../../../../domain/schemas/fieldWork';
+import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { Dialog } from '../../../components/Dialog';
 import { FormField } from '../../../components/FormField';
 import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
 /** Asks for a reason, typed or tapped among the usual `reasons`. It closes once `save(reason)` has answered true. */
-export function ReasonDialog({ reasons, submitLabel, notice, waiting, save, onSaved, onClose, children, ...dialog }) {
+export function ReasonSheet({ title, message, reasons, submitLabel, waiting, save, onSaved, onClose, children }) {
   const { t } = useTranslation();
   const form = useSchemaForm(visitReason, { reason: '' });
   const given = useWatch({ control: form.control, name: 'reason' });
@@ -21,8 +23,9 @@ export function ReasonDialog({ reasons, submitLabel, notice, waiting, save, onSa
   const action = { label: submitLabel, disabled: waiting, busy: form.formState.isSubmitting, onPress: submit };
 
   return (
-    <Dialog {...dialog} holdOpen={given !== ''} action={action} onClose={onClose}>
-      {notice}
+    <Sheet title={title} holdOpen={given !== ''} footer={<Button {...action} />} onClose={onClose}>
+      {children}
+      <Text color="secondary">{message}</Text>
       <Row wrap>
         {reasons.map((reason) => (
           <Chip
@@ -40,7 +43,6 @@ export function ReasonDialog({ reasons, submitLabel, notice, waiting, save, onSa
         placeholder={t('visit.reasonHint')}
         onSubmitEditing={() => submit()}
       />
-      {children}
-    </Dialog>
+    </Sheet>
   );
 }
