@@ -66,12 +66,12 @@ export function useToday() {
   const day = useMemo(() => stopsOfDay(outletIds, visits, outlets), [outletIds, visits, outlets]);
   const [fix, noteFix] = useFix(date, day.some(isToVisit) && !lastPlace(day));
   const stops = useMemo(() => withLegs(day, lastPlace(day, fix)), [day, fix]);
-  // The distances before and after hold only until a stop is added or settled.
+  // The distances before and after, or the lack of a position, hold only until a stop is added or settled.
   const stage = [date, stops.length, visits.length].join();
 
   async function optimise() {
     const position = await locate();
-    if (!position) return setOutcome(null);
+    if (!position) return setOutcome({ unlocated: true, stage });
     noteFix(position);
     const { order, ...figures } = optimiseDay(stops, position);
     if (!figures.changed || (await reorder(order))) setOutcome({ ...figures, stage, previous: outletIds });
@@ -81,6 +81,7 @@ export function useToday() {
     if (await reorder(outcome.previous)) setOutcome(null);
   }
 
-  const optimiser = { optimise, undo, locating, problem, outcome: outcome?.stage === stage ? outcome : null };
+  const latest = outcome?.stage === stage ? outcome : null;
+  const optimiser = { optimise, undo, locating, ...(latest?.unlocated ? { problem } : { outcome: latest }) };
   return { date, stops, addStop, optimiser };
 }

@@ -112,13 +112,22 @@ test('stops are added and skipped, and a visit left open keeps its notes and rec
   await button(page, 'Add first stop').click();
   await stop(page, 'Kiosk Zebra').click();
   await button(page, 'Add stop').click();
+  await page.getByRole('searchbox').fill('kiosk');
+  await shown(page, 'Already among today’s stops');
+  await page.getByRole('searchbox').fill('corner');
   await stop(page, SHOP.name).click();
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await button(page, 'Optimise route').click();
+  await shown(page, 'Location is not allowed');
+  await context.grantPermissions(['geolocation']);
 
   await stop(page, SHOP.name).click();
   await button(page, 'Skip').click();
   await page.getByRole('checkbox', { name: 'Closed' }).click();
   await button(page, 'Skip stop').click();
   await expect(stop(page, SHOP.name)).toContainText('Skipped');
+  await expect(page.getByText('Location is not allowed')).toHaveCount(0);
 
   await standAt(context, 900);
   await stop(page, 'Kiosk Zebra').click();
@@ -188,6 +197,11 @@ test('an outlet is added and edited with no signal, after a warning of a likely 
 
   await button(page, 'Add outlet').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Corner Shop Zebras');
+  await page.getByLabel('Latitude').fill('52');
+  await button(page, 'Save outlet').click();
+  await shown(page, 'Fill this in.');
+  await page.getByLabel('Latitude').clear();
+  await expect(page.getByText('Fill this in.')).toHaveCount(0);
   await button(page, 'Use my position').click();
   await expect(page.getByLabel('Longitude')).toHaveValue('21');
   await button(page, 'Save outlet').click();

@@ -18,6 +18,7 @@ export function AddStopSheet({ stops, onAdd, onClose }) {
     const taken = new Set(stops.map((stop) => stop.outlet.id));
     return matches.filter((outlet) => !taken.has(outlet.id));
   }, [stops, matches]);
+  const lack = !query ? 'none' : matches.length > 0 ? 'onRoute' : 'noMatch';
 
   const add = useCallback(
     (outlet) => {
@@ -42,11 +43,7 @@ export function AddStopSheet({ stops, onAdd, onClose }) {
       <SearchField label={t('outlets.search')} value={query} onChange={setQuery} />
       <CardList
         rows={offered}
-        empty={
-          query ? undefined : (
-            <EmptyState icon="storefront-outline" {...t('today.noneToAdd', { returnObjects: true })} />
-          )
-        }
+        empty={<EmptyState icon="storefront-outline" {...t(`today.nothingToAdd.${lack}`, { returnObjects: true })} />}
         renderCard={(outlet) => <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={add} />}
       />
     </Sheet>

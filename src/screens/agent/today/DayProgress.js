@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isToVisit } from '../../../../domain/agentDay';
+import { isPlaced } from '../../../../domain/geo';
 import { sum } from '../../../../domain/lists';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -25,7 +26,8 @@ export function DayProgress({ stops, optimiser }) {
     skipped > 0 && t('skipped', { count: skipped }),
   );
 
-  const optimise = left.length > 1 && (
+  const canOptimise = left.length > 1 && left.some((stop) => isPlaced(stop.outlet));
+  const optimise = canOptimise && (
     <Button
       small
       variant={isPhone ? 'secondary' : 'quiet'}

@@ -10,12 +10,15 @@ import { StopNumber } from '../../../components/StopNumber';
 import { Text } from '../../../components/Text';
 import { VisitStatusBadge } from '../../../components/VisitStatusBadge';
 import { space } from '../../../styles/theme';
-import { formatMetres, joinFacts } from '../../../utils/format';
+import { formatMetres, formatTime, joinFacts } from '../../../utils/format';
 import { visitTimes } from '../visit/visitTimes';
 
 function factOf(t, { outlet, visit, status, legM, planned }) {
   if (status === 'skipped') return ['chatbox-outline', visit.skipReason];
-  if (status !== 'planned') return ['time-outline', joinFacts(visitTimes(t, visit), !planned && t('today.unplanned'))];
+  if (status !== 'planned') {
+    const times = visit.checkOutAt ? visitTimes(t, visit) : t('today.since', { time: formatTime(visit.checkInAt) });
+    return ['time-outline', joinFacts(times, !planned && t('today.unplanned'))];
+  }
   if (legM !== null) return ['navigate-outline', formatMetres(legM)];
   return isPlaced(outlet) ? ['flag-outline', t('today.firstStop')] : ['location-outline', t('outlets.noPosition')];
 }
@@ -35,7 +38,7 @@ export const StopCard = memo(function StopCard({ number, isNext, onOpen, ...stop
       <Row style={styles.facts}>
         <Row grow gap="xs">
           <Icon name={icon} size={14} />
-          <Text variant="small" color="onQuiet" lines={1}>
+          <Text variant="small" color="onQuiet" lines={2}>
             {fact}
           </Text>
         </Row>
