@@ -78,7 +78,7 @@ test.describe('on a phone', () => {
     await button(product(page, 'TEA'), /Type a quantity/).click();
     await page.getByLabel('Number of units').fill('10000');
     await button(page, 'Set quantity').click();
-    await expect(page.getByText(/Enter 9,?999 or less/)).toBeVisible();
+    await expect(page.getByText('Enter 9,999 or less')).toBeVisible();
     await page.getByLabel('Number of units').fill('2');
     await page.keyboard.press('Enter');
     await expect(shown(page, '$45.50')).toBeVisible();
@@ -114,7 +114,8 @@ test.describe('on a phone', () => {
     await expectAccessible(page);
     await button(page, 'Delete').click();
     await button(page, 'Delete draft').click();
-    await expect(page.getByRole('checkbox', { name: 'All (1)' })).toBeVisible();
+    await button(page, 'Clear filters').click();
+    await expect(page.getByRole('checkbox', { name: 'All (1)' })).toBeChecked();
     await expect.poll(() => storedOrders(server)).toEqual([{ state: 'submitted', total: 1250 }]);
   });
 

@@ -110,4 +110,5 @@ test('a refused camera is explained and takes no photo, and a barcode can still 
   await sheet.getByLabel('Type a barcode').fill('96385074');
   await page.keyboard.press('Enter');
   await expect(sheet.getByRole('group')).toContainText('1 unit');
+  await expect(sheet.getByLabel('Type a barcode')).toBeFocused();
 });

@@ -9,7 +9,7 @@ export function DraftFooter({ draft: { lines, total }, currency, submitting, onS
   const empty = lines.length === 0;
   return (
     <>
-      <Row justify="space-between" aria-live="polite">
+      <Row wrap justify="space-between" aria-live="polite">
         <Text variant="row">{t('orders.total')}</Text>
         <Text variant="title">{formatMoney(total, currency)}</Text>
       </Row>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Column';
 import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { Row } from '../../../components/Row';
@@ -16,15 +17,17 @@ export const OrderCard = memo(function OrderCard({ order, currency }) {
   const navigation = useNavigation();
 
   const footer = (
-    <>
-      <Column grow>
+    <Row grow wrap justify="flex-end">
+      <Column style={styles.sum}>
         <Text variant="caption" color="secondary">
           {t('orders.products', { count: order.lines.length })}
         </Text>
         <Text variant="row">{formatMoney(order.total, currency)}</Text>
       </Column>
-      <OrderActions order={order} small />
-    </>
+      <Row>
+        <OrderActions order={order} small />
+      </Row>
+    </Row>
   );
   return (
     <RowCard
@@ -40,4 +43,9 @@ export const OrderCard = memo(function OrderCard({ order, currency }) {
       <RejectionNotice reason={order.rejectReason} />
     </RowCard>
   );
+});
+
+const styles = StyleSheet.create({
+  // A long total moves the buttons down rather than break in two.
+  sum: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { productOf } from '../../../../domain/orderDraft';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { FooterButtons } from '../../../components/FooterButtons';
 import { Notice } from '../../../components/Notice';
 import { OrderLines } from '../../../components/OrderLines';
 import { OrderStateBadge } from '../../../components/OrderStateBadge';
@@ -38,9 +39,9 @@ export function OrderScreen({ route, navigation }) {
 
   const withNote = (line) => ({ ...line, note: lineWarning(t, productOf(products, line.productId), line.qty) });
   const footer = hasActions(order) && (
-    <Row gap="md">
+    <FooterButtons>
       <OrderActions order={order} onDeleted={navigation.goBack} />
-    </Row>
+    </FooterButtons>
   );
 
   return (

@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { DataTable } from '../../../components/DataTable';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListTools } from '../../../components/ListTools';
+import { NothingLeft } from '../../../components/NothingLeft';
 import { Screen } from '../../../components/Screen';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOrdersBy } from '../../../hooks/useOrders';
@@ -35,6 +36,11 @@ export function OrdersScreen({ navigation }) {
     ({ name, count }) => count > 0 || name === filter || name === 'all',
   );
 
+  function showAll() {
+    setQuery('');
+    setParams({ show: undefined });
+  }
+
   return (
     <Screen title={t('tabs.Orders')} scroll={false}>
       {orders.length === 0 ? (
@@ -61,6 +67,7 @@ export function OrdersScreen({ navigation }) {
             columns={columns}
             rows={matches.filter(passes(filter))}
             onPressRow={open}
+            empty={<NothingLeft onClear={showAll} />}
             renderCard={(order) => <OrderCard order={order} currency={currency} />}
           />
         </>

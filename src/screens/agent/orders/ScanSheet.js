@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { Input } from '../../../components/Input';
@@ -14,6 +14,8 @@ import { ProductCard } from './ProductCard';
 import { useScans } from './useScans';
 
 const SHOWN_SCANS = 5;
+// In a browser one code is typed after another. A phone's keyboard has to close, since it covers what was found.
+const STAYS_IN_BOX = Platform.OS === 'web';
 
 export function ScanSheet({ quantities, usual, till, onClose }) {
   const { t } = useTranslation();
@@ -40,6 +42,7 @@ export function ScanSheet({ quantities, usual, till, onClose }) {
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={find}
+          blurOnSubmit={!STAYS_IN_BOX}
           inputMode="numeric"
           maxLength={24}
           boxStyle={styles.code}

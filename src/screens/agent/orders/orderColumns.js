@@ -17,11 +17,12 @@ export function orderColumns(t, { currency, wide }) {
       (order) => <NameWithDetail name={order.outletName} detail={order.rejectReason ?? order.address} />,
       { flex: 3 },
     ),
-    column('at', (order) => formatInstant(order.at), { flex: 1.9 }),
+    // On a tablet the time goes under the day.
+    column('at', (order) => formatInstant(order.at), { width: wide ? 180 : 96 }),
     column('state', (order) => <OrderStateBadge state={order.state} />, { width: 96 }),
     column('syncState', (order) => <SyncBadge state={order.syncState} />, { width: 104 }),
     wide &&
       column('lines', (order) => formatNumber(order.lines.length), { width: 72, numeric: true, sortBy: undefined }),
-    column('total', (order) => formatMoney(order.total, currency), { width: 116, numeric: true }),
+    column('total', (order) => formatMoney(order.total, currency), { width: 144, numeric: true }),
   ].filter(Boolean);
 }

@@ -18,7 +18,8 @@ export function useRepeat(lastOrder, { lines, edit }) {
       leftOut > 0 && t('orders.builder.leftOut', { count: leftOut }),
     ];
     const undo = () => edit.setLines(added.map((line) => ({ ...line, qty: 0 })));
-    toast(said.filter(Boolean).join(' '), { action: { label: t('actions.undo'), onPress: undo }, raised: !isPhone });
+    // At the foot of a wider window it would lie across the order's total.
+    toast(said.filter(Boolean).join(' '), { action: { label: t('actions.undo'), onPress: undo }, atTop: !isPhone });
   }
 
   return added.length > 0 ? { label: t('orders.builder.repeat'), icon: 'repeat', onPress } : null;
