@@ -15,6 +15,7 @@ export const sync = {
     offline: 'Offline. Your work is saved on this device.',
     noServer: 'Cannot reach the server. Your work is saved here.',
   },
+  stillOut: 'Still no connection. Your work is safe on this device.',
   standing: {
     synced: { title: 'Everything is synced', message: 'Your work is sent by itself whenever there is a signal.' },
     sending: { title: 'Sending your work', message: 'You can go on working meanwhile.' },

@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { useFieldOrg, useRecordWrites } from '../../../hooks/useRecords';
 import { ruleAbove, space } from '../../../styles/theme';
 import { CardActions } from './CardActions';
@@ -17,6 +18,7 @@ const SIDES = ['yours', 'kept'];
 /** An edit that lost to the server's copy, with what was entered beside what was kept. */
 export function LossCard({ loss }) {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const { currency } = useFieldOrg();
   const { get, dismissLoss } = useRecordWrites();
   const { screen, ...words } = useRecordWords(loss);
@@ -37,7 +39,7 @@ export function LossCard({ loss }) {
       {rows.length > 0 && (
         <Column gap="sm">
           <Row aria-hidden>
-            <Column grow />
+            {!isPhone && <Column grow />}
             {SIDES.map((side) => (
               <Text key={side} variant="caption" color="secondary" bold style={styles.cell}>
                 {t(`sync.loss.${side}`)}
@@ -45,8 +47,8 @@ export function LossCard({ loss }) {
             ))}
           </Row>
           {rows.map((row) => (
-            <Row key={row.key} align="flex-start" style={styles.row}>
-              <Column grow>
+            <Row key={row.key} wrap align="flex-start" style={styles.row}>
+              <Column style={isPhone ? styles.ownLine : styles.cell}>
                 <NameWithDetail name={row.name} detail={row.detail} lines={3} />
               </Column>
               {SIDES.map((side) => (
@@ -67,4 +69,5 @@ export function LossCard({ loss }) {
 const styles = StyleSheet.create({
   row: { ...ruleAbove, paddingTop: space.sm },
   cell: { flex: 1 },
+  ownLine: { width: '100%' },
 });

@@ -7,10 +7,12 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { IconDisc } from '../../../components/IconDisc';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useFeedback } from '../../../context/FeedbackContext';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSyncStatus } from '../../../hooks/useRecords';
 import { ruleAbove, space } from '../../../styles/theme';
 import { formatInstant, formatNumber } from '../../../utils/format';
+import { outageOf } from '../../../utils/outage';
 import { Figures } from './Figures';
 
 const LOOKS = {
@@ -34,12 +36,19 @@ function standingOf({ outage, failure, errors, pending }, hasLosses) {
 export function StatusCard({ hasLosses }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  const { toast } = useFeedback();
   const status = useSyncStatus();
   const standing = standingOf(status, hasLosses);
   const figures = {
     pending: formatNumber(status.pending),
     lastSync: status.lastSyncAt ? formatInstant(status.lastSyncAt) : t('sync.never'),
   };
+
+  async function syncNow() {
+    const error = await status.syncNow();
+    // An outage that goes on changes nothing on the card, so the press would seem to have been missed.
+    if (status.outage && outageOf({ connected: true, error })) toast(t('sync.stillOut'), { tone: 'danger' });
+  }
 
   return (
     <Card>
@@ -61,7 +70,7 @@ export function StatusCard({ hasLosses }) {
           icon="sync"
           label={t('sync.now')}
           busy={status.syncing}
-          onPress={status.syncNow}
+          onPress={syncNow}
           style={isPhone && styles.wide}
         />
       </Row>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { RowCard } from '../../../components/RowCard';
-import { SyncBadge } from '../../../components/SyncBadge';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useRecordWrites } from '../../../hooks/useRecords';
 import { errorText } from '../../../utils/errorText';
@@ -14,7 +13,7 @@ export function UnsentCard({ entry }) {
   const { discard } = useRecordWrites();
   const { screen, ...words } = useRecordWords(entry);
   const { kind, record, error } = entry;
-  if (!error) return <RowCard {...words} tone="neutral" badge={<SyncBadge state="pending" />} />;
+  if (!error) return <RowCard {...words} tone="neutral" />;
 
   const question = t('sync.discard', { returnObjects: true });
   async function askToDiscard() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFieldOrg, useRecordWrites } from '../../../hooks/useRecords';
-import { formatMoney, formatWeekday, joinFacts } from '../../../utils/format';
+import { formatMoney, formatTime, formatWeekday, joinFacts } from '../../../utils/format';
 
 const ICONS = {
   outlet: 'storefront-outline',
@@ -23,16 +23,15 @@ export function useRecordWords({ kind, record, deleted }) {
     route: () => [t('sync.stops', { count: record.outletIds.length })],
     visit: () => [t(`sync.statuses.${record.status}`)],
     order: () => [!deleted && t(`orders.states.${record.state}`), formatMoney(record.total, currency)],
-    photo: () => [get('category', record.categoryId)?.name],
+    photo: () => [get('category', record.categoryId)?.name, formatTime(record.takenAt)],
   }[kind]();
 
-  const visitScreen = visit && ['Visit', { outletId: visit.outletId, visitId: visit.id }];
   const screens = {
     outlet: ['Outlet', { id: record.id }],
     route: ['Today'],
-    visit: visitScreen,
+    visit: ['Visit', { outletId: record.outletId, visitId: record.id }],
     order: ['Order', { id: record.id }],
-    photo: visitScreen,
+    photo: visit && ['PhotoReport', { visitId: visit.id, categoryId: record.categoryId }],
   };
 
   return {
