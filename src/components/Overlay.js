@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDevice } from '../context/DeviceContext';
 import { colors, radius, shadows, space } from '../styles/theme';
+import { OverlayFocus } from './OverlayFocus';
 import { SharedModal } from './SharedModal';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -16,9 +15,6 @@ const sharesModal = Platform.OS === 'ios';
 export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { prepareOverlay } = useDevice();
-  const [cover] = useState(() => prepareOverlay?.());
-  useEffect(() => cover?.(), [cover]);
 
   const overlay = (
     <Modal
@@ -51,7 +47,12 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
       <ToastOutlet />
     </Modal>
   );
-  return sharesModal ? <SharedModal>{overlay}</SharedModal> : overlay;
+  return (
+    <>
+      <OverlayFocus />
+      {sharesModal ? <SharedModal>{overlay}</SharedModal> : overlay}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

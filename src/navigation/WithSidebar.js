@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { useLayout } from '../hooks/useLayout';
 import { Sidebar } from './Sidebar';
 
 /** Keeps the sidebar beside a detail screen on a desktop. The tabs draw their own. */
 export function WithSidebar({ map, route, navigation, children }) {
   const { isDesktop } = useLayout();
+  useFocusReturn();
   const screen = map.screens.find(({ name }) => name === route.name);
   const openTab = (name) => navigation.popTo('Tabs', { screen: name, merge: true });
 

@@ -56,10 +56,15 @@ for (const [kind, add, price] of [
     await expect(shown(page, 'Corner Shop')).toBeVisible();
     await openTab('Chains');
     await expect(button(page, 'Rename Freshway')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Chains' })).toBeFocused();
     await openTab('Products');
     await expect(shown(page, 'Cola 1 L')).toBeVisible();
     await expect(shown(page, '$12.50')).toBeVisible();
     await expectAccessible(page);
+    await button(page, 'Add product').press('Enter');
+    await expect(field(page, 'Name')).toBeFocused();
+    await button(page, 'Back').press('Enter');
+    await expect(button(page, 'Add product')).toBeFocused();
   });
 }
 

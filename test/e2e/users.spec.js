@@ -112,6 +112,7 @@ test('company details say what is missing or cannot be printed, and take a logo'
   await press(page, 'Edit name and time zone');
   await field('Name').fill('Sol Vans');
   await press(page, /^Time zone/);
+  await expect(page.getByRole('dialog', { name: 'Time zone', exact: true }).getByRole('searchbox')).toBeFocused();
   await page.getByRole('searchbox').fill('mexico city');
   await page.getByRole('radio', { name: 'Mexico City' }).click();
   await press(page, 'Save');

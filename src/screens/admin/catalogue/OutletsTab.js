@@ -14,7 +14,7 @@ const GAPS = {
 
 const textOf = ({ name, address, code, chain, distributor }) => [name, address, code, chain, distributor].join('|');
 
-export function OutletsTab({ org: { kind }, ...tab }) {
+export function OutletsTab({ org: { kind }, list, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const columns = useMemo(() => outletColumns(t, { kind }), [t, kind]);
@@ -22,14 +22,11 @@ export function OutletsTab({ org: { kind }, ...tab }) {
 
   return (
     <CatalogueTab
-      {...tab}
-      {...{ columns, textOf }}
+      {...{ list, onAdd, columns, textOf }}
       hasFiles
-      icon="storefront-outline"
       query={useOutletCatalogue()}
       gaps={GAPS[kind]}
       renderCard={(outlet) => <OutletCard outlet={outlet} onPress={open} />}
-      onAdd={() => navigation.navigate('NewOutlet')}
       onPressRow={open}
     />
   );

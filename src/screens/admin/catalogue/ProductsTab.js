@@ -14,7 +14,7 @@ const GAPS = { withoutPrice: (product) => outletPrice(product) === null };
 const textOf = ({ name, sku, barcode, supplierName }) =>
   `${name}|${sku}|${barcode && barcode.padStart(14, '0')}|${supplierName}`;
 
-export function ProductsTab({ org: { kind, currency }, ...tab }) {
+export function ProductsTab({ org: { kind, currency }, list, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDesktop } = useLayout();
@@ -25,13 +25,10 @@ export function ProductsTab({ org: { kind, currency }, ...tab }) {
 
   return (
     <CatalogueTab
-      {...tab}
-      {...{ columns, renderCard, textOf }}
+      {...{ list, onAdd, columns, renderCard, textOf }}
       hasFiles
-      icon="cube-outline"
       query={useCatalogue('products')}
       gaps={GAPS}
-      onAdd={() => navigation.navigate('NewProduct')}
       onPressRow={open}
     />
   );

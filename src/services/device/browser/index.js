@@ -5,8 +5,8 @@ import { pickImage } from '../pickImage';
 import { BrowserMap } from './BrowserMap';
 import { watchPaste } from './clipboard';
 import { databases } from './databases';
+import { browserFocus } from './focus';
 import { browserLocation } from './location';
-import { prepareOverlay } from './overlayFocus';
 import './page.css';
 import { photoFiles } from './photoFiles';
 import { signInBrowser } from './signInBrowser';
@@ -30,7 +30,7 @@ export const browserDevice = {
   databases,
   location: browserLocation,
   watchPaste,
-  prepareOverlay,
+  focus: browserFocus,
   MapView: BrowserMap,
   pickImage,
   photoFiles,

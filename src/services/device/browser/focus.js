@@ -1,0 +1,18 @@
+export const browserFocus = {
+  /** Notes the focused control. Gives the function that returns to it, unless another has the focus by then. */
+  note() {
+    const control = document.activeElement;
+    return () => {
+      if (document.activeElement === document.body) control?.focus({ preventScroll: true });
+    };
+  },
+
+  /** Puts the open overlays but the newest out of the reach of keys and screen readers. Gives the function that undoes it. */
+  coverOverlays() {
+    const overlays = [...document.querySelectorAll('[aria-modal]')].map((panel) => panel.closest('body > *'));
+    const covered = overlays.slice(0, -1).filter(({ inert }) => !inert);
+    const setInert = (inert) => covered.forEach((overlay) => overlay.toggleAttribute('inert', inert));
+    setInert(true);
+    return () => setInert(false);
+  },
+};
