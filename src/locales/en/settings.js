@@ -1,6 +1,6 @@
 // A key that ends in _supplier or _distributor is the text for that kind of organisation.
 export const settings = {
-  about: '{{kind}} · {{currency}} · {{place}} time',
+  about: '{{kind}} · {{currency}} · {{place}}\u00a0time',
   organisation: {
     section: 'Organisation',
     edit: 'Edit name and time zone',
@@ -13,7 +13,12 @@ export const settings = {
     active_other: '{{count, number}} active users',
     withInvited: '{{active}} · {{count, number}} invited',
   },
-  company: { complete: 'Ready for documents', incomplete: 'Not complete yet' },
+  company: {
+    complete: 'Ready for documents',
+    complete_supplier: 'Complete',
+    incomplete: 'Not complete yet',
+    incomplete_supplier: 'Optional',
+  },
   catalogues: {
     title: 'Catalogues',
     products: 'Products',

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '../../components/Grid';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
-import { useMe } from '../../hooks/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { LIST_ICONS, listsOf } from './catalogue/lists';
 
-export function SettingsGroups({ counts, company }) {
+export function SettingsGroups({ kind, counts, company }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const lists = listsOf(useMe().data?.org.kind);
+  const lists = listsOf(kind);
   const columns = useLayout().isPhone ? 1 : 2;
   const active = t('settings.users.active', { count: counts.users });
 
@@ -27,7 +26,9 @@ export function SettingsGroups({ counts, company }) {
           <RowCard
             icon="document-text-outline"
             title={t('company.title')}
-            detail={t(company.complete ? 'settings.company.complete' : 'settings.company.incomplete')}
+            detail={t(company.complete ? 'settings.company.complete' : 'settings.company.incomplete', {
+              context: kind,
+            })}
             onPress={() => navigate('Company')}
           />
         </Grid>

@@ -20,7 +20,7 @@ export function SettingsScreen() {
             <OrganisationCard org={org} />
             <ReceivedInvitations />
             {checklist.length > 0 && <Checklist steps={checklist} kind={org.kind} />}
-            <SettingsGroups counts={counts} company={company} />
+            <SettingsGroups kind={org.kind} counts={counts} company={company} />
             <LinksSection />
           </>
         )}

@@ -53,14 +53,16 @@ export function NewOrganisationScreen({ route }) {
       title={t('account.create.title')}
       width="form"
       footer={
-        <>
-          <ErrorNotice error={create.error} />
-          <Button
-            label={t('account.create.submit')}
-            busy={create.isPending}
-            onPress={form.handleSubmit((org) => create.mutate(org))}
-          />
-        </>
+        regions.data && (
+          <>
+            <ErrorNotice error={create.error} />
+            <Button
+              label={t('account.create.submit')}
+              busy={create.isPending}
+              onPress={form.handleSubmit((org) => create.mutate(org))}
+            />
+          </>
+        )
       }
     >
       <Loaded query={regions}>

@@ -22,12 +22,14 @@ export function PreviewStep({ flow, onColumns }) {
   const { isPhone } = useLayout();
   const navigation = useNavigation();
   const { toast } = useFeedback();
-  const { reading, apply, reread } = flow;
+  const { kind, reading, apply, reread } = flow;
   const { preview, table, format } = reading;
   const { added, changed, repeated, badRows } = preview;
   // Consent to skip holds only for the rows that were in view when it was given.
   const [skippedIn, setSkippedIn] = useState(null);
   const skipBadRows = skippedIn === preview;
+  // Stock is of products that are there already, so its file adds nothing.
+  const cards = COUNTS.filter((name) => name !== 'added' || kind !== 'stock');
   const notes = Object.entries({ ...preview.notes, repeated }).filter(([, count]) => count > 0);
 
   function onSuccess(counts) {
@@ -55,8 +57,8 @@ export function PreviewStep({ flow, onColumns }) {
   return (
     <ImportFrame flow={flow} step="preview" footer={footer}>
       {table.fields.distributor && !format.columns.distributor && <DistributorChoice flow={flow} />}
-      <Grid columns={isPhone ? 2 : COUNTS.length}>
-        {COUNTS.map((name) => (
+      <Grid columns={isPhone ? 2 : cards.length}>
+        {cards.map((name) => (
           <StatCard key={name} label={t(`importing.counts.${name}`)} value={formatNumber(preview[name])} />
         ))}
       </Grid>

@@ -9,7 +9,6 @@ import { RowCard } from '../../../components/RowCard';
 import { SearchField } from '../../../components/SearchField';
 import { useSession } from '../../../context/SessionContext';
 import { useSearch } from '../../../hooks/useSearch';
-import { isMember } from '../../../hooks/useUsers';
 import { size } from '../../../styles/theme';
 import { formatAge, joinFacts, NO_VALUE } from '../../../utils/format';
 import { StateBadge } from './StateBadge';
@@ -56,13 +55,12 @@ export function UserList({ users, kind, notice }) {
     [t, titleOf, kind],
   );
 
-  // On a phone an address needs the whole row, so an invitation's state goes in the line under it.
+  // On a phone a name or address needs the whole row, so the state goes in the line under it.
   const renderCard = (user) => (
     <RowCard
       leading={<UserAvatar user={user} />}
       title={titleOf(user)}
-      detail={joinFacts(!isMember(user) && t(`users.states.${user.state}`), rolesText(t, user.roles))}
-      badge={user.state === 'deactivated' && <StateBadge state={user.state} />}
+      detail={joinFacts(user.state !== 'active' && t(`users.states.${user.state}`), rolesText(t, user.roles))}
       onPress={() => open(user)}
     />
   );
