@@ -30,7 +30,7 @@ test('a long address may wrap before its @, and at its dots only where a half is
   for (const parts of [
     ['Sent to ana@example.com.'],
     ['Sent to imogen.walsh', '@northgate.test. It is open.'],
-    ['imogen.walsh', '@northern-wholesale', '.example', '.com'],
+    ['imogen.walsh', '@northern-wholesale', '.example.com'],
   ]) {
     assert.deepEqual(addressParts(parts.join('')), parts);
   }
