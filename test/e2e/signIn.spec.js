@@ -1,5 +1,14 @@
 import { expect, expectAccessible, openAs, signInByMail, test } from './support/fixtures.js';
 
+// Runs in the page. Reads are saved shortly after they arrive.
+async function keptReads() {
+  const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await resultOf(indexedDB.open('keyval-store'));
+  const values = await resultOf(database.transaction('keyval').objectStore('keyval').getAll());
+  database.close();
+  return values.join();
+}
+
 test('a newcomer signs in, creates an organisation, switches role and signs out', async ({ page, server }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Shelfward' })).toBeVisible();
@@ -64,7 +73,7 @@ test('with a stored token the app opens offline, and shows what it read with its
   await openAs(page, analyst, '/account');
   await expect(page.getByText('Admin · Supplier')).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.waitForTimeout(1000); // Reads are saved shortly after they arrive.
+  await expect.poll(() => page.evaluate(keptReads)).toContain('/orgs');
 
   await context.setOffline(true);
   await page.reload();
