@@ -11,6 +11,7 @@ export const team = {
     visiting: '{{count, number}} in a visit now',
     visits: 'Visits done',
     left: '{{count, number}} to do',
+    noRoutes: 'No routes today',
     flagged: 'Offsite or no GPS',
     flaggedNote: 'Check-ins to look at',
   },
@@ -75,6 +76,7 @@ export const team = {
   },
   day: {
     plan: 'Plan route',
+    planToday: 'Plan today’s route',
     empty: { title: 'No route for this day', message: 'Choose the outlets that this agent should visit.' },
     addFirst: 'Add first stop',
     emptyPast: { title: 'Nothing on this day', message: 'No route was planned, and no visit was made.' },

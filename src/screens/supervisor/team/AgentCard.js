@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { PinFace } from '../../../components/map/PinFace';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -12,7 +13,7 @@ import { activityText, positionText, syncText } from './wording';
 
 const REMARKS = { flagged: 'warning', skipped: 'warning', unplanned: 'neutral' };
 
-export function AgentCard({ agent, currency, onPress }) {
+export function AgentCard({ agent, currency, onPress, onPlan }) {
   const { t } = useTranslation();
   const { name, color, planned, done, orders, orderValue } = agent;
   const remarks = Object.keys(REMARKS).filter((remark) => agent[remark] > 0);
@@ -23,6 +24,12 @@ export function AgentCard({ agent, currency, onPress }) {
       title={name}
       detail={activityText(t, agent)}
       onPress={onPress}
+      footer={
+        agent.active &&
+        planned === 0 && (
+          <Button small variant="secondary" icon="add" label={t('team.day.planToday')} onPress={onPlan} />
+        )
+      }
     >
       <Column gap="sm">
         {planned + orders > 0 && (

@@ -26,6 +26,7 @@ export function TeamBoard({ team }) {
   const { query, setQuery, matches } = useSearch(agents, nameOf);
   const paths = useTeamPaths(matches);
   const open = ({ id }) => navigation.navigate('Agent', { id });
+  const plan = ({ id }) => navigation.navigate('PlanRoute', { id, step: 'add' });
 
   const map = {
     label: t('team.map.team'),
@@ -46,8 +47,11 @@ export function TeamBoard({ team }) {
         }
         aboveMap={isPhone && stats}
         map={map}
+        isBare={!agents.some(({ position, planned }) => position || planned > 0)}
         rows={matches}
-        renderCard={(agent) => <AgentCard agent={agent} currency={team.currency} onPress={() => open(agent)} />}
+        renderCard={(agent) => (
+          <AgentCard agent={agent} currency={team.currency} onPress={() => open(agent)} onPlan={() => plan(agent)} />
+        )}
       />
     </>
   );

@@ -13,6 +13,10 @@ export function TeamStats({ agents, currency }) {
   const { isPhone } = useLayout();
   const total = (figure) => sum(agents.map((agent) => agent[figure]));
   const skipped = total('skipped');
+  const rest = joinFacts(
+    t('team.stats.left', { count: total('planned') - total('done') - skipped }),
+    skipped > 0 && t('team.agent.skipped', { count: skipped }),
+  );
   const active = agents.filter((agent) => agent.active);
   const out = active.filter(({ visiting, done, unplanned }) => visiting || done + unplanned > 0);
 
@@ -28,10 +32,7 @@ export function TeamStats({ agents, currency }) {
       <StatCard
         label={t('team.stats.visits')}
         value={t('team.partOf', { part: total('done'), whole: total('planned') })}
-        note={joinFacts(
-          t('team.stats.left', { count: total('planned') - total('done') - skipped }),
-          skipped > 0 && t('team.agent.skipped', { count: skipped }),
-        )}
+        note={total('planned') > 0 ? rest : t('team.stats.noRoutes')}
       />
       <StatCard
         label={t('team.score.value')}
