@@ -44,6 +44,7 @@ export const procurement = {
     send: 'Send order',
     saved: 'Draft saved.',
     sent: '{{name}} sent to {{supplier}}.',
+    ready: '{{name}} is ready to share.',
     open: 'Open',
   },
   orders: {

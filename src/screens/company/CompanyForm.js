@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../context/FeedbackContext';
+import { SubmitContext } from '../../context/SubmitContext';
 import { useSaveCompany } from '../../hooks/useCompany';
 import { useDownload } from '../../hooks/useDownload';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -116,7 +117,7 @@ export function CompanyForm({ query, frame }) {
                 message={t('company.unprintable.message')}
               />
             )}
-            {COMPANY_FIELDS.map(field)}
+            <SubmitContext value={submit}>{COMPANY_FIELDS.map(field)}</SubmitContext>
             <LogoTile logoKey={company.logoKey} />
           </Column>
         )}

@@ -36,8 +36,11 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
     edits.reset();
     if (!order.number) toast(t('procurement.editor.saved'), { action });
     else if (order.linkId) toast(t('procurement.editor.sent', names), { action });
-    // Nothing has reached a supplier who is not linked, so the way to the PDF opens at once.
-    else open();
+    else {
+      // Nothing has reached a supplier who is not linked, so the way to the PDF opens at once.
+      toast(t('procurement.editor.ready', names));
+      open();
+    }
   }
 
   const submit = (send) => ({

@@ -3,6 +3,7 @@ import { SaveStatus } from '../../../components/cells/SaveStatus';
 import { InnerTabs } from '../../../components/InnerTabs';
 import { Screen } from '../../../components/Screen';
 import { useTroubles } from '../../../hooks/useCellEditor';
+import { useLayout } from '../../../hooks/useLayout';
 import { useStockEditor } from '../../../hooks/useProcurement';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { BuyTab } from './BuyTab';
@@ -14,6 +15,7 @@ const TABS = { buy: BuyTab, orders: OrdersTab, stock: StockTab };
 
 export function ProcurementScreen() {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const [params, setParams] = useViewParams();
   // It lives above the tabs, so that a level goes on saving while another tab is shown.
   const editor = useStockEditor();
@@ -25,7 +27,8 @@ export function ProcurementScreen() {
 
   return (
     <Screen
-      title={t('tabs.Procurement')}
+      // A phone has no room for the longer title beside the save status.
+      title={t(isPhone && tab === 'stock' ? 'procurement.tabs.stock' : 'tabs.Procurement')}
       scroll={false}
       actions={tab === 'stock' && <SaveStatus editor={editor} />}
       tabs={<InnerTabs options={options} value={tab} onChange={openTab} />}
