@@ -7,6 +7,8 @@ import { SharedModal } from './SharedModal';
 import { ToastOutlet } from './ToastOutlet';
 
 const sharesModal = Platform.OS === 'ios';
+// The browser's Modal focuses the first thing that has any tab index, even a negative one.
+const UNFOCUSABLE = Platform.select({ web: null, default: -1 });
 
 /**
  * A white panel over a scrim, shown for as long as it is mounted: centred, or `docked` to the bottom edge.
@@ -26,7 +28,7 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
       backdropOpacity={1}
       backdropTransitionInTiming={120}
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={holdOpen ? undefined : onClose} style={styles.scrim} />
+        <Pressable aria-hidden tabIndex={UNFOCUSABLE} onPress={holdOpen ? undefined : onClose} style={styles.scrim} />
       }
       deviceWidth={width}
       deviceHeight={height}

@@ -106,7 +106,8 @@ test('company details say what is missing or cannot be printed, and take a logo'
   const field = (name) => page.getByRole('textbox', { name });
 
   await openAs(page, admin, '/settings');
-  await press(page, 'Hide the checklist');
+  await page.getByRole('button', { name: 'Hide the checklist' }).press('Enter');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused();
   await confirm(page, 'Hide');
   await expect(page.getByText('Get started')).toBeHidden();
   await press(page, 'Edit name and time zone');

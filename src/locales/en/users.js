@@ -47,7 +47,7 @@ export const users = {
   dropRole: {
     title: 'Take a role from {{name}}?',
     title_self: 'Give up your admin role?',
-    message: 'They will no longer work as {{roles}}, and are signed out wherever they do now.',
+    message: 'They can no longer work as {{roles}}, and are signed out on any device where they do.',
     message_self: 'You leave Settings at once, and only another admin can give the role back.',
     confirm: 'Change roles',
   },
