@@ -5,8 +5,8 @@ import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
 // `outlets[i]` has a run in each of two lists, from that list's `starts[i]` up to its `starts[i + 1]`:
 // - `lines`, one for each sale: its key is the supplier's product number over MONTH_BITS of month, its value the units;
 // - `purchases`, one for each product: its key is that number, and its value has a bit for each month it was bought in.
-// Its `totals` are for all outlets together: `products[i]` has a bit in `sold[i]` for each month with a line, and its
-// units at `units[month * products.length + i]`.
+// Its `totals` are for all outlets together: the units `byMonth`, and for `products[i]` a bit in `sold[i]` for each month
+// with a line, and its units before a month at `before[month * products.length + i]`.
 
 export const MONTH_BITS = 5;
 export const MONTH_MASK = 2 ** MONTH_BITS - 1;
@@ -91,14 +91,18 @@ function sumSales({ keys, quantities }, monthCount) {
   for (let line = 0; line < keys.length; line = firstFrom(keys, (keys[line] | MONTH_MASK) + 1, line, keys.length)) {
     products.push(keys[line] >> MONTH_BITS);
   }
-  const [sold, units] = [new Int32Array(products.length), new Float64Array(products.length * monthCount)];
+  const count = products.length;
+  const [sold, byMonth] = [new Int32Array(count), new Float64Array(monthCount)];
+  const before = new Float64Array((monthCount + 1) * count);
   for (let line = 0, at = 0; line < keys.length; line += 1) {
     if (keys[line] >> MONTH_BITS !== products[at]) at += 1;
     const month = keys[line] & MONTH_MASK;
     sold[at] |= 1 << month;
-    units[month * products.length + at] += quantities[line];
+    byMonth[month] += quantities[line];
+    before[(month + 1) * count + at] += quantities[line];
   }
-  return { products: new Int32Array(products), sold, units };
+  for (let cell = count; cell < before.length; cell += 1) before[cell] += before[cell - count];
+  return { products: new Int32Array(products), sold, byMonth, before };
 }
 
 /** From each month's parts of the sales index. `productOf` leads to the supplier's numbers, or to -1 for what is hidden. */

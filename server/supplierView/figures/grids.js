@@ -1,5 +1,15 @@
 import { percentOf } from '../../../domain/distribution.js';
-import { BEFORE, createTally, gainedIn, inPeriod, lostIn, readTally, sumTallies, totalIn } from './tally.js';
+import {
+  BEFORE,
+  createTallies,
+  createTally,
+  gainedIn,
+  inPeriod,
+  lostIn,
+  readTally,
+  sumTallies,
+  totalIn,
+} from './tally.js';
 
 const MOST_COLUMNS = 50;
 const POOLED = { id: null, name: null };
@@ -23,7 +33,8 @@ function layOut(places, active, rowCount) {
     .filter((at) => inPeriod(active, at) + totalIn(active, at, BEFORE) > 0)
     .sort((a, b) => inPeriod(active, b) - inPeriod(active, a));
   const pooled = shown.length > MOST_COLUMNS ? shown.splice(MOST_COLUMNS - 1) : null;
-  const column = ({ id, name }, members) => ({ id, name, members, tally: createTally(rowCount) });
+  const tallies = createTallies(shown.length + Number(Boolean(pooled)), rowCount);
+  const column = ({ id, name }, members) => ({ id, name, members, tally: tallies.pop() });
   return [...shown.map((at) => column(places[at], [at])), ...(pooled ? [column(POOLED, pooled)] : [])];
 }
 

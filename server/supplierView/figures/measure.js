@@ -16,5 +16,5 @@ export function createMeasure(measure, { products, firstProduct, anyRow }) {
   const leavesOut = (product) => perUnitOf(product) === null;
   const volumeOf = (product, qty) =>
     qty === null || leavesOut(product) ? null : roundVolume(qty * perUnitOf(product));
-  return { perUnit, leavesOut, volumeOf };
+  return { name: measure, perUnit, leavesOut, volumeOf };
 }

@@ -10,6 +10,12 @@ export const STATES = 8;
 
 export const createTally = (cells) => new Int32Array(cells * STATES);
 
+/** In one block of memory, which is much quicker to come by than many. */
+export function createTallies(count, cells) {
+  const block = createTally(count * cells);
+  return Array.from({ length: count }, (_, at) => block.subarray(at * cells * STATES, (at + 1) * cells * STATES));
+}
+
 const inOrOutOfPeriod = (tally, at) => tally[at] + tally[at + IN_PERIOD];
 
 export const gainedIn = (tally, cell) => inOrOutOfPeriod(tally, cell * STATES + NOW);

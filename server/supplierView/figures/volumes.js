@@ -22,15 +22,19 @@ function addLines(sums, { keys, values }, start, end) {
   sums.sold |= sold;
 }
 
-function addTotalsByMonth(sums, { products, units }, start, end) {
+const unitsBetween = ({ before, products: { length } }, at, month, endMonth) =>
+  before[endMonth * length + at] - before[month * length + at];
+
+function addTotalsByMonth(sums, totals, start, end) {
   const { firstMonth, endMonth, firstProduct, perUnit, qtyByMonth, volumeByMonth } = sums;
+  const { products } = totals;
   for (let month = firstMonth; month < endMonth; month += 1) {
-    const first = month * products.length;
     let qty = 0;
     let volume = 0;
     for (let at = start; at < end; at += 1) {
-      qty += units[first + at];
-      volume += units[first + at] * perUnit[products[at] - firstProduct];
+      const units = unitsBetween(totals, at, month, month + 1);
+      qty += units;
+      volume += units * perUnit[products[at] - firstProduct];
     }
     qtyByMonth[month] = qty;
     volumeByMonth[month] = volume;
@@ -38,25 +42,24 @@ function addTotalsByMonth(sums, { products, units }, start, end) {
 }
 
 /** Takes each run of months that have one state together. */
-function addTotalsByState({ states, firstMonth, endMonth, firstProduct, qtyByState }, { products, units }, start, end) {
-  const count = products.length;
+function addTotalsByState({ states, firstMonth, endMonth, firstProduct, qtyByState }, totals, start, end) {
+  const { products } = totals;
   for (let month = firstMonth, next = month; month < endMonth; month = next) {
     while (next < endMonth && states[next] === states[month]) next += 1;
     for (let at = start; at < end; at += 1) {
-      let qty = 0;
-      for (let cell = month * count + at; cell < next * count; cell += count) qty += units[cell];
-      qtyByState[(products[at] - firstProduct) * CELL_SIZE + states[month]] += qty;
+      qtyByState[(products[at] - firstProduct) * CELL_SIZE + states[month]] += unitsBetween(totals, at, month, next);
     }
   }
 }
 
-function addTotals(sums, totals, product) {
-  const { products, sold } = totals;
+function addTotals(sums, totals, product, measure) {
+  const { products, sold, byMonth } = totals;
   const edgeOf = (number) => firstFrom(products, number, 0, products.length);
   const [start, end] = product ? [edgeOf(product.number), edgeOf(product.number + 1)] : [0, products.length];
   for (let at = start; at < end; at += 1) sums.sold |= sold[at];
-  addTotalsByMonth(sums, totals, start, end);
   addTotalsByState(sums, totals, start, end);
+  if (product || measure.name !== 'units') addTotalsByMonth(sums, totals, start, end);
+  else for (const figures of [sums.qtyByMonth, sums.volumeByMonth]) figures.set(byMonth);
 }
 
 /** Sums the months that any panel shows, from `firstMonth` up to `endMonth`. `sold` has a bit for each with a sale. */
@@ -74,7 +77,7 @@ function sumReading({ ledger, states }, book, { scope, shownPeriod, measure, qty
     sold: 0,
   };
   if (scope.chain) forEachRun(ledger, book, (start, end) => addLines(sums, lines, start, end));
-  else addTotals(sums, totals, scope.product);
+  else addTotals(sums, totals, scope.product, measure);
   return sums;
 }
 
