@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,7 @@ import { colors, radius } from '../styles/theme';
 import { Avatar } from './Avatar';
 import { Touchable } from './Touchable';
 
-export function AccountButton() {
+export const AccountButton = memo(function AccountButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: me } = useMe();
@@ -20,7 +21,7 @@ export function AccountButton() {
       <Avatar name={me?.name} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.pill, padding: 2 },

@@ -26,6 +26,7 @@ export function CardList({
         ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
         ListEmptyComponent={empty}
         keyboardShouldPersistTaps="handled"
+        initialNumToRender={8}
         tabIndex={0}
         contentContainerStyle={styles.content}
         {...useListWindow(windowSize)}

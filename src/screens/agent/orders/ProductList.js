@@ -1,15 +1,14 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
 import { ProductCards } from './ProductCards';
+import { ProductFilters } from './ProductFilters';
 
 const textOf = ({ name, sku, barcode }) => `${name}|${sku}|${barcode}`;
 
@@ -17,8 +16,10 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
   const { t } = useTranslation();
   const { isDesktop } = useLayout();
   const list = useRef(null);
+  const [filter, setFilter] = useState('all');
   // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
-  const [{ filter, ordered }, setChoice] = useState({ filter: 'all' });
+  const [ordered, setOrdered] = useState(null);
+  if ((filter === 'ordered') !== Boolean(ordered)) setOrdered(ordered ? null : quantities);
   const { query, setQuery, matches } = useSearch(products, textOf);
 
   const shown = useMemo(() => {
@@ -30,12 +31,15 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
     return filter === 'all' ? matches : matches.filter(tests[filter]);
   }, [matches, filter, usual, ordered]);
   const stockIsKnown = useMemo(() => products.some(({ stock }) => stock !== null), [products]);
-  const filters = ['all', usual.size > 0 && 'usual', 'ordered', stockIsKnown && 'stocked'].filter(Boolean);
 
-  function show(nextFilter, nextQuery) {
-    if (nextFilter !== filter) setChoice({ filter: nextFilter, ordered: quantities });
-    setQuery(nextQuery);
+  const chooseFilter = useCallback((next) => {
+    setFilter(next);
     list.current.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+
+  function search(typed) {
+    chooseFilter(query ? filter : 'all');
+    setQuery(typed);
   }
 
   return (
@@ -44,7 +48,7 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
         <SearchField
           label={t('orders.builder.search')}
           value={query}
-          onChange={(typed) => show(query ? filter : 'all', typed)}
+          onChange={search}
           selectTextOnFocus
           style={styles.search}
         />
@@ -59,16 +63,7 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
           />
         )}
       </Row>
-      <ChipRow>
-        {filters.map((one) => (
-          <Chip
-            key={one}
-            label={t(`orders.builder.filters.${one}`)}
-            chosen={one === filter}
-            onPress={() => show(one, query)}
-          />
-        ))}
-      </ChipRow>
+      <ProductFilters {...{ filter, stockIsKnown }} hasUsual={usual.size > 0} onChange={chooseFilter} />
       <ProductCards
         ref={list}
         products={shown}
