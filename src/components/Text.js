@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, type } from '../styles/theme';
 import { addressParts } from '../utils/addressParts';
@@ -15,7 +16,17 @@ function wrappingAddresses(text) {
 }
 
 /** All text. `variant` is a key of the theme's type scale and `color` one of its colours. */
-export function Text({ variant = 'body', color = 'text', align, bold, heading, lines, style, children, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  bold,
+  heading,
+  lines,
+  style,
+  children,
+  ...props
+}) {
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
@@ -27,7 +38,7 @@ export function Text({ variant = 'body', color = 'text', align, bold, heading, l
       {wrappingAddresses(children)}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...type,
