@@ -22,4 +22,6 @@ export default {
   globalTeardown: '<rootDir>/test/app/support/stopServer.cjs',
   testTimeout: 120_000,
   maxWorkers: 2,
+  // A worker grows with every file, and the larger it is the longer it takes to exit. Jest allows it half a second.
+  workerIdleMemoryLimit: '500MB',
 };
