@@ -164,7 +164,7 @@ test('a rejected order is mended at present prices, which then stay, and an appr
   await page.getByRole('row', { name: /unpaid invoices.*Rejected/ }).click();
   await button(page, 'Edit as draft').click();
   const panel = page.getByRole('region', { name: 'This order' });
-  await expect(page.getByRole('group').first()).toContainText(/Olive oil.*Last time 12 units/);
+  await expect(page.getByRole('group').first()).toContainText(/Olive oil.*Last time 2 cases/);
   await expect(product(panel, 'TEA')).toContainText('No longer for sale.');
   await button(panel, 'Add the rest of the last order').click();
   await expect(page.getByText('Added 1 product. 1 is no longer for sale.')).toBeVisible();

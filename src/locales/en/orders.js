@@ -86,8 +86,7 @@ export const orders = {
   product: {
     perUnit: 'a unit',
     caseOf: 'Case of {{count, number}}',
-    lastTime_one: 'Last time {{count, number}} unit',
-    lastTime_other: 'Last time {{count, number}} units',
+    lastTime: 'Last time {{count, number}} {{unitName}}',
     stock: '{{count, number}} in stock',
     shortStock: 'Only {{count, number}} in stock',
     noStock: 'Out of stock',

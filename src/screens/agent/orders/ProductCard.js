@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { colors, radius, size, space, surface } from '../../../styles/theme';
 import { formatMoney, joinFacts } from '../../../utils/format';
 import { Stepper } from './Stepper';
-import { stockText } from './wording';
+import { counted, stockText } from './wording';
 
 /** A product on offer. Its height does not change with its quantity, so the stepper stays under the thumb. */
 export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty, till, wide }) {
@@ -18,7 +18,7 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
   const facts = [
     sku,
     unitsPerCase > 1 && t('orders.product.caseOf', { count: unitsPerCase }),
-    lastQty && t('orders.product.lastTime', { count: lastQty }),
+    lastQty && t('orders.product.lastTime', counted(t, product, lastQty, till.unit)),
   ];
   const lacking = active ? 'unpriced' : 'archived';
 

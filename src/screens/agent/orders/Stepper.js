@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { colors, radius, size } from '../../../styles/theme';
 import { formatNumber } from '../../../utils/format';
 import { QuantityDialog } from './QuantityDialog';
+import { counted } from './wording';
 
 /** Less and more of a product, a unit or a case at a time, with the quantity between them to be pressed and typed. */
 export function Stepper({ product, qty, till }) {
@@ -16,9 +17,7 @@ export function Stepper({ product, qty, till }) {
   // The dialog holds on to its product, since a sync may put another in this card's place.
   const [typing, setTyping] = useState(null);
   const step = stepOf(product, till.unit);
-  const unit = step > 1 && qty % step === 0 ? 'cases' : 'units';
-  const count = qty / stepOf(product, unit);
-  const unitName = t(`orders.unitNames.${unit}`, { count });
+  const { unit, count, unitName } = counted(t, product, qty, till.unit);
 
   return (
     <View style={styles.stepper}>

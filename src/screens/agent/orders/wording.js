@@ -1,3 +1,13 @@
+import { stepOf } from '../../../../domain/orderDraft';
+
+/** A number of units as the agent counts it: in cases where those are `chosen` and it makes whole ones. */
+export function counted(t, product, qty, chosen) {
+  const step = stepOf(product, chosen);
+  const unit = step > 1 && qty % step === 0 ? 'cases' : 'units';
+  const count = qty / stepOf(product, unit);
+  return { unit, count, unitName: t(`orders.unitNames.${unit}`, { count }) };
+}
+
 /** The last known stock, set against the `qty` that is being ordered. */
 export function stockText(t, stock, qty) {
   if (stock <= 0) return t('orders.product.noStock');
