@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,12 +11,12 @@ import { formatMoney } from '../../../utils/format';
 import { SummaryRow } from './SummaryRow';
 
 /** A visit's orders, and the way into the order builder. */
-export function VisitOrders({ visit }) {
+export const VisitOrders = memo(function VisitOrders({ visitId, open }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useFieldOrg();
   const { start, edit } = useOrderActions();
-  const orders = useOrdersBy('visitId', visit.id);
+  const orders = useOrdersBy('visitId', visitId);
   const draft = orders.find((order) => order.state === 'draft');
   const next = draft ? 'continue' : orders.length > 0 ? 'another' : 'first';
 
@@ -34,11 +35,11 @@ export function VisitOrders({ visit }) {
         </SummaryRow>
       ))}
       <Button
-        variant={next === 'another' || visit.status === 'done' ? 'secondary' : 'primary'}
+        variant={next === 'another' || !open ? 'secondary' : 'primary'}
         icon={draft ? 'create-outline' : 'cart-outline'}
         label={t(`orders.visit.${next}`)}
-        onPress={() => (draft ? edit(draft) : start(visit))}
+        onPress={() => (draft ? edit(draft) : start({ id: visitId }))}
       />
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -9,16 +10,15 @@ import { CameraSheet } from './CameraSheet';
 import { countText } from './countText';
 
 /** A visit's photo categories with their counts, and the camera while `shootingId` names one of them. */
-export function VisitPhotos({ visit, shootingId, onShoot }) {
+export const VisitPhotos = memo(function VisitPhotos({ visitId, open, shootingId, onShoot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const categories = usePhotoReport(visit.id);
-  const open = visit.status === 'inProgress';
+  const categories = usePhotoReport(visitId);
   const shown = open ? categories : categories.filter(({ photos }) => photos.length > 0);
 
   function choose({ id, photos }) {
     if (photos.length === 0) onShoot(id);
-    else navigation.navigate('PhotoReport', { visitId: visit.id, categoryId: id });
+    else navigation.navigate('PhotoReport', { visitId, categoryId: id });
   }
 
   return (
@@ -38,7 +38,7 @@ export function VisitPhotos({ visit, shootingId, onShoot }) {
       )}
       {shootingId && (
         <CameraSheet
-          visitId={visit.id}
+          visitId={visitId}
           categories={categories}
           chosenId={shootingId}
           onChoose={onShoot}
@@ -47,4 +47,4 @@ export function VisitPhotos({ visit, shootingId, onShoot }) {
       )}
     </Card>
   );
-}
+});

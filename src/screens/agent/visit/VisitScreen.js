@@ -28,7 +28,8 @@ export function VisitScreen({ route }) {
   if (!outlet) return <MissingOutlet />;
 
   const begun = visit && hasBegun(visit);
-  const lookingBack = visit && visit.id === visitId && visit.status !== 'inProgress';
+  const open = visit?.status === 'inProgress';
+  const lookingBack = visit && visit.id === visitId && !open;
 
   return (
     <Screen
@@ -43,11 +44,11 @@ export function VisitScreen({ route }) {
       <Column gap="md" style={!isPhone && styles.sideBySide}>
         <Column gap="md" grow={!isPhone}>
           <VisitSummary outlet={outlet} visit={visit} today={today} />
-          {begun && <VisitOrders visit={visit} />}
+          {begun && <VisitOrders visitId={visit.id} open={open} />}
         </Column>
         {begun && (
           <Column grow={!isPhone}>
-            <VisitPhotos visit={visit} shootingId={shootingId} onShoot={setShootingId} />
+            <VisitPhotos visitId={visit.id} open={open} shootingId={shootingId} onShoot={setShootingId} />
           </Column>
         )}
       </Column>
