@@ -32,6 +32,16 @@ test('levels are saved one at a time, and never over a colleague’s unseen chan
   assert.deepEqual(await positionOf(team), [5, 20, 60, 0]);
 });
 
+test('stock is listed by SKU, with numbers in their order', async (t) => {
+  const { admin, supervisor } = await (await serverFor(t)).addDistributor();
+  for (const sku of ['BW-1001', 'bw-20', 'BW-101']) await addProductAs(admin, { sku });
+  const { products } = await supervisor.get('/stock');
+  assert.deepEqual(
+    products.map(({ sku }) => sku),
+    ['bw-20', 'BW-101', 'BW-1001'],
+  );
+});
+
 test('movements name their cause and the stock that they left, from page to page', async (t) => {
   const team = await addShortTeam(await serverFor(t));
   const { supervisor, agent, outletId } = team;

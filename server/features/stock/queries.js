@@ -1,3 +1,5 @@
+import { compareNames } from '../../../domain/names.js';
+
 const PRODUCTS = 'products p LEFT JOIN stock s ON s.org_id = p.org_id AND s.product_id = p.id';
 const FIGURES = `p.id AS product_id, p.sku, p.name, p.units_per_case, coalesce(s.qty, 0) AS qty,
   coalesce(s.min_stock, 0) AS min_stock, coalesce(s.target_stock, 0) AS target_stock`;
@@ -10,19 +12,26 @@ const SUPPLIER = `p.link_id,
 // A linked product is bought at the supplier's price, and a private one at its cost.
 const SOURCE = `${SUPPLIER}, iif(p.link_id IS NULL, p.cost, p.price) AS price`;
 
+// SQLite orders text alone, which puts BW-1001 before BW-101.
+const inSkuOrder = (products) => products.sort((a, b) => compareNames(a.sku, b.sku));
+
 export const findStock = (db, key) =>
   db.get(`SELECT ${FIGURES}, ${SOURCE}, p.active FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.id = :productId`, key);
 
 export const listStock = (db, orgId) =>
-  db.all(`SELECT ${FIGURES}, ${SOURCE} FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.active ORDER BY p.sku_key`, {
-    orgId,
-  });
+  inSkuOrder(
+    db.all(`SELECT ${FIGURES}, ${SOURCE} FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.active ORDER BY p.sku_key`, {
+      orgId,
+    }),
+  );
 
 export const listLowStock = (db, orgId) =>
-  db.all(
-    `SELECT ${FIGURES}, ${SOURCE} FROM stock s CROSS JOIN products p ON p.org_id = s.org_id AND p.id = s.product_id
+  inSkuOrder(
+    db.all(
+      `SELECT ${FIGURES}, ${SOURCE} FROM stock s CROSS JOIN products p ON p.org_id = s.org_id AND p.id = s.product_id
      WHERE s.org_id = :orgId AND s.qty < s.min_stock AND p.active ORDER BY p.sku_key`,
-    { orgId },
+      { orgId },
+    ),
   );
 
 export const listSuppliers = (db, orgId) =>
