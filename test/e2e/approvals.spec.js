@@ -105,7 +105,7 @@ test('on a phone, deciding an order opens the next, and a double tap decides onl
   ]);
 });
 
-test('the arrow keys choose an order, Tab leads to its buttons, and the next order takes the focus', async ({
+test('orders are chosen and decided by keyboard, and a typed reason outlasts a change of layout', async ({
   page,
   server,
 }) => {
@@ -123,6 +123,16 @@ test('the arrow keys choose an order, Tab leads to its buttons, and the next ord
   for (const key of ['Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
   await expect(pane.locator(':focus')).toContainText(totalOf(2));
   expect(server.db.rows("SELECT id FROM orders WHERE state = 'approved'")).toEqual([[items[1].id]]);
+
+  await button(page, 'Reject').press('Enter');
+  const reason = page.getByRole('textbox', { name: 'Reason' });
+  await reason.fill('Unpaid');
+  await page.setViewportSize(PHONE);
+  await expect(page.getByText('× Cola 500 ml')).toHaveCount(2);
+  await expect(reason).toHaveValue('Unpaid');
+  await reason.press('Enter');
+  await expect(reason).toBeHidden();
+  expect(server.db.rows("SELECT id FROM orders WHERE reject_reason = 'Unpaid'")).toEqual([[items[2].id]]);
 });
 
 test('offline, the queue gives its age once, and a search that fails can be cleared', async ({

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queueOf } from '../../../../domain/approvals';
 import { Button } from '../../../components/Button';
@@ -7,11 +8,13 @@ import { Screen } from '../../../components/Screen';
 import { useApproval } from '../../../hooks/useApprovals';
 import { DecisionButtons } from './DecisionButtons';
 import { OrderDetails } from './OrderDetails';
+import { RejectDialog } from './RejectDialog';
 
 /** One order. Opened from a `queue`, it goes on to the next once it is decided, and back after the last. */
 export function ApprovalScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id, queue, agentId } = route.params;
+  const [rejecting, setRejecting] = useState(null);
   const query = useApproval(id, agentId);
   const order = query.data;
   // If someone else has approved it meanwhile, "Mark delivered" must not stand where "Approve" is expected.
@@ -27,7 +30,7 @@ export function ApprovalScreen({ navigation, route }) {
 
   const footer = hasNextStep && (
     <Row gap="md">
-      <DecisionButtons order={order} onDone={goOn} />
+      <DecisionButtons order={order} onDone={goOn} onReject={setRejecting} />
     </Row>
   );
   return (
@@ -40,6 +43,7 @@ export function ApprovalScreen({ navigation, route }) {
       footer={footer}
     >
       <Loaded query={query}>{() => <OrderDetails order={order} />}</Loaded>
+      {rejecting && <RejectDialog {...rejecting} onClose={() => setRejecting(null)} />}
     </Screen>
   );
 }

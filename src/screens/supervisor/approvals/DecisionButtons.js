@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useNextStep } from '../../../hooks/useApprovals';
-import { RejectDialog } from './RejectDialog';
 
-/** The buttons of an order that has a next step, for a Row. `small` suits a card in a list. */
-export function DecisionButtons({ order, small, onDone }) {
+/**
+ * The buttons of an order that has a next step, for a Row. `small` suits a card in a list. `onReject` is given the props
+ * of a RejectDialog, which has to outlast these buttons when the layout changes.
+ */
+export function DecisionButtons({ order, small, onDone, onReject }) {
   const { t } = useTranslation();
-  const [rejecting, setRejecting] = useState(false);
   const step = useNextStep(order, onDone);
   const waiting = order.state === 'submitted';
 
@@ -19,7 +19,7 @@ export function DecisionButtons({ order, small, onDone }) {
           small={small}
           variant="dangerQuiet"
           label={t('approvals.actions.reject')}
-          onPress={() => setRejecting(true)}
+          onPress={() => onReject({ order, onDone })}
           style={!small && styles.lesser}
         />
       )}
@@ -29,7 +29,6 @@ export function DecisionButtons({ order, small, onDone }) {
         style={!small && styles.main}
         {...step}
       />
-      {rejecting && <RejectDialog order={order} onDone={onDone} onClose={() => setRejecting(false)} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { OrderDetails } from './OrderDetails';
 import { useFocusWhen } from './useFocusWhen';
 
 /** The chosen order beside its queue. Its buttons stay in one place from order to order. */
-export function OrderPane({ view, id, nextId, focused, onDone }) {
+export function OrderPane({ view, id, nextId, focused, onDone, onReject }) {
   const { t } = useTranslation();
   const scroller = useFocusWhen(focused);
   const query = useApproval(id);
@@ -25,7 +25,7 @@ export function OrderPane({ view, id, nextId, focused, onDone }) {
       </ScrollView>
       {query.data && queueOf(query.data) === view && (
         <Row gap="md" style={styles.buttons}>
-          <DecisionButtons order={query.data} onDone={onDone} />
+          <DecisionButtons order={query.data} onDone={onDone} onReject={onReject} />
         </Row>
       )}
     </Column>

@@ -7,7 +7,8 @@ import { DataTable } from '../../../components/DataTable';
 import { ListTools } from '../../../components/ListTools';
 import { Loaded } from '../../../components/Loaded';
 import { NothingLeft } from '../../../components/NothingLeft';
-import { PeriodSelect } from '../../../components/PeriodSelect';
+import { PeriodChip } from '../../../components/PeriodChip';
+import { PeriodSheet } from '../../../components/PeriodSheet';
 import { usePastOrders, usePastOrdersExport } from '../../../hooks/useApprovals';
 import { useFilters } from '../../../hooks/useFilters';
 import { useLayout } from '../../../hooks/useLayout';
@@ -23,6 +24,7 @@ export function PastOrders({ overview }) {
   const { isDesktop: wide } = useLayout();
   const { filters, change, clear } = useFilters(['agentId', 'state', 'from', 'to']);
   const [search, setSearch] = useState('');
+  const [choosingPeriod, setChoosingPeriod] = useState(false);
   const { query, loadMore } = usePastOrders({ ...filters, search: useSettled(search) });
   const { mutate: download, isPending: busy } = usePastOrdersExport();
   const currency = query.data?.currency;
@@ -36,17 +38,13 @@ export function PastOrders({ overview }) {
     setSearch('');
   }
 
+  const period = { from: filters.from ?? firstMonth, to: filters.to ?? latestMonth };
   const tools = (
     <ListTools
       search={{ label: t('approvals.search'), value: search, onChange: setSearch }}
       exporting={{ busy, disabled: !query.data?.items.length, onPress: () => download({ ...filters, search }) }}
     >
-      <PeriodSelect
-        {...{ firstMonth, latestMonth }}
-        from={filters.from ?? firstMonth}
-        to={filters.to ?? latestMonth}
-        onChange={change}
-      />
+      <PeriodChip {...period} onPress={() => setChoosingPeriod(true)} />
       <AgentFilter agents={agents} />
       {VIEW_STATES.past.map((state) => {
         const chosen = filters.state === state;
@@ -59,19 +57,29 @@ export function PastOrders({ overview }) {
   const isNarrowed = [search, ...Object.values(filters)].some(Boolean);
 
   return (
-    <Loaded query={query} onClear={isNarrowed && showAll}>
-      {({ items }) => (
-        <DataTable
-          label={t('approvals.views.past')}
-          columns={columns}
-          rows={items}
-          header={tools}
-          onPressRow={open}
-          renderCard={(order) => <PastOrderCard order={order} currency={currency} onPress={() => open(order)} />}
-          empty={<NothingLeft onClear={showAll} />}
-          onEndReached={loadMore}
+    <>
+      <Loaded query={query} onClear={isNarrowed && showAll}>
+        {({ items }) => (
+          <DataTable
+            label={t('approvals.views.past')}
+            columns={columns}
+            rows={items}
+            header={tools}
+            onPressRow={open}
+            renderCard={(order) => <PastOrderCard order={order} currency={currency} onPress={() => open(order)} />}
+            empty={<NothingLeft onClear={showAll} />}
+            onEndReached={loadMore}
+          />
+        )}
+      </Loaded>
+      {choosingPeriod && (
+        <PeriodSheet
+          {...period}
+          {...{ firstMonth, latestMonth }}
+          onChange={change}
+          onClose={() => setChoosingPeriod(false)}
         />
       )}
-    </Loaded>
+    </>
   );
 }

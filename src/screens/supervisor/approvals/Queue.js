@@ -16,6 +16,7 @@ import { AgentFilter } from './AgentFilter';
 import { NoOrders } from './NoOrders';
 import { QueueCard } from './QueueCard';
 import { QueueDesk } from './QueueDesk';
+import { RejectDialog } from './RejectDialog';
 import { SelectAll } from './SelectAll';
 import { SelectionBar } from './SelectionBar';
 import { useSelection } from './useSelection';
@@ -28,6 +29,7 @@ export function Queue({ view, overview }) {
   const { filters, clear } = useFilters(['agentId']);
   const { agentId } = filters;
   const [typed, setTyped] = useState('');
+  const [rejecting, setRejecting] = useState(null);
   const search = useSettled(typed);
   const { query, loadMore } = useQueue({ view, agentId, search });
   const { items: orders = [], currency } = query.data ?? {};
@@ -65,7 +67,7 @@ export function Queue({ view, overview }) {
       return (
         <>
           {tools}
-          {orders.length === 0 ? nothingLeft : <QueueDesk {...queue} onEndReached={loadMore} />}
+          {orders.length === 0 ? nothingLeft : <QueueDesk {...queue} onReject={setRejecting} onEndReached={loadMore} />}
         </>
       );
     }
@@ -85,6 +87,7 @@ export function Queue({ view, overview }) {
               ticked={selection.has(order.id)}
               onTick={selection.toggle}
               onOpen={open}
+              onReject={setRejecting}
             />
           )}
           empty={nothingLeft}
@@ -96,9 +99,12 @@ export function Queue({ view, overview }) {
   }
 
   return (
-    <Loaded query={query} onClear={isNarrowed && showAll}>
-      {renderQueue}
-    </Loaded>
+    <>
+      <Loaded query={query} onClear={isNarrowed && showAll}>
+        {renderQueue}
+      </Loaded>
+      {rejecting && <RejectDialog {...rejecting} onClose={() => setRejecting(null)} />}
+    </>
   );
 }
 

@@ -14,7 +14,7 @@ import { Tick } from './Tick';
 import { WarningBadges } from './WarningBadges';
 import { numberAndAgent } from './wording';
 
-export const QueueCard = memo(function QueueCard({ order, currency, ticked, onTick, onOpen }) {
+export const QueueCard = memo(function QueueCard({ order, currency, ticked, onTick, onOpen, onReject }) {
   const { t } = useTranslation();
   const more = order.lineCount - order.firstLines.length;
 
@@ -62,7 +62,7 @@ export const QueueCard = memo(function QueueCard({ order, currency, ticked, onTi
         </Text>
         <Row>
           {Boolean(order.number) && <DocumentButton order={order} icon={null} />}
-          <DecisionButtons small order={order} />
+          <DecisionButtons small order={order} onReject={onReject} />
         </Row>
       </Row>
     </View>

@@ -15,7 +15,7 @@ const STEPS = { ArrowUp: -1, ArrowDown: 1 };
  * A queue with its chosen order beside it. Deciding that one opens the next. The arrow keys choose among the rows, so that
  * Tab can lead straight from the chosen one to its order.
  */
-export function QueueDesk({ view, orders, currency, hasMore, selection, onEndReached }) {
+export function QueueDesk({ view, orders, currency, hasMore, selection, onReject, onEndReached }) {
   const { t } = useTranslation();
   const [{ id: chosenId, focus }, choose] = useState({});
   const open = useCallback((id) => choose({ id }), []);
@@ -67,6 +67,7 @@ export function QueueDesk({ view, orders, currency, hasMore, selection, onEndRea
         nextId={nextId}
         focused={focus === 'order'}
         onDone={() => choose({ id: nextId, focus: 'order' })}
+        onReject={onReject}
       />
     </Row>
   );

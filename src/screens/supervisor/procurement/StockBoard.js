@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { LEVELS } from '../../../../domain/procurement';
 import { CardList } from '../../../components/CardList';
+import { GridExportDialog } from '../../../components/cells/GridExportDialog';
 import { NothingLeft } from '../../../components/NothingLeft';
 import { useLayout } from '../../../hooks/useLayout';
+import { useStockFile } from '../../../hooks/useProcurement';
 import { useSort } from '../../../hooks/useSort';
 import { createCellFocus } from '../../../utils/cellFocus';
 import { CountDialog } from './CountDialog';
@@ -24,6 +26,8 @@ export function StockBoard({ products, editor }) {
   const wide = useWindowDimensions().width >= ROOM_FOR_SUPPLIER;
   const view = useShownStock(products);
   const [counting, setCounting] = useState(null);
+  const [exporting, setExporting] = useState(false);
+  const download = useStockFile();
   const [focus] = useState(createCellFocus);
   const grid = useRef(null);
   const sheet = useMemo(() => ({ editor, focus, dense: !isPhone, onCount: setCounting }), [editor, focus, isPhone]);
@@ -36,7 +40,7 @@ export function StockBoard({ products, editor }) {
     focus.setLayout({ rows: rows.map(idOf), columns: LEVELS, inCards: isPhone, reveal });
   }, [focus, rows, isPhone]);
 
-  const tools = <StockTools view={view} editor={editor} />;
+  const tools = <StockTools view={view} onExport={() => setExporting(true)} />;
   const empty = <NothingLeft onClear={view.showAll} />;
 
   return (
@@ -58,6 +62,15 @@ export function StockBoard({ products, editor }) {
         </>
       )}
       {counting && <CountDialog product={counting} onClose={() => setCounting(null)} />}
+      {exporting && (
+        <GridExportDialog
+          title={t('procurement.stock.exportTitle')}
+          message={t('procurement.stock.exportMessage')}
+          editor={editor}
+          download={download}
+          onClose={() => setExporting(false)}
+        />
+      )}
     </>
   );
 }
