@@ -49,7 +49,7 @@ export function countingDay(distributor, period) {
 }
 
 /** How many days of the month in progress are reported: none if there is a gap among them. */
-export function daysReportedSoFar({ kind, today, reports }) {
+function daysReportedSoFar({ kind, today, reports }) {
   if (kind === 'linked') return dayOfMonth(today);
   const first = firstDayOf(monthOf(today));
   const last = earlier(today, reports.map(({ toDay }) => toDay).reduce(later, ''));

@@ -6,7 +6,7 @@ import { withoutRateLimits } from './examples/index.js';
 import { lightFetch } from './lightFetch.js';
 import { startServer } from './server.js';
 
-/** Storage with the real reader thread, which keeps what it has read. Jobs keep nothing, and are slow to get a thread. */
+/** Storage with the real analyser and reader threads, which keep what they have read. Jobs keep nothing, and are slow to get a thread. */
 export const ONE_THREAD = {
   startWorkers(services) {
     const { job, draw } = IN_MEMORY.startWorkers(services);
