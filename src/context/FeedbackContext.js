@@ -7,6 +7,7 @@ const FeedbackContext = createContext(null);
 
 /**
  * - `toast(message, {tone, action: {label, onPress}})` says what just happened.
+ * - `raiseToasts(raised)` sets whether every toast is `raised`.
  * - `await confirm({title, message, confirmLabel, icon, tone})` asks, and gives true or false.
  */
 export const useFeedback = () => use(FeedbackContext);
@@ -14,6 +15,7 @@ export const useFeedback = () => use(FeedbackContext);
 export function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
+  const [raised, setRaised] = useState(false);
   const outlets = useRef([]);
 
   const addOutlet = useCallback((id) => {
@@ -29,6 +31,7 @@ export function FeedbackProvider({ children }) {
     () => ({
       toast: (message, options) =>
         setToast({ message, ...options, outlets: outlets.current, onDone: () => setToast(null) }),
+      raiseToasts: setRaised,
       confirm: (asked) =>
         new Promise((onAnswer) => setQuestion({ ...asked, onAnswer })).finally(() => setQuestion(null)),
     }),
@@ -41,7 +44,7 @@ export function FeedbackProvider({ children }) {
         {children}
         {question && <ConfirmDialog {...question} />}
       </ToastContext>
-      {toast?.outlets.length === 0 && <Toast {...toast} />}
+      {toast?.outlets.length === 0 && <Toast raised={raised} {...toast} />}
     </FeedbackContext>
   );
 }
