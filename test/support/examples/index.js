@@ -16,7 +16,7 @@ const TABLE = { ...PEOPLE, ...CATALOGUE, ...ANALYSIS, ...FIELD_WORK };
 export const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
 
 /** Calls a route with one flat input, as its schema reads it, and gives `{status, headers, body}`. */
-export function callRoute(person, route, input = {}) {
+function callRoute(person, route, input = {}) {
   const [method, pattern] = route.split(' ');
   const rest = { ...input };
   const path = pattern.replace(/:(\w+)/g, (_, name) => {
