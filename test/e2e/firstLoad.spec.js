@@ -27,6 +27,7 @@ for (const [heading, personOn] of Object.entries(FIRST_SCREENS)) {
     await page.waitForLoadState('networkidle');
 
     const bytes = (await Promise.all(sizes)).reduce((total, { responseBodySize }) => total + responseBodySize, 0);
+    console.log(`${heading}: ${Math.round(bytes / 1000)} KB`);
     expect(bytes).toBeGreaterThan(100_000);
     expect(bytes).toBeLessThanOrEqual(BUDGET_KB * 1000);
 
