@@ -1,3 +1,4 @@
+import { parentsOf } from '../../../domain/sync.js';
 import { createListeners } from '../../utils/listeners.js';
 import { createTable } from './table.js';
 
@@ -7,6 +8,7 @@ export const keyOf = (kind, id) => `${kind} ${id}`;
 export const entryKey = ({ kind, record }) => keyOf(kind, record.id);
 
 const inOrder = (entries) => entries.sort((a, b) => a.seq - b.seq);
+const lacksParent = (entry) => entry?.error?.code === 'parent_missing';
 
 function madeOnDemand(make) {
   const made = new Map();
@@ -21,6 +23,7 @@ export function createMemory() {
   const copies = madeOnDemand(() => new Map());
   const table = madeOnDemand(createTable);
   const entriesByRecord = new Map();
+  const orphans = new Map();
   const listeners = createListeners();
   let unsent = null;
 
@@ -28,8 +31,13 @@ export function createMemory() {
   const newestEntries = () =>
     [...entriesByRecord.values()].sort(([a], [b]) => a.seq - b.seq).map((entries) => entries.at(-1));
 
+  // What only waits for another unsent record needs nothing from the agent, so it counts as pending.
+  const isHeldBack = (entry) =>
+    lacksParent(entry) && parentsOf(entry).some(({ kind, id }) => entriesOf(kind, id).length > 0);
+  const asShown = (entry) => (isHeldBack(entry) ? { ...entry, error: null } : entry);
+
   function show(kind, id) {
-    const entry = entriesOf(kind, id).at(-1);
+    const entry = asShown(entriesOf(kind, id).at(-1));
     const record = entry ? !entry.deleted && entry.record : copies(kind).get(id);
     const state = entry ? { syncState: entry.error ? 'error' : 'pending', syncError: entry.error ?? null } : SYNCED;
     table(kind).show(id, record && { ...record, ...state });
@@ -39,6 +47,8 @@ export function createMemory() {
     const entries = inOrder([...entriesOf(kind, id).filter((entry) => entry.seq !== seq), ...replacements]);
     if (entries.length > 0) entriesByRecord.set(keyOf(kind, id), entries);
     else entriesByRecord.delete(keyOf(kind, id));
+    if (lacksParent(entries.at(-1))) orphans.set(keyOf(kind, id), [kind, id]);
+    else orphans.delete(keyOf(kind, id));
     unsent = null;
     if (!(entries.at(-1)?.seq > seq)) show(kind, id);
   }
@@ -49,7 +59,10 @@ export function createMemory() {
     entriesOf,
     outbox: () => inOrder([...entriesByRecord.values()].flat()),
     /** The newest entry of each record that the agent has entered and the server has not taken. */
-    unsent: () => (unsent ??= newestEntries().filter(({ kind }) => kind !== 'position')),
+    unsent: () =>
+      (unsent ??= newestEntries()
+        .filter(({ kind }) => kind !== 'position')
+        .map(asShown)),
     /** What the last reply said: `{cursor, org, serverTime, skewMs}`. Nothing before the first one. */
     contact: () => copies('contact').get('last'),
 
@@ -65,6 +78,8 @@ export function createMemory() {
       }
       for (const entry of cleared) replaceEntry(entry, []);
       for (const entry of queued) replaceEntry(entry, [entry]);
+      // How these stand depends on their parents, which may just have changed.
+      for (const [kind, id] of orphans.values()) show(kind, id);
       listeners.notify();
     },
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { parentsOf } from '../../../../domain/sync';
 import { CardList } from '../../../components/CardList';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { useRecords, useRecordWrites, useUnsent } from '../../../hooks/useRecords';
+import { useRecords, useUnsent } from '../../../hooks/useRecords';
 import { LossCard } from './LossCard';
 import { OnThisDevice } from './OnThisDevice';
 import { StatusCard } from './StatusCard';
@@ -15,11 +14,7 @@ const headed = (heading, rows) => (rows.length > 0 ? [{ id: heading, heading }, 
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const { get } = useRecordWrites();
-  const isUnsent = ({ kind, id }) => ['pending', 'error'].includes(get(kind, id)?.syncState);
-  // What only waits for another record needs nothing from the agent.
-  const isHeldBack = (entry) => entry.error?.code === 'parent_missing' && parentsOf(entry).some(isUnsent);
-  const unsent = useUnsent().map((entry) => (isHeldBack(entry) ? { ...entry, error: null } : entry));
+  const unsent = useUnsent();
   const losses = useRecords('loss');
   const rows = [
     ...headed('attention', [...unsent.filter(({ error }) => error).map(unsentRow), ...losses.map(lossRow)]),
