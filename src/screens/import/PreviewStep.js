@@ -30,6 +30,7 @@ export function PreviewStep({ flow, onColumns }) {
   const skipBadRows = skippedIn === preview;
   // Stock is of products that are there already, so its file adds nothing.
   const cards = COUNTS.filter((name) => name !== 'added' || kind !== 'stock');
+  const cardRows = isPhone ? [cards.slice(0, 2), cards.slice(2)] : [cards];
   const notes = Object.entries({ ...preview.notes, repeated }).filter(([, count]) => count > 0);
 
   function onSuccess(counts) {
@@ -57,11 +58,13 @@ export function PreviewStep({ flow, onColumns }) {
   return (
     <ImportFrame flow={flow} step="preview" footer={footer}>
       {table.fields.distributor && !format.columns.distributor && <DistributorChoice flow={flow} />}
-      <Grid columns={isPhone ? 2 : cards.length}>
-        {cards.map((name) => (
-          <StatCard key={name} label={t(`importing.counts.${name}`)} value={formatNumber(preview[name])} />
-        ))}
-      </Grid>
+      {cardRows.map((row) => (
+        <Grid key={row[0]} columns={row.length}>
+          {row.map((name) => (
+            <StatCard key={name} label={t(`importing.counts.${name}`)} value={formatNumber(preview[name])} />
+          ))}
+        </Grid>
+      ))}
       {added + changed + badRows === 0 && <Notice tone="success" message={t('importing.upToDate')} />}
       {notes.length > 0 && (
         <Notice message={notes.map(([note, count]) => t(`importing.notes.${note}`, { count })).join('\n')} />

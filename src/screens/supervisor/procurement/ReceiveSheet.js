@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { sum } from '../../../../domain/lists';
 import { outstandingQty } from '../../../../domain/procurement';
 import { Button } from '../../../components/Button';
@@ -16,6 +16,8 @@ import { readQty, toLines } from '../../../utils/typedQty';
 import { EntryProblem } from './EntryProblem';
 import { QtyCell } from './QtyCell';
 import { useQtyFocus } from './useQtyFocus';
+
+const FEW_LINES = 5;
 
 function entryFor(line, text) {
   const maximum = outstandingQty(line);
@@ -34,6 +36,7 @@ export function ReceiveSheet({ order, onClose }) {
   const receive = useReceivePurchase(order);
   const [texts, setTexts] = useState({});
   const entries = order.lines.filter(outstandingQty).map((line) => entryFor(line, texts[line.productId]));
+  const isShort = entries.length <= FEW_LINES;
   const focus = useQtyFocus(entries);
   const wrong = entries.find(({ problem }) => problem);
   const lines = toLines(entries);
@@ -51,7 +54,7 @@ export function ReceiveSheet({ order, onClose }) {
   function renderLine({ item: entry }) {
     const { name, sku } = entry.product;
     return (
-      <Row gap="md" justify="space-between" style={styles.line}>
+      <Row key={entry.productId} gap="md" justify="space-between" style={styles.line}>
         <NameWithDetail
           name={name}
           lines={4}
@@ -77,7 +80,7 @@ export function ReceiveSheet({ order, onClose }) {
   );
 
   return (
-    <Sheet title={t('procurement.receipt.title')} scroll={false} holdOpen footer={footer} onClose={onClose}>
+    <Sheet title={t('procurement.receipt.title')} scroll={isShort} holdOpen footer={footer} onClose={onClose}>
       <Row justify="space-between">
         <Text variant="small" color="secondary">
           {t('procurement.receipt.hint')}
@@ -89,14 +92,18 @@ export function ReceiveSheet({ order, onClose }) {
           onPress={clearOrFill}
         />
       </Row>
-      <FlatList
-        data={entries}
-        keyExtractor={({ productId }) => productId}
-        renderItem={renderLine}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        removeClippedSubviews={false}
-      />
+      {isShort ? (
+        <View>{entries.map((item) => renderLine({ item }))}</View>
+      ) : (
+        <FlatList
+          data={entries}
+          keyExtractor={({ productId }) => productId}
+          renderItem={renderLine}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          removeClippedSubviews={false}
+        />
+      )}
     </Sheet>
   );
 }
