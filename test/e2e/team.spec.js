@@ -125,7 +125,9 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   await button(page, 'Remove Damson').click();
   await button(page, 'Move Elm to another place').click();
   await choose(page, 'Place in the route', '4');
+  await page.setViewportSize({ width: 360, height: 700 });
   await button(page, 'Move').click();
+  await expect(page.getByRole('button', { name: /to another place$/ }).first()).toBeInViewport({ ratio: 1 });
   await page.getByRole('combobox', { name: 'Repeat weekly' }).selectOption({ index: 2 });
   await expectAccessible(page);
 

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListWithMap } from '../team/ListWithMap';
+import { DayWithMap } from '../team/DayWithMap';
 import { drawRoute } from '../team/pins';
-import { WeekStrip } from '../team/WeekStrip';
 import { AddOutletsSheet } from './AddOutletsSheet';
 import { RouteStop } from './RouteStop';
 import { RouteTools } from './RouteTools';
 
 export function RouteEditor({ day, draft, startAdding, onChangeDay }) {
   const { t } = useTranslation();
-  const { agent, date, today, days } = day;
+  const { agent, date, today } = day;
   const isOver = date < today;
   const stops = isOver ? [] : draft.stops;
   const [adding, setAdding] = useState(!isOver && stops.length === 0 && startAdding);
@@ -27,10 +26,11 @@ export function RouteEditor({ day, draft, startAdding, onChangeDay }) {
 
   return (
     <>
-      <ListWithMap
-        top={<WeekStrip date={date} today={today} days={days} onChange={onChangeDay} />}
+      <DayWithMap
+        day={day}
+        onChangeDay={onChangeDay}
         map={drawRoute(t, stops)}
-        mapKey={date}
+        rowsFirst
         header={isOver ? null : <RouteTools day={day} draft={draft} onAdd={onPress} />}
         rows={stops}
         renderCard={(stop, index) => (

@@ -8,11 +8,10 @@ import { Row } from '../../../components/Row';
 import { colors } from '../../../styles/theme';
 import { formatWeekday } from '../../../utils/format';
 import { HandOverSheet } from '../routes/HandOverSheet';
-import { ListWithMap } from './ListWithMap';
+import { DayWithMap } from './DayWithMap';
 import { agentPin, drawRoute, offsitePin } from './pins';
 import { Scorecard } from './Scorecard';
 import { StopCard } from './StopCard';
-import { WeekStrip } from './WeekStrip';
 import { routeSummary } from './wording';
 
 function dayMap(t, { agent, date, today, stops }) {
@@ -31,7 +30,7 @@ function dayMap(t, { agent, date, today, stops }) {
 export function AgentDay({ day, onChangeDay, onPlan }) {
   const { t } = useTranslation();
   const [handingOver, setHandingOver] = useState(false);
-  const { agent, date, today, days, stops, scores, currency } = day;
+  const { agent, date, today, stops, scores, currency } = day;
   const planned = stops.filter((stop) => stop.planned);
   const unvisited = planned.filter((stop) => !hasBegun(stop) && !stop.closed);
 
@@ -56,11 +55,11 @@ export function AgentDay({ day, onChangeDay, onPlan }) {
 
   return (
     <>
-      <ListWithMap
-        top={<WeekStrip date={date} today={today} days={days} onChange={onChangeDay} />}
+      <DayWithMap
+        day={day}
+        onChangeDay={onChangeDay}
         aboveMap={<Scorecard scores={scores} currency={currency} />}
         map={dayMap(t, day)}
-        mapKey={date}
         header={stops.length > 0 ? heading : null}
         rows={stops}
         renderCard={(stop, index) => <StopCard stop={stop} index={index} currency={currency} />}

@@ -7,35 +7,41 @@ import { MapColumns } from './MapColumns';
 
 const STRIP_SHARE = 0.3;
 const LOWEST_STRIP = 200;
+const ROOM_FOR_MAP_AND_ROWS = 840;
 
 /**
  * A CardList with a MapCard's props as `map`, under `top` and `aboveMap`. Where there is room the map stands beside
- * the list; on a phone it scrolls away with it, and is left out if it `isBare`.
- * Another `mapKey` shows the whole map again.
+ * the list; on a phone it scrolls away with it, and is left out if it `isBare`. With `rowsFirst`, a short phone has it
+ * after the rows. Another `mapKey` shows the whole map again.
  */
-export function ListWithMap({ top, aboveMap, map, mapKey, isBare, header, ...list }) {
+export function ListWithMap({ top, aboveMap, map, mapKey, isBare, rowsFirst, header, ...list }) {
   const { isPhone } = useLayout();
-  const strip = { height: Math.max(LOWEST_STRIP, Math.round(STRIP_SHARE * useWindowDimensions().height)) };
+  const { height } = useWindowDimensions();
+  const strip = { height: Math.max(LOWEST_STRIP, Math.round(STRIP_SHARE * height)) };
   const mapCard = <MapCard key={mapKey} {...map} style={isPhone ? strip : styles.whole} />;
+  const mapInList = isPhone && list.rows.length > 0 && !isBare ? mapCard : null;
+  const isMapLast = rowsFirst && height < ROOM_FOR_MAP_AND_ROWS;
+  const phoneHeader = (
+    <>
+      {top}
+      {aboveMap}
+      {!isMapLast && mapInList}
+      {header}
+    </>
+  );
 
-  if (isPhone) {
-    const above = (
-      <>
-        {top}
-        {aboveMap}
-        {list.rows.length > 0 && !isBare && mapCard}
-        {header}
-      </>
-    );
-    return <CardList header={above} {...list} />;
-  }
+  // One list serves every layout, so that a dialog opened from a row stays open when a tablet is turned.
   return (
     <MapColumns
       grow
       list={
         <>
-          {top}
-          <CardList header={header} {...list} />
+          {!isPhone && top}
+          <CardList
+            header={isPhone ? phoneHeader : header}
+            ListFooterComponent={isMapLast ? mapInList : null}
+            {...list}
+          />
         </>
       }
       map={

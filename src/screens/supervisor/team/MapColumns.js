@@ -3,16 +3,19 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { useLayout } from '../../../hooks/useLayout';
 
+/** A phone has room for the list alone. */
 export function MapColumns({ list, map, grow }) {
-  const { isDesktop } = useLayout();
+  const { isPhone, isDesktop } = useLayout();
   return (
     <Row grow={grow} gap="gutter" align="stretch">
-      <Column gap="md" style={isDesktop ? styles.wideList : styles.list}>
+      <Column grow={isPhone} gap="md" style={!isPhone && (isDesktop ? styles.wideList : styles.list)}>
         {list}
       </Column>
-      <Column grow gap="md">
-        {map}
-      </Column>
+      {!isPhone && (
+        <Column grow gap="md">
+          {map}
+        </Column>
+      )}
     </Row>
   );
 }

@@ -1,7 +1,6 @@
 import { Column } from '../../../components/Column';
 import { Grid } from '../../../components/Grid';
 import { Skeleton } from '../../../components/Skeleton';
-import { useLayout } from '../../../hooks/useLayout';
 import { MapColumns } from './MapColumns';
 
 const FIGURE_HEIGHT = 108;
@@ -9,7 +8,6 @@ const CARD_HEIGHT = 124;
 
 /** Holds the place of a ListWithMap, under a row of so many `figures`. */
 export function MapSkeleton({ figures = 0 }) {
-  const { isPhone } = useLayout();
   const cards = <Skeleton height={CARD_HEIGHT} count={3} />;
 
   return (
@@ -21,7 +19,7 @@ export function MapSkeleton({ figures = 0 }) {
           ))}
         </Grid>
       )}
-      {isPhone ? cards : <MapColumns list={cards} map={<Skeleton height={396} />} />}
+      <MapColumns list={cards} map={<Skeleton height={396} />} />
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import { colors, radius } from '../../../styles/theme';
 import { formatDayName, formatWeekday, NO_VALUE } from '../../../utils/format';
 
-export function WeekDay({ day: { date, planned, done }, today, chosen, onPress }) {
+export function WeekDay({ day: { date, planned, done }, today, chosen, ...props }) {
   const { t } = useTranslation();
   const hasProgress = planned > 0 && date <= today;
   const spoken = hasProgress ? t('team.progress', { done, count: planned }) : t('team.stops', { count: planned });
@@ -16,9 +16,9 @@ export function WeekDay({ day: { date, planned, done }, today, chosen, onPress }
       role="radio"
       aria-checked={chosen}
       label={`${formatWeekday(date)}: ${spoken}`}
-      onPress={onPress}
       activeColor={chosen ? colors.accentPressed : colors.quiet}
       style={[styles.day, date === today && styles.today, chosen && styles.chosen]}
+      {...props}
     >
       <Text variant="caption" color={quiet} lines={1}>
         {formatDayName(date)}

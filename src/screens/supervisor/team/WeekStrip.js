@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays, monthOf } from '../../../../domain/calendar';
@@ -8,13 +7,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { space } from '../../../styles/theme';
 import { formatMonth } from '../../../utils/format';
-import { DayDialog } from './DayDialog';
 import { WeekDay } from './WeekDay';
 
 /** Chooses a day. Each day of the week in view shows its visits done and planned. */
-export function WeekStrip({ date, today, days, onChange }) {
+export function WeekStrip({ date, today, days, onChange, onOpenCalendar }) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
 
   return (
     <Card style={styles.card}>
@@ -26,7 +23,7 @@ export function WeekStrip({ date, today, days, onChange }) {
             icon="calendar-outline"
             label={formatMonth(monthOf(date))}
             aria-label={t('choice.named', { label: t('team.week.choose'), value: formatMonth(monthOf(date)) })}
-            onPress={() => setChoosing(true)}
+            onPress={onOpenCalendar}
           />
         </Row>
         {date !== today && (
@@ -46,7 +43,6 @@ export function WeekStrip({ date, today, days, onChange }) {
           />
         ))}
       </View>
-      {choosing && <DayDialog date={date} today={today} onChange={onChange} onClose={() => setChoosing(false)} />}
     </Card>
   );
 }
