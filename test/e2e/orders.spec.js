@@ -184,3 +184,22 @@ test('a rejected order is mended at present prices, which then stay, and an appr
   await button(page, 'Open or share the PDF').click();
   expect((await download).suggestedFilename()).toMatch(/SO-1\.pdf$/);
 });
+
+test('at a desk the keyboard skips the products, and reaches Submit order from any of them', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 1440, height: 800 });
+  await openVisit(page, await addTeamInShop(server, CATALOGUE));
+  await button(page, 'Take order').click();
+  await button(page, /^Skip to the order/).press('Enter');
+  await expect(page.getByRole('region', { name: 'This order' })).toBeFocused();
+
+  const more = button(product(page, 'OIL'), 'More').first();
+  await more.press('Enter');
+  await expect(button(page, 'Submit order')).toBeEnabled();
+  await more.press('Control+Enter');
+  await expect(button(page, 'Submit order')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect.poll(() => storedOrders(server)).toEqual([{ state: 'submitted', total: 1250 }]);
+});

@@ -66,6 +66,7 @@ export const orders = {
     title: 'Take order',
     panel: 'This order',
     search: 'Search name, SKU or barcode',
+    skip: 'Skip to the order (Ctrl+Enter)',
     countIn: 'Count in',
     filters: { all: 'All', usual: 'Usual', ordered: 'Added', stocked: 'In stock' },
     noProducts: {

@@ -4,7 +4,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../utils/format';
 
-export function DraftFooter({ draft: { lines, total }, currency, submitting, onSubmit, onLeave }) {
+export function DraftFooter({ draft: { lines, total }, currency, submitting, submitRef, onSubmit, onLeave }) {
   const { t } = useTranslation();
   const empty = lines.length === 0;
   return (
@@ -13,7 +13,13 @@ export function DraftFooter({ draft: { lines, total }, currency, submitting, onS
         <Text variant="row">{t('orders.total')}</Text>
         <Text variant="title">{formatMoney(total, currency)}</Text>
       </Row>
-      <Button label={t('orders.builder.submit')} disabled={empty} busy={submitting} onPress={onSubmit} />
+      <Button
+        ref={submitRef}
+        label={t('orders.builder.submit')}
+        disabled={empty}
+        busy={submitting}
+        onPress={onSubmit}
+      />
       <Button small variant="quiet" label={t('orders.builder.keep')} disabled={empty} onPress={onLeave} />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
+import { SkipLink } from '../../../components/SkipLink';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOrderDraft } from '../../../hooks/useOrderDraft';
@@ -19,6 +20,7 @@ import { ProductList } from './ProductList';
 import { ScanSheet } from './ScanSheet';
 import { UnitSegments } from './UnitSegments';
 import { useRepeat } from './useRepeat';
+import { useSkipToOrder } from './useSkipToOrder';
 
 export function OrderBuilder({ id, visitId, outletId, submitting, onSubmitting }) {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export function OrderBuilder({ id, visitId, outletId, submitting, onSubmitting }
   const repeat = useRepeat(range.lastOrder, draft);
   const [unit, setUnit] = useState(range.unit);
   const [sheet, setSheet] = useState(null);
+  const { panelRef, submitRef, skip, skipOnShortcut } = useSkipToOrder(draft.lines.length > 0);
 
   // All that a product's row needs beside its own quantity, in one object that a tap does not change.
   const till = useMemo(() => ({ ...draft.edit, unit, currency }), [draft.edit, unit, currency]);
@@ -61,14 +64,15 @@ export function OrderBuilder({ id, visitId, outletId, submitting, onSubmitting }
   }
 
   const lines = <DraftLines draft={draft} till={till} repeat={repeat} />;
-  const footer = <DraftFooter {...{ draft, currency, submitting }} onSubmit={submit} onLeave={leave} />;
+  const footer = <DraftFooter {...{ draft, currency, submitting, submitRef }} onSubmit={submit} onLeave={leave} />;
 
   return (
     <Screen {...header} scroll={false} actions={<UnitSegments value={unit} onChange={setUnit} />}>
-      <Row grow gap="gutter" align="stretch">
+      <Row grow gap="gutter" align="stretch" onKeyDownCapture={skipOnShortcut}>
+        {!isPhone && <SkipLink label={t('orders.builder.skip')} onPress={skip} />}
         <ProductList range={range} draft={draft} till={till} onScan={isPhone ? undefined : scan} />
         {!isPhone && (
-          <OrderPanel lineCount={draft.lines.length} footer={footer}>
+          <OrderPanel ref={panelRef} lineCount={draft.lines.length} footer={footer}>
             {lines}
           </OrderPanel>
         )}

@@ -6,10 +6,10 @@ import { Text } from '../../../components/Text';
 import { ruleAbove, ruleBelow, space, surface } from '../../../styles/theme';
 
 /** The order beside the products, from a tablet's width. */
-export function OrderPanel({ lineCount, footer, children }) {
+export function OrderPanel({ ref, lineCount, footer, children }) {
   const { t } = useTranslation();
   return (
-    <View role="region" aria-label={t('orders.builder.panel')} style={styles.panel}>
+    <View ref={ref} tabIndex={-1} role="region" aria-label={t('orders.builder.panel')} style={styles.panel}>
       <Row justify="space-between" style={[styles.band, ruleBelow]}>
         <Text variant="section" heading={2}>
           {t('orders.builder.panel')}
