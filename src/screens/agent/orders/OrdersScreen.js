@@ -48,7 +48,7 @@ export function OrdersScreen({ navigation }) {
           icon="receipt-outline"
           title={t('orders.none.title')}
           message={t('orders.none.message')}
-          action={{ label: t('orders.none.action'), onPress: () => navigation.navigate('Today') }}
+          action={{ icon: 'add', label: t('orders.none.action'), onPress: () => navigation.navigate('Today') }}
         />
       ) : (
         <>

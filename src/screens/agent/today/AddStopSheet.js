@@ -44,7 +44,9 @@ export function AddStopSheet({ stops, onAdd, onClose }) {
       <CardList
         rows={offered}
         empty={<EmptyState icon="storefront-outline" {...t(`today.nothingToAdd.${lack}`, { returnObjects: true })} />}
-        renderCard={(outlet) => <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} onPress={add} />}
+        renderCard={(outlet) => (
+          <OutletCard outlet={outlet} visitDay={visitDays.get(outlet.id)} icon="add" onPress={add} />
+        )}
       />
     </Sheet>
   );
