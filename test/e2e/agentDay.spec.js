@@ -1,6 +1,7 @@
 import { northOf } from '../../dev/app/northOf.js';
 import { recordOrder, recordVisit } from '../../dev/sample/fieldWork.js';
 import { newOutlet } from '../../domain/schemas/catalogue.js';
+import { setOutletActive } from '../../server/features/catalogue/closures.js';
 import { addOutlet } from '../../server/features/catalogue/service.js';
 import { findRoute, saveRoute } from '../../server/features/routes/service.js';
 import { act, addFieldTeam, addProductAs, SHOP } from '../support/fieldTrade.js';
@@ -63,6 +64,15 @@ test('check 2: a check-in 350 m from the outlet needs a reason, and stores the d
     { status: 'done', distanceM: 350, noGps: 0, offsiteReason: 'The road is closed', notes: 'Wants a chiller' },
   ]);
   await stored(server, 'SELECT DISTINCT lat FROM agent_positions').toEqual([{ lat: northOf(SHOP, 350).lat }]);
+});
+
+test('a stop says that its outlet has been archived, before the agent sets out for it', async ({ page, server }) => {
+  const team = await addFieldTeam(server);
+  await startDay(page, team, [team.outletId, team.kioskId]);
+  await act(team.admin, setOutletActive, { id: team.outletId, active: false });
+  await page.reload();
+  await expect(stop(page, SHOP.name)).toContainText('Archived');
+  await expect(stop(page, 'Kiosk Zebra')).not.toContainText('Archived');
 });
 
 test('check 12: unvisited stops are reordered by nearest neighbour from where the agent is', async ({

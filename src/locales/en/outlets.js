@@ -13,6 +13,7 @@ export const outlets = {
   openList: 'Open Outlets',
   columns: { name: 'Outlet', address: 'Address', chain: 'Chain', visited: 'Last visit' },
   visited: 'Visited {{day}}',
+  archived: 'Archived',
   archivedNotice: 'This outlet has been archived. An admin can restore it.',
   noAddress: 'No address',
   noPosition: 'No position yet',

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FooterButtons } from '../../../components/FooterButtons';
 import { PhotoGrid } from '../../../components/PhotoGrid';
 import { Screen } from '../../../components/Screen';
 import { useRecord } from '../../../hooks/useRecords';
 import { usePhotoReport } from '../../../hooks/useVisitPhotos';
-import { errorText } from '../../../utils/errorText';
 import { formatTime } from '../../../utils/format';
 import { CameraSheet } from './CameraSheet';
 import { CategoryChips } from './CategoryChips';
@@ -42,10 +42,7 @@ export function PhotoReportScreen({ route, navigation }) {
   const photos = category.photos.map((photo) => ({
     ...photo,
     title: category.name,
-    details: [
-      `${formatTime(photo.takenAt)} · ${t(`orders.syncStates.${photo.syncState}`)}`,
-      ...(photo.syncState === 'error' ? [errorText(t, photo.syncError)] : []),
-    ],
+    details: [`${formatTime(photo.takenAt)} · ${t(`orders.syncStates.${photo.syncState}`)}`],
     action: <DeletePhotoButton key={photo.id} id={photo.id} />,
   }));
   const footer = (
@@ -59,6 +56,7 @@ export function PhotoReportScreen({ route, navigation }) {
   return (
     <Screen {...frame} scroll={false} footer={open && photos.length > 0 && footer}>
       <CategoryChips {...choice} />
+      <ErrorNotice error={photos.find(({ syncError }) => syncError)?.syncError} />
       <PhotoGrid
         photos={photos}
         empty={

@@ -42,6 +42,7 @@ export const StopCard = memo(function StopCard({ number, isNext, onOpen, ...stop
             {fact}
           </Text>
         </Row>
+        {status === 'planned' && !outlet.active && <Badge tone="warning" label={t('outlets.archived')} />}
         {isNext ? <Badge tone="accent" label={t('today.next')} /> : <VisitStatusBadge status={status} />}
       </Row>
     </RowCard>
