@@ -11,6 +11,9 @@ const COMMON_WORD_PRODUCTS = 500;
 export const only = (candidates = []) => (candidates.length === 1 ? candidates[0] : null);
 export const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
 
+/** A spreadsheet may write the code 26823 as "26 823". Matching ignores spaces, so only the spelling changes. */
+export const withoutGrouping = (code) => (/^[1-9]\d{0,2}(\s\d{3})+$/.test(code) ? code.replace(/\s/g, '') : code);
+
 /**
  * Gives a function from a report's item to `{product}`, `{isIgnored}`, or null if it is unknown.
  * `itemCodes` maps the keys of the distributor's remembered codes to a product's id, or to null for another supplier's.

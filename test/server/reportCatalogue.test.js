@@ -37,6 +37,15 @@ test('added products take what the file gives, and no more', async () => {
   );
 });
 
+test('a new SKU loses the spaces between its thousands, and no others', async () => {
+  const { analyst, publish, upload } = await addReporter(server);
+  const file = (...skus) => ['Date,Outlet code,SKU,Qty', ...skus.map((sku) => `2024-03-01,S1,${sku},1`)].join('\n');
+  await publish(file('26 823', '1\u00a0026\u00a0824', '12 34', '012 345'));
+  const { products } = await analyst.get('/products');
+  assert.deepEqual(products.map(({ sku }) => sku).sort(), ['012 345', '1026824', '12 34', '26823']);
+  assert.equal((await upload(file('26823', '1 026 824'))).preview.unknownCount, 0);
+});
+
 test('a barcode matches without its leading zero, and 4E+12 is a bad row', async () => {
   const { upload } = await withMarch();
   const { qty, preview } = await upload('Date,Outlet code,EAN,Qty\n2024-04-01,S1,12345678905,3\n2024-04-01,S1,4E+12,1');

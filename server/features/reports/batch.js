@@ -2,6 +2,7 @@ import { groupBy, sum } from '../../../domain/lists.js';
 import { toMinor } from '../../../domain/money.js';
 import { nameKey } from '../../../domain/names.js';
 import { freeSku } from '../../../domain/productMatches.js';
+import { withoutGrouping } from '../../../domain/reportMatches.js';
 import { FIELDS } from '../../../domain/tables/fields.js';
 import { addOutlet, addProduct, ensureNamed } from '../catalogue/service.js';
 import { appendSales, ENTRY_LENGTH } from '../salesIndex/service.js';
@@ -30,7 +31,7 @@ function addProducts(ctx, { report, items, products }) {
   const takenSkus = new Set(products.map((product) => product.skuKey));
   const unknown = items.filter((item) => item.isKept && !item.product);
   return writeInTurns(ctx.db, unknown, (item) => {
-    const sku = freeSku(item.code.slice(0, FIELDS.sku.longest).trim(), takenSkus);
+    const sku = freeSku(withoutGrouping(item.code).slice(0, FIELDS.sku.longest).trim(), takenSkus);
     takenSkus.add(nameKey(sku));
     const { id, number } = addProduct(ctx, {
       sku,
@@ -47,7 +48,12 @@ function addProducts(ctx, { report, items, products }) {
 /** An outlet as a file describes it. Half a position is none. */
 export function outletDetails({ outletCode, outletName, address, lat, lng }) {
   const position = lat !== null && lng !== null ? { lat, lng } : { lat: null, lng: null };
-  return { code: outletCode ?? '', name: outletName ?? outletCode, address: address ?? '', ...position };
+  return {
+    code: withoutGrouping(outletCode ?? ''),
+    name: outletName ?? outletCode,
+    address: address ?? '',
+    ...position,
+  };
 }
 
 function writeOutlets(ctx, { report, outlets }, onProgress) {
