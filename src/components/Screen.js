@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldWork } from '../context/SyncContext';
@@ -17,6 +18,7 @@ import { OfflineBanner } from './OfflineBanner';
  * - `scroll={false}` is for content that scrolls by itself, such as a DataTable or CardList.
  */
 export function Screen({ width = 'page', scroll = true, scrollRef, footer, children, ...header }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh();
@@ -38,7 +40,10 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // A stop for Tab, so that a page with no controls can be scrolled by keyboard.
             tabIndex={0}
+            role="region"
+            aria-label={t('pageContent')}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refresh} />}
             contentContainerStyle={[column, styles.scrolling]}

@@ -36,7 +36,8 @@ export function Select({
   const choice = { options, value, onChange };
   const close = () => setOpen(false);
 
-  const shown = text ?? options.find((option) => option.value === value)?.label;
+  const chosen = options.find((option) => option.value === value)?.label;
+  const shown = text ?? chosen;
   const narrowing = chip && value !== undefined && value !== null;
   const color = chip ? (narrowing ? 'onAccent' : 'onQuiet') : shown ? 'text' : 'secondary';
   const box = [chip ? styles.chip : styles.field, narrowing && styles.narrowing, error && styles.invalid];
@@ -54,7 +55,7 @@ export function Select({
   const control =
     searchable || Platform.OS === 'ios' ? (
       <Touchable
-        label={shown ? t('choice.named', { label, value: shown }) : label}
+        label={shown ? t('choice.named', { label, value: chosen ?? shown }) : label}
         onPress={() => setOpen(true)}
         activeColor={chip ? (narrowing ? colors.accentPressed : colors.hairline) : colors.page}
         style={box}

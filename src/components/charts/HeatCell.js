@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 const NONE = { fill: colors.page, color: 'secondary' };
 
 /** One figure of a HeatGrid, filled by its `share` (0 to 1) of the largest. Without `text` it has no figure. */
-export function HeatCell({ text, description, share, onPoint, onPress }) {
+export function HeatCell({ text, description, share, onPoint, onPress, keys }) {
   const { fill, color } = share > 0 ? heatSteps[Math.ceil(share * heatSteps.length) - 1] : NONE;
   const figure = (
     <Text variant="caption" color={color} bold={share > 0} lines={1}>
@@ -19,6 +19,7 @@ export function HeatCell({ text, description, share, onPoint, onPress }) {
   if (!text) return <View style={styles.cell}>{figure}</View>;
   return (
     <Touchable
+      {...keys}
       label={description}
       activeColor={fill}
       onHoverIn={point}

@@ -8,6 +8,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { HeatCell } from './HeatCell';
 import { HeatHeading } from './HeatHeading';
+import { useArrowKeys } from './useArrowKeys';
 
 const NARROWEST_CELL = 66;
 const ROW_HEIGHT = 52;
@@ -32,6 +33,10 @@ export function HeatGrid({ label, rows, columns, format, hint }) {
   const { fontScale } = useWindowDimensions();
   const [room, onLayout] = useWidth();
   const [pointed, setPointed] = useState(null);
+  const keysAt = useArrowKeys([
+    [null, ...columns.map(({ onPress }) => onPress)],
+    ...rows.map((row) => [row.onPress, ...row.cells]),
+  ]);
 
   const cells = rows.flatMap((row) => row.cells).filter(Boolean);
   const largest = cells.reduce((most, { value }) => Math.max(most, value), 0);
@@ -43,26 +48,41 @@ export function HeatGrid({ label, rows, columns, format, hint }) {
       <View style={styles.across}>
         <View style={[styles.down, isPhone ? styles.narrowNames : styles.names]}>
           <View style={line} />
-          {rows.map(({ key, title, detail, onPress }) => (
-            <HeatHeading key={key} title={title} detail={detail} onPress={onPress} style={line} />
+          {rows.map(({ key, title, detail, onPress }, down) => (
+            <HeatHeading
+              key={key}
+              title={title}
+              detail={detail}
+              onPress={onPress}
+              keys={keysAt(down + 1, 0)}
+              style={line}
+            />
           ))}
         </View>
         <ScrollView horizontal onLayout={onLayout} style={styles.scroller} contentContainerStyle={styles.fill}>
           <View style={[styles.down, styles.fill, { width: widthOfColumns(columns.length, room) }]}>
             <View style={[styles.across, line]}>
-              {columns.map(({ key, title, detail, onPress }) => (
-                <HeatHeading key={key} above title={title} detail={detail} onPress={onPress} />
+              {columns.map(({ key, title, detail, onPress }, across) => (
+                <HeatHeading
+                  key={key}
+                  above
+                  title={title}
+                  detail={detail}
+                  onPress={onPress}
+                  keys={keysAt(0, across + 1)}
+                />
               ))}
             </View>
-            {rows.map((row) => (
+            {rows.map((row, down) => (
               <View key={row.key} style={[styles.across, line]}>
-                {row.cells.map((cell, index) => (
+                {row.cells.map((cell, across) => (
                   <HeatCell
-                    key={columns[index].key}
+                    key={columns[across].key}
                     {...cell}
                     text={cell && format(cell.value)}
                     share={cell?.value / largest}
                     onPoint={setPointed}
+                    keys={keysAt(down + 1, across + 1)}
                   />
                 ))}
               </View>

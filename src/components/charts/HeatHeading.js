@@ -4,18 +4,12 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** The name of a HeatGrid's row or, with `above`, of its column. */
-export function HeatHeading({ title, detail, above, onPress, style }) {
+export function HeatHeading({ title, detail, above, onPress, keys, style }) {
   const look = [styles.heading, above ? styles.above : styles.beside, style];
   const align = above ? 'center' : 'left';
   const words = (
     <>
-      <Text
-        variant="caption"
-
-        align={align}
-        lines={2}
-        bold
-      >
+      <Text variant="caption" align={align} lines={2} bold>
         {title}
       </Text>
       {Boolean(detail) && (
@@ -28,7 +22,7 @@ export function HeatHeading({ title, detail, above, onPress, style }) {
 
   if (!onPress) return <View style={look}>{words}</View>;
   return (
-    <Touchable onPress={onPress} activeColor={colors.page} style={look}>
+    <Touchable {...keys} onPress={onPress} activeColor={colors.page} style={look}>
       {words}
     </Touchable>
   );

@@ -12,7 +12,7 @@ import { Legend } from './Legend';
 import { Plot } from './Plot';
 
 /**
- * Figures by month inside a Card, as a chart that can be turned into a table.
+ * Figures by month inside a Card, as a chart that can be turned into a table. It grows from `height` to fill its card.
  *
  * A series is `{label, kind, color, values}`, with a value or null for each of `months`:
  * - `kind` is 'bar', 'line' (which may be `dashed` or `thin`), or 'range' (from `lows` up to `values`);
@@ -62,14 +62,14 @@ export function MonthChart({
   ];
 
   return (
-    <View>
+    <View style={styles.chart}>
       <Text variant="caption" color="secondary" style={!asTable && styles.unit}>
         {unit}
       </Text>
       {asTable ? (
         <Table label={unit} columns={columns} rows={[...months.keys()]} keyOf={String} />
       ) : (
-        <Plot {...plot} series={series} height={height} formatTick={formatTick} linesAt={linesAt} />
+        <Plot {...plot} series={series} minHeight={height} formatTick={formatTick} linesAt={linesAt} />
       )}
       <Row justify="space-between" style={styles.foot}>
         <Legend entries={asTable ? [] : [...listed, ...legend]} />
@@ -84,6 +84,7 @@ export function MonthChart({
 }
 
 const styles = StyleSheet.create({
+  chart: { flexGrow: 1 },
   unit: { marginBottom: space.lg },
   foot: { marginBottom: -space.sm, marginRight: -space.sm },
 });

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useWidth } from '../../hooks/useWidth';
 import { colors, radius, space } from '../../styles/theme';
 import { formatMonth } from '../../utils/format';
 import { Text } from '../Text';
@@ -8,12 +7,14 @@ import { Marks } from './Marks';
 import { MonthAxis } from './MonthAxis';
 import { roundScale } from './scale';
 import { Tooltip, TOOLTIP_WIDTH } from './Tooltip';
+import { useArrowKeys } from './useArrowKeys';
 
 const DIGIT_WIDTH = 7.5;
 
 /** The drawn part of a MonthChart: axes, marks, and a target over each month that shows its figures. */
-export function Plot({ months, series, notes, tags, marked, height, formatTick, linesAt, onPressMonth }) {
-  const [width, onLayout] = useWidth();
+export function Plot({ months, series, notes, tags, marked, minHeight, formatTick, linesAt, onPressMonth }) {
+  const [{ width, height }, setSize] = useState({ width: 0, height: minHeight });
+  const keysAt = useArrowKeys([months]);
   const [pointed, setPointed] = useState(null);
   const [tapped, setTapped] = useState(null);
   const scale = useMemo(() => roundScale(series.flatMap(({ values }) => values)), [series]);
@@ -24,6 +25,9 @@ export function Plot({ months, series, notes, tags, marked, height, formatTick, 
   const active = months.indexOf(pointed?.month ?? tapped);
   const beside = active < months.length / 2 ? (active + 1) * slot : active * slot - TOOLTIP_WIDTH;
 
+  // A hidden tab measures 0.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
+
   // A finger cannot hover, so its first tap shows the figures and its second acts.
   function press(month) {
     const seen = pointed?.hovering || tapped === month;
@@ -32,8 +36,8 @@ export function Plot({ months, series, notes, tags, marked, height, formatTick, 
   }
 
   return (
-    <View style={{ marginLeft: gutter }}>
-      <View onLayout={onLayout} style={{ height }}>
+    <View style={[styles.fill, { marginLeft: gutter }]}>
+      <View onLayout={measure} style={[styles.fill, { minHeight }]}>
         {marked && (
           <View style={[styles.marked, { left: marked.from * slot, width: (marked.to - marked.from + 1) * slot }]} />
         )}
@@ -56,6 +60,7 @@ export function Plot({ months, series, notes, tags, marked, height, formatTick, 
           {months.map((month, index) => (
             <Pressable
               key={month}
+              {...keysAt(0, index)}
               role="button"
               aria-label={[
                 formatMonth(month, 'long'),
@@ -85,6 +90,7 @@ export function Plot({ months, series, notes, tags, marked, height, formatTick, 
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   marked: {
     backgroundColor: colors.accentTint,
     borderTopLeftRadius: radius.input,

@@ -54,6 +54,7 @@ export const common = {
   choice: { placeholder: 'Choose', day: 'Day', named: '{{label}}: {{value}}' },
   ticks: { all: 'Select all {{count, number}}', count: '{{count, number}} selected' },
   search: { noMatch: 'Nothing matches', noMatchHint: 'Check the spelling, or search for less.' },
+  pageContent: 'Page content',
   chart: { month: 'Month', showTable: 'Show as table', showChart: 'Show as chart', range: '{{low}} to {{high}}' },
   pages: {
     range: '{{first, number}}–{{last, number}} of {{total, number}}',

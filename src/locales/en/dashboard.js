@@ -52,6 +52,8 @@ export const dashboard = {
     range_zero: 'No outlet bought in this view',
     range_one: 'The average buyer took {{amount}} of the one SKU sold',
     range_other: 'What the average buyer took, of {{count, number}} SKUs sold',
+    perBuyer: 'Sell-in per buyer',
+    perBuyerNote: 'What the average buying outlet took of this SKU',
     from: 'from {{before}}',
     likeForLike: 'like for like',
     noComparison: 'Nothing to compare',

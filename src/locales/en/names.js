@@ -1,6 +1,7 @@
 export const names = {
   title: 'Chains and categories',
   tabs: { chain: 'Chains', category: 'Photo categories', outlets: 'Outlets' },
+  distributors: '{{count, number}} distributors',
   chain: {
     help: 'Tick the names that mean one chain, and merge them. Case and spacing are already ignored.',
     search: 'Search chains',

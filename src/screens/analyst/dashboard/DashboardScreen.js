@@ -59,7 +59,7 @@ export function DashboardScreen() {
       title={t('tabs.Dashboard')}
       subtitle={isPhone && shown && narrowedTo(t, shown.filters)}
       actions={shown?.hasData && <ExportButton figures={shown} />}
-      tabs={!neverSold && <FilterBar {...filters} period={shown?.period} />}
+      tabs={!neverSold && <FilterBar {...filters} period={shown?.period} loading={dashboard.isPending} />}
       scrollRef={scroller}
     >
       {isPhone && !neverSold && (

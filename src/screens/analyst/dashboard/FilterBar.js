@@ -13,9 +13,9 @@ const unlessUnits = (measure) => (measure === 'units' ? undefined : measure);
 
 /**
  * The controls that stay in sight under the title; a phone has room there for period and measure only. `period` is the
- * one shown while the view names none.
+ * one shown while the view names none, and its place is held while that is `loading`.
  */
-export function FilterBar({ view, period, choices, onChange }) {
+export function FilterBar({ view, period, loading, choices, onChange }) {
   const { t } = useTranslation();
   const { isPhone, isDesktop } = useLayout();
   const { from, to } = periodQuery.safeParse(view).data ?? period ?? {};
@@ -32,7 +32,7 @@ export function FilterBar({ view, period, choices, onChange }) {
         {from ? (
           <PeriodSelect {...{ from, to, onChange }} firstMonth={choices?.firstMonth} latestMonth={choices?.lastMonth} />
         ) : (
-          <Row style={styles.comingPeriod} />
+          loading && <Row style={styles.comingPeriod} />
         )}
         {isPhone ? <Select chip {...measure} /> : <FilterChips {...{ view, choices, onChange }} />}
       </Row>

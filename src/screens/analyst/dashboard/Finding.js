@@ -44,7 +44,7 @@ export function Finding({ finding, measure, onNarrow }) {
   const nameAt = sentence.indexOf(name);
 
   function open() {
-    if (kind === 'stock') navigation.navigate('Portal', { tab: 'stock' });
+    if (kind === 'stock') navigation.navigate('Portal', { tab: 'stock', distributorId: place.id, cover: 'low' });
     else onNarrow({ sku, ...(place && placeView(place.kind, place.id)) });
   }
 

@@ -25,6 +25,7 @@ export function Headline({ figures }) {
   const { format, inWords } = useVolume(figures.measure);
   const { sellIn, distribution, buyingOutlets, skusPerOutlet } = figures.headline;
   const sold = figures.skus.filter(({ outlets }) => outlets > 0);
+  const perBuyer = sold[0] && inWords({ volume: sold[0].volumePerBuyer, qty: sold[0].qtyPerBuyer });
   const words = (key, values) => t(`dashboard.headline.${key}`, values);
 
   // The earlier figure is given only where whole periods are compared, so that it agrees with the charts.
@@ -60,14 +61,15 @@ export function Headline({ figures }) {
           {...figureOf(buyingOutlets.outlets, buyingOutlets, formatNumber)}
           note={words(buyingOutlets.compared ? 'ofActiveWithMoves' : 'ofActive', buyingOutlets)}
         />
-        <StatCard
-          label={words('skusPerOutlet')}
-          {...figureOf(skusPerOutlet.value, skusPerOutlet, formatTenths)}
-          note={words('range', {
-            count: sold.length,
-            amount: sold[0] && inWords({ volume: sold[0].volumePerBuyer, qty: sold[0].qtyPerBuyer }),
-          })}
-        />
+        {figures.filters.sku && sold[0] ? (
+          <StatCard label={words('perBuyer')} value={perBuyer} note={words('perBuyerNote')} />
+        ) : (
+          <StatCard
+            label={words('skusPerOutlet')}
+            {...figureOf(skusPerOutlet.value, skusPerOutlet, formatTenths)}
+            note={words('range', { count: sold.length, amount: perBuyer })}
+          />
+        )}
       </Grid>
       <Text variant="caption" color="secondary">
         {comparisonText(t, figures)}

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { distributorMonths } from './wording';
 
+const uploadFor = ({ id, months }) => ({ distributorId: id, ...(months.length === 1 && { month: months[0].month }) });
+
 export function MissingNotice({ missing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (missing.length === 0) return null;
 
-  const upload = () => navigation.navigate('Upload', missing.length === 1 ? { distributorId: missing[0].id } : {});
+  const upload = () => navigation.navigate('Upload', missing.length === 1 ? uploadFor(missing[0]) : {});
   return (
     <Notice
       tone="warning"

@@ -35,6 +35,11 @@ function columnsOf(t, { subject, narrow, compared, withPoints }) {
   };
   const reach = figure('percent', narrow ? 88 : 152, (row) => <ReachBar {...row} stacked={narrow} />);
   const moves = [figure('gained', 54, gainedText), figure('lost', 44, lostText)];
+  const movesText = (row) => t('dashboard.ranking.moves', { gained: gainedText(row), lost: lostText(row) });
+  const bothMoves = {
+    ...figure('change', 80, (row) => (row.gained === null ? NO_VALUE : movesText(row))),
+    sortBy: ({ gained, lost }) => gained - lost,
+  };
   const points = figure('change', 80, (row) =>
     row.change === null ? (
       NO_VALUE
@@ -43,7 +48,7 @@ function columnsOf(t, { subject, narrow, compared, withPoints }) {
         <Change value={row.change} format={(change) => formatPoints(t, change)} />
         {narrow && (
           <Text variant="caption" color="secondary" align="right">
-            {t('dashboard.ranking.moves', { gained: gainedText(row), lost: lostText(row) })}
+            {movesText(row)}
           </Text>
         )}
       </Column>
@@ -51,7 +56,7 @@ function columnsOf(t, { subject, narrow, compared, withPoints }) {
   );
 
   if (!compared) return [name, reach];
-  if (!withPoints) return [name, reach, ...moves];
+  if (!withPoints) return narrow ? [name, reach, bothMoves] : [name, reach, ...moves];
   return narrow ? [name, reach, points] : [name, reach, points, ...moves];
 }
 

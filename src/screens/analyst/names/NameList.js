@@ -13,10 +13,17 @@ import { useChangeMerges, useMergeNames, useNames } from '../../../hooks/useName
 import { joinFacts } from '../../../utils/format';
 import { MergedNames } from './MergedNames';
 
+const MOST_DISTRIBUTORS_NAMED = 2;
+
+const usedBy = (t, distributors) =>
+  distributors.length > MOST_DISTRIBUTORS_NAMED
+    ? t('names.distributors', { count: distributors.length })
+    : distributors.join(', ');
+
 const toRow = (t, kind, { id, name, count, distributors, merged }) => ({
   value: id,
   label: name,
-  detail: joinFacts(t(`names.${kind}.count`, { count }), distributors.join(', ')),
+  detail: joinFacts(t(`names.${kind}.count`, { count }), usedBy(t, distributors)),
   keywords: merged.map((member) => member.name).join(' '),
   count,
   merged,

@@ -20,7 +20,7 @@ export const insetFor = (name) => name === 'qty' && styles.inset;
 export function Figure({ cell, name, sku, measure }) {
   const value = sku ? inMeasure(cell[name], sku, measure) : cell[name];
   const text = name === 'gap' ? formatGap(value) : formatToFit(value);
-  const warns = cell.isShort && ['gap', 'actual', 'closing'].includes(name);
+  const warns = cell.isShort && value !== null && ['gap', 'actual', 'closing'].includes(name);
   const color = warns ? 'danger' : value === null || name === 'forecast' ? 'onQuiet' : 'text';
 
   return (

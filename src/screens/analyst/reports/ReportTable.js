@@ -7,7 +7,16 @@ import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
 import { firstDayOf, lastDayOf, monthOf } from '../../../../domain/calendar';
-import { formatDayRange, formatInstant, formatNumber, formatPeriod, joinFacts, NO_VALUE } from '../../../utils/format';
+import { useLayout } from '../../../hooks/useLayout';
+import {
+  formatAge,
+  formatDayRange,
+  formatInstant,
+  formatNumber,
+  formatPeriod,
+  joinFacts,
+  NO_VALUE,
+} from '../../../utils/format';
 import { ReportBadge } from './ReportBadge';
 
 function coverOf({ fromDay, toDay }) {
@@ -22,6 +31,7 @@ const unitsOf = ({ kind, rows, qty }) => (kind === 'outlets' || rows === 0 ? nul
 export function ReportTable({ reports, ...list }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const formatUpload = useLayout().isDesktop ? formatInstant : formatAge;
   const open = ({ id }) => navigation.navigate('Report', { id });
   const kindOf = ({ kind }) => t(`reports.kinds.${kind}`);
 
@@ -38,7 +48,7 @@ export function ReportTable({ reports, ...list }) {
     {
       key: 'uploaded',
       flex: 2.3,
-      render: (one) => <NameWithDetail name={one.uploadedBy} detail={formatInstant(one.uploadedAt)} />,
+      render: (one) => <NameWithDetail name={one.uploadedBy} detail={formatUpload(one.uploadedAt)} />,
     },
   ].map((column) => ({ ...column, title: t(`reports.list.${column.key}`) }));
 
@@ -54,7 +64,7 @@ export function ReportTable({ reports, ...list }) {
             {report.fileName}
           </Text>
           <Text variant="caption" color="secondary" lines={1}>
-            {joinFacts(report.uploadedBy, formatInstant(report.uploadedAt))}
+            {joinFacts(formatUpload(report.uploadedAt), report.uploadedBy)}
           </Text>
         </Column>
         <ReportBadge state={report.state} />

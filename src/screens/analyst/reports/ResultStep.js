@@ -16,7 +16,7 @@ import { ReportTotals } from './ReportTotals';
 
 /** The tab that shows what a published report has brought in. */
 function destinationOf({ kind, distributorId, fromDay, toDay }) {
-  if (kind === 'stock') return { screen: 'Portal', params: { tab: 'stock' } };
+  if (kind === 'stock') return { screen: 'Portal', params: { tab: 'stock', distributorId } };
   if (kind === 'outlets') return { screen: 'Dashboard', params: { distributorId } };
   const to = monthOf(toDay);
   return { screen: 'Dashboard', params: { from: later(monthOf(fromDay), addMonths(to, -2)), to } };
