@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const ICONS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-off', 'radio-button-on'] };
 
 /** A checkbox, or with `role="radio"` one of several choices, with its label and an optional `detail`. */
-export function Option({ role = 'checkbox', label, detail, value = false, onChange, disabled, style }) {
+export function Option({ role = 'checkbox', label, detail, value = false, onChange, disabled, style, ...props }) {
   return (
     <Touchable
       role={role}
@@ -17,6 +17,7 @@ export function Option({ role = 'checkbox', label, detail, value = false, onChan
       onPress={() => onChange(!value)}
       activeColor={colors.page}
       style={[styles.option, style]}
+      {...props}
     >
       <Icon name={ICONS[role][Number(value)]} size={22} color={value ? 'accent' : 'outline'} />
       <Column grow>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addMonths, earlier, later, monthRange } from '../../domain/calendar';
 import { LIMITS } from '../../domain/limits';
+import { useRadioKeys } from '../hooks/useRadioKeys';
 import { formatMonth, formatPeriod } from '../utils/format';
 import { Button } from './Button';
 import { Column } from './Column';
@@ -36,6 +37,9 @@ export function PeriodSheet({ from, to, firstMonth, latestMonth, onChange, onClo
   const months = monthRange(earlier(firstMonth, from), later(latestMonth, to))
     .reverse()
     .map((month) => ({ value: month, label: formatMonth(month) }));
+  const presets = presetsOf(t, firstMonth, latestMonth);
+  const isChosen = (preset) => preset.from === own.from && preset.to === own.to;
+  const keysOf = useRadioKeys(presets, isChosen);
 
   // Moving one end past the other, or too far from it, takes the other along.
   const setFrom = (month) => setOwn({ from: month, to: earlier(later(own.to, month), addMonths(month, REACH)) });
@@ -57,14 +61,15 @@ export function PeriodSheet({ from, to, firstMonth, latestMonth, onChange, onClo
     >
       <Column role="radiogroup" aria-label={t('period.presets')}>
         <Grid columns={2}>
-          {presetsOf(t, firstMonth, latestMonth).map((preset) => (
+          {presets.map((preset, index) => (
             <Option
               key={preset.label}
               role="radio"
               label={preset.label}
               detail={formatPeriod(preset.from, preset.to)}
-              value={preset.from === own.from && preset.to === own.to}
+              value={isChosen(preset)}
               onChange={() => choose(preset)}
+              {...keysOf(index)}
             />
           ))}
         </Grid>

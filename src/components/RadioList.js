@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useRadioKeys } from '../hooks/useRadioKeys';
 import { colors, radius, space } from '../styles/theme';
 import { Column } from './Column';
 import { Field } from './Field';
@@ -9,11 +10,12 @@ export function RadioList({ label, hint, error, options, many, value, onChange }
   const isChosen = (option) => (many ? value.includes(option.value) : option.value === value);
   const toggled = (pressed) => options.filter((option) => isChosen(option) !== (option === pressed));
   const choose = (pressed) => onChange(many ? toggled(pressed).map((option) => option.value) : pressed.value);
+  const keysOf = useRadioKeys(options, isChosen);
 
   return (
     <Field label={label} hint={hint} error={error}>
       <Column gap="sm" role={many ? 'group' : 'radiogroup'} aria-label={label}>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Option
             key={option.value}
             role={many ? 'checkbox' : 'radio'}
@@ -23,6 +25,7 @@ export function RadioList({ label, hint, error, options, many, value, onChange }
             value={isChosen(option)}
             onChange={() => choose(option)}
             style={[styles.option, isChosen(option) && styles.chosen]}
+            {...(!many && keysOf(index))}
           />
         ))}
       </Column>

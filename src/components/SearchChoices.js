@@ -1,4 +1,5 @@
 import { FlatList } from 'react-native';
+import { useRadioKeys } from '../hooks/useRadioKeys';
 import { useSearch } from '../hooks/useSearch';
 import { NoMatches } from './NoMatches';
 import { Option } from './Option';
@@ -10,6 +11,8 @@ const textOf = ({ label, detail = '' }) => `${label} ${detail}`;
 export function SearchChoices({ label, options, value, onChange }) {
   const { query, setQuery, matches } = useSearch(options, textOf);
   const choose = (option) => onChange(option.value);
+  // Tab enters at the first match: the chosen one may be too far down to be drawn.
+  const keysOf = useRadioKeys(matches);
 
   return (
     <>
@@ -28,13 +31,14 @@ export function SearchChoices({ label, options, value, onChange }) {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={NoMatches}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <Option
             role="radio"
             label={item.label}
             detail={item.detail}
             value={item.value === value}
             onChange={() => choose(item)}
+            {...keysOf(index)}
           />
         )}
       />

@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
+import { useRadioKeys } from '../hooks/useRadioKeys';
 import { colors, radius, shadows, size, space } from '../styles/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One of a few `{value, label}` options, all in view. */
 export function Segments({ label, options, value, onChange, style }) {
+  const isChosen = (option) => option.value === value;
+  const keysOf = useRadioKeys(options, isChosen);
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
-        const chosen = option.value === value;
+      {options.map((option, index) => {
+        const chosen = isChosen(option);
         return (
           <Touchable
             key={String(option.value)}
@@ -18,6 +22,7 @@ export function Segments({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             activeColor={chosen ? colors.quiet : colors.hairline}
             style={styles.target}
+            {...keysOf(index)}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text variant="label" color={chosen ? 'accent' : 'onQuiet'} lines={1}>

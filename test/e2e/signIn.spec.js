@@ -22,10 +22,20 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await page.getByRole('button', { name: 'Create organisation' }).click();
   await expect(page.getByRole('alert')).toHaveText(['Choose one.', 'Choose a currency, such as EUR.']);
   await expectAccessible(page);
-  await page.getByRole('radio', { name: /^Supplier/ }).click();
+  const radio = (name) => page.getByRole('radio', { name });
+  await radio(/^Supplier/).press('ArrowDown');
+  await page.keyboard.press('Space');
+  await expect(radio(/^Distributor/)).toBeChecked();
+  // The group is one stop, and Tab comes back to the chosen radio.
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('radiogroup').locator(':focus')).toHaveCount(0);
+  await page.keyboard.press('Tab');
+  await expect(radio(/^Distributor/)).toBeFocused();
+  for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(radio(/^Supplier/)).toBeChecked();
   await page.getByRole('button', { name: 'Currency' }).click();
   await page.getByRole('searchbox').fill('euro');
-  await page.getByRole('radio', { name: 'EUR · Euro' }).click();
+  await radio('EUR · Euro').click();
   await page.getByRole('button', { name: 'Create organisation' }).click();
 
   await page.getByRole('button', { name: 'Account' }).click();

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
+import { useRadioKeys } from '../../../hooks/useRadioKeys';
 import { space } from '../../../styles/theme';
 import { formatMonth } from '../../../utils/format';
 import { WeekDay } from './WeekDay';
@@ -12,6 +13,7 @@ import { WeekDay } from './WeekDay';
 /** Chooses a day. Each day of the week in view shows its visits done and planned. */
 export function WeekStrip({ date, today, days, onChange, onOpenCalendar }) {
   const { t } = useTranslation();
+  const keysOf = useRadioKeys(days, (day) => day.date === date);
 
   return (
     <Card style={styles.card}>
@@ -33,13 +35,14 @@ export function WeekStrip({ date, today, days, onChange, onOpenCalendar }) {
         <IconButton icon="chevron-forward" label={t('team.week.next')} onPress={() => onChange(addDays(date, 7))} />
       </Row>
       <View role="radiogroup" aria-label={t('team.week.label')} style={styles.days}>
-        {days.map((day) => (
+        {days.map((day, index) => (
           <WeekDay
             key={day.date}
             day={day}
             today={today}
             chosen={day.date === date}
             onPress={() => onChange(day.date)}
+            {...keysOf(index)}
           />
         ))}
       </View>
