@@ -75,6 +75,21 @@ test('a supplier invites, the distributor merges and shares, and the link is cha
   await confirm(page, 'End link');
   await expect(page.getByRole('button', { name: 'Fizz Ended on' })).toBeVisible();
   expect((await distributor.admin.get('/products')).products.map(({ sku }) => sku)).toEqual(['COLA', 'TEA']);
+
+  await openAs(page, supplier.analyst, addressIn(server.mail.lastTo(supplier.admin.user.email)));
+  await press(page, 'Vans Ended on');
+  await press(page, 'Invite again');
+  await expect(page.getByLabel('e-mail address')).toHaveValue(distributor.admin.user.email);
+});
+
+test('an invitation in another currency says so without scrolling', async ({ page, server }) => {
+  await page.setViewportSize({ width: 360, height: 560 });
+  const supplier = await addSupplier(server);
+  const { admin } = await server.addDistributor({ name: 'Vans', currency: 'JPY' });
+  await supplier.admin.post('/links', { email: admin.user.email });
+
+  await openAs(page, admin, addressIn(server.mail.lastTo(admin.user.email)));
+  await expect(page.getByText('and your company does not')).toBeInViewport({ ratio: 1 });
 });
 
 test('someone with no account follows the mail, creates their organisation and accepts', async ({ page, server }) => {
@@ -111,7 +126,7 @@ test('an analyst declines one invitation, and switches to admin for another', as
   await press(page, 'Continue as admin');
   await expect(page.getByRole('heading', { name: 'Accept invitation' })).toBeVisible();
 
-  await openAs(page, senders.Vans, '/settings');
+  await openAs(page, senders.Vans, addressIn(server.mail.lastTo(senders.Vans.user.email)));
   await press(page, 'Declined on');
   await press(page, 'Invite again');
   await expect(page.getByLabel('e-mail address')).toHaveValue(analyst.user.email);

@@ -30,7 +30,11 @@ test('a supplier invites by mail, and nothing is shared beyond what the distribu
     (await distributor.admin.get('/products')).products.map(({ sku }) => sku),
     ['COLA'],
   );
-  assert.equal(server.mail.lastTo(supplier.admin.user.email).subject, 'Your invitation was accepted');
+  const news = server.mail.lastTo(supplier.admin.user.email);
+  assert.equal(news.subject, 'Your invitation was accepted');
+  assert.ok(news.text.includes(`/account?admin=${(await supplier.admin.get('/me')).org.id}`));
+  assert.equal((await supplier.admin.get(`/links/${id}`)).invitedEmail, distributor.admin.user.email);
+  assert.equal((await distributor.admin.get(`/links/${id}`)).invitedEmail, null);
   await assertRefused(accept(distributor, id), 404, 'not_found');
 });
 
@@ -89,7 +93,7 @@ test('an invitation looks the same whether or not its address is known', async (
   for (const email of [distributor.admin.user.email, 'nobody@example.com']) {
     const { id, ...reply } = await supplier.admin.post('/links', { email });
     const view = [reply, await supplier.admin.get(`/links/${id}`), await supplier.admin.get('/link-terms', { id })];
-    views.push(JSON.stringify(view).replace(id, '').replace(email, ''));
+    views.push(JSON.stringify(view).replace(id, '').replaceAll(email, ''));
   }
   assert.equal(views[0], views[1]);
 });

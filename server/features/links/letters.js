@@ -1,6 +1,6 @@
 import { letter } from '../../adapters/letter.js';
 import { listAdminEmails } from './queries.js';
-import { invitedKind, inviterOf } from './sides.js';
+import { invitedKind, inviterOf, partnerId } from './sides.js';
 
 const OFFERS = {
   distributor: 'Its products join your catalogue, and it sees their sales as totals. You choose what else it sees.',
@@ -23,8 +23,8 @@ export function invitationLetter({ publicUrl }, link) {
 }
 
 // The change is saved and Settings shows it, so news that cannot be mailed is logged and fails nothing.
-function sendNews({ mail, log, publicUrl }, addresses, { title, body }) {
-  const action = { label: 'Open Settings', url: `${publicUrl}/settings` };
+function sendNews({ mail, log, publicUrl }, { orgId, addresses }, { title, body }) {
+  const action = { label: 'Open Settings', url: `${publicUrl}/account?admin=${orgId}` };
   const footnote = 'You get this mail because you are an admin on Shelfward.';
   for (const to of addresses) {
     mail
@@ -33,25 +33,27 @@ function sendNews({ mail, log, publicUrl }, addresses, { title, body }) {
   }
 }
 
+const adminsOf = (db, orgId) => ({ orgId, addresses: listAdminEmails(db, orgId) });
+
 export function tellOfAnswer(ctx, link, answer) {
-  sendNews(ctx, [link.inviterEmail], {
+  const orgId = link.acceptedAt ? partnerId(ctx, link) : (link.supplierOrgId ?? link.distributorOrgId);
+  const sender = { orgId, addresses: [link.inviterEmail] };
+  sendNews(ctx, sender, {
     title: `Your invitation was ${answer}`,
     body: `${link.invitedEmail} has ${answer} your invitation to link on Shelfward.`,
   });
 }
 
 export function tellOfMatches(ctx, link) {
-  sendNews(ctx, listAdminEmails(ctx.db, link.distributorOrgId), {
+  sendNews(ctx, adminsOf(ctx.db, link.distributorOrgId), {
     title: `Review products from ${link.supplierName}`,
     body: `${link.supplierName} has listed SKUs that look like products ${link.distributorName} already has. Say which are the same, so that they can be ordered over the link.`,
   });
 }
 
 export function tellOfEnd(ctx, link) {
-  const { orgId, org } = ctx.actor;
-  const otherId = orgId === link.supplierOrgId ? link.distributorOrgId : link.supplierOrgId;
-  sendNews(ctx, listAdminEmails(ctx.db, otherId), {
-    title: `${org.name} has ended your link`,
+  sendNews(ctx, adminsOf(ctx.db, partnerId(ctx, link)), {
+    title: `${ctx.actor.org.name} has ended your link`,
     body: `${link.supplierName} no longer sees anything of ${link.distributorName}, which keeps the products as its own.`,
   });
 }

@@ -30,6 +30,13 @@ export const listReceived = (db, email) => db.all(`${LINKS} WHERE ${RECEIVED} OR
 export const hasInvited = (db, params) =>
   db.value(`SELECT 1 FROM supply_links l WHERE ${OURS} AND ${RECEIVED}`, params);
 
+export const listInviterOrgs = (db, id) =>
+  db
+    .rows('SELECT m.org_id FROM supply_links l JOIN memberships m ON m.person_id = l.invited_by WHERE l.id = :id', {
+      id,
+    })
+    .flat();
+
 export const countSentSince = (db, params) =>
   db.value('SELECT count(*) FROM supply_links WHERE invited_by = :personId AND created_at > :since', params);
 

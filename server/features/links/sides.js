@@ -4,6 +4,7 @@ import { findLink, findReceived } from './queries.js';
 export const OPEN_STATES = ['invited', 'active'];
 
 export const isSupplier = ({ actor }) => actor.org.kind === 'supplier';
+export const partnerId = (ctx, link) => (isSupplier(ctx) ? link.distributorOrgId : link.supplierOrgId);
 export const partnerName = (ctx, link) => (isSupplier(ctx) ? link.distributorName : link.supplierName);
 
 // Until it is accepted, a link has only the side that sent the invitation.

@@ -4,7 +4,16 @@ import { findMembership, listOrganisations } from '../accounts/service.js';
 import { obstacleTo } from './answers.js';
 import { countWaiting } from './copies.js';
 import * as queries from './queries.js';
-import { invitedKind, inviterOf, isSupplier, OPEN_STATES, ownLink, partnerName, receivedInvitation } from './sides.js';
+import {
+  invitedKind,
+  inviterOf,
+  isSupplier,
+  OPEN_STATES,
+  ownLink,
+  partnerId,
+  partnerName,
+  receivedInvitation,
+} from './sides.js';
 import * as terms from './termQueries.js';
 
 const sharingOf = (db, link) => ({
@@ -35,12 +44,19 @@ export function listLinks(ctx) {
   return { side: ctx.actor.org.kind, links: latest.map((link) => summarise(ctx, link)) };
 }
 
+/** The invited address, if this side typed it. A sender who belongs to both sides leaves that in doubt. */
+function typedAddress(ctx, link) {
+  const orgIds = queries.listInviterOrgs(ctx.db, link.id);
+  return orgIds.includes(ctx.actor.orgId) && !orgIds.includes(partnerId(ctx, link)) ? link.invitedEmail : null;
+}
+
 export function describeLink(ctx, { id }) {
   const link = ownLink(ctx, id, [...OPEN_STATES, 'declined', 'ended']);
   const continues = isSupplier(ctx) && link.continuesName;
   return {
     ...summarise(ctx, link),
     side: ctx.actor.org.kind,
+    invitedEmail: typedAddress(ctx, link),
     products: terms.listSkus(ctx.db, id),
     sharing: link.distributorOrgId ? sharingOf(ctx.db, link) : null,
     continues: continues ? { name: link.continuesName, endMonth: link.handoverMonth } : null,

@@ -52,6 +52,7 @@ export const account = {
     nameHint: 'As your colleagues will see it.',
     accept: 'Accept and join',
   },
+  notAdmin: 'The address that you signed in with is not an admin of that organisation.',
   yourName: 'Your name',
   editName: 'Edit your name',
   switchTo: 'Organisations and roles',

@@ -12,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useMe, useOrganisations, useSaveProfile, useSignOutEverywhere } from '../../hooks/useAccount';
+import { useAdminEntry } from '../../hooks/useAdminEntry';
 import { useUnsentGuard } from '../../hooks/useUnsentGuard';
 import { MembershipList } from './MembershipList';
 import { ReceivedInvitations } from './ReceivedInvitations';
@@ -26,6 +27,7 @@ export function AccountScreen() {
   const signOutEverywhere = useSignOutEverywhere();
   const guarded = useUnsentGuard();
   const [renaming, setRenaming] = useState(false);
+  useAdminEntry();
 
   async function askToSignOutEverywhere() {
     const { title, message, action: confirmLabel } = t('account.everywhere', { returnObjects: true });

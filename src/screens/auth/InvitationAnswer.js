@@ -4,11 +4,15 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useFeedback } from '../../context/FeedbackContext';
 
-/** An invitation's buttons: the mutation `decline`, and the `next` step towards accepting where there is just one. */
-export function InvitationAnswer({ from, decline, next, error, onDeclined }) {
+/**
+ * An invitation's buttons: the mutation `decline`, and the `next` step towards accepting where there is just one.
+ * `notice` holds the props of a Notice that says why there is no plain way to accept.
+ */
+export function InvitationAnswer({ from, decline, next, notice, error, onDeclined }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   // The question is asked from here, since iOS shows a dialog over a sheet only if the sheet holds it.
@@ -26,6 +30,7 @@ export function InvitationAnswer({ from, decline, next, error, onDeclined }) {
 
   return (
     <>
+      {notice && <Notice {...notice} />}
       <ErrorNotice error={error ?? decline.error} />
       <Row gap="md">
         <Column grow>

@@ -4,6 +4,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe, useOrganisations, useWaitingInvitations } from '../../hooks/useAccount';
+import { useAdminEntry } from '../../hooks/useAdminEntry';
 import { MembershipList } from './MembershipList';
 import { ReceivedInvitations } from './ReceivedInvitations';
 
@@ -13,6 +14,7 @@ export function OrganisationsScreen({ navigation }) {
   const { data: me } = useMe();
   // Someone who was invited must not be led to create their company a second time.
   const invited = useWaitingInvitations().length > 0;
+  useAdminEntry();
 
   return (
     <Screen title={t('account.picker.title')} subtitle={me?.email} width="form">

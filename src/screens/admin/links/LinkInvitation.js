@@ -24,6 +24,7 @@ export function LinkInvitation({ id, onClose }) {
   const { orgs = [], side, currency } = query.data ?? {};
   const able = orgs.filter(({ obstacle }) => !obstacle);
   const acting = able.find((org) => org.id === orgId && role === 'admin');
+  const lacksCurrency = orgs.length > 0 && orgs.every(({ obstacle }) => obstacle?.code === 'link_needs_currency');
   const enter = (org) => select.mutate({ orgId: org.id, ...toAccept(id) });
   const create = () => leaveFor('NewOrganisation', { kind: side, currency, invitation: id });
 
@@ -31,9 +32,20 @@ export function LinkInvitation({ id, onClose }) {
     if (acting) return { label: t('links.received.accept'), onPress: () => leaveFor('AcceptLink', { id }) };
     if (able.length === 1)
       return { label: t('links.received.asAdmin'), busy: select.isPending, onPress: () => enter(able[0]) };
+    if (lacksCurrency)
+      return { variant: 'secondary', label: t('links.received.createIn', { currency }), onPress: create };
     return orgs.length === 0 && { label: t('actions.continue'), onPress: create };
   }
 
+  // The list of organisations says more, but on a phone it may lie below the fold.
+  function whyNoAccept() {
+    if (acting || able.length === 1 || orgs.length === 0) return null;
+    if (able.length > 1) return { message: t('links.received.chooseOrg') };
+    const message = lacksCurrency ? t('links.received.otherCurrency', { currency }) : t('links.received.linked');
+    return { tone: 'warning', message };
+  }
+
+  const answer = { decline, next: nextStep(), notice: whyNoAccept() };
   const leadOf = ({ from }) => ({
     icon: 'link-outline',
     title: t('links.received.lead', { name: from }),
@@ -41,7 +53,7 @@ export function LinkInvitation({ id, onClose }) {
   });
 
   return (
-    <InvitationSheet query={query} leadOf={leadOf} answer={{ decline, next: nextStep() }} onClose={onClose}>
+    <InvitationSheet query={query} leadOf={leadOf} answer={answer} onClose={onClose}>
       {({ products, sharing }) => (
         <>
           {side === 'distributor' && <ListedSkus products={products} />}
