@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { colors, size, space } from '../styles/theme';
 import { Text } from './Text';
@@ -12,13 +12,14 @@ const ROOM_BEFORE = 120;
 export function InnerTabs({ options, value, onChange }) {
   const scroller = useRef(null);
   const { isPhone } = useLayout();
+  const { width } = useWindowDimensions();
   const isCrowded = isPhone && options.length > MOST_ROOMY_TABS;
   const [lefts, setLefts] = useState({});
   const chosenLeft = lefts[value] ?? 0;
 
   useEffect(() => {
     scroller.current.scrollTo({ x: Math.max(0, chosenLeft - ROOM_BEFORE), animated: false });
-  }, [chosenLeft]);
+  }, [chosenLeft, width]);
 
   return (
     <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>

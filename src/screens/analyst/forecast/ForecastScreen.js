@@ -86,7 +86,7 @@ export function ForecastScreen() {
       scroll={!isDesktop}
       scrollRef={scroller}
     >
-      {isDesktop ? (
+      {isDesktop && (list || !skus.isError) ? (
         <BesideList
           scrollRef={scroller}
           list={list ? <SkuList list={list} chosen={sku} onChoose={choose} /> : <Skeleton count={8} height={44} />}
