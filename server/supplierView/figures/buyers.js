@@ -60,18 +60,19 @@ function carry(scan, { carried, firstProduct }) {
 /** Tallies the outlet's products in the `eligible` sets that they are carried in or, if `isMain`, bought in. */
 function tallyPurchases(scan, isMain, { carried, firstProduct, ownTally }, eligible, chainTally) {
   const { keys, values, start, end, inPeriod, now, before } = scan;
-  const counted = isMain ? eligible : 0;
+  const counted = isMain ? inPeriod | now | before : 0;
   let bought = 0;
   let states = 0;
   for (let at = start; at < end; at += 1) {
     const row = keys[at] - firstProduct;
-    const months = values[at];
-    const state = (stateOf(months, inPeriod, now, before) & counted) | (carried[row] & eligible);
+    const months = values[at] & counted;
+    bought |= values[at];
+    if ((months | carried[row]) === 0) continue;
+    const state = (stateOf(months, inPeriod, now, before) | carried[row]) & eligible;
     const cell = Math.imul(row, CELL_SIZE) | state;
     carried[row] = 0;
     ownTally[cell] += 1;
     chainTally[cell] += 1;
-    bought |= months;
     states |= state;
   }
   scan.bought = bought;
