@@ -1,10 +1,12 @@
 import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
 
-// A ledger is up to MOST_MONTHS of a distributor's sales, in order of outlet and then product. A chain's are thus read
-// without touching the rest, and a SKU's are found by bisection. A month is known by its position in the ledger.
-// `outlets[i]` has a run in each of two lists, from that list's `starts[i]` up to its `starts[i + 1]`:
-// - `lines`, one for each sale: its key is the supplier's product number over MONTH_BITS of month, its value the units;
+// A ledger is up to MOST_MONTHS of a distributor's sales in order of outlet, so a chain's are read without touching the
+// rest. A month is known by its position in the ledger. `outlets[i]` has a bit in `bought[i]` for each month it bought
+// in, and a run in each of two lists, from that list's `starts[i]` up to its `starts[i + 1]`:
+// - `lines`, one for each sale: its key is the supplier's product number over MONTH_BITS of month, its value the units.
+//   They are in order of key, so a SKU's are found by bisection.
 // - `purchases`, one for each product: its key is that number, and its value has a bit for each month it was bought in.
+//   The latest bought come first, so a recent period reads only the start of a run.
 // Its `totals` are for all outlets together: the units `byMonth`, and for `products[i]` a bit in `sold[i]` for each month
 // with a line, and its units before a month at `before[month * products.length + i]`.
 
@@ -56,6 +58,35 @@ function sortSales(sales, by, lowBits, sorted) {
   }
 }
 
+/** Copies purchases with each outlet's latest first, and notes the months in which it `bought` anything. */
+function orderPurchases(starts, products, monthsBought) {
+  const [keys, values] = [new Int32Array(starts.at(-1)), new Int32Array(starts.at(-1))];
+  const bought = new Int32Array(starts.length - 1);
+  const next = new Int32Array(34);
+  for (let outlet = 0; outlet < bought.length; outlet += 1) {
+    const start = starts[outlet];
+    const end = starts[outlet + 1];
+    let months = 0;
+    let oldest = 0;
+    for (let at = start; at < end; at += 1) {
+      const age = Math.clz32(monthsBought[at]);
+      next[age + 1] += 1;
+      oldest = Math.max(oldest, age);
+      months |= monthsBought[at];
+    }
+    const youngest = Math.clz32(months);
+    for (let age = youngest; age < oldest; age += 1) next[age + 1] += next[age];
+    for (let at = start; at < end; at += 1) {
+      const to = start + next[Math.clz32(monthsBought[at])]++;
+      keys[to] = products[at];
+      values[to] = monthsBought[at];
+    }
+    for (let age = youngest; age <= oldest + 1; age += 1) next[age] = 0;
+    bought[outlet] = months;
+  }
+  return { bought, purchases: { starts, keys, values } };
+}
+
 /** Finds the outlets' runs among sorted sales, and gathers their purchases in the arrays of `spare`. */
 function indexSales({ outlets: outletOfLine, keys, quantities }, { keys: products, quantities: monthsBought }) {
   const [outlets, lineStarts, purchaseStarts] = [[], [0], [0]];
@@ -77,11 +108,7 @@ function indexSales({ outlets: outletOfLine, keys, quantities }, { keys: product
   return {
     outlets: new Int32Array(outlets),
     lines: { starts: new Int32Array(lineStarts), keys, values: quantities },
-    purchases: {
-      starts: new Int32Array(purchaseStarts),
-      keys: products.slice(0, count),
-      values: monthsBought.slice(0, count),
-    },
+    ...orderPurchases(new Int32Array(purchaseStarts), products, monthsBought),
   };
 }
 

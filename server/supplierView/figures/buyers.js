@@ -1,4 +1,4 @@
-import { firstFrom } from '../ledger.js';
+import { firstFrom, MONTH_BITS, MONTH_MASK, MOST_MONTHS } from '../ledger.js';
 import { BEFORE, IN_PERIOD, NOW, STATES } from './tally.js';
 
 // Copies that the compiler can treat as constants in the loops below, which run for millions of purchases.
@@ -8,17 +8,19 @@ const NOW_BIT = NOW;
 const BEFORE_BIT = BEFORE;
 
 /** A reader of a ledger's purchases. `inPeriod`, `now` and `before` have a bit for each of its months in that set. */
-function openScan({ ledger: { months, outlets, purchases }, states, isCharted }, chartMonths) {
+function openScan({ ledger, states, isCharted }, chartMonths, product) {
+  const { months, purchases } = ledger;
   const monthsIn = (set) => states.reduce((bits, state, month) => (state & set ? bits | (1 << month) : bits), 0);
   const bitOf = ({ month }) => (isCharted && months.includes(month) ? 1 << months.indexOf(month) : 0);
+  const firstCounted = states.findIndex(Boolean);
   return {
-    outlets,
-    starts: purchases.starts,
-    keys: purchases.keys,
-    values: purchases.values,
+    ledger,
+    keys: product ? Int32Array.of(product.number) : purchases.keys,
+    values: product ? Int32Array.of(0) : purchases.values,
     inPeriod: monthsIn(IN_PERIOD),
     now: monthsIn(NOW),
     before: monthsIn(BEFORE),
+    lowestCounted: 1 << (firstCounted < 0 ? MOST_MONTHS : firstCounted),
     chartBits: new Int32Array(chartMonths.map(bitOf)),
     next: 0,
     start: 0,
@@ -27,21 +29,35 @@ function openScan({ ledger: { months, outlets, purchases }, states, isCharted },
   };
 }
 
-/** Moves a scan on to an outlet's purchases: all of them, or that of one product. Gives their count. */
+function monthsBought({ starts, keys, values }, at, product) {
+  let months = 0;
+  const end = starts[at + 1];
+  const first = firstFrom(keys, product << MONTH_BITS, starts[at], end);
+  for (let line = first; line < end && keys[line] >> MONTH_BITS === product; line += 1) {
+    if (values[line] > 0) months |= 1 << (keys[line] & MONTH_MASK);
+  }
+  return months;
+}
+
+/** Moves a scan on to an outlet's purchases: all of them, or that of one product. Gives the months that they are in. */
 function moveTo(scan, outlet, product) {
-  const { outlets, starts, keys } = scan;
+  const { outlets, bought, lines, purchases } = scan.ledger;
   let at = scan.next;
   while (at < outlets.length && outlets[at] < outlet) at += 1;
-  let start = starts[at];
-  let end = at < outlets.length && outlets[at] === outlet ? starts[at + 1] : start;
-  if (product >= 0) {
-    start = firstFrom(keys, product, start, end);
-    end = start < end && keys[start] === product ? start + 1 : start;
-  }
   scan.next = at;
-  scan.start = start;
-  scan.end = end;
-  return end - start;
+  if (at === outlets.length || outlets[at] !== outlet) {
+    scan.end = scan.start;
+    scan.bought = 0;
+  } else if (product >= 0) {
+    scan.end = 1;
+    scan.bought = monthsBought(lines, at, product);
+    scan.values[0] = scan.bought;
+  } else {
+    scan.start = purchases.starts[at];
+    scan.end = purchases.starts[at + 1];
+    scan.bought = bought[at];
+  }
+  return scan.bought;
 }
 
 // No branches, which the processor would keep guessing wrong.
@@ -51,31 +67,26 @@ const stateOf = (months, inPeriod, now, before) =>
 
 /** Marks in `carried`, for each product, the sets in which the scan's outlet bought it. */
 function carry(scan, { carried, firstProduct }) {
-  const { keys, values, start, end, inPeriod, now, before } = scan;
-  for (let at = start; at < end; at += 1) {
+  const { keys, values, start, end, inPeriod, now, before, lowestCounted } = scan;
+  for (let at = start; at < end && values[at] >= lowestCounted; at += 1) {
     carried[keys[at] - firstProduct] |= stateOf(values[at], inPeriod, now, before);
   }
 }
 
 /** Tallies the outlet's products in the `eligible` sets that they are carried in or, if `isMain`, bought in. */
 function tallyPurchases(scan, isMain, { carried, firstProduct, ownTally }, eligible, chainTally) {
-  const { keys, values, start, end, inPeriod, now, before } = scan;
-  const counted = isMain ? inPeriod | now | before : 0;
-  let bought = 0;
+  const { keys, values, start, end, inPeriod, now, before, lowestCounted } = scan;
+  const counted = isMain ? eligible : 0;
   let states = 0;
-  for (let at = start; at < end; at += 1) {
+  for (let at = start; at < end && values[at] >= lowestCounted; at += 1) {
     const row = keys[at] - firstProduct;
-    const months = values[at] & counted;
-    bought |= values[at];
-    if ((months | carried[row]) === 0) continue;
-    const state = (stateOf(months, inPeriod, now, before) | carried[row]) & eligible;
+    const state = (stateOf(values[at], inPeriod, now, before) & counted) | (carried[row] & eligible);
     const cell = Math.imul(row, CELL_SIZE) | state;
     carried[row] = 0;
     ownTally[cell] += 1;
     chainTally[cell] += 1;
     states |= state;
   }
-  scan.bought = bought;
   return states;
 }
 
@@ -104,7 +115,9 @@ export function countBuyers(readings, { book, states, monthDays }, { scope, mont
   const { chainOf, wantedChains } = book;
   const { numbers, from, until } = book.activity;
   const product = scope.product?.number ?? -1;
-  const scans = readings.map((reading) => openScan(reading, months)).sort((a, b) => b.keys.length - a.keys.length);
+  const scans = readings
+    .map((reading) => openScan(reading, months, scope.product))
+    .sort((a, b) => b.keys.length - a.keys.length);
   const { ownTally, chainTallies } = grids.talliesOf(book);
   const tallies = {
     ownTally,
@@ -120,9 +133,9 @@ export function countBuyers(readings, { book, states, monthDays }, { scope, mont
     let eligible = 0;
     for (; end < numbers.length && numbers[end] === outlet; end += 1) eligible |= states[end];
     if (wantedChains[chainOf[outlet]] === 0) continue;
-    let purchases = 0;
-    for (let at = 0; at < scans.length; at += 1) purchases += moveTo(scans[at], outlet, product);
-    if (purchases === 0) continue;
+    let bought = 0;
+    for (let at = 0; at < scans.length; at += 1) bought |= moveTo(scans[at], outlet, product);
+    if (bought === 0) continue;
 
     tallyOutlet(scans, tallies, eligible, chainTallies[chainOf[outlet]]);
     for (; span < end; span += 1) {
