@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { globalAgent } from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,6 +14,9 @@ import { codeIn, createClient, newProofKey } from './client.js';
 import { startSmtp } from './smtp.js';
 
 const MAIN = fileURLToPath(new URL('../../server/main.js', import.meta.url));
+const { scripts } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+/** What `npm start` runs. */
+export const START = [process.execPath, ...scripts.start.match(/--\S+/g), MAIN];
 const TOKEN_SECRET = randomBytes(32).toString('hex');
 
 export const certificate = await selfsigned.generate([{ name: 'commonName', value: 'localhost' }], {
@@ -38,7 +41,7 @@ export const settingsFor = ({ dataDir, port = 0, smtpPort = 0 }) => ({
 });
 
 /** Runs server/main.js, or another `command`, with exactly these settings. `output()` is all that it has printed. */
-export function spawnMain(env, { command: [program, ...input] = [process.execPath, MAIN], ...options } = {}) {
+export function spawnMain(env, { command: [program, ...input] = START, ...options } = {}) {
   const child = spawn(program, input, { env, ...options });
   let printed = '';
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (printed += chunk));
