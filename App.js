@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { DeviceContext } from './src/context/DeviceContext';
 import { FeedbackProvider } from './src/context/FeedbackContext';
+import { LayoutProvider } from './src/context/LayoutContext';
 import { ReadCacheProvider } from './src/context/ReadCacheContext';
 import { SessionProvider } from './src/context/SessionContext';
 import './src/locales';
@@ -16,17 +17,19 @@ export function App({ device }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <CrashBoundary restart={device.restart}>
-            <FeedbackProvider>
-              <SessionProvider>
-                <ReadCacheProvider>
-                  <SyncProvider>
-                    <Navigation />
-                  </SyncProvider>
-                </ReadCacheProvider>
-              </SessionProvider>
-            </FeedbackProvider>
-          </CrashBoundary>
+          <LayoutProvider>
+            <CrashBoundary restart={device.restart}>
+              <FeedbackProvider>
+                <SessionProvider>
+                  <ReadCacheProvider>
+                    <SyncProvider>
+                      <Navigation />
+                    </SyncProvider>
+                  </ReadCacheProvider>
+                </SessionProvider>
+              </FeedbackProvider>
+            </CrashBoundary>
+          </LayoutProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </DeviceContext>

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LayoutProvider, useHoldLayout } from '../context/LayoutContext';
 import { colors, radius, shadows, space } from '../styles/theme';
 import { OverlayFocus } from './OverlayFocus';
 import { SharedModal } from './SharedModal';
@@ -17,6 +18,8 @@ const UNFOCUSABLE = Platform.select({ web: null, default: -1 });
 export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // If a tablet is turned, a new layout beneath would unmount whatever opened this, and lose what was typed.
+  useHoldLayout();
 
   const overlay = (
     <Modal
@@ -43,7 +46,7 @@ export function Overlay({ label, docked, holdOpen, onClose, style, children }) {
         <View
           style={[styles.panel, style, docked ? [styles.docked, { paddingBottom: insets.bottom }] : styles.floating]}
         >
-          {children}
+          <LayoutProvider>{children}</LayoutProvider>
         </View>
       </KeyboardAvoidingView>
       <ToastOutlet />

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
+import { useWindowLayout } from '../context/LayoutContext';
 import { useDownload } from '../hooks/useDownload';
-import { useLayout } from '../hooks/useLayout';
 import { usePhotoGestures } from '../hooks/usePhotoGestures';
 import { usePicture } from '../hooks/usePicture';
 import { space } from '../styles/theme';
@@ -24,7 +24,7 @@ const HAND_OVER =
 /** Shows `photos[index]` over the screen, and asks with `onShow(photo)` for a neighbour. Photos are a PhotoGrid's. */
 export function PhotoViewer({ photos, index, total, onShow, onClose }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone } = useWindowLayout();
   const { height } = useWindowDimensions();
   const { watchKeys } = useDevice();
   const photo = photos[index];

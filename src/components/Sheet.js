@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLayout } from '../hooks/useLayout';
+import { useWindowLayout } from '../context/LayoutContext';
 import { ruleAbove, ruleBelow, size, space } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -13,7 +13,7 @@ import { Text } from './Text';
  */
 export function Sheet({ title, holdOpen, onClose, footer, scroll = true, width = size.form, children }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone } = useWindowLayout();
 
   return (
     <Overlay

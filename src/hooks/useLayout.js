@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-import { breakpoints } from '../styles/theme';
+import { use } from 'react';
+import { LayoutContext } from '../context/LayoutContext';
 
-export function useLayout() {
-  const { width } = useWindowDimensions();
-  return { isPhone: width < breakpoints.tablet, isDesktop: width >= breakpoints.desktop };
-}
+/** `{isPhone, isDesktop}`. Under an open overlay they wait for it to close. */
+export const useLayout = () => use(LayoutContext);

@@ -7,6 +7,7 @@ import { Select } from '../../src/components/Select';
 import { Sheet } from '../../src/components/Sheet';
 import { DeviceContext } from '../../src/context/DeviceContext';
 import { FeedbackProvider, useFeedback } from '../../src/context/FeedbackContext';
+import { LayoutProvider } from '../../src/context/LayoutContext';
 import '../../src/locales';
 
 function Scene({ sheet = true, dialog }) {
@@ -26,7 +27,9 @@ function Scene({ sheet = true, dialog }) {
 
 const Providers = ({ children }) => (
   <DeviceContext value={{}}>
-    <FeedbackProvider>{children}</FeedbackProvider>
+    <LayoutProvider>
+      <FeedbackProvider>{children}</FeedbackProvider>
+    </LayoutProvider>
   </DeviceContext>
 );
 
