@@ -50,7 +50,13 @@ const dayFormats = new Map();
 /** The calendar day that it is in `timeZone` at `instant`. */
 export function dayIn(timeZone, instant) {
   if (!dayFormats.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    // An old phone does not know newer names, such as Europe/Kyiv. Its own zone is then the best guess.
+    const options = {
+      timeZone: isTimeZone(timeZone) ? timeZone : undefined,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    };
     dayFormats.set(timeZone, new Intl.DateTimeFormat('en-US', options));
   }
   const [month, day, year] = dayFormats.get(timeZone).format(new Date(instant)).match(/\d+/g);

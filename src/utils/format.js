@@ -1,5 +1,5 @@
 import { formatDistance } from 'date-fns/formatDistance';
-import { toMajor } from '../../domain/money';
+import { minorDigits, toMajor } from '../../domain/money';
 
 const MINUS = '−';
 
@@ -7,16 +7,17 @@ const MINUS = '−';
 export const NO_VALUE = '–';
 
 // Making an Intl formatter costs far more than using one.
-function reuse(Format) {
+function reuse(Format, always) {
   const formats = new Map();
   return (options) => {
     const key = JSON.stringify(options);
-    if (!formats.has(key)) formats.set(key, new Format(undefined, options));
+    if (!formats.has(key)) formats.set(key, new Format(undefined, { ...always, ...options }));
     return formats.get(key);
   };
 }
 const numberFormat = reuse(Intl.NumberFormat);
-const dateFormat = reuse(Intl.DateTimeFormat);
+// Figures are by Gregorian month, which a region's own calendar would give another month's name.
+const dateFormat = reuse(Intl.DateTimeFormat, { calendar: 'gregory' });
 
 function number(value, options) {
   if (value === null || value === undefined) return NO_VALUE;
@@ -25,17 +26,18 @@ function number(value, options) {
   return value < 0 && size !== format.format(0) ? MINUS + size : size;
 }
 
+const exactly = (decimals) => ({ minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+
 export const formatNumber = (value, decimals = 0) => number(value, { maximumFractionDigits: decimals });
-export const formatTenths = (value) => number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+export const formatTenths = (value) => number(value, exactly(1));
 
 /** Takes percent, not a fraction: 31.8 is "31.8%". */
 export function formatPercent(percent, decimals = 1) {
-  const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-  return number(percent && percent / 100, { style: 'percent', ...digits });
+  return number(percent && percent / 100, { style: 'percent', ...exactly(decimals) });
 }
 
 export function formatMoney(minor, currency, { whole = false } = {}) {
-  const digits = whole ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
+  const digits = exactly(whole ? 0 : minorDigits(currency));
   return number(minor && toMajor(minor, currency), { style: 'currency', currency, ...digits });
 }
 
