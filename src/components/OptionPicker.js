@@ -7,7 +7,8 @@ export function OptionPicker({ label, options, value, onChange, ...props }) {
   const position = options.findIndex((option) => option.value === value);
   return (
     <Picker
-      aria-label={label}
+      // On phones the picker passes no aria-label on.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={String(position)}
       onValueChange={(chosen) => options[chosen] && onChange(options[chosen].value)}

@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
     fontSize: 16,
     height: '100%',
     left: 0,
-    opacity: 0,
+    // Android's screen reader passes over a view that is wholly transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     position: 'absolute',
     top: 0,
     width: '100%',

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, size, space } from '../styles/theme';
 import { Button } from './Button';
@@ -22,6 +22,11 @@ export function Toast({ message, tone = 'success', action, raised, atTop, onDone
     const timer = setTimeout(onDone, action || failed ? 8000 : 3500);
     return () => clearTimeout(timer);
   }, [onDone, action, failed]);
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   function act() {
     onDone();
