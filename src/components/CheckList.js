@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, ruleAbove, ruleBelow, space, surface } from '../styles/theme';
 import { NoMatches } from './NoMatches';
 import { Option } from './Option';
+import { OptionList } from './OptionList';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -27,16 +28,12 @@ export function CheckList({ label, rows, total = rows.length, ticks, renderUnder
           {t('ticks.count', { count: ticks.count })}
         </Text>
       </Row>
-      <FlatList
+      <OptionList
         role="group"
-        aria-label={label}
-        data={rows}
-        keyExtractor={(row) => String(row.value)}
-        initialNumToRender={14}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
+        label={label}
+        options={rows}
         onEndReached={onEndReached}
-        renderItem={({ item, index }) => (
+        renderOption={(item, index) => (
           <View style={index > 0 && styles.ruled}>
             <Option
               label={item.label}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useArrowKeys } from '../../hooks/useArrowKeys';
 import { useLayout } from '../../hooks/useLayout';
 import { useWidth } from '../../hooks/useWidth';
 import { heatSteps, space } from '../../styles/theme';
@@ -8,7 +9,6 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { HeatCell } from './HeatCell';
 import { HeatHeading } from './HeatHeading';
-import { useArrowKeys } from './useArrowKeys';
 
 const NARROWEST_CELL = 66;
 const ROW_HEIGHT = 52;

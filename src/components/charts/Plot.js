@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useArrowKeys } from '../../hooks/useArrowKeys';
 import { colors, radius, space } from '../../styles/theme';
 import { formatMonth } from '../../utils/format';
 import { Text } from '../Text';
@@ -7,7 +8,6 @@ import { Marks } from './Marks';
 import { MonthAxis } from './MonthAxis';
 import { roundScale } from './scale';
 import { Tooltip, TOOLTIP_WIDTH } from './Tooltip';
-import { useArrowKeys } from './useArrowKeys';
 
 const DIGIT_WIDTH = 7.5;
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { keyMatcher, nameKey, tidyName } from '../../../../domain/names';
-import { Option } from '../../../components/Option';
+import { RadioRows } from '../../../components/RadioRows';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 
@@ -17,9 +16,9 @@ export function ChainSheet({ title, chains, onChoose, onClose }) {
   const typedKey = nameKey(typed);
   const exact = matches.find(({ name }) => nameKey(name) === typedKey);
   const options = [
-    ...matches.map(({ name }) => ({ key: `known ${name}`, name, label: name })),
-    typedKey && !exact && { key: 'new', name: typed, label: t('names.outlets.addChain', { name: typed }) },
-    !typedKey && { key: 'none', name: null, label: t('names.outlets.noChain') },
+    ...matches.map(({ name }) => ({ value: name, label: name })),
+    typedKey && !exact && { value: typed, label: t('names.outlets.addChain', { name: typed }) },
+    !typedKey && { value: null, label: t('names.outlets.noChain') },
   ].filter(Boolean);
 
   return (
@@ -29,15 +28,9 @@ export function ChainSheet({ title, chains, onChoose, onClose }) {
         label={t('names.outlets.findChain')}
         value={query}
         onChange={setQuery}
-        onSubmitEditing={() => typedKey && onChoose((exact ?? options[0]).name)}
+        onSubmitEditing={() => typedKey && onChoose(exact?.name ?? options[0].value)}
       />
-      <FlatList
-        role="radiogroup"
-        aria-label={title}
-        data={options}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <Option role="radio" label={item.label} onChange={() => onChoose(item.name)} />}
-      />
+      <RadioRows label={title} options={options} onChange={onChoose} />
     </Sheet>
   );
 }
