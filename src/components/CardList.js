@@ -26,6 +26,8 @@ export function CardList({
         ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
         ListEmptyComponent={empty}
         keyboardShouldPersistTaps="handled"
+        // On Android a card that the keyboard pushes out of view would lose its focus and close its dialog.
+        removeClippedSubviews={false}
         initialNumToRender={8}
         tabIndex={0}
         contentContainerStyle={styles.content}

@@ -26,6 +26,7 @@ test('an agent steps, types and submits an order, and finds it under Orders', as
   await pressLabelled('More');
   await pressLabelled('1 unit. Type a quantity');
   fireEvent.changeText(await screen.findByLabelText('Number of units'), '777');
+  expect(screen.UNSAFE_queryAllByProps({ removeClippedSubviews: true })).toHaveLength(0);
   await press('Set quantity');
   expect(await screen.findByText('777 units')).toBeOnTheScreen();
 
