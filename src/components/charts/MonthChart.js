@@ -11,12 +11,16 @@ import { Text } from '../Text';
 import { Legend } from './Legend';
 import { Plot } from './Plot';
 
+// A line has a dot at zero, where a bar shows nothing.
+const showsColor = ({ kind, values, colors = [] }, color) =>
+  colors.some((each, index) => each === color && (kind !== 'bar' || values[index]));
+
 /**
  * Figures by month inside a Card, as a chart that can be turned into a table. It grows from `height` to fill its card.
  *
  * A series is `{label, kind, color, values}`, with a value or null for each of `months`:
  * - `kind` is 'bar', 'line' (which may be `dashed` or `thin`), or 'range' (from `lows` up to `values`);
- * - `colors` sets single months apart, and `legend` explains such colours;
+ * - `colors` sets single months apart, and `legend` explains those that can be seen;
  * - `leadIn` is a value in the month before its first, from which a line or range is drawn.
  *
  * `tags` are a word under a month ("so far"), `notes` a sentence in its tooltip, and `marked` the `{from, to}`
@@ -38,6 +42,7 @@ export function MonthChart({
   const { t } = useTranslation();
   const [asTable, setAsTable] = useState(false);
   const { months, notes, tags } = plot;
+  const explained = legend.filter(({ color }) => series.some((one) => showsColor(one, color)));
 
   function textAt({ kind, values, lows }, index) {
     if (!Number.isFinite(values[index])) return null;
@@ -72,7 +77,7 @@ export function MonthChart({
         <Plot {...plot} series={series} minHeight={height} formatTick={formatTick} linesAt={linesAt} />
       )}
       <Row justify="space-between" style={styles.foot}>
-        <Legend entries={asTable ? [] : [...listed, ...legend]} />
+        <Legend entries={asTable ? [] : [...listed, ...explained]} />
         <IconButton
           icon={asTable ? 'bar-chart-outline' : 'list-outline'}
           label={t(asTable ? 'chart.showChart' : 'chart.showTable')}

@@ -1,4 +1,5 @@
 const SECTIONS = 4;
+const LABEL_ROOM = 32;
 
 /** An axis from zero (or below, for returns) with round, whole ticks that hold all `values`. */
 export function roundScale(values) {
@@ -23,4 +24,12 @@ export function runsOf(values) {
     else runs.push({ start: index, values: [value] });
   });
   return runs;
+}
+
+/** The positions of the months that have room for a name: evenly spread, and taking in the last that has a tag. */
+export function labelledMonths(count, slot, tags) {
+  const every = [1, 2, 3, 4, 6, 12].find((step) => step * slot >= LABEL_ROOM) ?? 24;
+  const positions = [...Array(count).keys()];
+  const anchor = positions.findLast((index) => tags[index]) ?? count - 1;
+  return positions.filter((index) => (anchor - index) % every === 0);
 }

@@ -4,14 +4,13 @@ import { chartColors } from '../../../styles/theme';
 export function monthMarks(t, months, onNarrow) {
   const noteOf = ({ soFar, incomplete }) =>
     (incomplete && t('dashboard.months.incompleteNote')) || (soFar && t('dashboard.months.soFarNote'));
-  const owed = months.some(({ incomplete }) => incomplete);
 
   return {
     months: months.map(({ month }) => month),
     marked: { from: months.findIndex(({ inPeriod }) => inPeriod), to: months.length - 1 },
     tags: months.map(({ soFar }) => soFar && t('dashboard.soFar')),
     notes: months.map(noteOf),
-    legend: owed ? [{ label: t('dashboard.months.incomplete'), color: chartColors.markedSoft }] : [],
+    legend: [{ label: t('dashboard.months.incomplete'), color: chartColors.markedSoft }],
     onPressMonth: (month) => onNarrow({ from: month, to: month }),
   };
 }

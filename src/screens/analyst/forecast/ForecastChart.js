@@ -29,14 +29,13 @@ function chartOf(t, { history, forecast }, isPhone) {
   const lastYear = { ...line('lastYear', chartColors.comparison, entries.map(field('lastYear'))), thin: true };
   // A phone's table has room for three columns of figures.
   const narrowTable = [line('final', chartColors.main, entries.map(field('qty'))), range, lastYear];
-  const estimates = { label: t('forecast.chart.estimate'), color: chartColors.marked };
 
   return {
     months: entries.map(field('month')),
     series: withFigures([range, lastYear, computed, sales, own]),
     listed: withFigures([sales, computed, own, range, lastYear]),
     tabled: isPhone ? withFigures(narrowTable) : undefined,
-    legend: history.some(field('estimated')) ? [estimates] : [],
+    legend: [{ label: t('forecast.chart.estimate'), color: chartColors.marked }],
     tags: entries.map(({ estimated }) => (estimated ? t('forecast.chart.estimateTag') : '')),
     notes: entries.map((entry) => noteOf(t, entry)),
   };
