@@ -95,6 +95,18 @@ test('a failed save keeps its value and is tried again by itself', async (t) => 
   assert.deepEqual([stored, kept.unsaved], [{ A: 4 }, []]);
 });
 
+test('a save that a proxy turned away is tried again, and one that Shelfward refused is not', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const { editor, answer, typeIn } = openEditor(t);
+  typeIn(A, 4);
+  await answer({ status: 404, code: 'server_unavailable' });
+  t.mock.timers.tick(10_000);
+  assert.equal(editor.status(), 'saving');
+  await answer({ status: 404, code: 'plan_sku' });
+  t.mock.timers.tick(10_000);
+  assert.equal(editor.status(), 'unsaved');
+});
+
 test('what was not saved is taken up by the next editor', async (t) => {
   const first = openEditor(t);
   first.editor.enter([entry(A, 4), { ...B, text: 'x', problem: { code: 'number' } }]);

@@ -1,7 +1,7 @@
+import { isRefusal } from '../../utils/outage.js';
+
 const RETRY_MS = 10_000;
 const SHOW_SAVED_MS = 2500;
-
-const mayPass = ({ status }) => status === 0 || status === 429 || status >= 500;
 
 /**
  * Sends waiting drafts, one request at a time. `send(drafts)` saves all or none, and gives the cells that someone else
@@ -50,7 +50,7 @@ export function createCellSaver(drafts, { send, batchSize }) {
       settle(batch, await send(batch));
     } catch (error) {
       move('saving', { state: 'failed', error });
-      if (mayPass(error)) later('retry', retry, RETRY_MS);
+      if (!isRefusal(error)) later('retry', retry, RETRY_MS);
     }
     busy = false;
     await flush();

@@ -1,10 +1,5 @@
 const FIRST_TIMEOUT_MS = 30_000;
 const LONGEST_TIMEOUT_MS = 240_000;
-const PASSING_STATUSES = [401, 408, 429];
-
-/** Whether the server said no. Anything else (no answer, a fault, a lapsed sign-in) leaves a record pending. */
-export const isRefusal = ({ status, code }) =>
-  status >= 400 && status < 500 && !PASSING_STATUSES.includes(status) && code !== 'server_unavailable';
 
 /**
  * Runs `pass({timeout})` one at a time. Asking during a pass brings one more after it. A pass that follows a timed-out one

@@ -1,6 +1,6 @@
 import { Problem } from '../../../domain/errors/index.js';
 import { shiftEventTimes } from '../../../domain/sync.js';
-import { isRefusal } from './lane.js';
+import { isRefusal } from '../../utils/outage.js';
 import { markRefused } from './reply.js';
 
 async function upload({ store, api }, { record, notBefore }, options) {

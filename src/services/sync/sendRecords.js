@@ -1,7 +1,7 @@
 import { Problem } from '../../../domain/errors/index.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { HISTORIES_PER_SYNC } from '../../../domain/schemas/sync.js';
-import { isRefusal } from './lane.js';
+import { isRefusal } from '../../utils/outage.js';
 import { changeFromReply, markRefused } from './reply.js';
 
 // Far below the server's limit, so that a batch gets through on a poor line.
