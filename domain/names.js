@@ -25,6 +25,9 @@ export function tidyName(name) {
 /** The order in which the server lists names and SKUs: "A2" comes before "A10". */
 export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
+/** Sorts rows in place. SQLite orders text alone, which puts BW-1001 before BW-101. */
+export const inSkuOrder = (rows) => rows.sort((a, b) => compareNames(a.sku, b.sku));
+
 /** Gives a test of whether a name's key holds every word of `query`. */
 export function keyMatcher(query) {
   const words = query.split(/\s+/).map(nameKey);

@@ -154,3 +154,20 @@ test('drafts follow their products off and onto a link, and a sent purchase orde
   assert.equal((await supplier.analyst.get(`/supply/purchase-orders/${again}/1`)).state, 'received');
   assert.equal((await db.write(() => sendPurchase(ctx, draftsOf(server)[0]))).state, 'sent');
 });
+
+test('catalogues and links list SKUs in the order of their numbers', async (t) => {
+  const { supplier, distributor } = await partnersFor(t);
+  const inOrder = ['BW-99', 'BW-101', 'BW-1001'];
+  const productIds = [];
+  for (const sku of inOrder.toReversed()) {
+    productIds.push(await giveProduct(supplier, sku));
+    await giveProduct(distributor, sku);
+  }
+  const { id } = await supplier.admin.post('/links', { email: distributor.admin.user.email, productIds });
+  const skusOf = (products) => products.slice(0, 3).map(({ sku }) => sku);
+
+  for (const path of ['/products', '/link-terms', `/links/${id}`])
+    assert.deepEqual(skusOf((await supplier.admin.get(path)).products), inOrder, path);
+  const { matches } = await distributor.admin.get('/link-terms', { id });
+  assert.deepEqual(skusOf(matches.map(({ listed }) => listed)), inOrder);
+});

@@ -1,3 +1,5 @@
+import { inSkuOrder } from '../../../domain/names.js';
+
 const DESCRIBED = `
   SELECT p.id, p.number, p.sku, p.name, p.barcode, p.price, p.units_per_case, p.active, p.selling_price, p.cost,
          p.link_id IS NOT NULL AS linked, coalesce(supplier.name, p.supplier_name) AS supplier_name
@@ -6,7 +8,7 @@ const DESCRIBED = `
   LEFT JOIN organisations supplier ON supplier.id = l.supplier_org_id
   WHERE p.org_id = :orgId`;
 
-export const describeProducts = (db, orgId) => db.all(`${DESCRIBED} ORDER BY p.sku_key`, { orgId });
+export const describeProducts = (db, orgId) => inSkuOrder(db.all(`${DESCRIBED} ORDER BY p.sku_key`, { orgId }));
 
 export const describeProduct = (db, key) => db.get(`${DESCRIBED} AND p.id = :id`, key);
 

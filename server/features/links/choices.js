@@ -1,3 +1,4 @@
+import { inSkuOrder } from '../../../domain/names.js';
 import { presentMonthOf } from '../../today.js';
 import { listProducts } from '../catalogue/service.js';
 import { acceptableInvitation } from './answers.js';
@@ -17,8 +18,8 @@ function supplierChoices(ctx, link) {
       continuesDistributorId: link?.continuesDistributorId ?? null,
       endMonth: link?.handoverMonth ?? null,
     },
-    products: listProducts(ctx)
-      .products.filter(({ id, active }) => active || listed.has(id))
+    products: inSkuOrder(listProducts(ctx).products)
+      .filter(({ id, active }) => active || listed.has(id))
       .map(({ id, sku, name }) => ({ id, sku, name })),
     fileDistributors: terms
       .listFileDistributors(db, actor.orgId)

@@ -1,10 +1,14 @@
+import { inSkuOrder } from '../../../domain/names.js';
+
 export const listUncopied = (db, id) =>
-  db.all(
-    `SELECT p.id, p.sku, p.sku_key, p.name, p.barcode, p.barcode_key, p.price, p.units_per_case, p.active
+  inSkuOrder(
+    db.all(
+      `SELECT p.id, p.sku, p.sku_key, p.name, p.barcode, p.barcode_key, p.price, p.units_per_case, p.active
      FROM link_skus listed JOIN products p ON p.org_id = listed.org_id AND p.id = listed.product_id
      WHERE listed.link_id = :id AND p.id NOT IN (SELECT supplier_product_id FROM products WHERE link_id = :id)
      ORDER BY p.sku_key`,
-    { id },
+      { id },
+    ),
   );
 
 export const listPrivate = (db, orgId) =>

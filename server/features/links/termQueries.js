@@ -1,41 +1,34 @@
-export const listSkus = (db, id) =>
-  db.all(
-    `SELECT p.id, p.sku, p.name FROM link_skus listed
-     JOIN products p ON p.org_id = listed.org_id AND p.id = listed.product_id
-     WHERE listed.link_id = :id ORDER BY p.sku_key`,
-    { id },
-  );
+import { inSkuOrder } from '../../../domain/names.js';
 
-/** Gives how many of `ids` are the organisation's products. */
-export function replaceSkus(db, { id, orgId, ids }) {
-  db.run('DELETE FROM link_skus WHERE link_id = :id', { id });
+// A link's `list` table names, in its `column`, some of an organisation's `records`.
+const SKUS = { list: 'link_skus', column: 'product_id', records: 'products' };
+const CATEGORIES = { list: 'link_photo_categories', column: 'category_id', records: 'photo_categories' };
+
+const listedIn = ({ list, column, records }) =>
+  `${list} listed JOIN ${records} r ON r.org_id = listed.org_id AND r.id = listed.${column} WHERE listed.link_id = :id`;
+
+/** Gives how many of `ids` are the organisation's records. */
+function replaceList(db, { list, column, records }, { id, orgId, ids }) {
+  db.run(`DELETE FROM ${list} WHERE link_id = :id`, { id });
   return db.run(
-    `INSERT INTO link_skus (link_id, org_id, product_id)
-     SELECT :id, org_id, id FROM products WHERE org_id = :orgId AND id IN (SELECT value FROM json_each(:ids))`,
+    `INSERT INTO ${list} (link_id, org_id, ${column})
+     SELECT :id, org_id, id FROM ${records} WHERE org_id = :orgId AND id IN (SELECT value FROM json_each(:ids))`,
     { id, orgId, ids: JSON.stringify(ids) },
   ).changes;
 }
+
+export const listSkus = (db, id) =>
+  inSkuOrder(db.all(`SELECT r.id, r.sku, r.name FROM ${listedIn(SKUS)} ORDER BY r.sku_key`, { id }));
+
+export const replaceSkus = (db, params) => replaceList(db, SKUS, params);
 
 export const listCategories = (db, orgId) =>
   db.all('SELECT id, name, active FROM photo_categories WHERE org_id = :orgId ORDER BY name_key', { orgId });
 
 export const listSharedCategories = (db, id) =>
-  db.all(
-    `SELECT c.id, c.name FROM link_photo_categories shared
-     JOIN photo_categories c ON c.org_id = shared.org_id AND c.id = shared.category_id
-     WHERE shared.link_id = :id ORDER BY c.name_key`,
-    { id },
-  );
+  db.all(`SELECT r.id, r.name FROM ${listedIn(CATEGORIES)} ORDER BY r.name_key`, { id });
 
-/** Gives how many of `ids` are the organisation's photo categories. */
-export function replaceCategories(db, { id, orgId, ids }) {
-  db.run('DELETE FROM link_photo_categories WHERE link_id = :id', { id });
-  return db.run(
-    `INSERT INTO link_photo_categories (link_id, org_id, category_id)
-     SELECT :id, org_id, id FROM photo_categories WHERE org_id = :orgId AND id IN (SELECT value FROM json_each(:ids))`,
-    { id, orgId, ids: JSON.stringify(ids) },
-  ).changes;
-}
+export const replaceCategories = (db, params) => replaceList(db, CATEGORIES, params);
 
 export const setSharing = (db, params) =>
   db.run('UPDATE supply_links SET shares_images = :images, shares_stock = :stock WHERE id = :id', params);
