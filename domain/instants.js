@@ -7,3 +7,7 @@ export function nextUpdatedAt(now, previous) {
 
 /** When something happened by a phone's account, but never later than its arrival. */
 export const eventTime = (now, claimed) => new Date(claimed ? earlier(new Date(claimed), now) : now).toISOString();
+
+/** A copy of `records` in order of the day or instant that `timeOf` gives, the latest first. */
+export const newestFirst = (records, timeOf) =>
+  [...records].sort((a, b) => Date.parse(timeOf(b)) - Date.parse(timeOf(a)));

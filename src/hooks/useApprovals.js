@@ -4,6 +4,7 @@ import { orderNumber } from '../../domain/approvals';
 import { sum } from '../../domain/lists';
 import { useFeedback } from '../context/FeedbackContext';
 import { formatMoney } from '../utils/format';
+import { noSoonerThan } from '../utils/noSoonerThan';
 import { useCompanyPrompt } from './useCompanyPrompt';
 import { useDownload } from './useDownload';
 import { usePagedRead } from './usePagedRead';
@@ -25,11 +26,8 @@ export const useApproval = (id, agentId) =>
   useRead(`/approvals/orders/${encodeURIComponent(id)}`, { agentId }, { enabled: Boolean(id) });
 
 // The next order's button comes up under the finger, so a decision lasts at least as long as a double tap.
-async function decide(api, id, verb, body) {
-  const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-  const [reply] = await Promise.all([api.post(`/orders/${encodeURIComponent(id)}/${verb}`, body), pause]);
-  return reply;
-}
+const decide = (api, id, verb, body) =>
+  noSoonerThan(DOUBLE_TAP_MS, api.post(`/orders/${encodeURIComponent(id)}/${verb}`, body));
 
 export const useRejection = () =>
   useWrite((api, { id, reason }) => decide(api, id, 'reject', { reason }), { inline: true });

@@ -6,12 +6,8 @@ import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
 import { useRecordMap, useRecords, useRecordWrites } from './useRecords';
 import { useSearch } from './useSearch';
-import { useSort } from './useSort';
+import { useByName } from './useSort';
 import { useTodayRoute } from './useToday';
-
-const NAME = { key: 'name', sortBy: (record) => record.name };
-
-const useByName = (records) => useSort(records, [NAME], NAME).sorted;
 
 const textOf = ({ name, address, chainName, code }) => [name, address, chainName, code].join(' ');
 

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { orderNumber } from '../../domain/approvals';
+import { newestFirst } from '../../domain/instants';
 import { linesTotal } from '../../domain/money';
 import { atPresentPrices, productOf } from '../../domain/orderDraft';
 import { canDeleteOrder } from '../../domain/orders';
 import { useFeedback } from '../context/FeedbackContext';
 import { useRecordMap, useRecordsBy, useRecordWrites } from './useRecords';
-
-const newestFirst = (a, b) => Date.parse(b.at) - Date.parse(a.at);
 
 /** Gives a function that fills an order in for showing, with the same answer for as long as the order is the same. */
 function describer(products, outlets) {
@@ -40,7 +39,7 @@ export function useOrdersBy(field, value) {
   const products = useRecordMap('product');
   const outlets = useRecordMap('outlet');
   const describe = useMemo(() => describer(products, outlets), [products, outlets]);
-  return useMemo(() => orders.map(describe).sort(newestFirst), [orders, describe]);
+  return useMemo(() => newestFirst(orders.map(describe), ({ at }) => at), [orders, describe]);
 }
 
 /** `start(visit)` and `edit(order)` open the order builder. `discard(order)` asks, and gives whether it was deleted. */

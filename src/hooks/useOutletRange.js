@@ -1,9 +1,7 @@
 import { useMemo, useState } from 'react';
 import { placedOrders, usualProducts, usualUnit } from '../../domain/usualProducts';
 import { useOutletHistory, useRecordMap, useRecords } from './useRecords';
-import { useSort } from './useSort';
-
-const BY_NAME = { key: 'name', sortBy: (product) => product.name };
+import { useByName } from './useSort';
 
 /**
  * What can be offered to an outlet: the `products`, its `usual` ones first, its `lastOrder` and the `unit` it buys in.
@@ -11,7 +9,7 @@ const BY_NAME = { key: 'name', sortBy: (product) => product.name };
  */
 export function useOutletRange(outletId, begun) {
   const productsById = useRecordMap('product');
-  const { sorted } = useSort(useRecords('product'), [BY_NAME], BY_NAME);
+  const sorted = useByName(useRecords('product'));
   const { orders: latest } = useOutletHistory(outletId);
   const [orders, setOrders] = useState(latest);
   if (!begun && orders !== latest) setOrders(latest);

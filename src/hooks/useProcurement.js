@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { useDevice } from '../context/DeviceContext';
-import { toHex } from '../services/store/fieldStore';
 import { stockGrid } from '../services/store/stockGrid';
+import { randomId } from '../utils/ids';
+import { noSoonerThan } from '../utils/noSoonerThan';
 import { useDownload } from './useDownload';
 import { useGrid, useGridEditor } from './useGridEditor';
 import { usePagedRead } from './usePagedRead';
@@ -27,7 +28,7 @@ export function useCount(productId) {
   const tried = useRef(null);
 
   function count(api, { qty }) {
-    if (tried.current?.qty !== qty) tried.current = { id: toHex(crypto.randomBytes(16)), productId, qty };
+    if (tried.current?.qty !== qty) tried.current = { id: randomId(crypto.randomBytes), productId, qty };
     return api.post('/stock/counts', tried.current);
   }
   return useWrite(count, INLINE);
@@ -42,11 +43,7 @@ export const usePurchase = (id) => useRead(purchasePath(id));
 export const usePurchaseDocument = (id) => useDownload(`${purchasePath(id)}/document`);
 
 // A card stays for the length of a double tap, or the second could land on the next supplier's Send as that moves up.
-async function place(api, order) {
-  const settled = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-  const [placed] = await Promise.all([api.post('/purchase-orders', order), settled]);
-  return placed;
-}
+const place = (api, order) => noSoonerThan(DOUBLE_TAP_MS, api.post('/purchase-orders', order));
 
 export const usePlacePurchase = () => useWrite(place, INLINE);
 

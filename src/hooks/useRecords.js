@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../domain/calendar';
 import { Problem } from '../../domain/errors';
+import { newestFirst } from '../../domain/instants';
 import { id as recordId } from '../../domain/schemas/common';
 import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
@@ -44,8 +45,6 @@ export function useFieldDay() {
   }, [store, engine]);
   return day;
 }
-
-const newestFirst = (records, timeOf) => [...records].sort((a, b) => Date.parse(timeOf(b)) - Date.parse(timeOf(a)));
 
 /** An outlet's `visits` and `orders` on this device, newest first. With a signal, colleagues' latest are fetched too. */
 export function useOutletHistory(outletId) {

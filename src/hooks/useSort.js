@@ -2,6 +2,10 @@ import { useMemo, useState } from 'react';
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
+export const byName = (a, b) => collator.compare(a.name, b.name);
+
+export const useByName = (records) => useMemo(() => [...records].sort(byName), [records]);
+
 const isEmpty = (value) => value === null || value === undefined;
 
 function compare(a, b, direction) {

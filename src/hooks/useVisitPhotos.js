@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { Problem } from '../../domain/errors';
+import { newestFirst } from '../../domain/instants';
 import { groupBy } from '../../domain/lists';
 import { PHOTOS_PER_CATEGORY } from '../../domain/visits';
 import { useDevice } from '../context/DeviceContext';
 import { usePhotoFiles, useRecords, useRecordsBy, useRecordWrites } from './useRecords';
-
-const newestFirst = (a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt);
+import { byName } from './useSort';
 
 const onDevice = (files, { localUri, takenAt }) => ({
   source: () => files.source(localUri),
@@ -24,16 +24,16 @@ export function usePhotoReport(visitId) {
   const files = usePhotoFiles();
 
   return useMemo(() => {
-    const readable = photos.map((photo) => ({
+    const readable = newestFirst(photos, ({ takenAt }) => takenAt).map((photo) => ({
       ...photo,
       path: `/photos/${photo.id}`,
       local: photo.localUri && onDevice(files, photo),
     }));
-    const taken = groupBy(readable.sort(newestFirst), (photo) => photo.categoryId);
+    const taken = groupBy(readable, (photo) => photo.categoryId);
     return categories
       .filter(({ id, active }) => active || taken.has(id))
       .map((category) => ({ ...category, photos: taken.get(category.id) ?? [] }))
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort(byName);
   }, [categories, photos, files]);
 }
 

@@ -1,12 +1,11 @@
 import { dayIn } from '../../../domain/calendar.js';
+import { randomId } from '../../utils/ids.js';
 import { createListeners } from '../../utils/listeners.js';
 import { readDatabase, writeChange } from './database.js';
 import { createMemory } from './memory.js';
 import { placeInSeries, supersededBy, withDependants } from './outbox.js';
 import { createQueue } from './queue.js';
 import { checkDeletion, completeRecord } from './records.js';
-
-export const toHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** One agent's records on this device. Reads come from memory; a write shows at once and is undone if the disk refuses it. */
 export async function openFieldStore({ sqlite, photoFiles, agentId, randomBytes, clock = () => new Date() }) {
@@ -18,7 +17,7 @@ export async function openFieldStore({ sqlite, photoFiles, agentId, randomBytes,
   let lastSeq = Math.max(0, memory.outbox().at(-1)?.seq ?? 0);
   let lastSeqOnDisk = lastSeq;
 
-  const newId = () => toHex(randomBytes(16));
+  const newId = () => randomId(randomBytes);
   const get = (kind, id) => memory.table(kind).get(id);
   const where = (kind, field, value) => memory.table(kind).where(field, value);
 

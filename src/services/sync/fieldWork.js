@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toHex } from '../../utils/ids.js';
 import { readDatabase } from '../store/database.js';
-import { openFieldStore, toHex } from '../store/fieldStore.js';
+import { openFieldStore } from '../store/fieldStore.js';
 import { createQueue } from '../store/queue.js';
 import { createSyncEngine } from './engine.js';
 import { scheduleSync } from './schedule.js';
