@@ -9,7 +9,10 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function Header({ title, subtitle, back, actions, tabs }) {
+const NO_BREAK_SPACE = '\u00A0';
+
+/** With `awaitsSubtitle`, its line is kept free so that the title stays put when it arrives. */
+export function Header({ title, subtitle, awaitsSubtitle, back, actions, tabs }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -23,9 +26,9 @@ export function Header({ title, subtitle, back, actions, tabs }) {
             <Text variant={back ? 'section' : 'title'} heading={1} lines={1}>
               {title}
             </Text>
-            {Boolean(subtitle) && (
+            {Boolean(subtitle || awaitsSubtitle) && (
               <Text variant="caption" color="secondary" lines={1}>
-                {subtitle}
+                {subtitle || NO_BREAK_SPACE}
               </Text>
             )}
           </Column>

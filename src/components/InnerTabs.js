@@ -22,8 +22,8 @@ export function InnerTabs({ options, value, onChange }) {
   }, [chosenLeft, width]);
 
   return (
-    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
-      <View role="tablist" style={styles.tabs}>
+    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
+      <View role="tablist" style={[styles.tabs, isCrowded && styles.spread]}>
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -48,7 +48,9 @@ export function InnerTabs({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   tabs: { flexDirection: 'row', paddingHorizontal: space.sm },
+  spread: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: space.lg },
   tab: {
     borderBottomColor: colors.clear,
     borderBottomWidth: 2,
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: space.md,
   },
-  crowded: { alignItems: 'center', minWidth: size.touch, paddingHorizontal: space.sm },
+  crowded: { alignItems: 'center', minWidth: size.touch, paddingHorizontal: space.xs },
   chosen: { borderBottomColor: colors.accent },
 });

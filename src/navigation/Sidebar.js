@@ -9,6 +9,7 @@ import { NameWithDetail } from '../components/NameWithDetail';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useSession } from '../context/SessionContext';
 import { useMe } from '../hooks/useAccount';
 import { colors, radius, size, space } from '../styles/theme';
 import { TabItem } from './TabItem';
@@ -18,6 +19,7 @@ export function Sidebar({ tabs, ...choice }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { data: me } = useMe();
+  const { role } = useSession();
 
   return (
     <View
@@ -33,12 +35,10 @@ export function Sidebar({ tabs, ...choice }) {
           <TabItem key={tab.name} tab={tab} inSidebar {...choice} />
         ))}
       </Column>
-      {me && (
-        <Touchable onPress={() => navigation.navigate('Account')} activeColor={colors.page} style={styles.organisation}>
-          <NameWithDetail name={me.org.name} detail={t(`roles.${me.role}`)} />
-          <Icon name="chevron-expand-outline" size={16} />
-        </Touchable>
-      )}
+      <Touchable onPress={() => navigation.navigate('Account')} activeColor={colors.page} style={styles.organisation}>
+        <NameWithDetail name={me?.org.name ?? t('account.title')} detail={t(`roles.${role}`)} />
+        <Icon name="chevron-expand-outline" size={16} />
+      </Touchable>
     </View>
   );
 }

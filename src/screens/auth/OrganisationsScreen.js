@@ -17,7 +17,7 @@ export function OrganisationsScreen({ navigation }) {
   useAdminEntry();
 
   return (
-    <Screen title={t('account.picker.title')} subtitle={me?.email} width="form">
+    <Screen title={t('account.picker.title')} subtitle={me?.email} awaitsSubtitle width="form">
       <ReceivedInvitations />
       <Loaded query={organisations}>
         {({ orgs }) =>

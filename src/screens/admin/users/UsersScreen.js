@@ -28,6 +28,7 @@ export function UsersScreen({ navigation, route }) {
       scroll={false}
       title={t('users.title')}
       subtitle={lists.has('active') && t('settings.users.active', { count: lists.get('active').length })}
+      awaitsSubtitle={query.isPending}
       actions={<Button small icon="add" {...invite('users.invite.action')} />}
       tabs={<InnerTabs options={options} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />}
     >

@@ -81,6 +81,7 @@ export function ForecastScreen() {
     <Screen
       title={title}
       subtitle={list?.lastHistoryMonth && t('forecast.basedOn', { month: formatMonth(list.lastHistoryMonth, 'long') })}
+      awaitsSubtitle={skus.isPending}
       actions={list && <ExportButton sku={sku} name={name} count={list.skus.length} horizon={horizon} />}
       tabs={list && !isDesktop && <SkuPicker list={list} sku={sku} name={name} onChoose={choose} />}
       scroll={!isDesktop}

@@ -32,6 +32,7 @@ export function DistributorScreen({ navigation, route: { params } }) {
       back
       title={query.data?.name ?? t('portal.distributor')}
       subtitle={query.data && standingText(t, query.data)}
+      awaitsSubtitle={query.isPending}
       scroll={scroll}
       tabs={
         sendsFiles && (

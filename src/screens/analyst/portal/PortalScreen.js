@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { InnerTabs } from '../../../components/InnerTabs';
 import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../hooks/useLayout';
 import { useReports } from '../../../hooks/useReports';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { ReportsTab } from '../reports/ReportsTab';
@@ -25,10 +26,14 @@ export function PortalScreen({ navigation }) {
   const unfinished = useReports().data?.reports.filter(({ state }) => REPORT_STATES[state].waitsForUser).length;
   const tab = Object.keys(TABS).includes(params.tab) ? params.tab : 'distributors';
   const Tab = TABS[tab];
+  const context = useLayout().isPhone ? 'short' : undefined;
 
   const options = Object.keys(TABS).map((value) => ({
     value,
-    label: t(value === 'reports' && unfinished ? 'portal.reportsToFinish' : `portal.tabs.${value}`, { unfinished }),
+    label: t(value === 'reports' && unfinished ? 'portal.reportsToFinish' : `portal.tabs.${value}`, {
+      unfinished,
+      context,
+    }),
   }));
   // Each tab's filters are its own.
   const noFilters = Object.fromEntries(Object.keys(params).map((name) => [name, undefined]));

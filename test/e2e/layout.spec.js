@@ -1,0 +1,83 @@
+import { addDashboardTrade, NOW } from '../support/dashboardTrade.js';
+import { giveName, giveOutlet } from '../support/partners.js';
+import { expect, openAs, test } from './support/fixtures.js';
+import { press, tick } from './support/steps.js';
+
+test.use({ serverOptions: { now: NOW } });
+
+const DESKTOP = { width: 1180, height: 820 };
+const SMALL_PHONE = { width: 360, height: 740 };
+const ENOUGH_TO_SEARCH = 25;
+
+const sidebar = (page) => page.getByRole('navigation').filter({ hasText: 'Shelfward' });
+
+const TYPED_IN_OVERLAYS = [
+  { path: '/forecast', opener: /^Add your figure/, field: 'Reason' },
+  { path: '/plans', opener: 'Fill from forecast', field: 'margin' },
+  { path: '/portal?tab=reports', opener: /^Distributor: /, field: 'Search' },
+];
+
+for (const { path, opener, field } of TYPED_IN_OVERLAYS) {
+  test(`a dialog of ${path} keeps its text when the layout changes, and the screen follows`, async ({
+    page,
+    server,
+  }) => {
+    const { analyst } = await addDashboardTrade(server);
+    for (let count = 0; count < ENOUGH_TO_SEARCH; count++)
+      await analyst.post('/distributors', { name: `Depot ${count}` });
+    await page.setViewportSize(DESKTOP);
+    await openAs(page, analyst, path);
+    await expect(sidebar(page)).toBeVisible();
+    await page.getByRole('button', { name: opener }).first().click();
+    const box = page.getByRole('dialog').locator('input').and(page.getByLabel(field));
+    await box.fill('12');
+
+    await page.setViewportSize(SMALL_PHONE);
+    await expect.poll(async () => (await box.boundingBox()).width).toBeLessThan(SMALL_PHONE.width - 40);
+    await page.keyboard.type('5');
+    await expect(box).toHaveValue('125');
+    await page.keyboard.press('Escape');
+    await expect(sidebar(page)).toBeHidden();
+  });
+}
+
+test('a card keeps its search when the columns change', async ({ page, server }) => {
+  const { analyst } = await addDashboardTrade(server);
+  await page.setViewportSize(DESKTOP);
+  await openAs(page, analyst, '/dashboard');
+  const search = page.getByRole('region', { name: 'Distribution by SKU' }).getByRole('searchbox');
+  await search.fill('iced');
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(sidebar(page)).toBeHidden();
+  await expect(search).toHaveValue('iced');
+});
+
+test('all five tabs of the portal are whole on a small phone', async ({ page, server }) => {
+  const { analyst } = await server.addSupplier();
+  await page.setViewportSize(SMALL_PHONE);
+  await openAs(page, analyst, '/portal');
+  await expect(page.getByRole('tab', { name: 'Photos' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the sidebar leads to Account before anything could be read', async ({ page, server }) => {
+  const { analyst } = await server.addSupplier();
+  await page.context().route('**/api/me', (route) => route.abort());
+  await page.setViewportSize(DESKTOP);
+  await openAs(page, analyst, '/portal');
+  await press(sidebar(page), 'Account Analyst');
+  await expect(page).toHaveURL(/\/account/);
+});
+
+test('the chains to choose from are one stop for Tab', async ({ page, server }) => {
+  const supplier = await server.addSupplier();
+  const { id: distributorId } = await supplier.analyst.post('/distributors', { name: 'Northern' });
+  await giveOutlet(supplier, { name: 'Kiosk', distributorId });
+  for (const name of ['Alpha', 'Beta']) await giveName(supplier, 'chain', name);
+  await openAs(page, supplier.analyst, '/portal/chains?tab=outlets');
+  await tick(page, /Kiosk/);
+  await press(page, /^Set/);
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  for (const key of ['Tab', 'ArrowDown']) await page.keyboard.press(key);
+  await expect(page.getByRole('radio', { name: 'Beta' })).toBeFocused();
+  await expect(page.locator('[role="radio"][tabindex="0"]')).toHaveCount(1);
+});
