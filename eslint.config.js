@@ -34,6 +34,14 @@ const zones = [
   })),
 ];
 
+// Node and browsers have these, so no test would notice one.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((use) => ({ ...use, message: 'Hermes, which runs the phone app, lacks this.' }));
+
 export default defineConfig([
   globalIgnores(['dist', '**/.expo', '.dev-data', 'test-results', 'playwright-report', 'android', 'ios']),
   js.configs.recommended,
@@ -52,6 +60,7 @@ export default defineConfig([
     },
   },
   { files: ['src/**', 'App.js'], rules: { 'react/jsx-no-literals': 'error' } },
+  { files: ['src/**', 'domain/**'], rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] } },
   { files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.*'], languageOptions: { globals: globals.node } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ]);
