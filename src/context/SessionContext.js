@@ -4,7 +4,10 @@ import { useDevice } from './DeviceContext';
 
 const SessionContext = createContext(null);
 
-/** `{personId, orgId, role, api, failed}` and the ways to change them: `signIn`, `selectOrg`, `signOut`. */
+/**
+ * `{personId, orgId, role, api, failed}` and the ways to change them: `signIn`, `selectOrg`, `signOut`.
+ * `endedRole` is that of a session which the server has just refused.
+ */
 export const useSession = () => use(SessionContext);
 
 export function SessionProvider({ children }) {

@@ -2,7 +2,7 @@ import express from 'express';
 import { createFaultSwitch } from '../../dev/server/faultSwitch.js';
 import { saveOutlet } from '../../server/features/catalogue/service.js';
 import { act, SHOP } from '../support/fieldTrade.js';
-import { expect, expectAccessible, openAs, PHONE, test } from './support/fixtures.js';
+import { expect, expectAccessible, openAs, PHONE, signInByMail, test } from './support/fixtures.js';
 import { addTeamInShop, button, openVisit, shown } from './support/openVisit.js';
 
 const faults = createFaultSwitch();
@@ -52,6 +52,26 @@ test('A signs out with two pending orders: B neither sees nor sends them, and th
   await openAs(page, team.agent, '/sync');
   await expect(shown(page, 'Everything is synced')).toBeVisible();
   expect(stored()).toEqual([team.agent.user.id, team.agent.user.id]);
+});
+
+test('an agent whose session has ended is told that unsent work is kept, and it syncs after signing in', async ({
+  page,
+  context,
+  server,
+}) => {
+  const team = await addTeamInShop(server, { OIL: { price: 1250 } });
+  await openVisit(page, team);
+  await context.setOffline(true);
+  for (const name of ['Take order', 'More', 'Review order', 'Submit order']) await button(page, name).click();
+  await button(page, 'Take another order').waitFor();
+  await team.agent.post('/auth/logout');
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Sign-in failed, try again')).toBeVisible();
+  await expect(page.getByText('Any unsent work is kept on this device.')).toBeVisible();
+  await signInByMail(page, server, team.agent.user.email);
+  await page.getByRole('button', { name: /Agent · Distributor/ }).click();
+  await expect.poll(() => server.db.rows('SELECT state, total FROM orders')).toEqual([['submitted', 1250]]);
 });
 
 test('Sync explains a fault, a server that is down, a refusal and an edit that lost', async ({ page, server }) => {

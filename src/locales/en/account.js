@@ -6,6 +6,7 @@ export const account = {
     gather: { title: 'Gather all your distributors', detail: 'Their sales in one portal, linked live or from a file.' },
     plan: { title: 'Plan with confidence', detail: 'See where you sell, forecast demand and plan production.' },
     signIn: 'Sign in',
+    workKept: 'Any unsent work is kept on this device. It is sent once you sign in here again.',
     newHere: 'New here? An e-mail address is all you need.',
   },
   picker: {

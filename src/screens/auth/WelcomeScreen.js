@@ -17,7 +17,7 @@ const POINTS = { sell: 'storefront-outline', gather: 'git-network-outline', plan
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { signIn, failed } = useSession();
+  const { signIn, failed, endedRole } = useSession();
   const [signingIn, startSigningIn] = useTransition();
 
   return (
@@ -47,6 +47,7 @@ export function WelcomeScreen() {
         </Card>
         <Column gap="md">
           {failed && <Notice tone="danger" message={t('errors.unauthenticated')} />}
+          {endedRole === 'agent' && <Notice message={t('account.welcome.workKept')} />}
           <Button label={t('account.welcome.signIn')} busy={signingIn} onPress={() => startSigningIn(signIn)} />
           <Text variant="small" color="secondary" align="center">
             {t('account.welcome.newHere')}

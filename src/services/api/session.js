@@ -24,8 +24,9 @@ export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, cr
   let state = null;
 
   function show(token, extra) {
-    const api = createApi({ apiUrl, token, onUnauthorised: () => end(token, { failed: true }) });
-    state = { token, api, ...readIdentity(token), ...extra };
+    const identity = readIdentity(token);
+    const onUnauthorised = () => end(token, { failed: true, endedRole: identity.role });
+    state = { token, api: createApi({ apiUrl, token, onUnauthorised }), ...identity, ...extra };
     listeners.notify();
   }
 
