@@ -1,4 +1,5 @@
-import { expect, expectAccessible, openAs, signInByMail, test } from './support/fixtures.js';
+import { codeIn } from '../support/client.js';
+import { expect, expectAccessible, openAs, PHONE, signInByMail, test } from './support/fixtures.js';
 
 // Runs in the page. Reads are saved shortly after they arrive.
 async function keptReads() {
@@ -38,9 +39,9 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await radio('EUR · Euro').click();
   await page.getByRole('button', { name: 'Create organisation' }).click();
 
-  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Account', exact: true }).click();
   await page.getByRole('button', { name: /Sol Foods.*Admin/ }).click();
-  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Account', exact: true }).click();
   await expect(page.getByRole('button', { name: /Sol Foods.*Analyst/ })).toBeVisible();
   await expect(page.getByText('Ana da Silva')).toBeVisible();
   await page.getByRole('button', { name: 'Edit your name' }).press('Enter');
@@ -64,6 +65,30 @@ test('the sign-in page explains a bad address and a wrong code', async ({ page }
   await page.getByLabel('Sign-in code').fill('0000 0000');
   await expect(page.getByText('That code is not right.')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('the sign-in page fits a long address, and still takes the code after a reload', async ({ page, server }) => {
+  const email = `${'alexandria'.repeat(6)}@${'wholesale'.repeat(6)}.example.com`;
+  await page.setViewportSize(PHONE);
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByLabel('E-mail address').fill(email);
+  await page.keyboard.press('Enter');
+  await page.getByText(email).waitFor();
+
+  await page.reload();
+  await expect(page.getByText(email)).toBeVisible();
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(PHONE.width);
+  await page.getByLabel('Sign-in code').fill(codeIn(server.mail.lastTo(email)));
+  await expect(page.getByText('No organisation yet')).toBeVisible();
+});
+
+test('a sign-in link that was cut short does not blame the address', async ({ page }) => {
+  await page.goto('/sign-in?codeChallenge=abc');
+  const address = page.getByLabel('E-mail address');
+  await address.fill('ana@example.com');
+  await address.press('Enter');
+  await expect(address).toHaveAccessibleDescription('This sign-in link is incomplete. Start again from the app.');
 });
 
 test('an unreachable server fails the sign-in with a message', async ({ page, context }) => {

@@ -22,8 +22,16 @@
         <h1>Sign in</h1>
         <p>We will mail you a code. There is no password to remember.</p>
         <label for="email">E-mail address</label>
-        <input id="email" type="email" autocomplete="email" autocapitalize="none" required autofocus />
-        <p class="error" role="alert"></p>
+        <input
+          id="email"
+          type="email"
+          autocomplete="email"
+          autocapitalize="none"
+          aria-describedby="email-error"
+          required
+          autofocus
+        />
+        <p id="email-error" class="error" role="alert"></p>
         <button class="primary">Send code</button>
       </form>
 
@@ -35,15 +43,21 @@
           </svg>
         </div>
         <h1>Check your mail</h1>
-        <p>We sent an 8-digit code to <strong id="sent-to"></strong></p>
+        <p id="code-lead">We sent an 8-digit code to <strong id="sent-to"></strong></p>
         <label for="code">Sign-in code</label>
         <div class="code">
-          <input id="code" inputmode="numeric" autocomplete="one-time-code" required />
+          <input
+            id="code"
+            inputmode="numeric"
+            autocomplete="one-time-code"
+            aria-describedby="code-lead code-error"
+            required
+          />
           <div id="boxes" aria-hidden="true">
             <span></span><span></span><span></span><span></span><span></span><span></span><span></span><span></span>
           </div>
         </div>
-        <p class="error" role="alert"></p>
+        <p id="code-error" class="error" role="alert"></p>
         <button class="primary">Continue</button>
         <div class="links">
           <button type="button" id="resend"></button>

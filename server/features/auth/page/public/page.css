@@ -67,11 +67,11 @@ p {
   margin: 0 0 24px;
   color: var(--secondary);
   text-align: center;
+  overflow-wrap: anywhere;
 }
 strong {
   display: block;
   color: var(--text);
-  overflow-wrap: anywhere;
 }
 label {
   display: block;

@@ -4,18 +4,22 @@ const byId = (id) => document.getElementById(id);
 const [emailStep, codeStep, email, code, resend] = ['email-step', 'code-step', 'email', 'code', 'resend'].map(byId);
 const boxes = [...byId('boxes').children];
 const fromApp = Object.fromEntries(new URLSearchParams(location.search));
-let requestId;
 let resendTimer;
 
 // Opened by itself, the page has no app to return to. The app's first screen starts a proper sign-in.
 if (!fromApp.codeChallenge) location.replace('/');
+
+function explain({ message, details }) {
+  if (!details?.field) return message;
+  return details.field === 'email' ? details.problem : 'This sign-in link is incomplete. Start again from the app.';
+}
 
 async function post(path, body) {
   const options = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
   const reply = await fetch(`/api${path}`, options)
     .then((response) => response.json())
     .catch(() => ({ error: { message: 'Sign-in failed, try again' } }));
-  if (reply.error) throw new Error(reply.error.details?.problem ?? reply.error.message);
+  if (reply.error) throw new Error(explain(reply.error));
   return reply;
 }
 
@@ -55,18 +59,26 @@ function countDown(seconds) {
   if (seconds > 0) resendTimer = setTimeout(countDown, 1000, seconds - 1);
 }
 
-async function sendCode() {
-  ({ requestId } = await post('/auth/code', { ...fromApp, email: email.value }));
-  byId('sent-to').textContent = email.value.trim();
+function askForCode(secondsToResend) {
+  email.value = history.state.sentTo;
+  byId('sent-to').textContent = history.state.sentTo;
   setCode('');
   show(codeStep);
-  countDown(RESEND_SECONDS);
+  countDown(secondsToResend);
+}
+
+async function sendCode() {
+  const sentTo = email.value.trim();
+  const { requestId } = await post('/auth/code', { ...fromApp, email: sentTo });
+  // A phone may unload the page while its user is reading the mail.
+  history.replaceState({ requestId, sentTo }, '');
+  askForCode(RESEND_SECONDS);
 }
 
 async function verifyCode() {
   if (code.value.length < boxes.length) throw new Error(`Enter all ${boxes.length} digits.`);
   try {
-    const { redirectTo } = await post('/auth/verify', { requestId, code: code.value });
+    const { redirectTo } = await post('/auth/verify', { requestId: history.state.requestId, code: code.value });
     location.replace(redirectTo);
   } catch (error) {
     setCode('');
@@ -89,3 +101,4 @@ code.addEventListener('input', () => {
   setCode(code.value);
   if (code.value.length === boxes.length) codeStep.requestSubmit();
 });
+if (history.state) askForCode(0);
