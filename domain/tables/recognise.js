@@ -22,6 +22,9 @@ const rankIn = (patterns = [], understood) => patterns.findIndex((pattern) => fi
 const countsRows = ({ heading, cells }) =>
   /^(#|№|n[or°º]?\.?)$/i.test(heading) && cells.slice(0, 3).every((cell, index) => Number(cell) === index + 1);
 
+const namesCases = (field, { cells }) =>
+  field.type === 'measure' && cells.some((cell) => readCell(cell, field) === 'cases');
+
 function score(field, column, isRequired) {
   const understood = understand(column.heading);
   const clear = field.exact && understood.unknownWords > 0 ? -1 : rankIn(field.headings, understood);
@@ -36,7 +39,9 @@ function score(field, column, isRequired) {
     return CLEAR - 2 * clear - 12 * Math.min(2, understood.unknownWords) - (readable < 0.5 ? 30 : 0);
   }
   const isText = ['code', 'name'].includes(field.type);
-  return filled && (isText || typical > 0.9) ? VAGUE - 2 * vague - 20 * (1 - typical) : 0;
+  // Were the column passed over for a few "pallets", its cases would silently count as units.
+  const suits = isText || typical > 0.9 || namesCases(field, column);
+  return filled && suits ? VAGUE - 2 * vague - 20 * (1 - typical) : 0;
 }
 
 function byValuesAlone(field, columns) {

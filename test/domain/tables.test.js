@@ -151,3 +151,12 @@ test('a date and a barcode are found by their values under unknown headings, but
     ['Pack', '6 x 330 ml'],
   ]);
 });
+
+test('a "Unit" column that names cases is used, even beside units that cannot be read', () => {
+  const stock = { heading: 'Stock', isNamed: true, cells: ['3', '4', '5'] };
+  const measureOf = (...cells) =>
+    recogniseColumns(REPORT_TABLES.stock, [stock, { heading: 'Unit', isNamed: true, cells }]).measure;
+  assert.equal(measureOf('pallets', 'trays', 'cases'), 'Unit');
+  assert.equal(measureOf('500 ml', 'kg', 'bottle'), undefined);
+  assert.deepEqual(read('measure', 'pallets'), { fault: 'cell_not_measure' });
+});
