@@ -101,6 +101,7 @@ export const team = {
     days: 'Days',
     allDays: 'All days',
     empty: { title: 'No photos yet', message: 'Photos taken during visits appear here once the agent has synced.' },
+    plan: 'Plan a visit',
     noMatch: 'No photos match',
   },
   route: {

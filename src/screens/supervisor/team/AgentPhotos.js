@@ -17,7 +17,7 @@ import { captioned } from './wording';
 const NO_FILTERS = { span: undefined, categoryId: undefined, chainId: undefined };
 
 /** `date` is the day chosen on the agent's page, which a `span` narrows the photos around. */
-export function AgentPhotos({ agentId, date, filters: { span, categoryId, chainId }, onChange }) {
+export function AgentPhotos({ agentId, date, filters: { span, categoryId, chainId }, onChange, onPlan }) {
   const { t } = useTranslation();
   const { query, loadMore } = useAgentPhotos(agentId, { span, date: span && date, categoryId, chainId });
   const isNarrowed = Boolean(span || categoryId || chainId);
@@ -64,7 +64,11 @@ export function AgentPhotos({ agentId, date, filters: { span, categoryId, chainI
         onEndReached={loadMore}
       />
     ) : (
-      <EmptyState icon="images-outline" {...t('team.photos.empty', { returnObjects: true })} />
+      <EmptyState
+        icon="images-outline"
+        {...t('team.photos.empty', { returnObjects: true })}
+        action={{ label: t('team.photos.plan'), onPress: onPlan }}
+      />
     );
 
   return (

@@ -22,6 +22,7 @@ export function AgentScreen({ navigation, route: { params } }) {
   const tab = PARTS.includes(params.tab) ? params.tab : PARTS[0];
   const options = PARTS.map((value) => ({ value, label: t(`team.agent.tabs.${value}`) }));
   const plan = (more) => navigation.navigate('PlanRoute', { id: params.id, date: later(date, today), ...more });
+  const addStops = () => plan({ step: 'add' });
   const showToday = () => navigation.setParams({ date: undefined });
   const standing = agent?.active
     ? joinFacts(!isPhone && positionText(t, agent), syncText(t, agent))
@@ -44,13 +45,15 @@ export function AgentScreen({ navigation, route: { params } }) {
       >
         {(day) =>
           tab === 'photos' ? (
-            <AgentPhotos agentId={params.id} date={date} filters={params} onChange={navigation.setParams} />
-          ) : (
-            <AgentDay
-              day={day}
-              onChangeDay={(chosen) => navigation.setParams({ date: chosen })}
-              onPlan={() => plan({ step: 'add' })}
+            <AgentPhotos
+              agentId={params.id}
+              date={date}
+              filters={params}
+              onChange={navigation.setParams}
+              onPlan={addStops}
             />
+          ) : (
+            <AgentDay day={day} onChangeDay={(chosen) => navigation.setParams({ date: chosen })} onPlan={addStops} />
           )
         }
       </Loaded>
