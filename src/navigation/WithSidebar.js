@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useFocusOnArrival } from '../hooks/useFocusOnArrival';
 import { useFocusReturn } from '../hooks/useFocusReturn';
 import { useLayout } from '../hooks/useLayout';
 import { Sidebar } from './Sidebar';
@@ -6,6 +7,7 @@ import { Sidebar } from './Sidebar';
 /** Keeps the sidebar beside a detail screen on a desktop. The tabs draw their own. */
 export function WithSidebar({ map, route, navigation, children }) {
   const { isDesktop } = useLayout();
+  const screenRef = useFocusOnArrival();
   useFocusReturn();
   const screen = map.screens.find(({ name }) => name === route.name);
   const openTab = (name) => navigation.popTo('Tabs', { screen: name, merge: true });
@@ -13,7 +15,9 @@ export function WithSidebar({ map, route, navigation, children }) {
   return (
     <View style={styles.frame}>
       {isDesktop && map.tabs && screen && <Sidebar tabs={map.tabs} current={screen.tab} onOpen={openTab} />}
-      <View style={styles.screen}>{children}</View>
+      <View ref={screenRef} style={styles.screen}>
+        {children}
+      </View>
     </View>
   );
 }

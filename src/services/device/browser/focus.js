@@ -1,9 +1,17 @@
 export const browserFocus = {
+  /** Starts the keyboard and screen readers at a screen's title, unless that screen or an overlay has the focus. */
+  arriveAt(screen) {
+    const title = screen.querySelector('h1');
+    if (!title || screen.contains(document.activeElement) || document.activeElement.closest('[aria-modal]')) return;
+    title.tabIndex = -1;
+    title.focus({ preventScroll: true });
+  },
+
   /** Notes the focused control. Gives the function that returns to it, unless another has the focus by then. */
   note() {
     const control = document.activeElement;
     return () => {
-      if (document.activeElement === document.body) control?.focus({ preventScroll: true });
+      if (document.activeElement.matches('body, h1')) control?.focus({ preventScroll: true });
     };
   },
 

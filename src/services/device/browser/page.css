@@ -8,7 +8,8 @@ body {
   outline-offset: 1px;
 }
 
-/* A field draws the ring around its whole box. */
+/* A field draws the ring around its whole box, and a title is no control. */
+h1:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;
