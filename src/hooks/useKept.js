@@ -6,6 +6,6 @@ import { useReadKey } from './useRead';
 export function useKept(name) {
   const queryClient = useQueryClient();
   const [queryKey] = useState(useReadKey(name));
-  const { data } = useQuery({ queryKey, queryFn: skipToken, notifyOnChangeProps: [] });
+  const { data } = useQuery({ queryKey, queryFn: skipToken, notifyOnChangeProps: [], meta: { typed: true } });
   return [data, useCallback((value) => queryClient.setQueryData(queryKey, value), [queryClient, queryKey])];
 }

@@ -22,8 +22,12 @@ export function createQueryClient() {
   });
 }
 
+// What someone typed is nowhere else, so neither newer reads nor a new format may push it out.
+const isTyped = ({ meta, state }) => Boolean(meta?.typed && state.data);
+
 function forgetOldReads(cache) {
-  const newestFirst = cache.getAll().sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const reads = cache.getAll().filter((query) => !isTyped(query));
+  const newestFirst = reads.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   for (const query of newestFirst.slice(KEPT_READS)) if (query.getObserversCount() === 0) cache.remove(query);
 }
 
@@ -42,7 +46,7 @@ function serialise(client) {
 export async function restoreReads(client, storage, personId) {
   try {
     const saved = JSON.parse(await storage.get(personId));
-    if (saved?.version === FORMAT_VERSION) hydrate(client, saved);
+    if (saved) hydrate(client, saved.version === FORMAT_VERSION ? saved : { queries: saved.queries.filter(isTyped) });
   } catch (error) {
     console.warn(error);
   }
