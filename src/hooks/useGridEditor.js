@@ -8,7 +8,7 @@ import { useRead, useReadKey } from './useRead';
 
 const COLLEAGUES_CHANGES_MS = 30_000;
 
-export const useGrid = (grid) => useRead(grid.path, {}, { refetchInterval: COLLEAGUES_CHANGES_MS });
+export const useGrid = ({ path, unpack }) => useRead(path, {}, { unpack, refetchInterval: COLLEAGUES_CHANGES_MS });
 
 /** A grid's cell editor. What it could not save is kept with the cached reads, and so outlives the app. */
 export function useGridEditor(grid) {

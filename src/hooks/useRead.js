@@ -10,13 +10,14 @@ export function useReadKey(path, params = {}) {
 
 /**
  * Reads `GET path?params` through the cache. A screen that is out of sight does not refresh until it is back.
- * With `keepPrevious`, the old answer stays while one for new `params` loads. Other options are react-query's.
+ * With `keepPrevious`, the old answer stays while one for new `params` loads. `unpack` turns a reply into what is cached.
+ * Other options are react-query's.
  */
-export function useRead(path, params = {}, { keepPrevious = false, ...options } = {}) {
+export function useRead(path, params = {}, { keepPrevious = false, unpack, ...options } = {}) {
   const { api } = useSession();
   return useQuery({
     queryKey: useReadKey(path, params),
-    queryFn: ({ signal }) => api.get(path, params, signal),
+    queryFn: ({ signal }) => api.get(path, params, signal).then(unpack),
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,

@@ -7,7 +7,7 @@ import { Problem } from '../../domain/errors/index.js';
 import { inWholeCases, suggestedQty } from '../../domain/procurement.js';
 import { purchaseDraft } from '../../domain/schemas/stock.js';
 import { deliverOrder } from '../../server/features/orders/service.js';
-import { listPositions } from '../../server/features/purchasing/position.js';
+import { loadPositions } from '../../server/features/purchasing/position.js';
 import * as purchasing from '../../server/features/purchasing/service.js';
 import { countStock, listStock } from '../../server/features/stock/service.js';
 import { act, addDrinksSupplier, addLinkedTeam, addProductAs, linesOf } from '../support/fieldTrade.js';
@@ -111,7 +111,7 @@ test('a purchase order goes to one supplier, at that supplier’s price or a pri
 test('in any order of steps, stock is the sum of its movements and repeating a step changes nothing', async (t) => {
   const { server, team, run, send } = await setUp(t);
   const productId = team.products.COLA;
-  const position = () => listPositions(team.supervisor.ctx).products.find((row) => row.productId === productId);
+  const position = () => loadPositions(team.supervisor.ctx).find((row) => row.productId === productId);
   const sell = (lines) => run((ctx) => recordOrder(team.agent.ctx, ctx, { outletId: team.outletId, lines }));
   const kinds = [countStock, deliverOrder, receivePurchase, receivePurchase, cancelPurchase, sendPurchase];
   const steps = fc.array(fc.tuple(fc.constantFrom(...kinds), fc.integer({ min: 1, max: 12 })));

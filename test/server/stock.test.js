@@ -5,7 +5,7 @@ import { assertRefused } from '../support/client.js';
 import { act, addProductAs, linesOf, SHOP } from '../support/fieldTrade.js';
 import { importFile, previewFile } from '../support/imports.js';
 import { serverFor } from '../support/server.js';
-import { addShortTeam, positionOf } from '../support/warehouse.js';
+import { addShortTeam, positionOf, readStock } from '../support/warehouse.js';
 
 test('levels are saved one at a time, and never over a colleague’s unseen change', async (t) => {
   const server = await serverFor(t);
@@ -35,7 +35,7 @@ test('levels are saved one at a time, and never over a colleague’s unseen chan
 test('stock is listed by SKU, with numbers in their order', async (t) => {
   const { admin, supervisor } = await (await serverFor(t)).addDistributor();
   for (const sku of ['BW-1001', 'bw-20', 'BW-101']) await addProductAs(admin, { sku });
-  const { products } = await supervisor.get('/stock');
+  const products = await readStock(supervisor);
   assert.deepEqual(
     products.map(({ sku }) => sku),
     ['bw-20', 'BW-101', 'BW-1001'],

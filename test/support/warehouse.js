@@ -1,4 +1,5 @@
 import { ensureCompanyDetails, recordStock } from '../../dev/sample/fieldWork.js';
+import { unpackRecords } from '../../domain/lists.js';
 import { act, addDrinksSupplier, addLinkedTeam } from './fieldTrade.js';
 
 /** A linked team whose COLA has stock 5, minimum 10 and target 50, with its supplier's `analyst`. */
@@ -10,8 +11,10 @@ export async function addShortTeam(server, { withDetails = true } = {}) {
   return { ...team, analyst: supplier.analyst };
 }
 
+export const readStock = async (supervisor) => unpackRecords((await supervisor.get('/stock')).products);
+
 /** `[stock, minimum, target, on order]` of a team's product. */
 export async function positionOf({ supervisor, products }, sku = 'COLA') {
-  const row = (await supervisor.get('/stock')).products.find(({ productId }) => productId === products[sku]);
+  const row = (await readStock(supervisor)).find(({ productId }) => productId === products[sku]);
   return [row.qty, row.minStock, row.targetStock, row.onOrder];
 }

@@ -1,3 +1,4 @@
+import { packRecords } from '../../../domain/lists.js';
 import { STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { Download } from '../../http/download.js';
 import { todayOf } from '../../today.js';
@@ -33,7 +34,9 @@ export function addOnOrder({ db, actor }, products) {
   return products;
 }
 
-export const listPositions = (ctx) => ({ products: addOnOrder(ctx, listStock(ctx)) });
+export const loadPositions = (ctx) => addOnOrder(ctx, listStock(ctx));
+
+export const listPositions = (ctx) => ({ products: packRecords(loadPositions(ctx)) });
 
 export function readMovements(ctx, query) {
   const page = listMovements(ctx, query);
@@ -43,7 +46,7 @@ export function readMovements(ctx, query) {
 
 export function writePositions(ctx, { format }) {
   const { currency } = ctx.actor.org;
-  const { products } = ctx.db.atomically(() => listPositions(ctx));
+  const products = ctx.db.atomically(() => loadPositions(ctx));
   const records = products.map((product) => ({ ...product, counted: null }));
   return exportTable({ table: EXPORTED, name: `stock-${todayOf(ctx)}`, type: format, records, currency });
 }

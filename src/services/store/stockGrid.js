@@ -1,9 +1,11 @@
+import { unpackRecords } from '../../../domain/lists';
 import { LEVELS_PER_SAVE } from '../../../domain/procurement';
 
 const toLevel = ({ row, column, value, seen }) => ({ productId: row, level: column, qty: value, seen });
 
 export const stockGrid = {
   path: '/stock',
+  unpack: ({ products }) => ({ products: unpackRecords(products) }),
   list: 'products',
   keyOf: ({ productId }) => productId,
   figureIn: (product, level) => product?.[level] ?? 0,
