@@ -1,19 +1,22 @@
-import { addMonths, monthOf } from '../../domain/calendar.js';
 import { sum } from '../../domain/lists.js';
 import { dayOfMonth } from '../../domain/periods.js';
+import { ENTRY_LENGTH } from '../features/salesIndex/service.js';
+import { BYTES_PER_PART, readAdditions } from './additions.js';
 import { buildLedger, MOST_MONTHS } from './ledger.js';
 import { bytesOfArrays, remember } from './memory.js';
-import { readDays, stampOfDays } from './sales.js';
+import { stampOfDays } from './sales.js';
 
-/** The months that share a ledger, oldest first. Those that approvals still change have a small one of their own. */
-function divideMonths({ kind, today }, months) {
-  const firstOpen = addMonths(monthOf(today), -1);
-  const settled = kind === 'linked' ? months.filter((month) => month < firstOpen) : months;
-  const groups = [months.slice(settled.length)];
-  for (let end = settled.length; end > 0; end -= MOST_MONTHS) {
-    groups.unshift(settled.slice(Math.max(0, end - MOST_MONTHS), end));
+// Sorting years of sales again after each approval would hold every analyst up. So a ledger is kept, and what has been
+// added since goes in a supplement: a small ledger with the very same `months`, which is sorted in once it has grown.
+const mostInSupplement = ({ lines }) => 5000 + lines.keys.length / 100;
+
+/** The months that share a ledger, oldest first. */
+function divideMonths(months) {
+  const groups = [];
+  for (let end = months.length; end > 0; end -= MOST_MONTHS) {
+    groups.unshift(months.slice(Math.max(0, end - MOST_MONTHS), end));
   }
-  return groups.filter(({ length }) => length > 0);
+  return groups;
 }
 
 function planLedgers(db, sales) {
@@ -24,37 +27,44 @@ function planLedgers(db, sales) {
   return remember(db, {
     key: `ledgers ${sales.distributor.id}`,
     stamp: sales.stamp,
-    load: () => divideMonths(sales.distributor, [...sales.daysByMonth.keys()]).map(planOf),
+    load: () => divideMonths([...sales.daysByMonth.keys()]).map(planOf),
     bytesOf: (plans) => sum(plans.map(({ stamp }) => stamp.length)),
   });
 }
 
-const loadLedger = (db, { id, products }, { name, months, days, stamp }) =>
-  remember(db, {
-    key: `ledger ${name} ${id}`,
-    stamp,
-    load: () => ({
-      months,
-      ...buildLedger(
-        days.map((ofMonth) => readDays(db, ofMonth)),
-        products,
-      ),
-    }),
-    bytesOf: (ledger) => sum([ledger, ledger.lines, ledger.purchases, ledger.totals].map(bytesOfArrays)),
-  });
+function sortAll(db, { distributor, shown }, { months, days }) {
+  const { taken, entriesOf } = readAdditions(db, days.flat());
+  return { shown, taken, ledgers: [{ months, ...buildLedger(days.map(entriesOf), distributor.products) }] };
+}
 
-/**
- * The ledgers (see ledger.js) of `openSales`, oldest first: all, or those that reach into a period. Each has its `months`
- * and their `totals` by product.
- */
+/** Null unless sales have only been added, and few of them. */
+function supplement(db, { distributor, shown }, { months, days }, kept) {
+  const [main] = kept.ledgers;
+  if (shown !== kept.shown || String(months) !== String(main.months)) return null;
+  const additions = readAdditions(db, days.flat(), kept.taken);
+  const added = additions && days.map(additions.entriesOf);
+  if (!added || sum(added.flat().map(({ length }) => length)) / ENTRY_LENGTH > mostInSupplement(main)) return null;
+  return { ...kept, ledgers: [main, { months: main.months, ...buildLedger(added, distributor.products) }] };
+}
+
+const bytesOfLedger = (ledger) => sum([ledger, ledger.lines, ledger.purchases, ledger.totals].map(bytesOfArrays));
+
+const loadPlanned = (db, sales, plan) =>
+  remember(db, {
+    key: `ledger ${plan.name} ${sales.distributor.id}`,
+    stamp: plan.stamp,
+    load: (kept) => (kept && supplement(db, sales, plan, kept)) ?? sortAll(db, sales, plan),
+    bytesOf: ({ ledgers, taken }) => sum(ledgers.map(bytesOfLedger)) + taken.size * BYTES_PER_PART,
+  }).ledgers;
+
+/** The ledgers (see ledger.js) of `openSales`, each with its `months`: all, or those that reach into a period. */
 export const loadLedgers = (db, sales, period) =>
   planLedgers(db, sales)
     .filter(({ months }) => !period || (months[0] <= period.to && months.at(-1) >= period.from))
-    .map((plan) => loadLedger(db, sales.distributor, plan));
+    .flatMap((plan) => loadPlanned(db, sales, plan));
 
-/** A ledger of only the first `count` days of a month. */
+/** The ledgers of only the first `count` days of a month. */
 export function loadFirstDays(db, sales, month, count) {
   const days = (sales.daysByMonth.get(month) ?? []).filter(({ day }) => dayOfMonth(day) <= count);
-  const plan = { name: month, months: [month], days: [days], stamp: stampOfDays(sales, days) };
-  return loadLedger(db, sales.distributor, plan);
+  return loadPlanned(db, sales, { name: month, months: [month], days: [days], stamp: stampOfDays(sales, days) });
 }

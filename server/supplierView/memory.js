@@ -5,7 +5,8 @@ const OVERHEAD_BYTES = 1500;
 
 /**
  * Gives `remember(db, {key, stamp, load, bytesOf})`, which keeps what `load()` reads from the database for as long as
- * its `stamp` stays the same. Past the budget, what was used longest ago is dropped.
+ * its `stamp` stays the same. After that `load` is handed what was kept, to build on but not to change. Past the budget,
+ * what was used longest ago is dropped.
  */
 export function createMemory(budgetBytes) {
   const kept = new Map();
@@ -22,7 +23,7 @@ export function createMemory(budgetBytes) {
 
     let copy = kept.get(key);
     if (!copy || copy.stamp !== stamp) {
-      const value = load();
+      const value = load(copy?.value);
       copy = { stamp, value, bytes: OVERHEAD_BYTES + bytesOf(value) };
     }
     forget(key);

@@ -1,4 +1,4 @@
-import { dayNumber } from '../../domain/calendar.js';
+import { dayNumber, later } from '../../domain/calendar.js';
 import { groupBy } from '../../domain/lists.js';
 import { activeSpans, CLOSED_ON_ARRIVAL } from '../../domain/outletActivity.js';
 import { loadLedgers } from './ledgers.js';
@@ -15,11 +15,10 @@ const PUBLISHED = "r.org_id = :orgId AND r.distributor_id = :id AND r.state = 'p
 /** A Map from outlet number to the month in which it last bought. */
 function lastPurchases(db, sales) {
   const monthOfOutlet = new Map();
-  for (const { months, outlets, purchases } of loadLedgers(db, sales)) {
-    const { starts, values } = purchases;
+  for (const { months, outlets, bought } of loadLedgers(db, sales)) {
     outlets.forEach((outlet, at) => {
-      const bought = values.subarray(starts[at], starts[at + 1]).reduce((all, own) => all | own);
-      if (bought !== 0) monthOfOutlet.set(outlet, months[31 - Math.clz32(bought)]);
+      const month = months[31 - Math.clz32(bought[at])];
+      if (month) monthOfOutlet.set(outlet, later(month, monthOfOutlet.get(outlet) ?? month));
     });
   }
   return monthOfOutlet;

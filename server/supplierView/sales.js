@@ -1,11 +1,15 @@
 import { hash } from 'node:crypto';
-import { monthOf } from '../../domain/calendar.js';
+import { firstDayOf, later, monthOf } from '../../domain/calendar.js';
 import { reportsCountedOn } from '../../domain/coverage.js';
 import { groupBy, sum } from '../../domain/lists.js';
-import { ENTRY_LENGTH, latestSalesVersion, listSalesDays, readSales } from '../features/salesIndex/service.js';
+import {
+  ENTRY_LENGTH,
+  firstDayWrittenSince,
+  latestSalesVersion,
+  listSalesDays,
+} from '../features/salesIndex/service.js';
+import { BYTES_PER_PART, readAdditions } from './additions.js';
 import { bytesOfArrays, remember } from './memory.js';
-
-const BYTES_PER_DAY = 120;
 
 /** The `{day, version}` parts of the sales index that count for a distributor: no hidden, undone or replaced report. */
 function countedDays(db, { kind, bookId, firstDay, lastDay, reports }) {
@@ -15,6 +19,18 @@ function countedDays(db, { kind, bookId, firstDay, lastDay, reports }) {
   return days.filter(({ day, source }) => reportsCountedOn(reports, day).some(({ number }) => number === source));
 }
 
+const countedMonths = (db, distributor) => groupBy(countedDays(db, distributor), ({ day }) => monthOf(day));
+
+/** Reads again only from the first month that has been written to. */
+function updateMonths(db, distributor, { version, daysByMonth }) {
+  const { bookId, firstDay } = distributor;
+  const written = firstDayWrittenSince(db, { bookId, version });
+  if (!written || !firstDay) return daysByMonth;
+  const unchanged = [...daysByMonth].filter(([month]) => month < monthOf(written));
+  const rest = { ...distributor, firstDay: later(firstDay, firstDayOf(monthOf(written))) };
+  return new Map([...unchanged, ...countedMonths(db, rest)]);
+}
+
 /**
  * A distributor's sales as the supplier may see them: `daysByMonth`, oldest first, holds its counted days, and `stamp`
  * changes whenever its sales do. `shown` changes with the products that the supplier may see.
@@ -22,12 +38,18 @@ function countedDays(db, { kind, bookId, firstDay, lastDay, reports }) {
 export function openSales(db, distributor) {
   const { id, kind, bookId, firstDay, lastDay, reports, products } = distributor;
   const shown = kind === 'linked' ? hash('sha1', products) : '';
-  const stamp = `${latestSalesVersion(db, bookId)} ${firstDay} ${lastDay} ${shown} ${reports.map(({ number }) => number)}`;
-  const daysByMonth = remember(db, {
+  const version = latestSalesVersion(db, bookId);
+  const counted = `${firstDay} ${lastDay} ${reports.map(({ number }) => number)}`;
+  const stamp = `${version} ${counted} ${shown}`;
+  const { daysByMonth } = remember(db, {
     key: `days ${id}`,
     stamp,
-    load: () => groupBy(countedDays(db, distributor), ({ day }) => monthOf(day)),
-    bytesOf: (months) => sum([...months.values()].map(({ length }) => length)) * BYTES_PER_DAY,
+    load: (kept) => ({
+      version,
+      counted,
+      daysByMonth: kept?.counted === counted ? updateMonths(db, distributor, kept) : countedMonths(db, distributor),
+    }),
+    bytesOf: (value) => sum([...value.daysByMonth.values()].map(({ length }) => length)) * BYTES_PER_PART,
   });
   return { distributor, daysByMonth, stamp, shown };
 }
@@ -47,13 +69,15 @@ export function stampUpTo(db, distributor, lastMonth) {
   });
 }
 
-export const readDays = (db, days) => days.map(({ version }) => readSales(db, version));
-
-/** From parts of the sales index: the net `units[i]` of each product numbered `products[i]` that sold. */
-function sumByProduct(parts, productOf) {
+/** The net `units[i]` of each product numbered `products[i]` that sold, added to `earlier` ones. */
+function sumByProduct(parts, productOf, earlier = { products: [] }) {
   const totals = new Float64Array(productOf.reduce((highest, product) => Math.max(highest, product), -1) + 1);
   const isSold = new Uint8Array(totals.length);
-  const products = [];
+  const products = [...earlier.products];
+  products.forEach((product, at) => {
+    isSold[product] = 1;
+    totals[product] = earlier.units[at];
+  });
   for (const entries of parts) {
     for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
       const product = productOf[entries[at + 1]] ?? -1;
@@ -68,12 +92,17 @@ function sumByProduct(parts, productOf) {
 
 /** The `sumByProduct` of a month, or of some of its counted days. */
 export function loadMonthTotals(db, sales, month, days = sales.daysByMonth.get(month)) {
-  const { distributor, daysByMonth } = sales;
+  const { distributor, daysByMonth, shown } = sales;
+  function addTo(kept) {
+    const additions = readAdditions(db, days, kept?.taken);
+    if (!additions) return addTo();
+    return { shown, taken: additions.taken, ...sumByProduct(additions.entriesOf(days), distributor.products, kept) };
+  }
   return remember(db, {
     key: `${days.length < daysByMonth.get(month).length ? 'part of' : 'whole'} ${month} ${distributor.id}`,
     stamp: stampOfDays(sales, days),
-    load: () => sumByProduct(readDays(db, days), distributor.products),
-    bytesOf: bytesOfArrays,
+    load: (kept) => (kept?.shown === shown ? addTo(kept) : addTo()),
+    bytesOf: (totals) => bytesOfArrays(totals) + totals.taken.size * BYTES_PER_PART,
   });
 }
 

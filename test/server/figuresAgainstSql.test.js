@@ -9,6 +9,7 @@ import { workOutFigures } from '../../server/supplierView/figures/dashboard.js';
 import { EVENTS } from '../support/figures/events.js';
 import { figuresBySql } from '../support/figures/oracle.js';
 import { randomTrade } from '../support/figures/randomTrade.js';
+import { insertOrder } from '../support/figures/rows.js';
 import { serverFor } from '../support/server.js';
 
 const DIRECTIONS = { gain: 1, loss: -1 };
@@ -86,8 +87,7 @@ function assertFindingsHold(findings, { skus, grids, stock }) {
   }
 }
 
-async function assertEqualToSql(analyst, trade) {
-  const { chain, ...query } = await randomQuery(analyst, trade);
+async function assertEqualToSql(analyst, trade, { chain, ...query }) {
   const expected = figuresBySql(trade.ctx.db.file, {
     ...query,
     chain,
@@ -136,10 +136,24 @@ test('every panel equals plain SQL over the raw rows, whatever happens to a trad
     for (const names of rounds) {
       await server.db.write(() => names.forEach((name) => EVENTS[name](trade)));
       server.setNow(`${trade.today}T12:00:00Z`);
-      await assertEqualToSql(analyst, trade);
+      await assertEqualToSql(analyst, trade, await randomQuery(analyst, trade));
     }
   });
   await fc.assert(property, { seed: 4, numRuns: 16, endOnFailure: true });
+});
+
+test('orders approved between requests count once, be they few or more than a supplement holds', async (t) => {
+  const server = await serverFor(t);
+  const { analyst, trade } = await startTrade(server, 1);
+  const [{ ctx, outlets, products }] = trade.links;
+  const lines = Array.from({ length: 6000 }, (_, at) => ({ product: products[at % products.length], qty: 1 }));
+  const many = () => insertOrder(ctx, { outlet: outlets[0], day: trade.today, state: 'approved', lines });
+  const few = () => trade.links.forEach(() => EVENTS.takeOrders(trade));
+  const year = { from: addMonths(monthOf(trade.today), -11), to: monthOf(trade.today), measure: 'units' };
+  for (const approve of [few, few, few, few, many, few]) {
+    await server.db.write(approve);
+    await assertEqualToSql(analyst, trade, year);
+  }
 });
 
 test('an index rebuilt from the rows gives the same dashboard', async (t) => {

@@ -14,7 +14,13 @@ export const listDays = (db, params) =>
   );
 
 export const latestVersion = (db, bookId) =>
-  db.value('SELECT max(version) FROM sales_days WHERE book_id = :bookId', { bookId });
+  db.value('SELECT coalesce(max(version), 0) FROM sales_days WHERE book_id = :bookId', { bookId });
+
+export const firstDayWrittenSince = (db, params) =>
+  db.value(
+    'SELECT min(day) FROM sales_days INDEXED BY sales_days_by_version WHERE book_id = :bookId AND version > :version',
+    params,
+  );
 
 export const readVersion = (db, version) =>
   db.value('SELECT entries FROM sales_days WHERE version = :version', { version });

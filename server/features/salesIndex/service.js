@@ -7,6 +7,7 @@ export const ORDERS_SOURCE = 0;
 
 export {
   deleteSource as dropSales,
+  firstDayWrittenSince,
   latestVersion as latestSalesVersion,
   listDays as listSalesDays,
 } from './queries.js';

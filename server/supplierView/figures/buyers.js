@@ -22,6 +22,7 @@ function openScan({ ledger, states, isCharted }, chartMonths, product) {
     before: monthsIn(BEFORE),
     lowestCounted: 1 << (firstCounted < 0 ? MOST_MONTHS : firstCounted),
     chartBits: new Int32Array(chartMonths.map(bitOf)),
+    sameMonths: null,
     next: 0,
     start: 0,
     end: 0,
@@ -102,7 +103,10 @@ function tallyOutlet(scans, tallies, eligible, chainTally) {
 }
 
 /** Counts the outlet in each month of the chart in which it bought and whose counting day is within a span. */
-function countInMonths({ bought, chartBits }, { monthDays, buyersByMonth }, from, until) {
+function countInMonths(scan, { monthDays, buyersByMonth }, from, until) {
+  const { sameMonths, chartBits } = scan;
+  // A month that is in both a ledger and its supplement counts once.
+  const bought = sameMonths ? scan.bought & ~sameMonths.bought : scan.bought;
   if (bought === 0) return;
   for (let at = 0; at < chartBits.length; at += 1) {
     const day = monthDays[at];
@@ -118,6 +122,9 @@ export function countBuyers(readings, { book, states, monthDays }, { scope, mont
   const scans = readings
     .map((reading) => openScan(reading, months, scope.product))
     .sort((a, b) => b.keys.length - a.keys.length);
+  scans.forEach((scan, at) => {
+    scan.sameMonths = scans.slice(0, at).find(({ ledger }) => ledger.months === scan.ledger.months) ?? null;
+  });
   const { ownTally, chainTallies } = grids.talliesOf(book);
   const tallies = {
     ownTally,

@@ -22,7 +22,7 @@ function readingsOf(db, { book: { sales }, period, pairs }, shownPeriod) {
   const part = (ledger) => ({ ledger, states: Uint8Array.of(BEFORE), isCharted: false });
   return [
     ...loadLedgers(db, sales, shownPeriod).map(whole),
-    ...pairs.flatMap(({ counterpart, days }) => (days ? part(loadFirstDays(db, sales, counterpart, days)) : [])),
+    ...pairs.flatMap(({ counterpart, days }) => (days ? loadFirstDays(db, sales, counterpart, days).map(part) : [])),
   ];
 }
 

@@ -87,13 +87,15 @@ function sumReading({ ledger, states }, book, { scope, shownPeriod, measure, qty
  */
 export function sumVolumes(readings, book, counts) {
   const byMonth = new Map();
+  const soldIn = (month) => byMonth.get(month) ?? { qty: 0, volume: 0 };
   let hasSales = false;
   for (const reading of readings) {
     const { qtyByMonth, volumeByMonth, sold } = sumReading(reading, book, counts);
     reading.ledger.months.forEach((month, at) => {
-      if (reading.isCharted) byMonth.set(month, { qty: qtyByMonth[at], volume: volumeByMonth[at] });
+      const { qty, volume } = soldIn(month);
+      if (reading.isCharted) byMonth.set(month, { qty: qty + qtyByMonth[at], volume: volume + volumeByMonth[at] });
       if ((sold >> at) & 1 && reading.states[at] & IN_PERIOD) hasSales = true;
     });
   }
-  return { hasSales, soldIn: (month) => byMonth.get(month) ?? { qty: 0, volume: 0 } };
+  return { hasSales, soldIn };
 }
