@@ -11,8 +11,11 @@ import { requireTls, securityHeaders } from './http/security.js';
 
 // Each chunk is a trip to another thread and back.
 const CHUNK_BYTES = 65_536;
+// A connection sends this much without waiting, so a smaller reply would arrive no sooner for being packed.
+const FIRST_FLIGHT_BYTES = 12_000;
 // At the default levels, packing a dashboard takes half as long as working it out.
 const QUICKEST = {
+  threshold: FIRST_FLIGHT_BYTES,
   level: 1,
   chunkSize: CHUNK_BYTES,
   brotli: { chunkSize: CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },

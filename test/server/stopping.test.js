@@ -6,6 +6,7 @@ import net from 'node:net';
 import { buffer, json } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
+import express from 'express';
 import { listen } from '../../server/http/listener.js';
 import { audit } from '../support/hosting/audit.js';
 import { newPath, until } from '../support/hosting/folders.js';
@@ -48,7 +49,8 @@ describe('SIGTERM', { concurrency: true }, () => {
 
   test('sends the whole of a large reply to a slow reader', async () => {
     const body = Buffer.alloc(30_000_000);
-    const { port, finish } = await listen((request, response) => response.end(body), { port: 0, host: '127.0.0.1' });
+    const app = express().use((request, response) => response.end(body));
+    const { port, finish } = await listen(app, { port: 0, host: '127.0.0.1' });
     const [response] = await once(http.get(`http://127.0.0.1:${port}`), 'response');
     const [received] = await Promise.all([pause(200).then(() => buffer(response)), finish()]);
     assert.equal(received.length, body.length);

@@ -1,3 +1,5 @@
+import { PULLED_KINDS } from '../../../domain/sync.js';
+
 // Which records a phone should hold.
 
 const CATALOGUE_TABLES = { outlet: 'outlets', chain: 'chains', category: 'photo_categories', product: 'products' };
@@ -54,15 +56,16 @@ const OWN_OUTLETS = `SELECT outlet_id FROM visits WHERE org_id = :orgId AND agen
 /** The outlets that the agent has on a route or has lately visited, some more than once. */
 export const ownOutlets = (db, scope) => listIds(db, OWN_OUTLETS, scope);
 
-/** What has changed since `seq`: of colleagues' work, only that at the agent's own outlets. */
-export const changedSince = (db, kind, scope) =>
-  db
-    .rows(
-      `SELECT id FROM changes WHERE org_id = :orgId AND entity = '${kind}' AND seq > :seq
-         AND (agent_id IS NULL OR agent_id = :agentId OR outlet_id IN (${OWN_OUTLETS}))`,
-      scope,
-    )
-    .flat();
+const CHANGING_KINDS = ['link', ...PULLED_KINDS].map((kind) => `'${kind}'`);
+
+/** The `[kind, id]` of what has changed since `seq`: of colleagues' work, only that at the agent's own outlets. */
+export const changedSince = (db, scope) =>
+  db.rows(
+    `SELECT entity, id FROM changes INDEXED BY changes_in_order
+     WHERE org_id = :orgId AND entity IN (${CHANGING_KINDS}) AND seq > :seq
+       AND (agent_id IS NULL OR agent_id = :agentId OR outlet_id IN (${OWN_OUTLETS}))`,
+    scope,
+  );
 
 const LATEST = {
   visit: "+status <> 'planned' ORDER BY date DESC, check_in_at DESC",

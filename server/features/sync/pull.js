@@ -13,11 +13,18 @@ const DAYS_BETWEEN_FULL_PULLS = 14;
 
 const forEachKind = (valueOf) => Object.fromEntries(PULLED_KINDS.map((kind) => [kind, valueOf(kind)]));
 
-function canContinue(db, scope, cursor) {
+/** Null where the phone cannot go on from its cursor. */
+function changedIds(db, scope, cursor) {
   const epoch = cursor && queries.findEpoch(db, cursor.epoch);
-  if (!epoch || cursor.seq > (epoch.endSeq ?? queries.latestSeq(db))) return false;
-  const changedLinks = idQueries.changedSince(db, 'link', scope);
-  return changedLinks.length === 0 && cursor.fullOn > addDays(scope.today, -DAYS_BETWEEN_FULL_PULLS);
+  if (!epoch || cursor.seq > (epoch.endSeq ?? queries.latestSeq(db))) return null;
+  if (cursor.fullOn <= addDays(scope.today, -DAYS_BETWEEN_FULL_PULLS)) return null;
+
+  const ids = forEachKind(() => []);
+  for (const [kind, id] of idQueries.changedSince(db, scope)) {
+    if (kind === 'link') return null;
+    ids[kind].push(id);
+  }
+  return ids;
 }
 
 function allIds(db, scope) {
@@ -39,8 +46,9 @@ export function pull(db, agent, { today, cursor, sent, historyOf }) {
     workFrom: addDays(today, -WORK_DAYS),
     routesFrom: addDays(today, -ROUTE_DAYS),
   };
-  const full = !canContinue(db, scope, cursor);
-  const ids = full ? allIds(db, scope) : forEachKind((kind) => idQueries.changedSince(db, kind, scope));
+  const changed = changedIds(db, scope, cursor);
+  const full = !changed;
+  const ids = changed ?? allIds(db, scope);
   for (const { kind, record } of sent) ids[kind]?.push(record.id);
 
   const routes = loadCopies(db, agent, 'route', ids.route);
