@@ -6,17 +6,14 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // The library's own pattern misses a formula that runs over several lines.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-const NEWLINE = '\r\n';
+export const CSV_NEWLINE = '\r\n';
 
-const unparse = (rows, newline = NEWLINE) => Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline });
+const unparse = (rows) => Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: CSV_NEWLINE });
 
-export const toCsv = (rows) => BYTE_ORDER_MARK + unparse(rows) + NEWLINE;
+export const toCsv = (rows) => BYTE_ORDER_MARK + unparse(rows) + CSV_NEWLINE;
 
-/** Further lines of a CSV file, which all start with the `same` cells. Those are escaped only once. */
-export function toCsvLines(same, rows) {
-  const start = `${unparse([same])},`;
-  return start + unparse(rows, NEWLINE + start) + NEWLINE;
-}
+/** Neighbouring cells of a CSV line, for a long file in which the same ones recur. */
+export const toCsvCells = (cells) => unparse([cells]);
 
 function columnWidths(rows) {
   const widths = [];

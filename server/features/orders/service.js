@@ -6,7 +6,6 @@ import { findOwnVisit } from '../visits/service.js';
 import * as queries from './queries.js';
 
 export { approveOrders, deliverOrder, deliverOrders, rejectOrder } from './deciding.js';
-export { listPrintedLines } from './decidingQueries.js';
 export { orderDocument } from './document.js';
 
 function findOwnOrder({ db, actor }, id) {
