@@ -6,6 +6,7 @@ import multer from 'multer';
 import { Problem } from '../../domain/errors/index.js';
 import { MEGABYTE } from '../../domain/limits.js';
 import { tidyName } from '../../domain/names.js';
+import { flushInSteps } from '../adapters/flush.js';
 
 /** Streams the request's `file` part to disk, and gives `{path, name, size}`. Its other parts become the body. */
 export async function receiveUpload(request, response, { folder, megabytes }) {
@@ -14,10 +15,16 @@ export async function receiveUpload(request, response, { folder, megabytes }) {
 
   const limits = { fileSize: megabytes * MEGABYTE, files: 1, fields: 20, fieldSize: 65_536, fieldNestingDepth: 0 };
   const keptAs = randomUUID();
-  const storage = multer.diskStorage({ destination: folder, filename: (_, file, done) => done(null, keptAs) });
+  let flushed;
+  function filename(_, { stream }, done) {
+    flushed = flushInSteps(stream, join(folder, keptAs));
+    done(null, keptAs);
+  }
+  const storage = multer.diskStorage({ destination: folder, filename });
   const receive = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await receive(request, response);
+    await flushed?.();
   } catch (error) {
     // multer leaves a file that it could not finish, which would keep a full disk full.
     await rm(join(folder, keptAs), { force: true });
