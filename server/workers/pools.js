@@ -48,14 +48,15 @@ export function createWorkers({ db, media }) {
       minThreads: 0,
       ...options,
     });
-  // One analyser that stays, so that what it has loaded is loaded once. Jobs give their memory back when they end.
+  // One analyser that stays, so that what it has loaded is loaded once. Job threads end, and so give their memory back.
   const analysers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
   // Lists and documents wait neither for a dashboard nor for an import.
   const readers = pool(true, { maxThreads: 1, idleTimeout: Infinity });
   const drawers = pool(true, { maxThreads: 2, idleTimeout: 600_000 });
   const jobs = pool(false, {
     maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
-    idleTimeout: 2000,
+    // Long enough for a preview to be read and published: a new thread has all its code to compile again.
+    idleTimeout: 30_000,
     // Where cores are short, the threads that people are waiting on go first.
     niceIncrement: 15,
     // A ceiling also has the garbage collected sooner, which keeps a large import's peak down.
