@@ -53,12 +53,6 @@ export const isSameCode = (a, b) => Boolean(a && b) && withoutZeros(nameKey(a)) 
 
 const wholeKey = (...texts) => texts.map((text) => nameKey(text ?? '')).join(' ');
 
-// 7 is 007 without its zeros, unless it has another name and another address too.
-function isAnotherOutlet({ outletCode, outletName, address }, outlet) {
-  const differs = (a, b) => a && b && a !== b && nameKey(a) !== nameKey(b);
-  return differs(outletCode, outlet.code) && differs(outletName, outlet.name) && differs(address, outlet.address);
-}
-
 /**
  * For each row of an outlet file, with its `distributorId`, the `known` outlet that it is, or null. An exported id
  * settles it; the others match among their distributor's outlets, as a report's do.
@@ -72,7 +66,7 @@ export function findOutlets(rows, known) {
 
   for (const [distributorId, own] of groupBy(unmatched(), (row) => row.distributorId)) {
     matchOutlets(own, knownOf.get(distributorId) ?? []).forEach((outlet, at) => {
-      if (!outlet || isAnotherOutlet(own[at], outlet)) return;
+      if (!outlet) return;
       matches.set(own[at], outlet);
       claimed.add(outlet);
     });

@@ -66,8 +66,13 @@ export function productSuggester(products) {
   };
 }
 
-/** For each outlet that a report names, the distributor's `known` outlet that it is, or null if it is new. */
-export function matchOutlets(named, known) {
+// 7 is 007 without its zeros, unless it has another name and another address too.
+function isAnotherOutlet({ outletCode, outletName, address }, outlet) {
+  const differs = (a, b) => a && b && a !== b && nameKey(a) !== nameKey(b);
+  return differs(outletCode, outlet.code) && differs(outletName, outlet.name) && differs(address, outlet.address);
+}
+
+function matchAmong(named, known) {
   const byCode = indexBy(known, (outlet) => nameKey(outlet.code));
   const exact = named.map(({ outletCode }) => (outletCode && byCode.get(nameKey(outletCode))) ?? null);
   if (known.length === 0 || exact.every(Boolean)) return exact;
@@ -91,8 +96,21 @@ export function matchOutlets(named, known) {
     // A spreadsheet has dropped the code's zeros, or earlier files gave no codes.
     const uncoded = only(atPlace(outlet));
     const match = only(byShortCode.get(withoutZeros(nameKey(outlet.outletCode)))) ?? (uncoded?.code ? null : uncoded);
-    if (taken.has(match)) return null;
+    if (!match || taken.has(match) || isAnotherOutlet(outlet, match)) return null;
     taken.add(match);
     return match;
   });
+}
+
+/**
+ * For each outlet that a file names, the distributor's `known` outlet that it is, or null if it is new. One that is
+ * `hidden`, since only undone reports name it, comes back only where no other fits.
+ */
+export function matchOutlets(named, known) {
+  const inSight = matchAmong(
+    named,
+    known.filter((outlet) => !outlet.hidden),
+  );
+  const hidden = known.filter((outlet) => outlet.hidden);
+  return hidden.length === 0 ? inSight : matchAmong(named, hidden).map((outlet, at) => inSight[at] ?? outlet);
 }

@@ -3,7 +3,8 @@ import { after, test } from 'node:test';
 import { REPORT_KINDS } from '../../domain/schemas/reports.js';
 import { REPORT_TABLES } from '../../domain/tables/reportTables.js';
 import { assertRefused } from '../support/client.js';
-import { addReporter } from '../support/reports.js';
+import { importFile } from '../support/imports.js';
+import { addReporter, publishCsv } from '../support/reports.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer({ now: '2024-05-10T12:00:00Z' });
@@ -153,6 +154,67 @@ test('undoing lists in any order puts chains back, and a chain set by hand outli
   await analyst.post('/outlet-chains', { name: 'Corrected' });
   await undo(fifth);
   assert.equal(chain(), 'Corrected');
+});
+
+const describedOutlets = async ({ analyst }) =>
+  (await analyst.get('/outlets')).outlets.map(({ code, name, address }) => [code, name, address].join());
+const saleTo = (outlet, month = '03') => `Date,Outlet code,Outlet,Address,SKU,Qty\n2024-${month},${outlet},A1,5`;
+
+test('an outlet does not keep the name and address that only an undone report gave it', async () => {
+  const reporter = await addReporter(server);
+  await reporter.undo(await reporter.publish(saleTo('S1,Wrong shop,Far Street')));
+  await reporter.publish(saleTo('S1,Corner shop,Near Street'));
+  await reporter.publish(saleTo('S1,Later name,Later Street', '04'));
+  assert.deepEqual(await describedOutlets(reporter), ['S1,Corner shop,Near Street']);
+});
+
+test('an outlet that is given its code is matched before the twin that an undone report left', async () => {
+  const { admin, analyst } = await server.addSupplier();
+  const { id: distributorId } = await analyst.post('/distributors', { name: 'Wholesale' });
+  const outlet = await admin.post('/outlets', { name: 'Corner shop', distributorId });
+  const { id } = await publishCsv(analyst, distributorId, saleTo('S1,,'));
+  await analyst.post(`/reports/${id}/undo`);
+  await admin.put(`/outlets/${outlet.id}`, { ...outlet, code: 'S1' });
+
+  await publishCsv(analyst, distributorId, saleTo('S1,,'));
+  await importFile(admin, 'outlets', 'Code,Address\nS1,Near Street', { distributorId });
+  assert.deepEqual(await describedOutlets({ analyst }), ['S1,Corner shop,Near Street']);
+});
+
+test('7 is not the outlet 007 if it has another name and another address', async () => {
+  const reporter = await addReporter(server);
+  await reporter.publish(saleTo('007,Corner shop,Near Street'));
+  await reporter.publish(saleTo('7,Kiosk,Far Street', '04'));
+  assert.deepEqual(await describedOutlets(reporter), ['007,Corner shop,Near Street', '7,Kiosk,Far Street']);
+});
+
+test('an outlet known only by a code with spaces between its thousands takes its name from a later list', async () => {
+  const reporter = await addReporter(server);
+  await reporter.publish(saleTo('26 823,,'));
+  await reporter.publish('Code,Name\n26823,Corner shop', { kind: 'outlets' });
+  assert.deepEqual(await describedOutlets(reporter), ['26823,Corner shop,']);
+});
+
+test('a skipped row closes no outlet and prices no product', async () => {
+  const { analyst, publish } = await addReporter(server);
+  const skip = { skipBadRows: true };
+  await publish('Date,Outlet code,SKU,Price,Qty\n2024-03-01,S1,A1,,5\n2024-03-32,S1,A1,9.99,1', skip);
+  await publish('Code,Status,Latitude,Longitude\nS1,,1,1\nS1,closed,999,1', { kind: 'outlets', ...skip });
+  assert.equal((await analyst.get('/products')).products[0].price, null);
+  assert.equal((await analyst.get('/outlets')).outlets[0].listedClosed, false);
+});
+
+test('the price on a row that counts cases is not taken for that of one unit', async () => {
+  const { analyst, publish } = await addReporter(server);
+  await publish(`Date,Outlet code,SKU,UOM,Units per case,Unit price,Qty
+2024-03-01,S1,A1,EA,12,1.15,5
+2024-03-31,S1,A1,CS,12,13.80,2
+2024-03-31,S1,B2,CS,6,9.00,2`);
+  const { products } = await analyst.get('/products');
+  assert.deepEqual(
+    products.map(({ price }) => price),
+    [115, null],
+  );
 });
 
 test('every column of every template is recognised', async () => {

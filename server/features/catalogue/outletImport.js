@@ -70,7 +70,7 @@ function match(ctx, records, { distributorId }) {
     const outlet = outlets[at];
     const fault = faultOf(ctx, row, outlet);
     if (fault) return { fault };
-    const stored = outlet?.inSight ? toFields(outlet) : undefined;
+    const stored = outlet && !outlet.hidden ? toFields(outlet) : undefined;
     // A code that led to the outlet may have lost its zeros on the way, so the catalogue keeps its own.
     const outletCode = outlet && isSameCode(row.outletCode, outlet.code) ? null : row.outletCode;
     const given = { ...row, outletCode, id: null, distributorId: null };

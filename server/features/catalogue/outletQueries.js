@@ -32,7 +32,7 @@ export const listOutlets = (db, orgId) =>
 
 export const listForMatching = (db, orgId) =>
   db.all(
-    `SELECT ${COLUMNS}, updated_at, ${OUTLET_IN_SIGHT} AS in_sight FROM outlets WHERE org_id = :orgId ORDER BY number`,
+    `SELECT ${COLUMNS}, updated_at, NOT ${OUTLET_IN_SIGHT} AS hidden FROM outlets WHERE org_id = :orgId ORDER BY number`,
     { orgId },
   );
 

@@ -48,12 +48,8 @@ function addProducts(ctx, { report, items, products }) {
 /** An outlet as a file describes it. Half a position is none. */
 export function outletDetails({ outletCode, outletName, address, lat, lng }) {
   const position = lat !== null && lng !== null ? { lat, lng } : { lat: null, lng: null };
-  return {
-    code: withoutGrouping(outletCode ?? ''),
-    name: outletName ?? outletCode,
-    address: address ?? '',
-    ...position,
-  };
+  const code = withoutGrouping(outletCode ?? '');
+  return { code, name: outletName ?? code, address: address ?? '', ...position };
 }
 
 function writeOutlets(ctx, { report, outlets }, onProgress) {

@@ -4,6 +4,7 @@ import { barcodeKey } from '../../../domain/barcodes.js';
 import { dayNumber } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
+import { valueAt } from '../../tables/rows.js';
 
 // A report's contents are its `rows`, the different `items` and `outlets` that they name, and each row's place among
 // those in `itemAt` and `outletAt` (-1 for none). They hang on the file alone, and so are worked out once.
@@ -25,14 +26,23 @@ function recencyOf({ columns: { date }, faulty }) {
   return (index) => (faulty[index] ? 0 : (days?.[date.places[index]] ?? 1));
 }
 
-/** For each of `count` records, a column's value in the latest of its rows that fills it in. */
-function latestValues(rows, { values, places }, placeAt, count) {
+/**
+ * For each of `count` records, a field's value in the latest of its rows that fills it in. Faulty rows speak only for a
+ * record that has no others.
+ */
+function latestValues(rows, name, placeAt, count) {
+  const { values, places } = rows.columns[name];
   const recency = recencyOf(rows);
   const latest = new Int32Array(count);
   const chosen = new Array(count).fill(null);
   for (let index = 0; index < placeAt.length; index += 1) {
-    const [record, value] = [placeAt[index], values[places[index]]];
-    if (record < 0 || value === null || recency(index) < latest[record]) continue;
+    const record = placeAt[index];
+    if (record < 0 || recency(index) < latest[record]) continue;
+    if (latest[record] === 0 && !rows.faulty[index]) [latest[record], chosen[record]] = [1, null];
+
+    const value = values[places[index]];
+    const mayBeOfACase = name === 'price' && valueAt(rows, 'measure', index) === 'cases';
+    if (value === null || mayBeOfACase) continue;
     latest[record] = recency(index);
     chosen[record] = value;
   }
@@ -47,9 +57,7 @@ function distinct(rows, fields, keyAt) {
     const key = rows.misshapen.has(index) ? '' : keyAt(index);
     placeAt[index] = key ? (places.get(key) ?? places.set(key, places.size).size - 1) : -1;
   }
-  const columns = fields.map(
-    (name) => rows.columns[name] && latestValues(rows, rows.columns[name], placeAt, places.size),
-  );
+  const columns = fields.map((name) => rows.columns[name] && latestValues(rows, name, placeAt, places.size));
   const recordAt = (_, place) => Object.fromEntries(fields.map((name, at) => [name, columns[at]?.[place] ?? null]));
   return [Array.from({ length: places.size }, recordAt), places.size <= 0x7fff ? new Int16Array(placeAt) : placeAt];
 }

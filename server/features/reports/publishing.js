@@ -20,13 +20,19 @@ function remember({ db }, { report, items }) {
   }
 }
 
-/** Gives outlets the name, address and position that earlier files left out. Nothing that is there is changed. */
+/** The `first` outlet's name, address and position, with the gaps filled from the `second`. A code alone is no name. */
+function withGapsFilled(first, second) {
+  const isNamed = ({ name, code }) => name !== code;
+  const { lat, lng } = first.lat === null ? second : first;
+  const { name } = [first, second].find(isNamed) ?? first;
+  return { name, address: first.address || second.address, lat, lng };
+}
+
+/** Gives outlets what earlier files left out. Nothing that is there is changed, unless those files have been undone. */
 function fillInOutlets({ db, now }, { report, outlets }) {
   for (const { named, known } of outlets.filter((outlet) => outlet.isKept && outlet.known)) {
     const given = outletDetails(named);
-    const name = known.name === known.code ? (named.outletName ?? known.name) : known.name;
-    const address = known.address || given.address;
-    const { lat, lng } = known.lat === null ? given : known;
+    const { name, address, lat, lng } = known.hidden ? withGapsFilled(given, known) : withGapsFilled(known, given);
     if (name === known.name && address === known.address && lat === known.lat) continue;
     const searchKey = outletSearchKey({ name, address, code: known.code });
     const details = { name, address, lat, lng, searchKey, updatedAt: now.toISOString() };

@@ -1,3 +1,5 @@
+import { OUTLET_IN_SIGHT } from '../catalogue/service.js';
+
 const JSON_FIELDS = ['answers', 'codeChoices', 'findings', 'problem', 'preview'];
 
 const SUMMARY = `r.id, r.distributor_id, d.name AS distributor_name, r.kind, r.state, r.file_name,
@@ -132,9 +134,13 @@ export const listProducts = (db, { orgId }) =>
     orgId,
   });
 
+// Worked out once for a statement, which spares most distributors a look through their reports for each outlet.
+const HAS_UNDONE = `EXISTS (
+  SELECT 1 FROM reports WHERE org_id = :orgId AND distributor_id = :distributorId AND state = 'undone')`;
+
 export const listOutlets = (db, report) =>
   db.all(
-    `SELECT number, code, name, address, lat, lng FROM outlets WHERE org_id = :orgId AND distributor_id = :distributorId
-     ORDER BY number`,
+    `SELECT number, code, name, address, lat, lng, iif(${HAS_UNDONE}, NOT ${OUTLET_IN_SIGHT}, 0) AS hidden FROM outlets
+     WHERE org_id = :orgId AND distributor_id = :distributorId ORDER BY number`,
     report,
   );
