@@ -57,7 +57,7 @@ function daysReportedSoFar({ kind, today, reports }) {
 }
 
 /** A file of monthly totals puts all of a month on its first or last day, so nobody knows what its first days sold. */
-const isOneTotal = (month, days) =>
+export const isOneTotal = (month, days) =>
   days.length > 0 && [firstDayOf(month), lastDayOf(month)].some((edge) => days.every((day) => day === edge));
 
 /**

@@ -1,5 +1,6 @@
 import { earlier, firstDayOf, lastDayOf, monthOf } from './calendar.js';
 import { coverageOf } from './coverage.js';
+import { isOneTotal } from './periods.js';
 
 const MOST_UNITS = 1_000_000_000;
 const CASE_ROUNDING = 0.005;
@@ -20,17 +21,25 @@ export function toUnits(quantity, pack) {
   return Math.abs(quantity * pack - units) <= allowed + 1e-9 ? units : 'row_not_whole';
 }
 
-/** The past months that `range` would leave partly reported, with the range that covers them whole. Null if none. */
-export function wholeMonthsOffer(range, publishedRanges, today) {
-  const isPartial = (month) =>
-    month < monthOf(today) &&
-    coverageOf([...publishedRanges, range], firstDayOf(month), lastDayOf(month)) === 'partial';
+/**
+ * The past months that `range` would leave partly reported, with the range that covers them whole. Null if none. It
+ * `splitsTotal` if it has part of a month that was published as one total, by that month's `saleDaysOf(month)`.
+ */
+export function wholeMonthsOffer(range, { publishedRanges, saleDaysOf, today }) {
+  const coverage = (ranges, month) => coverageOf(ranges, firstDayOf(month), lastDayOf(month));
+  const isCut = (month) => range.fromDay > firstDayOf(month) || range.toDay < lastDayOf(month);
+  const isPartial = (month) => coverage([...publishedRanges, range], month) === 'partial';
+  const isTotal = (month) => coverage(publishedRanges, month) === 'reported' && isOneTotal(month, saleDaysOf(month));
+
   const [first, last] = [monthOf(range.fromDay), monthOf(range.toDay)];
-  const months = [...new Set([first, last])].filter(isPartial);
+  const months = [...new Set([first, last])].filter(
+    (month) => month < monthOf(today) && isCut(month) && (isPartial(month) || isTotal(month)),
+  );
   if (months.length === 0) return null;
   return {
     months,
     fromDay: months.includes(first) ? firstDayOf(first) : range.fromDay,
     toDay: months.includes(last) ? lastDayOf(last) : range.toDay,
+    ...(months.some(isTotal) && { splitsTotal: true }),
   };
 }

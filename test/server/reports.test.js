@@ -112,6 +112,19 @@ test('rows dated by month alone cover whole months, up to today', async () => {
   assert.deepEqual([report.fromDay, report.toDay, await marchAndApril(analyst)], ['2024-03-01', '2024-05-10', [5, 6]]);
 });
 
+test('the preview warns of replacing part of a month that came as one total, which would count it twice', async () => {
+  const { analyst, publish, upload, change, finish } = await addReporter(server);
+  await publish(sales({ '03': 100 }));
+  const byDay = await upload(sales({ '03-04': 60, '03-29': 40 }));
+  const offer = { months: ['2024-03'], fromDay: '2024-03-01', toDay: '2024-03-31', splitsTotal: true };
+  assert.deepEqual(byDay.preview.wholeMonths, offer);
+
+  assert.equal((await change(byDay, 'range', offer)).preview.wholeMonths, null);
+  await finish(byDay, { overlap: 'replace' });
+  assert.deepEqual(await marchAndApril(analyst), [100, 0]);
+  assert.equal((await upload(sales({ '03-29': 45 }))).preview.wholeMonths, null);
+});
+
 test('bad rows stop publishing until they are skipped, and can be downloaded before and after', async () => {
   const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
   const report = await upload(sales({ '03-01': 5, '03-02': '=1+1', '03-32': -2, '03-04': 1.5 }));

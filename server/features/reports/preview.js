@@ -5,7 +5,7 @@ import { nameKey } from '../../../domain/names.js';
 import { productSuggester } from '../../../domain/reportMatches.js';
 import { wholeMonthsOffer } from '../../../domain/reportRows.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
-import { monthlySales } from '../../supplierView/sales.js';
+import { monthlySales, openSales } from '../../supplierView/sales.js';
 import { describeBadRow } from '../../tables/rows.js';
 import { assess } from './assess.js';
 import { loadContents } from './contents.js';
@@ -15,11 +15,17 @@ const LISTED = { codes: 5000, badRows: 100, totalsRows: 20 };
 
 const describeProduct = ({ id, sku, name }) => ({ id, sku, name });
 
-function findOverlap(ctx, { report, range, totals, today }, published) {
+/** A report's distributor with all its published sales, also those past its end month. */
+const senderOf = (ctx, { report, today }) => ({
+  ...loadDistributors(ctx).find(({ id }) => id === report.distributorId),
+  lastDay: today,
+});
+
+function findOverlap(ctx, assessment, published) {
+  const { range, totals } = assessment;
   const touched = published.filter(({ fromDay, toDay }) => fromDay <= range.toDay && toDay >= range.fromDay);
   if (touched.length === 0) return null;
-  const distributor = { ...loadDistributors(ctx).find(({ id }) => id === report.distributorId), lastDay: today };
-  const months = [...monthlySales(ctx.db, distributor, range).values()];
+  const months = [...monthlySales(ctx.db, senderOf(ctx, assessment), range).values()];
   const publishedQty = sum(months.flatMap((units) => [...units.values()]));
   return {
     fromDay: later(range.fromDay, touched.map((other) => other.fromDay).reduce(earlier)),
@@ -40,10 +46,14 @@ function compareWithPublished(ctx, assessment) {
   const { id, fileName, publishedAt, fromDay, toDay } = twin ?? {};
   const coversDays = report.kind === 'sales' && range.fromDay !== null;
   const { endMonth } = queries.findDistributor(ctx.db, report);
+  function saleDaysOf(month) {
+    const { daysByMonth } = openSales(ctx.db, senderOf(ctx, assessment));
+    return daysByMonth.get(month)?.map(({ day }) => day) ?? [];
+  }
   return {
     duplicateOf: twin ? { id, fileName, publishedAt, fromDay, toDay } : null,
     overlap: coversDays ? findOverlap(ctx, assessment, published) : null,
-    wholeMonths: coversDays ? wholeMonthsOffer(range, published, today) : null,
+    wholeMonths: coversDays ? wholeMonthsOffer(range, { publishedRanges: published, saleDaysOf, today }) : null,
     pastEndMonth: coversDays && endMonth && monthOf(range.toDay) > endMonth ? endMonth : null,
   };
 }

@@ -93,6 +93,8 @@ export const reports = {
     whole_one: 'Does the file cover all of {{first}}?',
     whole_other: 'Does the file cover all of {{first}} and {{last}}?',
     wholeNote: 'If more is to come, leave it. It will show as partly reported.',
+    totalNote:
+      'An earlier report gave the month as one total. Replace only some of its days, and that total stays or goes in full.',
     wholeYes: 'Yes, all of it',
   },
   overlap: {

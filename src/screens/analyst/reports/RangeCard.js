@@ -34,7 +34,8 @@ export function RangeCard({ report, month }) {
         <Notice
           icon="help-circle-outline"
           title={t('reports.range.whole', { count: wholeMonths.months.length, first, last })}
-          message={t('reports.range.wholeNote')}
+          tone={wholeMonths.splitsTotal ? 'warning' : 'info'}
+          message={t(wholeMonths.splitsTotal ? 'reports.range.totalNote' : 'reports.range.wholeNote')}
           action={{
             label: t('reports.range.wholeYes'),
             busy: setRange.isPending,
