@@ -133,6 +133,16 @@ test('past sales are what was reported, and are marked where a report is still o
   );
 });
 
+test('a month that is owed for too long to be estimated is still marked, in plans and in the forecast’s export', async (t) => {
+  const { analyst, report } = await open(t);
+  await report('2025-11', { COLA: 30 }, (await analyst.post('/distributors', { name: 'South' })).id);
+  const { skus } = await analyst.get('/plans/past', { from: '2026-03', to: '2026-03' });
+  assert.equal(skus[0].cells[0].incomplete, true);
+
+  const { data } = Papa.parse(String(await analyst.get('/forecast/export', { sku: 'COLA' })), { header: true });
+  assert.equal(data.find(({ Month }) => Month === '2026-03')['Not reported by'], 'South');
+});
+
 test('both exports hold the same figures, in cases where a SKU has them', async (t) => {
   const { analyst } = await open(t);
   await analyst.put('/plans', { plans: [cola(96), cola(40, { sku: 'TEA' })], stocks: [cola(36)] });

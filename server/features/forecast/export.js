@@ -19,6 +19,7 @@ const COLUMNS = Object.entries({
   Reason: ({ own }) => own?.reason,
   'Set by': ({ own }) => own?.by,
   'Estimated for': ({ estimatedFor }) => estimatedFor?.join('; '),
+  'Not reported by': ({ missingFor }) => missingFor?.join('; '),
 });
 
 function linesWithoutHistory(sku, horizon) {
