@@ -4,6 +4,7 @@ import { phoneLocation } from '../../src/services/device/phone/location';
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
+  enableNetworkProviderAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
@@ -17,6 +18,8 @@ const find = () => phoneLocation.find({ ask: true, expected: SHOP });
 
 beforeEach(() => {
   jest.useFakeTimers();
+  Location.enableNetworkProviderAsync.mockReset().mockResolvedValue();
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getCurrentPositionAsync.mockReset().mockResolvedValue(fix(SHOP));
   Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
 });
@@ -36,18 +39,30 @@ test('a reading during a visit puts no question', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await phoneLocation.find({ ask: false })).toEqual({ position: SHOP });
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(Location.enableNetworkProviderAsync).not.toHaveBeenCalled();
+});
+
+test('GPS alone will do after a slow "No thanks" to the offer of network location', async () => {
+  const refuseSlowly = () => new Promise((_, reject) => setTimeout(reject, 20_000, new Error('Unsatisfied settings')));
+  Location.enableNetworkProviderAsync.mockImplementation(refuseSlowly);
+  const found = find();
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await found).toEqual({ position: SHOP });
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalledTimes(1);
   expect(Location.getCurrentPositionAsync.mock.calls).toEqual([
     [expect.objectContaining({ mayShowUserSettingsDialog: false })],
   ]);
 });
 
-test.each([
-  [false, 'off'],
-  [true, 'noFix'],
-])('a failed reading with location services %s is "%s"', async (enabled, problem) => {
+test.each([true, false])('location that is switched off is called so, with permission granted: %s', async (granted) => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  expect(await find()).toEqual({ problem: 'off' });
+});
+
+test('a failed reading is no position', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Current location is unavailable'));
-  Location.hasServicesEnabledAsync.mockResolvedValue(enabled);
-  expect(await find()).toEqual({ problem });
+  expect(await find()).toEqual({ problem: 'noFix' });
 });
 
 test('no fix within 15 seconds is no position', async () => {

@@ -5,8 +5,8 @@ const explain = (error) => (error.code === globalThis.GeolocationPositionError.P
 
 export const browserLocation = {
   // A browser asks for permission as part of the first reading, so the question counts towards the wait.
-  async find(request) {
-    const mayRead = request.ask || (await getForegroundPermissionsAsync()).granted;
-    return mayRead ? findPosition(request, explain) : { problem: 'denied' };
+  async find({ ask, expected }) {
+    const mayRead = ask || (await getForegroundPermissionsAsync()).granted;
+    return mayRead ? findPosition(expected, explain) : { problem: 'denied' };
   },
 };

@@ -9,12 +9,20 @@ async function isAllowed(ask) {
   return granted && ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
 }
 
-const explain = async () => ((await Location.hasServicesEnabledAsync()) ? 'noFix' : 'off');
+// Android's offer to switch location on. Left to a reading, a refusal would fail it even where GPS alone is on, and the
+// time spent answering would count towards the wait.
+const offerToSwitchOn = () => Location.enableNetworkProviderAsync().catch(() => {});
 
 export const phoneLocation = {
   /**
    * Gives `{position: {lat, lng}}` or `{problem: 'denied' | 'off' | 'noFix'}`. The system's questions are put only
    * with `ask`. `expected` is the place where the agent should be, if any.
    */
-  find: async (request) => ((await isAllowed(request.ask)) ? findPosition(request, explain) : { problem: 'denied' }),
+  async find({ ask, expected }) {
+    const allowed = await isAllowed(ask);
+    if (allowed && ask) await offerToSwitchOn();
+    // This comes first, since iOS calls every app refused while location is switched off.
+    if (!(await Location.hasServicesEnabledAsync())) return { problem: 'off' };
+    return allowed ? findPosition(expected) : { problem: 'denied' };
+  },
 };
