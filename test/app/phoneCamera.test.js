@@ -77,3 +77,25 @@ test('the viewfinder reports a refusal, looks again after the settings, then sca
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///raw.jpg');
   expect(deletions.mock.contexts.map(({ uri }) => uri)).toEqual(['file:///raw.jpg']);
 });
+
+function openLens(props) {
+  useCameraPermissions.mockReturnValue([{ granted: true }, jest.fn(), jest.fn()]);
+  CameraView.mockReturnValue(null);
+  render(<TidyViewfinder onStatus={jest.fn()} {...props} />);
+  return CameraView.mock.lastCall[0];
+}
+
+test('part of a carton’s code is not taken for a barcode', () => {
+  const onBarcode = jest.fn();
+  const lens = openLens({ onBarcode });
+  for (const data of ['154001', '15400141288763']) lens.onBarcodeScanned({ type: 'itf14', data });
+  expect(onBarcode.mock.calls).toEqual([['15400141288763']]);
+});
+
+test('a camera that could not start stays failed when it is then called ready', () => {
+  const onStatus = jest.fn();
+  const lens = openLens({ onStatus });
+  lens.onMountError({ message: 'Camera could not be started' });
+  lens.onCameraReady();
+  expect(onStatus).toHaveBeenLastCalledWith('failed');
+});

@@ -17,6 +17,9 @@ import { LastShot } from './LastShot';
 
 const STAGE_SHARE = 0.5;
 
+// iOS cuts a photo to the shape of its preview, which on a phone held sideways would be a thin strip.
+const stageOf = (height) => ({ alignSelf: 'center', height, maxWidth: (height * 4) / 3, width: '100%' });
+
 /** The camera, which stays open from one photo and one category to the next. */
 export function CameraSheet({ visitId, categories, chosenId, onChoose, onClose }) {
   const { t } = useTranslation();
@@ -62,7 +65,7 @@ export function CameraSheet({ visitId, categories, chosenId, onChoose, onClose }
 
   return (
     <Sheet title={t('camera.open')} holdOpen footer={footer} onClose={onClose}>
-      <CameraStage ref={viewfinder} camera={camera} purpose="photo" style={{ height: height * STAGE_SHARE }} />
+      <CameraStage ref={viewfinder} camera={camera} purpose="photo" style={stageOf(height * STAGE_SHARE)} />
       <CategoryChips categories={categories} chosenId={chosenId} onChoose={choose} />
     </Sheet>
   );

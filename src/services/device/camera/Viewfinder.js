@@ -5,6 +5,9 @@ import { shrinkPhoto } from './shrinkPhoto';
 
 const RETAIL_CODES = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128'] };
 
+// Each platform's 'itf14' reads Interleaved 2 of 5 of any length, which is also what part of a carton's code looks like.
+const isWhole = ({ type, data }) => type !== 'itf14' || data.length === 14;
+
 /**
  * Asks for the camera and fills its parent with the live picture.
  * `onStatus` hears 'starting', 'ready', 'denied' or 'failed'.
@@ -15,6 +18,8 @@ export function Viewfinder({ ref, torch, onBarcode, onStatus, discardOriginal })
   const [permission, , checkPermission] = useCameraPermissions({ request: true });
   const denied = permission?.granted === false;
   const camera = useRef(null);
+  // iOS calls the camera ready even after it has failed to start.
+  const hasFailed = useRef(false);
   // In a browser, the camera keeps calling the first listener that it was given.
   const listener = useRef(onBarcode);
   useEffect(() => {
@@ -36,6 +41,11 @@ export function Viewfinder({ ref, torch, onBarcode, onStatus, discardOriginal })
     },
   }));
 
+  function fail() {
+    hasFailed.current = true;
+    onStatus('failed');
+  }
+
   if (!permission?.granted) return null;
   return (
     <CameraView
@@ -44,9 +54,9 @@ export function Viewfinder({ ref, torch, onBarcode, onStatus, discardOriginal })
       enableTorch={torch}
       responsiveOrientationWhenOrientationLocked
       barcodeScannerSettings={RETAIL_CODES}
-      onBarcodeScanned={onBarcode && (({ data }) => listener.current(data))}
-      onCameraReady={() => onStatus('ready')}
-      onMountError={() => onStatus('failed')}
+      onBarcodeScanned={onBarcode && ((code) => isWhole(code) && listener.current(code.data))}
+      onCameraReady={() => hasFailed.current || onStatus('ready')}
+      onMountError={fail}
       style={StyleSheet.absoluteFill}
     />
   );
