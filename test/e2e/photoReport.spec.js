@@ -25,6 +25,10 @@ test('check 7: an eleventh photo in a category is blocked, and photos taken offl
     await expect(shown(sheet, `${count} of 10`)).toBeVisible();
     await expect(button(sheet, 'Done')).toBeEnabled();
   }
+  // The camera opens again on the category last used, though another is first by name.
+  await button(sheet, 'Done').click();
+  await button(page, 'Take photos').click();
+  await expect(sheet.getByRole('checkbox', { name: 'Shelf (10)' })).toBeChecked();
   await button(sheet, 'Take photo').click();
   await expect(sheet.getByRole('alert')).toContainText('A category takes at most 10 photos in one visit.');
   await expect(shown(sheet, '10 of 10')).toBeVisible();

@@ -8,12 +8,14 @@ import { usePhotoReport } from '../../../hooks/useVisitPhotos';
 import { SummaryRow } from '../orders/SummaryRow';
 import { CameraSheet } from './CameraSheet';
 import { countText } from './countText';
+import { useLastCategory } from './useLastCategory';
 
 /** A visit's photo categories with their counts, and the camera while `shootingId` names one of them. */
 export const VisitPhotos = memo(function VisitPhotos({ visitId, open, shootingId, onShoot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = usePhotoReport(visitId);
+  const lastCategory = useLastCategory(categories);
   const shown = open ? categories : categories.filter(({ photos }) => photos.length > 0);
 
   function choose({ id, photos }) {
@@ -33,7 +35,7 @@ export const VisitPhotos = memo(function VisitPhotos({ visitId, open, shootingId
           variant="secondary"
           icon="camera-outline"
           label={t('camera.open')}
-          onPress={() => onShoot(shown[0].id)}
+          onPress={() => onShoot(lastCategory.id)}
         />
       )}
       {shootingId && (
