@@ -149,6 +149,24 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   expect(await routeOf(ben, tomorrow)).toEqual(['Birch', 'Cedar', 'Elm']);
 });
 
+test('a skipped stop is offered for handing over with its reason, and starts unticked', async ({ page, server }) => {
+  const { supervisor, ana, outlets, plan } = await addRouteTeam(server);
+  await plan(ana, TODAY, ['Alder', 'Birch']);
+  const skip = { status: 'skipped', skipReason: 'Closed', checkInAt: null, minutes: 0 };
+  await act(ana, recordVisit, { outletId: outlets.Alder, ...skip });
+  await openAs(page, supervisor, `/team/${ana.user.id}`);
+  await button(page, 'Hand over').click();
+  await expect(page.getByRole('checkbox', { name: /^Alder.*Skipped · Closed/ })).not.toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Birch' })).toBeChecked();
+});
+
+test('an agent with no photos leads on to planning a visit', async ({ page, server }) => {
+  const { supervisor, ana } = await addRouteTeam(server);
+  await openAs(page, supervisor, `/team/${ana.user.id}?tab=photos`);
+  await button(page, 'Plan a visit').click();
+  await expect(page.getByRole('dialog', { name: 'Add outlets' })).toBeVisible();
+});
+
 test('an empty team leads its founder to inviting agents', async ({ page, server }) => {
   await openAs(page, (await server.addDistributor()).supervisor, '/team');
   await button(page, 'Add first agent').click();

@@ -7,8 +7,15 @@ import { Select } from '../../../components/Select';
 import { Sheet } from '../../../components/Sheet';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useHandOver, useTeam } from '../../../hooks/useTeam';
-import { formatWeekday } from '../../../utils/format';
+import { formatWeekday, joinFacts } from '../../../utils/format';
 import { toggled } from '../../../utils/toggled';
+
+const isSkipped = ({ status }) => status === 'skipped';
+
+function rowOf(t, stop) {
+  const skip = isSkipped(stop) && joinFacts(t('visit.statuses.skipped'), stop.visits.at(-1).skipReason);
+  return { value: stop.id, label: stop.name, detail: joinFacts(skip, stop.address) };
+}
 
 export function HandOverSheet({ agentId, date, today, stops, onClose }) {
   const { t } = useTranslation();
@@ -16,7 +23,8 @@ export function HandOverSheet({ agentId, date, today, stops, onClose }) {
   const team = useTeam();
   const handOver = useHandOver();
   const [toAgentId, setToAgentId] = useState(null);
-  const [ticked, setTicked] = useState(stops.map(({ id }) => id));
+  // A shop that was found closed is no use to another agent.
+  const [ticked, setTicked] = useState(stops.filter((stop) => !isSkipped(stop)).map(({ id }) => id));
   // The agent may reach a stop while this is open.
   const outletIds = ticked.filter((id) => stops.some((stop) => stop.id === id));
 
@@ -52,7 +60,7 @@ export function HandOverSheet({ agentId, date, today, stops, onClose }) {
       />
       <CheckList
         label={t('team.handOver.stops')}
-        rows={stops.map(({ id, name, address }) => ({ value: id, label: name, detail: address }))}
+        rows={stops.map((stop) => rowOf(t, stop))}
         ticks={{
           has: (id) => outletIds.includes(id),
           toggle: (id) => setTicked(toggled(ticked, id)),
