@@ -2,7 +2,7 @@ import { palette } from '../../domain/palette';
 
 function createDevLink() {
   const link = Object.assign(document.createElement('a'), { href: '/dev', hidden: true });
-  link.textContent = 'Development: open a sample account, or read the mail';
+  link.textContent = 'Development: sample accounts and mail';
   link.style.cssText = `position:fixed;inset:0 0 auto;padding:12px;background:${palette.darkBar};color:${palette.onAccent};
     font:600 14px/20px Roboto,system-ui,sans-serif;text-align:center`;
   return document.body.appendChild(link);
