@@ -135,9 +135,10 @@ test('past sales are what was reported, and are marked where a report is still o
 
 test('a month that is owed for too long to be estimated is still marked, in plans and in the forecast’s export', async (t) => {
   const { analyst, report } = await open(t);
-  await report('2025-11', { COLA: 30 }, (await analyst.post('/distributors', { name: 'South' })).id);
-  const { skus } = await analyst.get('/plans/past', { from: '2026-03', to: '2026-03' });
-  assert.equal(skus[0].cells[0].incomplete, true);
+  await report('2024-11', { COLA: 30 }, (await analyst.post('/distributors', { name: 'South' })).id);
+  const { skus } = await analyst.get('/plans/past', { from: '2024-11', to: '2026-03' });
+  const marked = skus[0].cells.filter(({ incomplete }) => incomplete).map(({ month }) => month);
+  assert.deepEqual(marked, monthRange('2024-12', '2026-03'));
 
   const { data } = Papa.parse(String(await analyst.get('/forecast/export', { sku: 'COLA' })), { header: true });
   assert.equal(data.find(({ Month }) => Month === '2026-03')['Not reported by'], 'South');

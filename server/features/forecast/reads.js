@@ -4,6 +4,8 @@ import { loadProducts } from '../../supplierView/products.js';
 import { activeSkus, comingMonths, finalFigures, loadForecasts, shownHistory } from './choices.js';
 import { byMethod } from './outlook.js';
 
+const isOwed = ({ estimatedFor, missingFor }) => estimatedFor.length + missingFor.length > 0;
+
 export function finalForecasts(ctx) {
   const { lastHistoryMonth, months, skuOf } = loadForecasts(ctx);
   const skus = loadProducts(ctx)
@@ -11,6 +13,7 @@ export function finalForecasts(ctx) {
     .map((sku) => ({
       product: sku.product,
       history: shownHistory(sku),
+      owedMonths: sku.history.filter(isOwed).map(({ month }) => month),
       forecast: finalFigures(sku).map(({ month, qty }) => ({ month, qty })),
     }));
   return { lastHistoryMonth, months, skus };

@@ -6,8 +6,9 @@ import { findProductBySku } from '../catalogue/service.js';
 import * as queries from './queries.js';
 
 /**
- * What plans are made against: `{lastHistoryMonth, months, skus: [{product, history, forecast}]}`, for every product.
- * With no sales `lastHistoryMonth` is null, and the six `months` start with the present one. Call it in the analyser.
+ * What plans are made against: `{lastHistoryMonth, months, skus: [{product, history, owedMonths, forecast}]}`, for every
+ * product. With no sales `lastHistoryMonth` is null, and the six `months` start with the present one. Call it in the
+ * analyser.
  */
 export { finalForecasts } from './reads.js';
 

@@ -17,8 +17,9 @@ export const qtyByMonth = (entries = []) => Object.fromEntries(entries.map(({ mo
 /** What plans are made against: the planning months, and every product with its `history` and final `forecast`. */
 export function readBasis(ctx) {
   const { lastHistoryMonth, skus } = finalForecasts(ctx);
-  const products = skus.map(({ product, history, forecast }) => ({
+  const products = skus.map(({ product, history, owedMonths, forecast }) => ({
     history,
+    owedMonths,
     forecast: qtyByMonth(forecast),
     ...product,
   }));

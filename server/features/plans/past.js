@@ -4,8 +4,6 @@ import { byMonth, describeProduct, loadBasis, plansByProduct } from './basis.js'
 
 const SOLD_BY_MONTH = task(import.meta.url, './sales.js', 'soldByMonth');
 
-const isOwed = ({ estimatedFor, missingFor }) => estimatedFor.length + missingFor.length > 0;
-
 /**
  * Each plan of a period beside the forecast that it was made against and what was sold. Sales are `incomplete` where a
  * distributor still owes its report.
@@ -23,7 +21,7 @@ export async function readPast(ctx, { from, to }) {
     const cells = months.map((month) => {
       const { qty = null, forecast = null } = planned.get(month) ?? {};
       const actual = sold.get(month)?.get(product.number) ?? (sold.has(month) || history.has(month) ? 0 : null);
-      return { month, qty, forecast, actual, incomplete: history.has(month) && isOwed(history.get(month)) };
+      return { month, qty, forecast, actual, incomplete: product.owedMonths.includes(month) };
     });
     const matters = product.active || cells.some(({ qty, actual }) => qty !== null || actual);
     return matters ? [{ ...describeProduct(product), cells }] : [];
