@@ -5,16 +5,7 @@ import MapView, { Marker, Polyline } from 'react-native-maps';
 import { PhoneMap } from '../../src/services/device/phone/PhoneMap';
 import { renderApp } from './support/renderApp';
 
-// The map's native views do not exist here, so this holds the documented components and the one method that is called.
-jest.mock('react-native-maps', () => {
-  const { Component } = jest.requireActual('react');
-  class Map extends Component {
-    animateToRegion() {}
-    render = () => this.props.children;
-  }
-  return { __esModule: true, default: Map, Marker: ({ children }) => children, Polyline: () => null };
-});
-
+jest.mock('react-native-maps', () => jest.requireActual('./support/maps'));
 jest.mock('expo-constants', () => ({ ...jest.requireActual('expo-constants'), __esModule: true, default: {} }));
 
 async function layOutMap(label) {

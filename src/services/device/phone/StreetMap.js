@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { fromFrame } from '../../../components/map/camera';
 import { MapButtons } from '../../../components/map/MapButtons';
@@ -15,6 +15,13 @@ const ABOVE_POINT = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -(PIN_S
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
+const markerKey = ({ id, text, color, hollow }) => [id, text, color, hollow].join();
+
+// On Android, react-native-maps 1.27 loses track of its children when one is inserted among them, or changes while the
+// screen is hidden: old pins stay for good, or the app ends. So there each set of pins and lines gets a map of its own.
+const mapKeyOf = (pins, lines) =>
+  Platform.OS === 'android' ? JSON.stringify([pins.map(markerKey), lines.map(({ id }) => id)]) : 'map';
+
 function regionOf(camera, frame) {
   const [north, south] = [0, frame.height].map((y) => fromFrame(camera, frame, { x: frame.width / 2, y }));
   return {
@@ -28,23 +35,28 @@ function regionOf(camera, frame) {
 /** The platform's own map, for display only: it asks for no position, place or directions. */
 export function StreetMap({ label, pins, lines, frame, overview }) {
   const map = useRef(null);
-  const [ready, setReady] = useState(false);
+  const mapKey = mapKeyOf(pins, lines);
+  const [readyMap, setReadyMap] = useState(null);
   const [following, setFollowing] = useState(true);
+  const [lastRegion, setLastRegion] = useState(null);
   const region = regionOf(overview, frame);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   useEffect(() => {
-    if (ready && following) map.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [ready, following, latitude, longitude, latitudeDelta, longitudeDelta]);
+    if (!following || readyMap !== map.current) return;
+    readyMap?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+  }, [readyMap, following, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <>
       <View onTouchStart={() => setFollowing(false)} style={styles.fill}>
         <MapView
+          key={mapKey}
           ref={map}
           accessibilityLabel={label}
-          initialRegion={region}
-          onMapReady={() => setReady(true)}
+          initialRegion={following ? region : (lastRegion ?? region)}
+          onMapReady={() => setReadyMap(map.current)}
+          onRegionChangeComplete={(shown) => setLastRegion(shown)}
           showsScale
           pitchEnabled={false}
           rotateEnabled={false}
@@ -62,18 +74,18 @@ export function StreetMap({ label, pins, lines, frame, overview }) {
               lineDashPattern={dashed ? DASHES : undefined}
             />
           ))}
-          {pins.map(({ id, text, color, hollow, raised, ...pin }) => (
+          {pins.map((pin) => (
             // Android keeps a picture of each marker, so a new face is a new marker.
             <Marker
-              key={[id, text, color, hollow].join()}
+              key={markerKey(pin)}
               coordinate={toCoordinate(pin)}
               title={pin.description ?? pin.label}
               onCalloutPress={() => pin.onPress?.()}
-              {...(raised ? ABOVE_POINT : ON_POINT)}
+              {...(pin.raised ? ABOVE_POINT : ON_POINT)}
             >
               <View collapsable={false} style={styles.marker}>
-                <PinFace text={text} color={color} hollow={hollow} />
-                {raised && <View style={[styles.stem, { backgroundColor: color }]} />}
+                <PinFace text={pin.text} color={pin.color} hollow={pin.hollow} />
+                {pin.raised && <View style={[styles.stem, { backgroundColor: pin.color }]} />}
               </View>
             </Marker>
           ))}
