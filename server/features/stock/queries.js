@@ -1,4 +1,4 @@
-import { compareNames } from '../../../domain/names.js';
+import { inSkuOrder } from '../../../domain/names.js';
 
 const PRODUCTS = 'products p LEFT JOIN stock s ON s.org_id = p.org_id AND s.product_id = p.id';
 const FIGURES = `p.id AS product_id, p.sku, p.name, p.units_per_case, coalesce(s.qty, 0) AS qty,
@@ -11,9 +11,6 @@ const SUPPLIER = `p.link_id,
 
 // A linked product is bought at the supplier's price, and a private one at its cost.
 const SOURCE = `${SUPPLIER}, iif(p.link_id IS NULL, p.cost, p.price) AS price`;
-
-// SQLite orders text alone, which puts BW-1001 before BW-101.
-const inSkuOrder = (products) => products.sort((a, b) => compareNames(a.sku, b.sku));
 
 export const findStock = (db, key) =>
   db.get(`SELECT ${FIGURES}, ${SOURCE}, p.active FROM ${PRODUCTS} WHERE p.org_id = :orgId AND p.id = :productId`, key);
