@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import { LayoutFrame } from './src/components/LayoutFrame';
 import { DeviceContext } from './src/context/DeviceContext';
 import { FeedbackProvider } from './src/context/FeedbackContext';
 import { LayoutProvider } from './src/context/LayoutContext';
@@ -23,7 +24,9 @@ export function App({ device }) {
                 <SessionProvider>
                   <ReadCacheProvider>
                     <SyncProvider>
-                      <Navigation />
+                      <LayoutFrame>
+                        <Navigation />
+                      </LayoutFrame>
                     </SyncProvider>
                   </ReadCacheProvider>
                 </SessionProvider>

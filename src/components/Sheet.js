@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../context/LayoutContext';
 import { ruleAbove, ruleBelow, size, space } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { SheetScroll } from './SheetScroll';
 import { Text } from './Text';
 
 /**
@@ -30,9 +31,7 @@ export function Sheet({ title, holdOpen, onClose, footer, scroll = true, width =
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       </Row>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetScroll style={styles.content}>{children}</SheetScroll>
       ) : (
         <View style={[styles.content, styles.fixed]}>{children}</View>
       )}

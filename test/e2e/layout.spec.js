@@ -1,6 +1,6 @@
 import { addDashboardTrade, NOW } from '../support/dashboardTrade.js';
 import { giveName, giveOutlet } from '../support/partners.js';
-import { expect, openAs, test } from './support/fixtures.js';
+import { expect, expectAccessible, openAs, test } from './support/fixtures.js';
 import { press, tick } from './support/steps.js';
 
 test.use({ serverOptions: { now: NOW } });
@@ -80,4 +80,14 @@ test('the chains to choose from are one stop for Tab', async ({ page, server }) 
   for (const key of ['Tab', 'ArrowDown']) await page.keyboard.press(key);
   await expect(page.getByRole('radio', { name: 'Beta' })).toBeFocused();
   await expect(page.locator('[role="radio"][tabindex="0"]')).toHaveCount(1);
+});
+
+test('a sheet that overflows and has no controls can be scrolled by keyboard', async ({ page, server }) => {
+  const supplier = await server.addSupplier();
+  const { admin } = await server.addDistributor();
+  const { id } = await supplier.admin.post('/links', { email: admin.user.email });
+  await page.setViewportSize({ ...SMALL_PHONE, height: 480 });
+  await openAs(page, admin, `/account?invitation=${id}`);
+  await expect(page.getByRole('dialog').locator('[tabindex="0"]', { hasText: 'Accept for' })).toBeVisible();
+  await expectAccessible(page);
 });
