@@ -5,6 +5,7 @@ import { Problem } from '../../domain/errors/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { groupBy } from '../../domain/lists.js';
 import { ENCODINGS } from '../../domain/tables/formats.js';
+import { encodingSamples } from './encodingSamples.js';
 import { Question } from './question.js';
 
 // Commas come late, so that they lose a tie: they are also found in names and numbers.
@@ -14,15 +15,16 @@ const LONGEST_ROW = 1_000_000;
 
 function decoderFor(encoding) {
   const decoder = new TextDecoder(encoding, { fatal: true });
-  const wrongEncoding = () => new Question('which_encoding', { encoding }, 'encoding', ENCODINGS);
+  const wrongEncoding = (bytes) =>
+    new Question('which_encoding', { encoding, readings: bytes && encodingSamples(bytes) }, 'encoding', ENCODINGS);
   return (bytes) => {
     let text;
     try {
       text = decoder.decode(bytes, { stream: Boolean(bytes) });
     } catch {
-      throw wrongEncoding();
+      throw wrongEncoding(bytes);
     }
-    if (text.includes('\0')) throw wrongEncoding();
+    if (text.includes('\0')) throw wrongEncoding(bytes);
     return text;
   };
 }

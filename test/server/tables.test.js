@@ -138,7 +138,9 @@ test('text in another encoding is asked about, never patched', async () => {
   const text = lines('2024-03-01;Café;A1;1');
   for (const [saved, encoding] of Object.entries({ latin1: 'windows-1252', utf16le: 'utf-16le' })) {
     const bytes = Buffer.from(text, saved);
-    assert.ok((await readContent(bytes)).question.choices.includes(encoding));
+    const { choices, details } = (await readContent(bytes)).question;
+    assert.ok(choices.includes(encoding));
+    assert.match(details.readings[encoding], saved === 'latin1' ? /^Café$/ : /^Date;Outlet/);
     assert.deepEqual(await valuesOf(readContent(bytes, { given: { encoding } }), 'outletName'), ['Café']);
   }
 });

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/theme';
 import { formatDay, formatNumber } from '../../utils/format';
 import { Column } from '../Column';
 import { Lead } from '../Lead';
@@ -23,10 +25,12 @@ export function ImportQuestion({ question: { setting, choices, details }, onAnsw
   const { t } = useTranslation();
   const failed = setting === 'encoding' ? details.encoding : null;
   const replace = { ...details, encoding: failed && settingText(t, setting, failed) };
-  const offered = choices.filter((choice) => choice !== failed);
+  const readingOf = (choice) => details?.readings?.[choice];
+  const isUnread = (choice) => readingOf(choice) === undefined;
+  const offered = choices.filter((choice) => choice !== failed).sort((a, b) => isUnread(a) - isUnread(b));
 
   return (
-    <Column gap="gutter">
+    <Column gap="gutter" style={styles.question}>
       <Lead
         icon={ICONS[setting]}
         title={t(`importing.questions.${setting}.title`, { replace })}
@@ -35,17 +39,15 @@ export function ImportQuestion({ question: { setting, choices, details }, onAnsw
       <Column gap="sm">
         {offered.map((choice) => {
           const name = settingText(t, setting, choice);
-          const reading = READINGS[setting]?.(details.readings[choice]);
-          return (
-            <RowCard
-              key={choice}
-              title={reading ?? name}
-              detail={reading && name}
-              onPress={() => onAnswer({ [setting]: choice })}
-            />
-          );
+          const read = readingOf(choice);
+          const [title, detail] = READINGS[setting] ? [READINGS[setting](read), name] : [name, read];
+          return <RowCard key={choice} title={title} detail={detail} onPress={() => onAnswer({ [setting]: choice })} />;
         })}
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { paddingTop: space.md },
+});

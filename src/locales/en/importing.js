@@ -52,7 +52,7 @@ export const importing = {
   questions: {
     encoding: {
       title: 'Which encoding is the file in?',
-      message: 'It cannot be read as {{encoding}}. Choose by the language of the computer that saved it.',
+      message: 'It cannot be read as {{encoding}}. Choose the one in which its text reads right.',
     },
     sheet: { title: 'Which sheet should be read?', message: 'The workbook has several.' },
     dateOrder: {
