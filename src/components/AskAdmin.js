@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../context/SessionContext';
-import { useOrganisations, useSelectOrg } from '../hooks/useAccount';
+import { useAsAdmin } from '../hooks/useAsAdmin';
 import { EmptyState } from './EmptyState';
 
 /**
@@ -9,12 +8,8 @@ import { EmptyState } from './EmptyState';
  */
 export function AskAdmin({ icon, texts, landOn, otherwise }) {
   const { t } = useTranslation();
-  const { orgId } = useSession();
-  const select = useSelectOrg();
-  const { data } = useOrganisations();
   const { title, message, action: label } = t(texts, { returnObjects: true });
-  const isAdmin = data?.orgs.some(({ id, role }) => id === orgId && role === 'admin');
-  const asAdmin = { label, busy: select.isPending, onPress: () => select.mutate({ orgId, role: 'admin', landOn }) };
+  const asAdmin = useAsAdmin(label, landOn);
 
-  return <EmptyState icon={icon} title={title} message={message} action={data && (isAdmin ? asAdmin : otherwise)} />;
+  return <EmptyState icon={icon} title={title} message={message} action={asAdmin === false ? otherwise : asAdmin} />;
 }

@@ -118,3 +118,14 @@ test('check 11: nothing of a distributor without a link appears on the dashboard
   await expect(page).toHaveURL(/portal\?tab=photos&from=2026-02&to=2026-03&chainId=[^&]+&categoryId=[^&]+$/);
   await expect(page.getByText('1 photo', { exact: true })).toBeVisible();
 });
+
+test('the legend explains amber only while an amber bar can be seen', async ({ page, server }) => {
+  const { analyst, west } = await addDashboardTrade(server);
+  const sellIn = card(page, 'Sell-in by month');
+  await openAs(page, analyst, '/dashboard?from=2025-04&to=2025-06');
+  await expect(sellIn).toContainText('Reports missing');
+
+  await page.goto(`/dashboard?from=2025-04&to=2025-06&distributorId=${west.id}`);
+  await expect(stat(page, 'Buying outlets')).toContainText('No change');
+  await expect(sellIn).not.toContainText('Reports missing');
+});

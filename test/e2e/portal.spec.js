@@ -56,7 +56,7 @@ test('a first file goes from an empty organisation to the dashboard, and the nex
   await button(page, 'Add').click();
 
   await expect(page.getByText('It cannot be read as Unicode (UTF-8).')).toBeVisible();
-  await button(page, 'Western European (Windows)').click();
+  await page.getByRole('button', { name: 'Western European (Windows) Café' }).click();
   await page.getByRole('button', { name: /Day first/ }).click();
   await expect(page.getByText('Corner Shop · Café')).toBeVisible();
   await expectAccessible(page);
@@ -188,4 +188,19 @@ test('a workbook is asked for its sheet and unrecognised columns, and a silent d
   await button(page, 'Forget').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Forget' }).click();
   await expect(page.getByText(/^None yet/)).toBeVisible();
+});
+
+test('an analyst who is an admin too goes from the portal to linking, and another is told whom to ask', async ({
+  page,
+  server,
+}) => {
+  const supplier = await server.addSupplier();
+  await supplier.analyst.post('/distributors', { name: 'Northern' });
+  await openAs(page, await supplier.addMember('analyst'), '/portal');
+  await expect(page.getByText('Your admin can link it in Settings.')).toBeVisible();
+  await expect(button(page, 'Link one as admin')).toHaveCount(0);
+
+  await openAs(page, supplier.analyst, '/portal');
+  await button(page, 'Link one as admin').click();
+  await expect(page.getByRole('heading', { name: 'Invite a distributor' })).toBeVisible();
 });

@@ -56,6 +56,7 @@ export const dashboard = {
     perBuyerNote: 'What the average buying outlet took of this SKU',
     from: 'from {{before}}',
     likeForLike: 'like for like',
+    unchanged: 'No change',
     noComparison: 'Nothing to compare',
     compared: 'Changes are like for like against {{previous}}.',
     comparedSoFar: 'Changes are like for like against the same days of {{previous}}.',
@@ -76,6 +77,7 @@ export const dashboard = {
     value_other: 'Value leaves out {{count, number}} SKUs that have no list price',
     andMore: '{{names}} and {{count, number}} more',
     remedy: '{{names}}. An admin can complete the catalogue in Settings.',
+    complete: 'Open catalogue as admin',
     showAll: 'Show all',
   },
   findings: {

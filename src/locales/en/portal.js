@@ -16,12 +16,15 @@ export const portal = {
   namesDetail: 'Merge names, and set outlets’ chains',
   search: 'Search distributors',
   gridLabel: 'Sales reports by distributor and month',
-  linkHint: 'Does a distributor work in Shelfward? Your admin can link it in Settings.',
+  link: {
+    question: 'Does a distributor work in Shelfward?',
+    askAdmin: '$t(portal.link.question) Your admin can link it in Settings.',
+    action: 'Link one as admin',
+  },
   kinds: { file: 'Sends files', linked: 'Linked' },
   empty: {
     title: 'No distributors yet',
-    message:
-      'Add one that sends you spreadsheets. If it works in Shelfward, your admin can link it in Settings instead.',
+    message: 'Add one that sends you spreadsheets. If it works in Shelfward, an admin can link it instead.',
     action: 'Add first distributor',
   },
   add: {

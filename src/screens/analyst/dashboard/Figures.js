@@ -23,10 +23,10 @@ export const Figures = memo(function Figures(props) {
   return (
     <>
       <MissingNotice missing={figures.missing} />
-      <LeftOutNotice figures={figures} />
+      {figures.leftOut.length > 0 && <LeftOutNotice figures={figures} />}
       <Headline figures={figures} />
       <Grid columns={isDesktop ? [3, 2] : 1}>
-        {isDesktop ? [sellIn, findings] : [findings, sellIn]}
+        {isDesktop || figures.findings.length === 0 ? [sellIn, findings] : [findings, sellIn]}
         {oneSku ? <PlacesCard {...props} /> : <SkuCard {...props} />}
         <TrendCard {...props} />
       </Grid>

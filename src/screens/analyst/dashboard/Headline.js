@@ -33,6 +33,7 @@ export function Headline({ figures }) {
 
   function figureOf(value, { change, compared }, formatValue, formatChange = formatValue) {
     if (change === null) return { value: formatValue(value), changeNote: words('noComparison') };
+    if (change === 0) return { value: formatValue(value), changeNote: words('unchanged') };
     return {
       value: formatValue(value),
       change: <Change value={change} format={formatChange} />,

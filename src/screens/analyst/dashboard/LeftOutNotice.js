@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Table } from '../../../components/Table';
+import { useAsAdmin } from '../../../hooks/useAsAdmin';
 import { productName } from './wording';
 
 const MOST_NAMED = 3;
@@ -11,7 +13,7 @@ const MOST_NAMED = 3;
 export function LeftOutNotice({ figures: { leftOut, measure } }) {
   const { t } = useTranslation();
   const [listing, setListing] = useState(false);
-  if (leftOut.length === 0) return null;
+  const completing = useAsAdmin(t('dashboard.leftOut.complete'), '/settings/catalogues');
 
   const title = t(`dashboard.leftOut.${measure}`, { count: leftOut.length });
   const nameOf = (product) => productName(t, product);
@@ -24,10 +26,10 @@ export function LeftOutNotice({ figures: { leftOut, measure } }) {
       <Notice
         title={title}
         message={t('dashboard.leftOut.remedy', { names })}
-        action={more > 0 && { label: t('dashboard.leftOut.showAll'), onPress: () => setListing(true) }}
+        action={more > 0 ? { label: t('dashboard.leftOut.showAll'), onPress: () => setListing(true) } : completing}
       />
       {listing && (
-        <Sheet title={title} onClose={() => setListing(false)}>
+        <Sheet title={title} footer={completing && <Button {...completing} />} onClose={() => setListing(false)}>
           <Table
             label={title}
             columns={[{ key: 'sku', title: t('dashboard.filters.sku'), render: nameOf }]}

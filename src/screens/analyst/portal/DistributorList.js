@@ -8,12 +8,12 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { SearchField } from '../../../components/SearchField';
-import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { CoverageGrid } from './CoverageGrid';
 import { CoverageSummary } from './CoverageSummary';
+import { LinkHint } from './LinkHint';
 import { MonthLegend } from './MonthLegend';
 import { MonthPager } from './MonthPager';
 import { SilenceNotice } from './SilenceNotice';
@@ -23,7 +23,7 @@ const LONGEST_LIST_WITHOUT_SEARCH = 8;
 
 const nameOf = ({ name }) => name;
 
-export function DistributorList({ distributors, thisMonth, onAdd }) {
+export function DistributorList({ distributors, thisMonth, linking, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPhone } = useLayout();
@@ -36,11 +36,7 @@ export function DistributorList({ distributors, thisMonth, onAdd }) {
   const silent = distributors.find(hasGoneSilent);
 
   const openNames = () => navigation.navigate('Names');
-  const linkHint = (
-    <Text variant="small" color="secondary">
-      {t('portal.linkHint')}
-    </Text>
-  );
+  const linkHint = <LinkHint linking={linking} />;
   const afterCards = (
     <Column gap="md">
       <RowCard

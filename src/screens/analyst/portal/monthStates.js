@@ -8,7 +8,7 @@ export const MONTH_STATES = {
   notDue: { icon: 'time-outline', tone: 'neutral', takesUpload: true },
   beforeFirst: { icon: 'add', tone: 'neutral', takesUpload: true },
   notJoined: { icon: 'remove', tone: 'neutral' },
-  ended: { icon: 'stop-outline', tone: 'neutral' },
+  ended: { icon: 'flag-outline', tone: 'neutral' },
 };
 
 export function stateOfMonth(distributor, month) {
