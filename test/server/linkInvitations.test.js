@@ -31,7 +31,8 @@ test('a supplier invites by mail, and nothing is shared beyond what the distribu
     ['COLA'],
   );
   const news = server.mail.lastTo(supplier.admin.user.email);
-  assert.equal(news.subject, 'Your invitation was accepted');
+  assert.equal(news.subject, 'Vans has accepted your invitation');
+  assert.match(news.text, /Fizz and Vans are now linked/);
   assert.ok(news.text.includes(`/account?admin=${(await supplier.admin.get('/me')).org.id}`));
   assert.equal((await supplier.admin.get(`/links/${id}`)).invitedEmail, distributor.admin.user.email);
   assert.equal((await distributor.admin.get(`/links/${id}`)).invitedEmail, null);

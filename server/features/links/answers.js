@@ -1,7 +1,7 @@
 import { Problem } from '../../../domain/errors/index.js';
 import { inheritPurchaseOrders } from '../purchasing/service.js';
 import { countWaiting, placeCopies } from './copies.js';
-import { tellOfAnswer, tellOfMatches } from './letters.js';
+import { tellOfAcceptance, tellOfMatches, tellOfRefusal } from './letters.js';
 import * as queries from './queries.js';
 import { invitedKind, inviterOf, joinedBy, ownLink, receivedInvitation } from './sides.js';
 import { endContinued } from './termQueries.js';
@@ -39,7 +39,7 @@ export function recordAcceptance(ctx, { id, matches, ...terms }) {
 
 export async function acceptInvitation(ctx, acceptance) {
   const link = await ctx.db.write(() => recordAcceptance(ctx, acceptance));
-  tellOfAnswer(ctx, link, 'accepted');
+  tellOfAcceptance(ctx, link);
   if (countWaiting(ctx.db, link) > 0) tellOfMatches(ctx, link);
   return { id: link.id };
 }
@@ -50,5 +50,5 @@ export async function declineInvitation(ctx, { id }) {
     queries.close(ctx.db, { id, state: 'declined', at: ctx.now.toISOString() });
     return invitation;
   });
-  tellOfAnswer(ctx, declined, 'declined');
+  tellOfRefusal(ctx, declined);
 }

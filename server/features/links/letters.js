@@ -35,13 +35,27 @@ function sendNews({ mail, log, publicUrl }, { orgId, addresses }, { title, body 
 
 const adminsOf = (db, orgId) => ({ orgId, addresses: listAdminEmails(db, orgId) });
 
-export function tellOfAnswer(ctx, link, answer) {
-  const orgId = link.acceptedAt ? partnerId(ctx, link) : (link.supplierOrgId ?? link.distributorOrgId);
-  const sender = { orgId, addresses: [link.inviterEmail] };
-  sendNews(ctx, sender, {
-    title: `Your invitation was ${answer}`,
-    body: `${link.invitedEmail} has ${answer} your invitation to link on Shelfward.`,
-  });
+export function tellOfAcceptance(ctx, link) {
+  sendNews(
+    ctx,
+    { orgId: partnerId(ctx, link), addresses: [link.inviterEmail] },
+    {
+      title: `${ctx.actor.org.name} has accepted your invitation`,
+      body: `${link.supplierName} and ${link.distributorName} are now linked. It was accepted by ${link.invitedEmail}.`,
+    },
+  );
+}
+
+export function tellOfRefusal(ctx, invitation) {
+  const orgId = invitation.supplierOrgId ?? invitation.distributorOrgId;
+  sendNews(
+    ctx,
+    { orgId, addresses: [invitation.inviterEmail] },
+    {
+      title: 'Your invitation was declined',
+      body: `${invitation.invitedEmail} has declined to link with ${inviterOf(invitation)}. You can invite them again.`,
+    },
+  );
 }
 
 export function tellOfMatches(ctx, link) {
