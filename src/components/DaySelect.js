@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { earlier, lastDayOf, monthOf, monthRange } from '../../domain/calendar';
 import { formatMonth } from '../utils/format';
 import { Grid } from './Grid';
@@ -15,15 +16,17 @@ export function DaySelect({ label, from, to, value, onChange }) {
   });
 
   return (
-    <Grid columns={[2, 1]}>
-      <Select
-        searchable={false}
-        label={label}
-        options={months.reverse()}
-        value={month}
-        onChange={(chosen) => onChange(earlier(chosen + value.slice(7), lastDayOf(chosen)))}
-      />
-      <Select searchable={false} label={t('choice.day')} options={days} value={value} onChange={onChange} />
-    </Grid>
+    <View role="group" aria-label={label}>
+      <Grid columns={[2, 1]}>
+        <Select
+          searchable={false}
+          label={label}
+          options={months.reverse()}
+          value={month}
+          onChange={(chosen) => onChange(earlier(chosen + value.slice(7), lastDayOf(chosen)))}
+        />
+        <Select searchable={false} label={t('choice.day')} options={days} value={value} onChange={onChange} />
+      </Grid>
+    </View>
   );
 }

@@ -43,9 +43,11 @@ export function PhotoViewer({ photos, index, total, onShow, onClose }) {
           <Text variant="section" heading={2} lines={2}>
             {photo.title}
           </Text>
-          <Text variant="small" color="secondary" lines={3}>
-            {photo.details.join(isPhone ? '\n' : ' · ')}
-          </Text>
+          {(isPhone ? photo.details : [photo.details.join(' · ')]).map((line, at) => (
+            <Text key={at} variant="small" color="secondary" lines={isPhone ? 1 : 3}>
+              {line}
+            </Text>
+          ))}
         </Column>
         {photo.action}
         <IconButton icon="close" label={t('actions.close')} onPress={onClose} />

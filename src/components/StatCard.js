@@ -13,7 +13,7 @@ export function StatCard({ label, value, color, change, changeNote, note }) {
   const isHuge = useLayout().isPhone && value.length > HUGE_FIGURE;
   return (
     <Card fill role="group" aria-label={label} style={styles.card}>
-      <Text variant="small" color="secondary">
+      <Text variant="small" color="secondary" style={styles.label}>
         {label}
       </Text>
       <Text
@@ -42,6 +42,8 @@ export function StatCard({ label, value, color, change, changeNote, note }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
+  // A long label takes some of the padding rather than wrap, which would put its figure out of line with the next.
+  label: { marginRight: -space.md },
   longFigure: { fontSize: 18 },
   hugeFigure: { fontSize: 14 },
 });

@@ -10,7 +10,7 @@ test('an analyst reads stock, opens a purchase order and shares a photo', async 
   fireEvent.press(await screen.findByRole('tab', { name: 'Stock' }));
   expect(await screen.findByText(/^Running low \(\d+\)$/)).toBeOnTheScreen();
 
-  await pressFirst('Purchase orders');
+  await pressFirst('Orders');
   await pressFirst(/^PO-\d+/);
   expect(await screen.findByText('Units ordered')).toBeOnTheScreen();
   fireEvent.press(screen.getByLabelText('Close'));

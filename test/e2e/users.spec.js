@@ -23,7 +23,7 @@ test('from two empty organisations, through mailed invitations and a link, to sh
 
   await openAs(page, supplier.admin, '/settings');
   await giveProduct(supplier, 'COLA', { name: 'Cola' });
-  await press(page, 'Link a distributor');
+  await press(page, 'Bring in a distributor');
   await page.getByLabel('e-mail address').fill(email);
   await press(page, 'Continue');
   await tick(page, 'Select all');

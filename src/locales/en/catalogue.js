@@ -55,8 +55,14 @@ export const catalogue = {
     listedClosed: 'Closed by distributor’s list ({{count, number}})',
     withoutDistributor: 'No distributor ({{count, number}})',
   },
-  noneHere: 'Nothing here',
-  aboutArchive: 'What you archive is kept with its history under Archived, and can be restored.',
+  emptyViews: {
+    active: { title: 'All are archived', message: 'Restore any under Archived, or add a new one.' },
+    archived: {
+      title: 'Nothing is archived',
+      message: 'What you archive is kept here with its history, and can be restored.',
+    },
+    mended: { title: 'None is left', message: 'They are all dealt with, and you will find them under Active.' },
+  },
   import: 'Import',
   importFirst: 'Import a spreadsheet',
   aboutExport: 'The file holds them all, archived ones too. You can edit it and import it again.',

@@ -47,8 +47,8 @@ export const settings = {
     outlets: { title: 'Bring in your outlets', detail: 'The shops that your agents visit.' },
     company: { title: 'Fill in your company details', detail: 'Needed to approve orders.' },
     distributors: {
-      title: 'Link a distributor',
-      detail: 'One that uses Shelfward. An analyst adds those that send spreadsheets, in the Portal.',
+      title: 'Bring in a distributor',
+      detail: 'Link one that uses Shelfward. An analyst adds those that send spreadsheets, in the Portal.',
     },
     team: {
       title: 'Invite your team',

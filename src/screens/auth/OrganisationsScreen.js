@@ -11,13 +11,13 @@ import { ReceivedInvitations } from './ReceivedInvitations';
 export function OrganisationsScreen({ navigation }) {
   const { t } = useTranslation();
   const organisations = useOrganisations();
-  const { data: me } = useMe();
+  const { data: me, isPending } = useMe();
   // Someone who was invited must not be led to create their company a second time.
   const invited = useWaitingInvitations().length > 0;
   useAdminEntry();
 
   return (
-    <Screen title={t('account.picker.title')} subtitle={me?.email} awaitsSubtitle width="form">
+    <Screen title={t('account.picker.title')} subtitle={me?.email} awaitsSubtitle={isPending} width="form">
       <ReceivedInvitations />
       <Loaded query={organisations}>
         {({ orgs }) =>

@@ -63,12 +63,12 @@ export function RecordList({ list, records, textOf, gaps, onImport, ...table }) 
       ))}
     </ListTools>
   );
+  const emptyView = gaps?.[view] ? 'mended' : view;
   const empty = query ? undefined : (
     <EmptyState
-      icon="archive-outline"
+      icon={emptyView === 'mended' ? 'checkmark-circle-outline' : 'archive-outline'}
       tone="neutral"
-      title={t('catalogue.noneHere')}
-      message={t('catalogue.aboutArchive')}
+      {...t(`catalogue.emptyViews.${emptyView}`, { returnObjects: true })}
     />
   );
 

@@ -34,7 +34,7 @@ export function LinkInvitation({ id, onClose }) {
       return { label: t('links.received.asAdmin'), busy: select.isPending, onPress: () => enter(able[0]) };
     if (lacksCurrency)
       return { variant: 'secondary', label: t('links.received.createIn', { currency }), onPress: create };
-    return orgs.length === 0 && { label: t('actions.continue'), onPress: create };
+    return orgs.length === 0 && { label: t('links.received.create'), onPress: create };
   }
 
   // The list of organisations says more, but on a phone it may lie below the fold.

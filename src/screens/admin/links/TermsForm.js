@@ -12,7 +12,7 @@ import { WizardProgress } from '../../../components/WizardProgress';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLeaveWhenSaved } from '../../../hooks/useLeaveWhenSaved';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { STEPS } from './steps';
+import { hasNothingToAsk, STEPS } from './steps';
 
 /** Leads through `steps` of a link's terms, hands them to the mutation `write`, and then calls `onSaved(terms)`. */
 export function TermsForm({ title, choices, steps, email = '', schema = linkTerms, submitLabel, write, onSaved }) {
@@ -23,6 +23,7 @@ export function TermsForm({ title, choices, steps, email = '', schema = linkTerm
   const step = steps[position];
   const isLast = position === steps.length - 1;
   const { Fields, list, question } = STEPS[step];
+  const isEmptyList = list && hasNothingToAsk(step, choices);
   const addressee = choices.partner ?? (position > 0 && form.getValues('email'));
 
   useLeaveWhenSaved(form, write, onSaved);
@@ -59,14 +60,16 @@ export function TermsForm({ title, choices, steps, email = '', schema = linkTerm
   return (
     <Screen back title={title} subtitle={addressee} width="form" scroll={!list} footer={footer}>
       {steps.length > 1 && <WizardProgress step={position + 1} steps={steps.length} />}
-      <Column gap="xs">
-        <Text variant="section" heading={2}>
-          {t(`links.${step}.heading`)}
-        </Text>
-        <Text variant="small" color="secondary">
-          {t(`links.${step}.help`)}
-        </Text>
-      </Column>
+      {!isEmptyList && (
+        <Column gap="xs">
+          <Text variant="section" heading={2}>
+            {t(`links.${step}.heading`)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {t(`links.${step}.help`)}
+          </Text>
+        </Column>
+      )}
       <Fields form={form} choices={choices} onDone={goOn} />
     </Screen>
   );

@@ -45,10 +45,12 @@ export const STEPS = {
   sharing: { Fields: SharingStep },
 };
 
+export function hasNothingToAsk(step, { products, fileDistributors, matches }) {
+  return { skus: products, handover: fileDistributors, matches }[step]?.length === 0;
+}
+
 export const STEPS_BY_SIDE = { supplier: ['skus', 'handover'], distributor: ['matches', 'sharing'] };
 
-/** The steps of linking for this side, without those that have nothing to ask. */
-export function linkingSteps({ side, fileDistributors, matches }) {
-  const options = { handover: fileDistributors, matches };
-  return STEPS_BY_SIDE[side].filter((step) => options[step]?.length !== 0);
-}
+/** The steps of linking for this side, without those that have nothing to ask. A supplier with no SKUs is told so. */
+export const linkingSteps = (choices) =>
+  STEPS_BY_SIDE[choices.side].filter((step) => step === 'skus' || !hasNothingToAsk(step, choices));

@@ -3,7 +3,7 @@ import { Grid } from '../../../components/Grid';
 import { StatCard } from '../../../components/StatCard';
 import { formatNumber, formatPeriod, formatSigned } from '../../../utils/format';
 
-export function PlanStats({ totals: { overall, skuCount, shortCount, plannedCount }, view: { page, measure } }) {
+export function PlanStats({ totals: { cells, overall, skuCount, shortCount, plannedCount }, view: { page, measure } }) {
   const { t } = useTranslation();
   const scope = t('plans.stats.forecastNote', {
     measure: t(`measures.${measure}`),
@@ -18,12 +18,16 @@ export function PlanStats({ totals: { overall, skuCount, shortCount, plannedCoun
         note={t('plans.stats.plannedNote', { planned: plannedCount, cells: skuCount * page.months.length })}
       />
       <StatCard
-        label={t(page.isPast ? 'plans.stats.madeAgainst' : 'plans.figures.forecast')}
+        label={t('plans.figures.forecast')}
         value={formatNumber(overall.forecast)}
-        note={scope}
+        note={page.isPast ? t('plans.stats.madeAgainst') : scope}
       />
       {page.isPast ? (
-        <StatCard label={t('plans.figures.actual')} value={formatNumber(overall.actual)} note={scope} />
+        <StatCard
+          label={t('plans.figures.actual')}
+          value={formatNumber(overall.actual) + (cells.some((cell) => cell.incomplete) ? '*' : '')}
+          note={scope}
+        />
       ) : (
         <StatCard label={t('plans.figures.gap')} value={formatSigned(overall.gap)} note={t('plans.stats.gapNote')} />
       )}

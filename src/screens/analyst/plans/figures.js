@@ -16,6 +16,7 @@ export function totalsOf(skus, { page, measure }) {
   const counted = lines.filter(({ sku }) => hasMeasure(sku, measure));
   const cells = page.months.map((month, at) => ({
     month,
+    incomplete: counted.some((line) => line.cells[at].incomplete),
     ...sumEach(counted, (line, name) => inMeasure(line.cells[at][name] ?? null, line.sku, measure)),
   }));
   return {

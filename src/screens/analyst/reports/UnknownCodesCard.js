@@ -10,7 +10,7 @@ import { Table } from '../../../components/Table';
 import { formatNumber } from '../../../utils/format';
 import { UnknownCodesSheet } from './UnknownCodesSheet';
 
-const FIRST_CODES = 3;
+const CODES_IN_SIGHT = 3;
 
 export function UnknownCodesCard({ report, addAll, onAddAll }) {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function UnknownCodesCard({ report, addAll, onAddAll }) {
       {count > 0 && <Option label={t('reports.codes.addAll', { count })} value={addAll} onChange={onAddAll} />}
       {lookalikes > 0 && <Notice message={t('reports.codes.lookalikes', { count: lookalikes })} />}
       {undecided.length > 0 && (
-        <Table label={title} columns={columns} rows={undecided} keyOf={({ code }) => code} limit={FIRST_CODES} />
+        <Table label={title} columns={columns} rows={undecided} keyOf={({ code }) => code} pageSize={CODES_IN_SIGHT} />
       )}
       <Row>
         <Button
