@@ -6,19 +6,25 @@ import { createQueryClient, keepReads, restoreReads } from '../../src/services/s
 const TYPED_KEY = ['unsaved /plans/grid'];
 const TYPED = [{ row: 'COLA', column: '2027-02', text: '480' }];
 
-/** What is stored after the app starts on `stored`, and `use(client)` is done in it. */
-async function afterUse(stored, use) {
+/** Starts the app on `device.stored`. Gives the function that does `use(client)` in it, and waits until that is stored. */
+async function openTab(device) {
   const client = createQueryClient();
-  await restoreReads(client, { get: async () => stored }, 'ann');
-  return new Promise((resolve) => {
-    keepReads(client, { set: async (personId, text) => resolve(text) }, 'ann');
-    use(client);
-  });
+  let onStored;
+  const storage = { get: async () => device.stored, set: async (personId, text) => onStored((device.stored = text)) };
+  await restoreReads(client, storage, 'ann');
+  keepReads(client, storage, 'ann');
+  return (use) =>
+    new Promise((resolve) => {
+      onStored = resolve;
+      use(client);
+    });
 }
 
-function type(client) {
+const afterUse = async (stored, use) => (await openTab({ stored }))(use);
+
+function type(client, typed = TYPED, updatedAt = 1) {
   const observer = new QueryObserver(client, { queryKey: TYPED_KEY, queryFn: skipToken, meta: { typed: true } });
-  client.setQueryData(observer.options.queryKey, TYPED, { updatedAt: 1 });
+  client.setQueryData(observer.options.queryKey, typed, { updatedAt });
 }
 
 function readMany(client) {
@@ -39,4 +45,13 @@ test('old reads make way for new ones, and what was typed does not', async () =>
 test('another format drops the reads, and keeps what was typed', async () => {
   const stored = JSON.parse(await afterUse(await afterUse(null, type), readMany));
   assert.deepEqual(await restored(JSON.stringify({ ...stored, version: 0 }), [TYPED_KEY, [60]]), [TYPED, undefined]);
+});
+
+test('a second tab neither loses what was typed in the first, nor brings it back once it is sent', async () => {
+  const device = { stored: null };
+  const [first, second] = [await openTab(device), await openTab(device)];
+  await first(type);
+  assert.deepEqual(await restored(await second(readMany), [TYPED_KEY, [60]]), [TYPED, 60]);
+  await first((client) => type(client, null, 100));
+  assert.deepEqual(await restored(await second(readMany), [TYPED_KEY]), [null]);
 });

@@ -55,15 +55,29 @@ export async function restoreReads(client, storage, personId) {
 /** Saves the latest reads as they arrive. Gives the function that stops it. */
 export function keepReads(client, storage, personId) {
   let timer = null;
-  function save() {
+  let lastSaved = null;
+  let stopped = false;
+
+  // Saving must not undo what another browser tab has typed or cleared.
+  async function adoptTyped() {
+    const stored = await storage.get(personId);
+    if (!stored || stored === lastSaved) return;
+    hydrate(client, { queries: JSON.parse(stored).queries.filter(({ meta }) => meta?.typed) });
+  }
+
+  async function save() {
     timer = null;
+    await adoptTyped().catch(console.warn);
+    if (stopped) return;
     forgetOldReads(client.getQueryCache());
-    storage.set(personId, serialise(client)).catch(console.warn);
+    lastSaved = serialise(client);
+    storage.set(personId, lastSaved).catch(console.warn);
   }
   const unsubscribe = client.getQueryCache().subscribe(({ action }) => {
     if (action?.type === 'success') timer ??= setTimeout(save, SAVE_DELAY_MS);
   });
   return () => {
+    stopped = true;
     unsubscribe();
     clearTimeout(timer);
   };
