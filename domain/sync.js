@@ -1,6 +1,9 @@
 /** The kinds of record that the server sends to a phone. */
 export const PULLED_KINDS = ['outlet', 'chain', 'category', 'product', 'route', 'visit', 'order', 'photo'];
 
+/** The kinds that make up an outlet's history, of which a phone holds its colleagues' too. */
+export const HISTORY_KINDS = ['visit', 'order'];
+
 const ofVisit = ({ visitId }) => [{ kind: 'visit', id: visitId }];
 
 const PARENTS = {

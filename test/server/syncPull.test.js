@@ -19,6 +19,27 @@ const totals = (phone) =>
 const entry = (kind, record, more) => ({ kind, record, series: `${record.id}`, step: 1, ...more });
 const codes = ({ results }) => results.map(({ syncState, error }) => error?.code ?? syncState);
 
+/** A day whose server can `makeBackup()`. The phone syncs once it has been told to `moveTo` one. */
+async function startDayWithBackups(t) {
+  const day = await startDay(t, { server: await serverFor(t, { now: MORNING }) });
+  const { server, team, phone } = day;
+  async function makeBackup() {
+    const dataDir = temporaryFolder();
+    await backUp(server.dataDir, dataDir);
+    return dataDir;
+  }
+  async function moveTo(dataDir) {
+    const next = await serverFor(t, { dataDir, now: '2025-03-10T12:00:00Z' });
+    // Its counter soon passes the phone's cursor, so the number alone tells nothing.
+    const admin = { ctx: { ...team.admin.ctx, ...next.services } };
+    for (let count = 0; count < 20; count += 1) await addProductAs(admin, { sku: `LATER${count}` });
+    await phone.restart(next, await signInWithoutCode(next.services, team.agent.ctx.actor));
+    assert.equal(await phone.sync(), null);
+    return next;
+  }
+  return { ...day, makeBackup, moveTo };
+}
+
 test('only what has changed comes down, deletions too, and other records keep their identity', async (t) => {
   const { server, team, phone, visitId, cola } = await startDay(t);
   const [draft, sold] = [await phone.order(visitId, cola(1), 'draft'), await phone.order(visitId, cola(2))];
@@ -80,6 +101,37 @@ test('a colleague gets an outlet’s last three orders with its route, and no dr
   }
 });
 
+test('an outlet’s history replaces what a colleague’s phone held of it, and leaves their own work', async (t) => {
+  const { server, team, phone, visitId, cola } = await startDay(t);
+  const colleague = await team.addMember('agent');
+  const other = await syncedPhone(server, colleague);
+  async function openOutlet() {
+    other.wantHistory(team.outletId);
+    await other.sync();
+  }
+  async function planOutlet() {
+    const route = { agentId: colleague.user.id, date: '2025-03-11', outletIds: [team.outletId] };
+    await act(team.supervisor, saveRoute, route);
+    await other.sync();
+  }
+
+  for (const lookAgain of [openOutlet, planOutlet]) {
+    const id = await phone.order(visitId, cola(2));
+    await phone.sync();
+    await openOutlet();
+    assert.deepEqual(totals(other), [230]);
+    await team.supervisor.post(`/orders/${id}/reject`, { reason: 'No credit' });
+    await other.sync();
+    await lookAgain();
+    assert.deepEqual([totals(other), other.all('visit').length], [[], 1]);
+  }
+
+  await other.order(await other.checkIn(team.outletId), cola(1), 'draft');
+  await other.sync();
+  await openOutlet();
+  assert.deepEqual(totals(other), [115]);
+});
+
 test('old work leaves the phone, unless it is unfinished', async (t) => {
   const { server, team, phone, visitId, cola } = await startDay(t);
   const sold = await phone.order(visitId, cola(1));
@@ -95,22 +147,7 @@ test('old work leaves the phone, unless it is unfinished', async (t) => {
 });
 
 test('after a restore phones pull afresh and keep unsent work, and after a mere restart they go on', async (t) => {
-  const { server, team, phone, visitId, cola } = await startDay(t, { server: await serverFor(t, { now: MORNING }) });
-  async function makeBackup() {
-    const dataDir = temporaryFolder();
-    await backUp(server.dataDir, dataDir);
-    return dataDir;
-  }
-  async function moveTo(dataDir) {
-    const next = await serverFor(t, { dataDir, now: '2025-03-10T12:00:00Z' });
-    // Its counter soon passes the phone's cursor, so the number alone tells nothing.
-    const admin = { ctx: { ...team.admin.ctx, ...next.services } };
-    for (let count = 0; count < 20; count += 1) await addProductAs(admin, { sku: `LATER${count}` });
-    await phone.restart(next, await signInWithoutCode(next.services, team.agent.ctx.actor));
-    assert.equal(await phone.sync(), null);
-    return next;
-  }
-
+  const { team, phone, visitId, cola, makeBackup, moveTo } = await startDayWithBackups(t);
   await phone.checkOut(visitId);
   await phone.sync();
   const earlier = await makeBackup();
@@ -130,6 +167,44 @@ test('after a restore phones pull afresh and keep unsent work, and after a mere 
   const arrived =
     'SELECT name, total, (SELECT count(*) FROM photos) FROM orders o JOIN outlets s ON s.id = o.outlet_id';
   assert.deepEqual(db.rows(arrived), [['New kiosk', 460, 1]]);
+});
+
+test('a rejected order that is submitted again arrives, though a restore has lost its time as a draft', async (t) => {
+  const { team, phone, visitId, cola, makeBackup, moveTo } = await startDayWithBackups(t);
+  const ids = [await phone.order(visitId, cola(1)), await phone.order(visitId, cola(2))];
+  await phone.sync();
+  for (const id of ids) await team.supervisor.post(`/orders/${id}/reject`, { reason: 'No credit' });
+  await phone.sync();
+  const backup = await makeBackup();
+  for (const id of ids) await phone.save('order', { id, state: 'draft' });
+  await phone.sync();
+
+  for (const id of ids) await phone.save('order', { id, state: 'submitted', lines: cola(1) });
+  const { db } = await moveTo(backup);
+  assert.deepEqual(db.rows('SELECT state, total FROM orders'), Array(2).fill(['submitted', 115]));
+  assert.deepEqual([phone.memory.outbox(), phone.all('loss')], [[], []]);
+});
+
+test('a visit that a restore has lost is taken again with its order, wherever its outlet has moved', async (t) => {
+  const { team, phone, visitId, cola, makeBackup, moveTo } = await startDayWithBackups(t);
+  const north = (degrees) => ({ id: team.outletId, lat: SHOP.lat + degrees });
+  await phone.checkOut(visitId);
+  await phone.sync();
+  const backup = await makeBackup();
+
+  const visitIds = [];
+  for (const place of [north(0.01), north(0.02)]) {
+    await phone.save('outlet', place);
+    visitIds.push(await phone.checkIn(team.outletId, { checkInLat: place.lat }));
+    await phone.checkOut(visitIds.at(-1));
+  }
+  await phone.sync();
+
+  for (const [index, id] of visitIds.entries()) await phone.order(id, cola(index + 1));
+  const { db } = await moveTo(backup);
+  const arrived = 'SELECT total, distance_m FROM orders o JOIN visits v ON v.id = o.visit_id ORDER BY total';
+  assert.deepEqual(db.rows(arrived).flat(), [115, null, 230, 0]);
+  assert.deepEqual(phone.memory.outbox(), []);
 });
 
 test('an agent cannot set an approval, a total or an organisation, and each bad record is refused alone', async (t) => {

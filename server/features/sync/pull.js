@@ -1,5 +1,5 @@
 import { addDays } from '../../../domain/calendar.js';
-import { PULLED_KINDS } from '../../../domain/sync.js';
+import { HISTORY_KINDS, PULLED_KINDS } from '../../../domain/sync.js';
 import { loadCopies } from './copyQueries.js';
 import * as idQueries from './idQueries.js';
 import * as queries from './queries.js';
@@ -7,7 +7,6 @@ import * as queries from './queries.js';
 const WORK_DAYS = 30;
 const ROUTE_DAYS = 7;
 const LATEST_AT_OUTLET = 3;
-const HISTORY_KINDS = ['visit', 'order'];
 // A full pull is also what makes a phone drop its old records.
 const DAYS_BETWEEN_FULL_PULLS = 14;
 
@@ -36,7 +35,8 @@ function allIds(db, scope) {
 
 /**
  * What has changed since `cursor`, or with `full` everything that the phone should hold. The records just `sent` are
- * always among them, as are the latest visits and orders at the outlets in `historyOf`.
+ * always among them, as are the latest visits and orders at the outlets in `historyOf`, to which the reply adds those
+ * of the routes that it brings.
  */
 export function pull(db, agent, { today, cursor, sent, historyOf }) {
   const scope = {
@@ -62,5 +62,5 @@ export function pull(db, agent, { today, cursor, sent, historyOf }) {
     return ids[kind].filter((id) => !present.has(id));
   });
   const next = { epoch: queries.presentEpoch(db), seq: queries.latestSeq(db), fullOn: full ? today : cursor.fullOn };
-  return { full, cursor: next, records, removed };
+  return { full, cursor: next, records, removed, historyOf: outlets.ids };
 }

@@ -35,18 +35,23 @@ function write(ctx, { agent, skewMs }, { kind, record: given, deleted, notBefore
 }
 
 // A stored copy that is older than the expected one is no conflict: the server was restored, and the phone knows more.
-function hasChangedSince(db, agent, { kind, record }, updatedAt) {
-  const stored = kind !== 'position' && queries.findVersion(db, kind, { id: record.id, ...agent });
-  return stored && stored.state !== 'draft' && stored.updatedAt > (updatedAt ?? '');
-}
+const hasChangedSince = (stored, updatedAt) => stored.state !== 'draft' && stored.updatedAt > (updatedAt ?? '');
 
 /** Writes a step unless the server's copy wins, and gives its series' receipt as it then stands. */
 function settle(ctx, sender, entry, receipt) {
-  if (entry.deleted && entry.kind !== 'order') throw new Problem('forbidden');
+  const { kind, record, deleted } = entry;
+  if (deleted && kind !== 'order') throw new Problem('forbidden');
   const lost = { ...receipt, settledStep: entry.step };
-  if (hasChangedSince(ctx.db, sender.agent, entry, receipt.updatedAt)) return lost;
+  const stored = kind === 'position' ? null : queries.findVersion(ctx.db, kind, { id: record.id, ...sender.agent });
+  if (stored && hasChangedSince(stored, receipt.updatedAt)) return lost;
+
+  // The phone has seen the rejection, but a restore has lost the step that took the order back to draft.
+  const skipsDraft = stored?.state === 'rejected' && record.state === 'submitted';
   try {
-    const saved = ctx.db.atomically(() => write(ctx, sender, entry));
+    const saved = ctx.db.atomically(() => {
+      if (skipsDraft) write(ctx, sender, { ...entry, record: { ...record, state: 'draft' } });
+      return write(ctx, sender, entry);
+    });
     return { settledStep: entry.step, writtenStep: entry.step, updatedAt: saved?.updatedAt ?? null };
   } catch (error) {
     if (OVERTAKEN.includes(error.code)) return lost;

@@ -1,9 +1,11 @@
 import { DAY_MS } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
-import { lostFields, parentsOf, PULLED_KINDS, shiftEventTimes } from '../../../domain/sync.js';
+import { HISTORY_KINDS, lostFields, parentsOf, PULLED_KINDS, shiftEventTimes } from '../../../domain/sync.js';
+import { judgeCheckIn } from '../../../domain/visits.js';
 import { keyOf } from '../store/memory.js';
 
 const PHOTO_FILE_KEPT_MS = 3 * DAY_MS;
+const UNKNOWN_PLACE = { lat: null, lng: null };
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -46,13 +48,21 @@ function withLocalFiles(memory, { records, removed, full, now }) {
   });
 }
 
+/** Colleagues' changes come only from the agent's own outlets, so an outlet's history replaces what was held of it. */
+function outdatedIds(memory, kind, { full, removed, historyOf }) {
+  if (full) return memory.copies(kind).keys();
+  if (!HISTORY_KINDS.includes(kind)) return removed[kind];
+  const held = historyOf.flatMap((outletId) => memory.table(kind).where('outletId', outletId));
+  return [...removed[kind], ...held.filter(({ mine }) => !mine).map(({ id }) => id)];
+}
+
 function takePull(memory, reply) {
   const records = { ...reply.records, photo: withLocalFiles(memory, reply) };
   const kept = [];
   const removed = [];
   for (const kind of PULLED_KINDS) {
     const copies = memory.copies(kind);
-    const gone = new Set(reply.full ? copies.keys() : reply.removed[kind]);
+    const gone = new Set(outdatedIds(memory, kind, reply));
     for (const record of records[kind]) {
       gone.delete(record.id);
       if (!copies.has(record.id) || !isSame(copies.get(record.id), record)) kept.push([kind, record]);
@@ -60,6 +70,14 @@ function takePull(memory, reply) {
     for (const id of gone) if (copies.has(id)) removed.push([kind, id]);
   }
   return { kept, removed };
+}
+
+/** A check-in that needed no reason must need none the second time, wherever its outlet stands now. */
+function withOutletPlace(memory, visit) {
+  if (visit.offsiteReason) return visit;
+  const { lat, lng } = memory.copies('outlet').get(visit.outletId) ?? UNKNOWN_PLACE;
+  const { needsReason } = judgeCheckIn({ lat: visit.checkInLat, lng: visit.checkInLng }, { lat, lng });
+  return { ...visit, outletPlace: needsReason ? UNKNOWN_PLACE : { lat, lng } };
 }
 
 /**
@@ -72,7 +90,8 @@ function requeueLostParents({ memory, newId }, { removed, waiting, skewMs }) {
   function rescueParents(child) {
     for (const { kind, id } of parentsOf(child)) {
       if (!lost.delete(keyOf(kind, id)) || memory.entriesOf(kind, id).length > 0) continue;
-      const record = shiftEventTimes(memory.copies(kind).get(id), -skewMs);
+      const copy = shiftEventTimes(memory.copies(kind).get(id), -skewMs);
+      const record = kind === 'visit' ? withOutletPlace(memory, copy) : copy;
       const entry = { kind, record, deleted: false, series: newId(), step: 1, writtenAt: child.writtenAt };
       rescueParents(entry);
       entries.push(entry);
