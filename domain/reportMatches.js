@@ -14,24 +14,6 @@ export const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
 /** A spreadsheet may write the code 26823 as "26 823". Matching ignores spaces, so only the spelling changes. */
 export const withoutGrouping = (code) => (/^[1-9]\d{0,2}(\s\d{3})+$/.test(code) ? code.replace(/\s/g, '') : code);
 
-/**
- * Gives a function from a report's item to `{product}`, `{isIgnored}`, or null if it is unknown.
- * `itemCodes` maps the keys of the distributor's remembered codes to a product's id, or to null for another supplier's.
- */
-export function productMatcher(products, itemCodes) {
-  const byId = indexBy(products, (product) => product.id);
-  const bySku = indexBy(products, (product) => product.skuKey);
-  const byBarcode = groupBy(products, (product) => product.barcodeKey);
-  const byName = groupBy(products, (product) => nameKey(product.name));
-
-  return ({ key, sku, barcode }) => {
-    if (itemCodes.get(key) === null) return { isIgnored: true };
-    const alike = barcode ? byBarcode.get(barcodeKey(barcode)) : sku ? [] : byName.get(key);
-    const product = byId.get(itemCodes.get(key)) ?? bySku.get(key) ?? only(alike);
-    return product && { product };
-  };
-}
-
 // Three letters are enough to meet a word's abbreviation; numbers, which are sizes, count whole.
 const stemsOf = (name) =>
   new Set((plainText(name).match(/\d+|\p{L}+/gu) ?? []).map((word) => (/\d/.test(word) ? word : word.slice(0, 3))));

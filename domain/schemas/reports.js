@@ -51,7 +51,7 @@ export const reportRange = z
 
 const codeChoice = z
   .object({
-    code: z.string().min(1).max(200),
+    code: z.string().min(1).max(500),
     action: z.enum(['match', 'add', 'ignore']).nullable(),
     productId: id.nullish(),
   })

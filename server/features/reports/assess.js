@@ -1,7 +1,8 @@
 import { earlier, later } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
-import { matchOutlets, productMatcher } from '../../../domain/reportMatches.js';
+import { productMatcher } from '../../../domain/reportItems.js';
+import { matchOutlets } from '../../../domain/reportMatches.js';
 import { daysOf, toUnits } from '../../../domain/reportRows.js';
 import { cellFault, faultAt, valueAt } from '../../tables/rows.js';
 import { todayOf } from '../../today.js';
@@ -21,11 +22,23 @@ function resolveItems(db, report, items, products) {
     return { isUnknown: true, action: isGone ? null : action, product, isIgnored: action === 'ignore' };
   }
   return items.map((item) => {
-    const choice = choices.get(item.key);
+    const matched = match(item);
+    const choice = choices.get(matched.key);
+    const isKnown = matched.product || matched.isIgnored;
     // A product that has entered the catalogue since the user chose to add it is not added again.
-    const known = !choice || choice.action === 'add' ? match(item) : null;
-    return { ...item, ...(known ?? asChosen(choice)), rows: 0, isKept: false, qty: 0 };
+    const chosen = isKnown && (!choice || choice.action === 'add') ? null : asChosen(choice);
+    const joinsAt = isKnown || matched.isInDoubt ? undefined : item.fullerAt;
+    return { ...item, ...matched, ...chosen, joinsAt, rows: 0, isKept: false, qty: 0 };
   });
+}
+
+/** Hands the rows and details of each item that only lacks another's code to that one. Gives each row's item anew. */
+function joinItems(items, itemAt) {
+  const joining = items.filter(({ joinsAt }) => joinsAt !== undefined);
+  for (const item of joining) {
+    for (const field of ['barcode', 'productName', 'unitsPerCase', 'price']) items[item.joinsAt][field] ??= item[field];
+  }
+  return joining.length === 0 ? itemAt : itemAt.map((at) => (at < 0 ? at : (items[at].joinsAt ?? at)));
 }
 
 /** The days that each different date covers, and a function from a row's index to its own. */
@@ -50,10 +63,11 @@ function rangeOf(report, { firstDay, lastDay }, today) {
  */
 export function assess(ctx, report, contents) {
   const { db } = ctx;
-  const { rows, itemAt, outletAt } = contents;
+  const { rows, outletAt } = contents;
   const today = todayOf(ctx);
   const products = queries.listProducts(db, report);
   const items = resolveItems(db, report, contents.items, products);
+  const itemAt = joinItems(items, contents.itemAt);
   const { dates, dateAt } = readDates(rows, today);
   const span = {
     firstDay: dates.length > 0 ? dates.map((date) => date.fromDay).reduce(earlier) : null,
@@ -119,7 +133,7 @@ export function assess(ctx, report, contents) {
   }
 
   return {
-    ...{ ...contents, report, today, products, items, outlets, dates, dateAt, span, range },
+    ...{ ...contents, report, today, products, items, itemAt, outlets, dates, dateAt, span, range },
     ...{ kept: kept.subarray(0, totals.rows), units, bad, faultOf, totals: { ...totals, badRows: bad.length } },
   };
 }

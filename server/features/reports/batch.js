@@ -31,11 +31,12 @@ function addProducts(ctx, { report, items, products }) {
   const takenSkus = new Set(products.map((product) => product.skuKey));
   const unknown = items.filter((item) => item.isKept && !item.product);
   return writeInTurns(ctx.db, unknown, (item) => {
-    const sku = freeSku(withoutGrouping(item.code).slice(0, FIELDS.sku.longest).trim(), takenSkus);
+    const code = item.sku ?? item.barcode ?? item.productName;
+    const sku = freeSku(withoutGrouping(code).slice(0, FIELDS.sku.longest).trim(), takenSkus);
     takenSkus.add(nameKey(sku));
     const { id, number } = addProduct(ctx, {
       sku,
-      name: item.productName ?? item.code,
+      name: item.productName ?? code,
       barcode: item.barcode ?? '',
       price: (item.price && toMinor(item.price, ctx.actor.org.currency)) || null,
       unitsPerCase: item.unitsPerCase,

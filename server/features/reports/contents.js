@@ -4,6 +4,7 @@ import { barcodeKey } from '../../../domain/barcodes.js';
 import { dayNumber } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
+import { relateItems } from '../../../domain/reportItems.js';
 import { valueAt } from '../../tables/rows.js';
 
 // A report's contents are its `rows`, the different `items` and `outlets` that they name, and each row's place among
@@ -64,12 +65,16 @@ function distinct(rows, fields, keyAt) {
 
 function findItems(rows) {
   const [sku, barcode, name] = [keysOf(rows, 'sku'), keysOf(rows, 'barcode', barcodeKey), keysOf(rows, 'productName')];
-  const [records, itemAt] = distinct(rows, ITEM_FIELDS, (index) => sku(index) || barcode(index) || name(index));
-  const items = records.map((item) => {
-    const code = item.sku ?? item.barcode ?? item.productName;
-    return { ...item, code, key: nameKey(code) };
-  });
-  return { items, itemAt };
+  // Most barcodes have one name, and are their own key with it, which spares joining two texts on every row.
+  const firstNames = new Map();
+  function barcodeAndName(index) {
+    const [digits, words] = [barcode(index), name(index)];
+    if (!digits) return words;
+    const firstName = firstNames.get(digits) ?? firstNames.set(digits, words).get(digits);
+    return words === firstName ? digits : `${digits} ${words}`;
+  }
+  const [items, itemAt] = distinct(rows, ITEM_FIELDS, (index) => sku(index) || barcodeAndName(index));
+  return { items: relateItems(items), itemAt };
 }
 
 function findOutlets(rows) {
