@@ -1,6 +1,8 @@
+import { OUTLET_IN_SIGHT } from '../features/catalogue/service.js';
+
 const USES = {
   chain: `SELECT chain_id, coalesce(distributor_id, org_id), count(*) FROM outlets
-          WHERE org_id = :orgId AND chain_id IS NOT NULL GROUP BY chain_id, distributor_id`,
+          WHERE org_id = :orgId AND chain_id IS NOT NULL AND ${OUTLET_IN_SIGHT} GROUP BY chain_id, distributor_id`,
   category: 'SELECT category_id, org_id, count(*) FROM photos WHERE org_id = :orgId GROUP BY category_id',
 };
 

@@ -1,19 +1,21 @@
 import { hash } from 'node:crypto';
 import { groupBy } from '../../domain/lists.js';
 import { compareNames, nameKey } from '../../domain/names.js';
+import { hiddenChainIds, listUncountedReports } from '../features/catalogue/service.js';
 import { latestChange, remember } from './memory.js';
 
 const BYTES_PER_NAME = 300;
 
 const ownersOf = (distributors) => [...new Set(distributors.map(({ orgId }) => orgId))];
 
-function visibleChains(db, distributors) {
-  return ownersOf(distributors).flatMap((orgId) =>
-    db.all('SELECT id, name, name_key FROM chains WHERE org_id = :orgId', { orgId }),
-  );
+function visibleChains({ db, actor }, distributors) {
+  const hidden = hiddenChainIds(db, actor.orgId);
+  return ownersOf(distributors)
+    .flatMap((orgId) => db.all('SELECT id, name, name_key FROM chains WHERE org_id = :orgId', { orgId }))
+    .filter(({ id }) => !hidden.has(id));
 }
 
-function visibleCategories(db, distributors) {
+function visibleCategories({ db }, distributors) {
   return distributors.flatMap(({ id }) =>
     db.all(
       `SELECT c.id, c.name, c.name_key FROM link_photo_categories shared
@@ -25,8 +27,8 @@ function visibleCategories(db, distributors) {
 }
 
 /** The `{id, name, nameKey}` of each 'chain' or shared photo 'category', as its owner has it. Ids are not for replies. */
-export const loadOwnersNames = ({ db }, kind, distributors) =>
-  kind === 'chain' ? visibleChains(db, distributors) : visibleCategories(db, distributors);
+export const loadOwnersNames = (ctx, kind, distributors) =>
+  kind === 'chain' ? visibleChains(ctx, distributors) : visibleCategories(ctx, distributors);
 
 // Files often shout, so "Fresh Mart" is shown rather than "FRESH MART" or "fresh mart".
 const isMixedCase = (name) => name !== name.toUpperCase() && name !== name.toLowerCase();
@@ -65,7 +67,10 @@ export function loadNames(ctx, kind, distributors) {
   const load = () => matchNames(ctx, kind, distributors, merges);
   if (kind === 'category') return load();
 
-  const stamp = JSON.stringify([merges, ownersOf(distributors).map((id) => [id, latestChange(db, id, 'chain')])]);
+  const uncounted = listUncountedReports(db, orgId);
+  const hiding = uncounted.length > 0 && [uncounted, latestChange(db, orgId, 'outlet')];
+  const changes = ownersOf(distributors).map((id) => [id, latestChange(db, id, 'chain')]);
+  const stamp = JSON.stringify([merges, hiding, changes]);
   const bytesOf = ({ positionOf }) => positionOf.size * BYTES_PER_NAME + stamp.length;
   return remember(db, { key: `names ${distributors.length} ${orgId}`, stamp, load, bytesOf });
 }

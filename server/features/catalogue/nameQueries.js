@@ -1,3 +1,5 @@
+import { OUTLET_IN_SIGHT } from './outletQueries.js';
+
 const TABLES = { chain: 'chains', category: 'photo_categories' };
 
 export const listNamed = (db, kind, orgId) =>
@@ -20,3 +22,18 @@ export const updateNamed = (db, kind, params) =>
     `UPDATE ${TABLES[kind]} SET name = :name, name_key = :nameKey, active = :active WHERE org_id = :orgId AND id = :id`,
     params,
   );
+
+const UNCOUNTED_REPORTS = "SELECT number FROM reports WHERE org_id = :orgId AND state IN ('publishing', 'undone')";
+const THEIR_CHAINS = `report_additions WHERE report_number IN (${UNCOUNTED_REPORTS}) AND entity = 'chains'`;
+
+/** The numbers of the reports that have written rows which do not count. */
+export const listUncountedReports = (db, orgId) => db.rows(UNCOUNTED_REPORTS, { orgId }).flat();
+
+/** The ids of the chains that unfinished or undone reports added, and that no outlet in sight is in. */
+export function hiddenChainIds(db, orgId) {
+  const inUse = `SELECT chain_id FROM outlets
+                 WHERE org_id = :orgId AND iif(chain_id IN (SELECT id FROM ${THEIR_CHAINS}), ${OUTLET_IN_SIGHT}, 0)`;
+  return new Set(db.rows(`SELECT id FROM ${THEIR_CHAINS} AND id NOT IN (${inUse})`, { orgId }).flat());
+}
+
+export const markAddedByHand = (db, key) => db.run(`DELETE FROM ${THEIR_CHAINS} AND id = :id`, key);

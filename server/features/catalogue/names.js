@@ -8,8 +8,15 @@ import { countByChain } from './outletQueries.js';
 
 const USUAL_CATEGORIES = ['Shelf', 'Fridge', 'Display', 'Competitors'];
 
-export const listNamed = ({ db, actor }, kind) =>
-  queries.listNamed(db, kind, actor.orgId).map((named) => ({ ...named, active: Boolean(named.active) }));
+const hiddenIds = ({ db, actor }, kind) => (kind === 'chain' ? queries.hiddenChainIds(db, actor.orgId) : new Set());
+
+export function listNamed(ctx, kind) {
+  const hidden = hiddenIds(ctx, kind);
+  return queries
+    .listNamed(ctx.db, kind, ctx.actor.orgId)
+    .filter(({ id }) => !hidden.has(id))
+    .map((named) => ({ ...named, active: Boolean(named.active) }));
+}
 
 export function listChains(ctx) {
   const counts = new Map(countByChain(ctx.db, ctx.actor.orgId));
@@ -28,22 +35,30 @@ export function addUsualCategories(db, orgId) {
   for (const name of USUAL_CATEGORIES) ensureNamed({ db, actor: { orgId } }, 'category', name);
 }
 
-function checkNameIsFree({ db, actor }, kind, { id, name }) {
-  const namesake = queries.findByName(db, kind, { orgId: actor.orgId, nameKey: nameKey(name) });
-  if (!namesake || namesake.id === id) return;
+const ownNamed = ({ db, actor }, kind, id) => found(queries.findById(db, kind, { orgId: actor.orgId, id }));
+
+/** Refuses a name that another record in sight has. Gives the hidden one that has it, if any. */
+function claimName(ctx, kind, { id, name }) {
+  const namesake = queries.findByName(ctx.db, kind, { orgId: ctx.actor.orgId, nameKey: nameKey(name) });
+  if (!namesake || namesake.id === id) return null;
+  if (hiddenIds(ctx, kind).has(namesake.id)) return ownNamed(ctx, kind, namesake.id);
   throw new Problem(namesake.active ? 'name_taken' : 'name_archived', { name: namesake.name });
 }
 
-const ownNamed = ({ db, actor }, kind, id) => found(queries.findById(db, kind, { orgId: actor.orgId, id }));
-
 export function addNamed(ctx, { kind, name }) {
-  checkNameIsFree(ctx, kind, { name });
+  const hidden = claimName(ctx, kind, { name });
+  if (hidden) {
+    queries.updateNamed(ctx.db, kind, { ...hidden, name, active: 1 });
+    queries.markAddedByHand(ctx.db, hidden);
+  }
   return { id: ensureNamed(ctx, kind, name) };
 }
 
 export function rename(ctx, { kind, id, name }) {
   const stored = ownNamed(ctx, kind, id);
-  checkNameIsFree(ctx, kind, { id, name });
+  const hidden = claimName(ctx, kind, { id, name });
+  // Undone rows still point to a hidden chain, so it stays, under a key that no name has.
+  if (hidden) queries.updateNamed(ctx.db, kind, { ...hidden, nameKey: `${hidden.nameKey} ${hidden.id}` });
   queries.updateNamed(ctx.db, kind, { ...stored, name, nameKey: nameKey(name) });
 }
 

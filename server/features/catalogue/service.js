@@ -1,4 +1,5 @@
 // What other features may use of the catalogue.
+export { hiddenChainIds, listUncountedReports } from './nameQueries.js';
 export { addUsualCategories, ensureNamed } from './names.js';
 export { OUTLET_CLOSED, OUTLET_IN_SIGHT } from './outletQueries.js';
 export { addOutlet, outletSearchKey, saveOutlet } from './outlets.js';
