@@ -22,9 +22,6 @@ const rankIn = (patterns = [], understood) => patterns.findIndex((pattern) => fi
 const countsRows = ({ heading, cells }) =>
   /^(#|№|n[or°º]?\.?)$/i.test(heading) && cells.slice(0, 3).every((cell, index) => Number(cell) === index + 1);
 
-const namesCases = (field, { cells }) =>
-  field.type === 'measure' && cells.some((cell) => readCell(cell, field) === 'cases');
-
 function score(field, column, isRequired) {
   const understood = understand(column.heading);
   const clear = field.exact && understood.unknownWords > 0 ? -1 : rankIn(field.headings, understood);
@@ -39,8 +36,8 @@ function score(field, column, isRequired) {
     return CLEAR - 2 * clear - 12 * Math.min(2, understood.unknownWords) - (readable < 0.5 ? 30 : 0);
   }
   const isText = ['code', 'name'].includes(field.type);
-  // Were the column passed over for a few "pallets", its cases would silently count as units.
-  const suits = isText || typical > 0.9 || namesCases(field, column);
+  // Were "Unit" passed over for its "pallets", they and its cases would silently count as units.
+  const suits = isText || typical > 0.9 || (field.type === 'measure' && readable > 0);
   return filled && suits ? VAGUE - 2 * vague - 20 * (1 - typical) : 0;
 }
 
