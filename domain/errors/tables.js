@@ -23,6 +23,7 @@ export const tableErrors = {
   row_too_wide: [400, 'The row has more cells than there are headings. A name may hold an unquoted separator.'],
   cell_empty: [400, '{{heading}} is empty.'],
   cell_not_date: [400, '{{heading}}: "{{value}}" is not a date as this file writes them.'],
+  cell_is_week: [400, '{{heading}}: "{{value}}" is the number of a week. Give a day or a month instead.'],
   cell_not_number: [400, '{{heading}}: "{{value}}" is not a number as this file writes them.'],
   cell_not_barcode: [400, '{{heading}}: "{{value}}" is not a barcode of up to 14 digits.'],
   cell_not_pack: [400, '{{heading}}: "{{value}}" is not a number of units in a case.'],

@@ -1,4 +1,5 @@
 import { barcodeKey } from '../barcodes.js';
+import { monthOf } from '../calendar.js';
 import { nameKey, tidyName } from '../names.js';
 import { dateReadings } from './dates.js';
 import { plainText, understand } from './headings.js';
@@ -50,6 +51,10 @@ function readBarcode(cell) {
   return Number(digits) > 0 ? digits : null;
 }
 
+// The third week of 2024 is written just as its third month is.
+const readDate = (date, { heading }) =>
+  date === monthOf(date) && understand(heading).meanings.includes('week') ? fault('cell_is_week') : date;
+
 function readPack(number) {
   if (number === 0) return null;
   return Number.isInteger(number) && number > 0 && number <= LARGEST_PACK ? number : fault('cell_not_pack');
@@ -93,7 +98,7 @@ export const CELL_TYPES = {
   status: { read: readStatus },
   measure: { read: readMeasure },
   coordinate: { read: readCoordinate, isFigure: true },
-  date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: (date) => date },
+  date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: readDate },
   quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },
   // Like a quantity, but a table has several, so none is ever told by its values alone.
   level: { ...number, read: (level) => level },

@@ -9,7 +9,13 @@ export const FIELDS = {
   date: {
     title: 'Date',
     type: 'date',
-    headings: ['date sold? stock?', 'date document sold?', 'period date? sold? document?'],
+    headings: [
+      'date sold? stock?',
+      'date document sold?',
+      'period date? sold? document? report?',
+      'week period? date? sold? document? report?',
+      'date report sold? stock?',
+    ],
   },
   outletCode: {
     title: 'Outlet code',
@@ -25,7 +31,12 @@ export const FIELDS = {
     headings: ['outlet name customer?', 'customer name'],
     vague: ['outlet customer?', 'customer'],
   },
-  address: { title: 'Address', type: 'name', longest: 300, headings: ['address outlet? customer? document?'] },
+  address: {
+    title: 'Address',
+    type: 'name',
+    longest: 300,
+    headings: ['address outlet customer?', 'address customer?', 'address document outlet? customer?'],
+  },
   chain: {
     title: 'Chain',
     type: 'name',

@@ -3,8 +3,10 @@
 
 export const WORDS = {
   date: 'date dated day dt datetime timestamp datum tag fecha dia jour data giorno dzień дата день',
-  period: 'month period week monat zeitraum mes periodo mois période mese maand miesiąc okres месяц период місяць',
-  document: `invoice inv order ordered document doc transaction txn trans delivery posting billing ship shipment report
+  period: 'month period monat zeitraum mes periodo mois période mese maand miesiąc okres месяц период місяць',
+  week: 'week wk woche kalenderwoche kw semana semaine settimana tydzień неделя тиждень',
+  report: 'report',
+  document: `invoice inv order ordered document doc transaction txn trans delivery posting billing ship shipment
     rechnung rechnungs beleg liefer buchungs factura pedido albarán facture commande livraison fattura documento
     factuur faktury dokumentu dostawy документа отгрузки накладной заказа`,
   sold: `sold sale sales selling sellout delivered shipped invoiced billed verkauf verkaufs verkauft verkaufte
@@ -67,8 +69,8 @@ export const WORDS = {
   other: `brand category class type city town county country region zip postal
     postcode phone email mail rep agent salesman manager route warehouse batch lot line value revenue turnover tax
     vat discount margin weight kg ml cl hl l liters litres gallons inner due expiry payment free returned returns recorded
-    reserved ort plz umsatz wert betrag rabatt ciudad importe valor
-    ville montant importo miasto wartość город стоимость`,
+    reserved received last prior previous ytd budget forecast ort plz umsatz wert betrag rabatt vorjahr ciudad importe
+    valor ville montant importo miasto wartość город стоимость`,
   filler: `of the in on at as is a net list netto neto ht de del du d la le di da do des der w na в на торговая торговой
     торгова`,
 };
@@ -76,6 +78,8 @@ export const WORDS = {
 /** Runs of words, without their accents, that mean one word of the list above. */
 export const PHRASES = {
   outlet: /\b(ship to( party)?|point of sale|punto (de venta|vendita)|point de vente|ponto de venda)\b/,
+  store: /\b(delivery|shipping|ship)(?= (address|addr|street)\b)/,
+  address: /\baddr(ess)? line\b/,
   customer: /\b((sold|bill) to( party)?|raison sociale|razon social|ragione sociale)\b/,
   measure: /^ ?[ju] m ?$/,
   barcode: /\b(bar code|code (a )?barres?|codigo (de )?barras|codice a barre|kod kreskowy)\b|штрих код/,
@@ -85,6 +89,8 @@ export const PHRASES = {
   cost: /\b(purchase|buying|buy) price\b/,
   min: /\bre ?order (point|level)\b/,
   target: /\b(par level|order up to)\b/,
+  previous: /\b[lp]y\b/,
+  expiry: /\b(best before|use by|exp|expires|expiration|bb[de]|mhd)\b/,
   onhand: /\bon hand\b/,
   sellout: /\bsell (out|in)\b/,
 };
