@@ -12,18 +12,7 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  function checked(key) {
-    if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
-    return key;
-  }
-  return {
-    getItemAsync: async (key) => items.get(checked(key)) ?? null,
-    setItemAsync: async (key, value) => void items.set(checked(key), value),
-    deleteItemAsync: async (key) => void items.delete(checked(key)),
-  };
-});
+jest.mock('expo-secure-store', () => jest.requireActual('./support/secureStore'));
 
 const { tokenStore, signInBrowser, readCache } = phoneDevice;
 

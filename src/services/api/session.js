@@ -70,6 +70,7 @@ export function createSession({ apiUrl, tokenStore, readCache, signInBrowser, cr
       const stored = await tokenStore.get();
       if (returned) await finishSignIn(returned).catch(() => show(stored, { failed: true }));
       else show(stored);
+      signInBrowser.watchLateReturn?.((late) => finishSignIn(late).catch(() => show(state.token, { failed: true })));
     },
 
     async signIn() {
