@@ -9,9 +9,7 @@ import { ListTools } from '../../../components/ListTools';
 import { useCatalogueExport } from '../../../hooks/useCatalogue';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSearch } from '../../../hooks/useSearch';
-import { useSort } from '../../../hooks/useSort';
-
-const BY_NAME = [{ key: 'name', sortBy: (record) => record.name }];
+import { useByName } from '../../../hooks/useSort';
 
 const isActive = (record) => record.active;
 const isArchived = (record) => !record.active;
@@ -27,7 +25,7 @@ export function RecordList({ list, records, textOf, gaps, onImport, ...table }) 
   const [exporting, setExporting] = useState(false);
   const download = useCatalogueExport(list);
   // Sorted before the search, and so not again at each key.
-  const { sorted } = useSort(records, BY_NAME, BY_NAME[0]);
+  const sorted = useByName(records);
   const { query, setQuery, matches } = useSearch(sorted, textOf);
   const views = useMemo(() => {
     const active = matches.filter(isActive);

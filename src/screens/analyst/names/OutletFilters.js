@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { NO_CHAIN } from '../../../../domain/schemas/analytics';
 import { ChipRow } from '../../../components/ChipRow';
-import { Select } from '../../../components/Select';
+import { NameFilter } from '../../../components/NameFilter';
 import { useDistributors } from '../../../hooks/useDistributors';
-
-const toOption = ({ id, name }) => ({ value: id, label: name });
 
 export function OutletFilters({ chains, distributorId, chainId, onChange }) {
   const { t } = useTranslation();
@@ -12,21 +10,17 @@ export function OutletFilters({ chains, distributorId, chainId, onChange }) {
 
   return (
     <ChipRow>
-      <Select
-        chip
+      <NameFilter
         label={t('names.outlets.distributor')}
-        options={[{ label: t('names.outlets.allDistributors') }, ...distributors.map(toOption)]}
+        all={t('names.outlets.allDistributors')}
+        choices={distributors}
         value={distributorId}
         onChange={(id) => onChange({ distributorId: id })}
       />
-      <Select
-        chip
+      <NameFilter
         label={t('names.outlets.chain')}
-        options={[
-          { label: t('names.outlets.allChains') },
-          { value: NO_CHAIN, label: t('names.outlets.noChain') },
-          ...chains.map(toOption),
-        ]}
+        all={t('names.outlets.allChains')}
+        choices={[{ id: NO_CHAIN, name: t('names.outlets.noChain') }, ...chains]}
         value={chainId}
         onChange={(id) => onChange({ chainId: id })}
       />

@@ -37,8 +37,6 @@ export function PlanCards({ skus, totals, sheet, header, empty }) {
       renderCard={(sku) => <PlanCard sku={sku} sheet={sheet} />}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
-      // Android takes the focus from a text box that it clips.
-      removeClippedSubviews={false}
       empty={empty}
       header={
         <>

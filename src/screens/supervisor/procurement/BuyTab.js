@@ -28,8 +28,6 @@ export function BuyTab({ onOpenTab }) {
           empty={<NoProducts />}
           initialNumToRender={3}
           maxToRenderPerBatch={3}
-          // Android takes the focus from a text box that it clips.
-          removeClippedSubviews={false}
         />
       )}
     </Loaded>

@@ -53,7 +53,6 @@ export function StockBoard({ products, editor }) {
           header={tools}
           empty={empty}
           initialNumToRender={5}
-          removeClippedSubviews={false}
         />
       ) : (
         <>
