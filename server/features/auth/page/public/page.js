@@ -5,6 +5,7 @@ const [emailStep, codeStep, email, code, resend] = ['email-step', 'code-step', '
 const boxes = [...byId('boxes').children];
 const fromApp = Object.fromEntries(new URLSearchParams(location.search));
 let resendTimer;
+let verified;
 
 // Opened by itself, the page has no app to return to. The app's first screen starts a proper sign-in.
 if (!fromApp.codeChallenge) location.replace('/');
@@ -72,14 +73,16 @@ async function sendCode() {
   const { requestId } = await post('/auth/code', { ...fromApp, email: sentTo });
   // A phone may unload the page while its user is reading the mail.
   history.replaceState({ requestId, sentTo }, '');
+  verified = null;
   askForCode(RESEND_SECONDS);
 }
 
 async function verifyCode() {
   if (code.value.length < boxes.length) throw new Error(`Enter all ${boxes.length} digits.`);
   try {
-    const { redirectTo } = await post('/auth/verify', { requestId: history.state.requestId, code: code.value });
-    location.replace(redirectTo);
+    // Android's browsers may open an app only straight after a tap, so Continue tries the same link again.
+    verified ??= await post('/auth/verify', { requestId: history.state.requestId, code: code.value });
+    location.replace(verified.redirectTo);
   } catch (error) {
     setCode('');
     throw error;
