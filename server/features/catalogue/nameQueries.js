@@ -31,8 +31,13 @@ export const listUncountedReports = (db, orgId) => db.rows(UNCOUNTED_REPORTS, { 
 
 /** The ids of the chains that unfinished or undone reports added, and that no outlet in sight is in. */
 export function hiddenChainIds(db, orgId) {
-  const inUse = `SELECT chain_id FROM outlets
-                 WHERE org_id = :orgId AND iif(chain_id IN (SELECT id FROM ${THEIR_CHAINS}), ${OUTLET_IN_SIGHT}, 0)`;
+  // Grouping first lets the look through reports stop at each chain's first outlet in sight.
+  const inUse = `
+    SELECT chain_id FROM (SELECT chain_id, json_group_array(number) AS numbers FROM outlets
+                          WHERE org_id = :orgId AND chain_id IN (SELECT id FROM ${THEIR_CHAINS}) GROUP BY chain_id)
+    WHERE EXISTS (SELECT 1 FROM json_each(numbers) member
+                  CROSS JOIN outlets ON outlets.org_id = :orgId AND outlets.number = member.value
+                  WHERE ${OUTLET_IN_SIGHT})`;
   return new Set(db.rows(`SELECT id FROM ${THEIR_CHAINS} AND id NOT IN (${inUse})`, { orgId }).flat());
 }
 
