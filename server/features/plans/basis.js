@@ -1,5 +1,5 @@
 import { groupBy, indexBy } from '../../../domain/lists.js';
-import { compareNames } from '../../../domain/names.js';
+import { inSkuOrder } from '../../../domain/names.js';
 import { planningMonths } from '../../../domain/plans.js';
 import { presentMonthOf } from '../../today.js';
 import { inAnalyser } from '../../workers/pools.js';
@@ -25,7 +25,7 @@ export function readBasis(ctx) {
   }));
   return {
     ...planningMonths(lastHistoryMonth, presentMonthOf(ctx)),
-    products: products.sort((a, b) => compareNames(a.sku, b.sku)),
+    products: inSkuOrder(products),
   };
 }
 

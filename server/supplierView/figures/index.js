@@ -1,5 +1,5 @@
 import { packRecords } from '../../../domain/lists.js';
-import { compareNames } from '../../../domain/names.js';
+import { inSkuOrder } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { presentMonthOf } from '../../today.js';
 import { countSales } from './count.js';
@@ -24,7 +24,7 @@ export function readFilters(ctx) {
   return {
     distributors: distributors.map(({ id, name, kind }) => ({ id, name, kind })),
     chains: chains.filter(({ id }) => id !== NO_CHAIN),
-    skus: skus.sort((a, b) => compareNames(a.sku, b.sku)),
+    skus: inSkuOrder(skus),
     firstMonth: firstSaleMonth(ctx.db, distributors),
     lastMonth: lastSaleMonth(ctx.db, distributors),
     presentMonth: presentMonthOf(ctx),
