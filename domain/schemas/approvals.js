@@ -22,7 +22,7 @@ export const orderAddress = z.object({ id, agentId: filters.agentId });
 
 export const orderExport = withPeriodRules(z.object(filters));
 
-/** An order's `updatedAt` as the approver saw it. An order that has changed since is not approved. */
+/** An order's `updatedAt` as the approver saw it. An order that has changed since is neither approved nor rejected. */
 const version = z.iso.datetime();
 
 export const approval = z.object({ id, version: version.optional() });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { MAX_LINE_QTY, MAX_LINES } from '../orders.js';
 import { NOTES_LENGTH, VISIT_STATUSES } from '../visits.js';
+import { approval } from './approvals.js';
 import { newOutlet } from './catalogue.js';
 import { day, id, line, list, money, optionalLine } from './common.js';
 
@@ -74,4 +75,4 @@ export const agentPosition = z.object({
   at: eventInstant,
 });
 
-export const rejection = z.object({ id, reason: line(REASON_LENGTH) });
+export const rejection = approval.extend({ reason: line(REASON_LENGTH) });

@@ -29,8 +29,15 @@ export const useApproval = (id, agentId) =>
 const decide = (api, id, verb, body) =>
   noSoonerThan(DOUBLE_TAP_MS, api.post(`/orders/${encodeURIComponent(id)}/${verb}`, body));
 
-export const useRejection = () =>
-  useWrite((api, { id, reason }) => decide(api, id, 'reject', { reason }), { inline: true });
+/** A refusal refreshes the order behind the dialog, so that the next try is made on what it says now. */
+export function useRejection() {
+  const queryClient = useQueryClient();
+  function refreshAndFail(error) {
+    queryClient.invalidateQueries();
+    throw error;
+  }
+  return useWrite((api, { id, ...body }) => decide(api, id, 'reject', body).catch(refreshAndFail), { inline: true });
+}
 
 /** A write whose refusal refreshes the lists too, as it mostly means that someone else got there first. */
 function useStep(send, onSuccess) {

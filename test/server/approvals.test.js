@@ -87,6 +87,19 @@ test('an order that was rejected or changed since it was seen is not approved', 
   assert.equal((await supervisor.post(`/orders/${id}/approve`, await read(id))).state, 'approved');
 });
 
+test('a rejection that comes late or again does not send back the order that the agent has mended', async (t) => {
+  const { team, agent, supervisor, outletId, submit, read } = await setUp(t);
+  const visitId = await act(agent, recordVisit, { outletId });
+  const id = await submit({ COLA: 1 }, { visitId });
+  const rejection = { reason: 'Too small', version: (await read(id)).version };
+  await Promise.all([1, 2].map(() => supervisor.post(`/orders/${id}/reject`, rejection)));
+
+  const lines = [{ productId: team.products.COLA, qty: 900, price: 1 }];
+  for (const state of ['draft', 'submitted']) await act(agent, saveOrder, { id, visitId, state, lines }, agentOrder);
+  await assertRefused(supervisor.attempt.post(`/orders/${id}/reject`, rejection), 409, 'order_changed');
+  assert.equal((await read(id)).state, 'submitted');
+});
+
 test('the queue runs oldest first with its warnings, and each order leads to the next', async (t) => {
   const { server, agent, supervisor, products, outletId, kioskId, submit, read } = await setUp(t);
   for (const productId of Object.values(products)) await act(supervisor, recordStock, { productId, qty: 10 });

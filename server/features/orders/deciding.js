@@ -47,10 +47,11 @@ export function approveOrders(ctx, { ids, versions = [] }) {
   };
 }
 
-export function rejectOrder(ctx, { id, reason }) {
+export function rejectOrder(ctx, { id, reason, version }) {
   const order = loadOrder(ctx, id);
   if (order.state === 'rejected') return;
   if (!canMoveOrder('supervisor', order.state, 'rejected')) throw new Problem('order_not_submitted');
+  if (version && version !== order.updatedAt) throw new Problem('order_changed');
   queries.storeDecision(ctx.db, { ...stamp(ctx, order), state: 'rejected', rejectReason: reason });
 }
 

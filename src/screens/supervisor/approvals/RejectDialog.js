@@ -4,7 +4,7 @@ import { FormDialog } from '../../../components/FormDialog';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useRejection } from '../../../hooks/useApprovals';
 
-export function RejectDialog({ order: { id, agent, outlet }, onDone, onClose }) {
+export function RejectDialog({ order: { id, version, agent, outlet }, onDone, onClose }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
 
@@ -20,7 +20,7 @@ export function RejectDialog({ order: { id, agent, outlet }, onDone, onClose }) 
       title={t('approvals.reject.title')}
       message={t('approvals.reject.message', { agent, outlet })}
       schema={rejection}
-      values={{ id, reason: '' }}
+      values={{ id, version, reason: '' }}
       fields={[{ name: 'reason', label: t('approvals.reject.reason') }]}
       write={useRejection()}
       submitLabel={t('approvals.reject.submit')}
