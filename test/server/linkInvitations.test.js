@@ -177,3 +177,22 @@ test('continuing a file distributor sets its end month once the link exists, whi
   await supplier.admin.put(`/links/${id}/handover`, { continuesDistributorId: null });
   assert.equal(await endOf(north), null);
 });
+
+test('a company that links again still continues its file distributor, until the supplier says otherwise', async (t) => {
+  const { supplier, distributor } = await partnersFor(t);
+  const north = await supplier.analyst.post('/distributors', { name: 'North' });
+  async function link(terms) {
+    const { id } = await invite(supplier, distributor, terms);
+    await accept(distributor, id);
+    return supplier.admin.get(`/links/${id}`);
+  }
+  const end = ({ id }) => distributor.admin.post(`/links/${id}/end`);
+
+  await end(await link({ continuesDistributorId: north.id, endMonth: '2025-03' }));
+  const second = await link();
+  assert.deepEqual(second.continues, { name: 'North', endMonth: '2025-03' });
+
+  await supplier.admin.put(`/links/${second.id}/handover`, { continuesDistributorId: null });
+  await end(second);
+  assert.equal((await link()).continues, null);
+});

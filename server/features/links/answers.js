@@ -5,7 +5,7 @@ import { tellOfAcceptance, tellOfMatches, tellOfRefusal } from './letters.js';
 import * as queries from './queries.js';
 import { invitedKind, inviterOf, joinedBy, ownLink, receivedInvitation } from './sides.js';
 import { endContinued } from './termQueries.js';
-import { storeOwnTerms } from './terms.js';
+import { inheritHandover, storeOwnTerms } from './terms.js';
 
 /** The Problem that keeps `org` from accepting an invitation, or null. */
 export function obstacleTo(db, invitation, org) {
@@ -31,6 +31,7 @@ export function recordAcceptance(ctx, { id, matches, ...terms }) {
   const link = joinedBy(acceptableInvitation(ctx, id), actor.orgId);
   queries.activate(db, { ...link, at: now.toISOString() });
   storeOwnTerms(ctx, { ...terms, id });
+  inheritHandover(ctx, link);
   endContinued(db, id);
   inheritPurchaseOrders(db, link);
   placeCopies(db, link, matches);

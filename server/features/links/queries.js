@@ -71,7 +71,7 @@ export function close(db, params) {
   db.run(
     `UPDATE supply_links
      SET state = :state, ended_at = :at, shares_images = 0, shares_stock = 0,
-         continues_distributor_id = NULL, handover_month = NULL
+         continues_distributor_id = iif(:state = 'ended', continues_distributor_id, NULL), handover_month = NULL
      WHERE id = :id`,
     params,
   );

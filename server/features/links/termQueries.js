@@ -48,6 +48,15 @@ export const setHandover = (db, params) =>
     params,
   );
 
+/** The file distributor that the last link between the same two continued. */
+export const findFormerlyContinued = (db, link) =>
+  db.value(
+    `SELECT continues_distributor_id FROM supply_links
+     WHERE supplier_org_id = :supplierOrgId AND distributor_org_id = :distributorOrgId AND state = 'ended'
+     ORDER BY ended_at DESC LIMIT 1`,
+    link,
+  );
+
 export const endContinued = (db, id) =>
   db.run(
     `UPDATE file_distributors AS f SET end_month = l.handover_month FROM supply_links l

@@ -15,6 +15,11 @@ export function storeSharing({ db, actor }, { id, categoryIds, sharesImages, sha
   queries.setSharing(db, { id, images: Number(sharesImages), stock: Number(sharesStock) });
 }
 
+function handOver(ctx, id, file, endMonth) {
+  const lastMonth = addMonths(presentMonthOf(ctx), -1);
+  queries.setHandover(ctx.db, { id, distributorId: file.id, month: endMonth ?? file.endMonth ?? lastMonth });
+}
+
 export function storeHandover(ctx, { id, continuesDistributorId: distributorId, endMonth }) {
   const { db, actor } = ctx;
   if (!distributorId) {
@@ -23,8 +28,15 @@ export function storeHandover(ctx, { id, continuesDistributorId: distributorId, 
   }
   const file = found(queries.listFileDistributors(db, actor.orgId).find((each) => each.id === distributorId));
   if (file.linkId && file.linkId !== id) throw new Problem('already_continued', { name: file.name });
-  const lastMonth = addMonths(presentMonthOf(ctx), -1);
-  queries.setHandover(db, { id, distributorId, month: endMonth ?? file.endMonth ?? lastMonth });
+  handOver(ctx, id, file, endMonth);
+}
+
+/** A company that links again is still the one that sent those files, whose months would otherwise count twice. */
+export function inheritHandover(ctx, link) {
+  const files = queries.listFileDistributors(ctx.db, link.supplierOrgId);
+  const formerId = queries.findFormerlyContinued(ctx.db, link);
+  const former = files.find(({ id, linkId }) => id === formerId && !linkId);
+  if (former && !files.some(({ linkId }) => linkId === link.id)) handOver(ctx, link.id, former);
 }
 
 export function storeOwnTerms(ctx, terms) {
