@@ -42,6 +42,10 @@ function isSplitQuantity(heading, columns) {
     .some((column) => column.cells.map(sizesOf).some(exceedsUnits));
 }
 
+/** Whether the quantity is what was ordered, while what was sold is there too, in cases. */
+const isOnlyOrdered = (heading, columns) =>
+  /order/i.test(heading) && columns.some((column) => fitsPattern(understand(column.heading), 'case sold'));
+
 /**
  * Settles a file's columns from what the user has `given`, then what is `remembered`, then what is recognised. Gives
  * each field's heading as `chosen`, the quantities' `unit`, and the groups of fields to ask about as `missing`.
@@ -57,7 +61,8 @@ export function chooseColumns({ table, given, remembered }, columns) {
 
   const named = Object.keys(given.columns ?? {}).filter((field) => field in table.fields);
   const contested = contestedFields(table, columns, recalled, remembered.headings);
-  if (chosen.qty && !settled.qty && isSplitQuantity(chosen.qty, columns)) contested.push('qty');
+  const isInDoubt = (heading) => isSplitQuantity(heading, columns) || isOnlyOrdered(heading, columns);
+  if (chosen.qty && !settled.qty && isInDoubt(chosen.qty)) contested.push('qty');
   const open = [...new Set([...named, ...contested])].filter((field) => !(field in stated));
   for (const field of open) delete chosen[field];
   const unfilled = table.required.filter((group) => !group.some((field) => chosen[field] || open.includes(field)));

@@ -120,6 +120,11 @@ test('units beside cases are the quantity, unless they are only the loose ones',
   assert.deepEqual((await withUnits(2)).question.details.missing, [['qty']]);
 });
 
+test('units ordered beside cases shipped are asked about', async () => {
+  const { question } = await readContent('Date;Outlet;SKU;Qty Ordered;Cases Shipped\n2024-03-01;Shop;A1;60;4');
+  assert.deepEqual(question.details.missing, [['qty']]);
+});
+
 test('a count under an outlet list is no outlet, but a filling station named Total is', async () => {
   const list = readContent('Code,Name\n1,Total\n2,Kiosk\nTotal,2', { kind: 'outlets' });
   assert.deepEqual(await valuesOf(list, 'outletName'), ['Total', 'Kiosk']);
