@@ -11,7 +11,7 @@ export function readPastedBlock(text) {
 // A dash or an error such as #N/A stands where a figure would.
 const isWords = (text = '') => !/^\s*(#|[-–]\s*$)/.test(text) && readTypedNumber(text).problem === 'number';
 
-function placeBySku(block, skus) {
+function matchBySku(block, skus) {
   const lines = block.filter(([first]) => first.trim());
   const holdsWords = (column) => lines.length > 0 && lines.every((line) => isWords(line[column]));
   let labels = 1;
@@ -20,7 +20,8 @@ function placeBySku(block, skus) {
   const bySku = indexBy(skus, ({ sku }) => nameKey(sku));
   const named = lines.map((line) => ({ sku: bySku.get(nameKey(line[0])), texts: line.slice(labels) }));
   // A SKU of digits alone could be a quantity, unless names stand beside it.
-  return named.some(({ sku }) => sku && (labels > 1 || isWords(sku.sku))) ? named : null;
+  const namesShownSku = named.some(({ sku }) => sku && (labels > 1 || isWords(sku.sku)));
+  return { named, namesShownSku, isLabelled: labels > 1 || holdsWords(0) };
 }
 
 /**
@@ -28,9 +29,11 @@ function placeBySku(block, skus) {
  * that one, and others run down from `skus[top]`. Null if a line of headings would put every figure one row too low.
  */
 export function placeBlock(block, skus, top) {
-  const named = placeBySku(block, skus);
-  if (named) return named;
+  const { named, namesShownSku, isLabelled } = matchBySku(block, skus);
+  if (namesShownSku) return named;
   const firstLine = block[0].filter((text) => text.trim());
   if (firstLine.length > 0 && firstLine.every(isWords)) return null;
+  // Figures of products that are unknown, or hidden by a search, must not land on others.
+  if (isLabelled) return named;
   return block.map((texts, line) => ({ sku: skus[top + line], texts }));
 }

@@ -23,3 +23,9 @@ test('a quantity that equals a SKU is still a quantity', () => {
 test('figures under headings are not placed a row too low', () => {
   assert.equal(place('Apr\t2026-05\n1\t2'), undefined);
 });
+
+test('lines that name only other products are not given to the rows in view', () => {
+  assert.deepEqual(place('JUICE\t5\nWATER\t6'), ['none: 5', 'none: 6']);
+  assert.deepEqual(place('200\tJuice\t5'), ['none: 5']);
+  assert.equal(place('Apr\tMay'), undefined);
+});

@@ -179,6 +179,16 @@ test('both exports hold the same figures, in cases where a SKU has them', async 
   assert.equal(past['Sold 2026-02'], '110');
 });
 
+test('an export skips no month, so that its plans paste back where they were', async (t) => {
+  const { analyst } = await open(t);
+  await analyst.put('/plans', { plans: [cola(500, { month: '2026-12' })] });
+  const [headings] = Papa.parse(String(await analyst.get('/plans/export'))).data;
+  assert.deepEqual(
+    headings.filter((heading) => heading.startsWith('Plan ')),
+    monthRange('2026-04', '2026-12').map((month) => `Plan ${month}`),
+  );
+});
+
 test('plans belong to one supplier and its analysts', async (t) => {
   const { server, analyst, admin } = await open(t);
   await analyst.put('/plans', { plans: [cola(100)] });

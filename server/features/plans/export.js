@@ -1,3 +1,4 @@
+import { later, monthRange } from '../../../domain/calendar.js';
 import { caseDecimals, hasMeasure, inMeasure, outlook } from '../../../domain/plans.js';
 import { Download } from '../../http/download.js';
 import { toCsv, toXlsx } from '../../tables/write.js';
@@ -26,11 +27,11 @@ async function download(ctx, name, format, rows) {
   return new Download({ name: `${name}.${format}`, body });
 }
 
-/** Every coming month that has a plan or a forecast. */
+/** Every coming month, up to the last that has a plan or a forecast. */
 export async function exportPlans(ctx, { format, measure }) {
   const { firstMonth, skus } = await loadGrid(ctx);
   const used = skus.flatMap(({ plans, forecast }) => [...Object.keys(plans), ...Object.keys(forecast)]);
-  const months = [...new Set([firstMonth, ...used])].sort();
+  const months = monthRange(firstMonth, used.reduce(later, firstMonth));
 
   return download(ctx, `plans-${firstMonth}`, format, [
     [...PRODUCT_HEADINGS, 'Opening stock', ...monthHeadings(FIGURES, months), 'First month short'],
