@@ -119,6 +119,19 @@ test('a former agent gets no stops, and stays in the team until theirs are hande
   assert.deepEqual(await names(), ['Ben Cole']);
 });
 
+test('an agent who is made a supervisor stays in the team until their stops are handed over', async (t) => {
+  const { admin, supervisor, ana, assign, handOver } = await start(t);
+  const team = async () => (await supervisor.get('/team')).agents.map(({ name, active }) => `${name} ${active}`);
+  await assign(['Alder']);
+  await admin.put(`/users/${ana.user.id}/roles`, { roles: ['supervisor', 'admin'] });
+
+  assert.deepEqual(await team(), ['Ana Silva false', 'Ben Cole true']);
+  await assertRefused(assign(['Alder', 'Birch']), 409, 'route_agent_inactive');
+  await assertRefused(handOver(['Alder'], { toAgentId: supervisor.user.id }), 404, 'not_found');
+  await handOver(['Alder']);
+  assert.deepEqual(await team(), ['Ben Cole true']);
+});
+
 test('outlets to add are found by words, chain or past visits, and say who has them', async (t) => {
   const { server, supervisor, ana, ben, chains, outlets, plan } = await start(t);
   await addRouteTeam(server);

@@ -148,3 +148,9 @@ test('photos come in pages, narrow by category, chain and days, and stay within 
   assert.deepEqual(await stranger.get('/team/positions'), { positions: [] });
   assert.deepEqual(await stranger.get('/team/paths', { agentIds: ana.user.id }), { paths: [] });
 });
+
+test('a visit left open on an earlier day does not put its agent in that outlet today', async (t) => {
+  const { supervisor, visit } = await start(t);
+  await visit('Alder', '03-09T16:00', { status: 'inProgress' });
+  assertHolds((await supervisor.get('/team')).agents[0], { name: 'Ana Silva', visiting: null });
+});

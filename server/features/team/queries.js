@@ -7,12 +7,14 @@ export const listAgents = (db, params) =>
     `SELECT p.id, p.name, m.active, s.synced_at,
             (SELECT o.name FROM visits v INDEXED BY one_visit_in_progress
              JOIN outlets o ON o.org_id = v.org_id AND o.id = v.outlet_id
-             WHERE v.org_id = m.org_id AND v.agent_id = p.id AND v.status = 'inProgress') AS visiting
-     FROM memberships m JOIN people p ON p.id = m.person_id
+             WHERE v.org_id = m.org_id AND v.agent_id = p.id AND v.status = 'inProgress' AND v.date = :date) AS visiting
+     FROM (SELECT org_id, person_id, max(role = 'agent' AND active) AS active FROM memberships
+           WHERE org_id = :orgId GROUP BY person_id) m
+     JOIN people p ON p.id = m.person_id
      LEFT JOIN agent_syncs s ON s.org_id = m.org_id AND s.agent_id = p.id
-     WHERE m.org_id = :orgId AND m.role = 'agent' AND (m.active OR EXISTS (
+     WHERE m.active OR EXISTS (
        SELECT 1 FROM route_plans r CROSS JOIN route_stops t ON t.org_id = r.org_id AND t.route_id = r.id
-       WHERE r.org_id = m.org_id AND r.agent_id = p.id AND r.date >= :date))
+       WHERE r.org_id = m.org_id AND r.agent_id = p.id AND r.date >= :date)
      ORDER BY p.name COLLATE NOCASE, p.id`,
     params,
   );
@@ -40,7 +42,7 @@ export const listTeamVisits = (db, params) =>
 export const listTeamOrders = (db, params) =>
   db.all(
     `SELECT agent_id, count(*) AS orders, total(total) AS order_value FROM orders INDEXED BY orders_by_agent
-     WHERE org_id = :orgId AND agent_id IN (SELECT person_id FROM memberships WHERE org_id = :orgId AND role = 'agent')
+     WHERE org_id = :orgId AND agent_id IN (SELECT person_id FROM memberships WHERE org_id = :orgId)
        AND sale_day = :date AND ${IS_PLACED}
      GROUP BY agent_id`,
     params,
