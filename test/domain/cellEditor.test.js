@@ -126,3 +126,15 @@ test('undo puts back a whole step, but no cell that has changed since', async (t
   await answer();
   assert.deepEqual(stored, { A: null, B: 8 });
 });
+
+test('a failed cell stays kept while its retry waits behind another request', async (t) => {
+  const { editor, kept, answer, typeIn } = openEditor(t);
+  typeIn(A, 1);
+  await answer({ code: 'unreachable' });
+  typeIn(B, 2);
+  editor.retry();
+  assert.deepEqual(
+    kept.unsaved.map(({ row, value, state }) => [row, value, state]),
+    [['A', 1, 'failed']],
+  );
+});

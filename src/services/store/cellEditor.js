@@ -61,8 +61,8 @@ export function createCellEditor({ read, send, batchSize, unsaved = [] }) {
     watchUnsaved(keep) {
       let kept = unsaved;
       return drafts.view.subscribe(() => {
-        const retried = drafts
-          .inState('saving')
+        const retried = ['waiting', 'saving']
+          .flatMap(drafts.inState)
           .flatMap((draft) => (draft.error ? [{ ...draft, state: 'failed' }] : []));
         const left = [...drafts.view.troubles(), ...retried];
         if (!sameDrafts(left, kept)) keep((kept = left));
