@@ -85,6 +85,17 @@ test('a weekly repeat replaces its own copies, and another route only when told 
   assert.deepEqual(await weeks(), ['Cedar', 'Cedar', '', '']);
 });
 
+test('copies that leave out a closed outlet still count as copies', async (t) => {
+  const { supervisor, ana, outlets, assign, change } = await start(t);
+  await assign(['Alder', 'Birch']);
+  await change(`UPDATE outlets SET closed_on = '2026-03-01' WHERE id = :Alder`, outlets);
+  await assign(['Alder', 'Birch'], { repeatWeeks: 2 });
+
+  const { repeatWeeks } = await supervisor.get(`/team/agents/${ana.user.id}`);
+  const { status } = await assign(['Birch', 'Cedar'], { repeatWeeks: 2 });
+  assert.deepEqual({ repeatWeeks, status }, { repeatWeeks: 2, status: 200 });
+});
+
 test('unvisited stops move to the end of another route, once each', async (t) => {
   const { server, ana, ben, outlets, plan, handOver, routeOf } = await start(t);
   await plan(ana, TODAY, ['Alder', 'Birch', 'Cedar', 'Damson']);

@@ -5,26 +5,25 @@ import { sameOutlets } from '../../../domain/stops.js';
 import { followingWeeks } from '../../../domain/weeks.js';
 import { todayOf } from '../../today.js';
 import * as queries from './queries.js';
-import { findAgent, findRoute, saveRoute } from './service.js';
+import { findAgent, findRoute, openAmong, saveRoute } from './service.js';
 
 const stopsOf = (ctx, agentId, date) => findRoute(ctx, { agentId, date })?.outletIds ?? [];
 const without = (ids, others) => ids.filter((id) => !others.includes(id));
-const closedAmong = ({ db, actor }, outletIds) => queries.listClosedOutlets(db, { orgId: actor.orgId, outletIds });
 
-function checkNewStops(ctx, agent, outletIds) {
+function checkNewStops({ db, actor }, agent, outletIds) {
   if (outletIds.length > 0 && !agent.active) throw new Problem('route_agent_inactive', { name: agent.name });
-  const [closed] = closedAmong(ctx, outletIds);
+  const [closed] = queries.listClosedOutlets(db, { orgId: actor.orgId, outletIds });
   if (closed) throw new Problem('route_outlet_closed', { name: closed.name });
 }
 
 /** Copies a route to the same day of later weeks. Their routes are replaced unasked only if they were copies too. */
 function repeatWeekly(ctx, agent, { date, outletIds, repeatWeeks, replaceOthers }, before) {
-  const closed = closedAmong(ctx, outletIds).map(({ id }) => id);
-  const open = without(outletIds, closed);
+  const open = openAmong(ctx, outletIds);
   checkNewStops(ctx, agent, open);
 
   const days = followingWeeks(date, repeatWeeks);
-  const isOwnPlan = (stops) => ![[], before, open].some((copy) => sameOutlets(copy, stops));
+  const copies = [[], before, openAmong(ctx, before), open];
+  const isOwnPlan = (stops) => !copies.some((copy) => sameOutlets(copy, stops));
   const count = days.filter((day) => isOwnPlan(stopsOf(ctx, agent.id, day))).length;
   if (count > 0 && !replaceOthers) throw new Problem('routes_differ', { count });
   for (const day of days) saveRoute(ctx, { agentId: agent.id, date: day, outletIds: open });

@@ -26,10 +26,20 @@ export function listRoutes(ctx, { date = todayOf(ctx), agentId = null }) {
   return { routes: queries.listRoutes(db, { orgId: actor.orgId, date, agentId: whose }) };
 }
 
+/** Those of the outlets that have not closed, which is what a route's weekly copies hold. */
+export function openAmong({ db, actor }, outletIds) {
+  const closed = queries.listClosedOutlets(db, { orgId: actor.orgId, outletIds }).map(({ id }) => id);
+  return outletIds.filter((id) => !closed.includes(id));
+}
+
 /** For how many weeks running a route's outlets are planned again on the same day. */
 export function countRepeats(ctx, { agentId, date, outletIds }) {
-  const differs = (day) => !sameOutlets(outletIds, findRoute(ctx, { agentId, date: day })?.outletIds ?? []);
-  const firstOther = outletIds.length === 0 ? 0 : followingWeeks(date, MAX_REPEAT_WEEKS).findIndex(differs);
+  const open = openAmong(ctx, outletIds);
+  function differs(day) {
+    const stops = findRoute(ctx, { agentId, date: day })?.outletIds ?? [];
+    return !sameOutlets(outletIds, stops) && !sameOutlets(open, stops);
+  }
+  const firstOther = open.length === 0 ? 0 : followingWeeks(date, MAX_REPEAT_WEEKS).findIndex(differs);
   return firstOther < 0 ? MAX_REPEAT_WEEKS : firstOther;
 }
 
