@@ -149,6 +149,18 @@ test.describe('on a phone', () => {
   });
 });
 
+test('an outlet’s history shows a draft at present prices, and a submitted order at its own', async ({
+  page,
+  server,
+}) => {
+  const team = await addTeamInShop(server, CATALOGUE);
+  for (const state of ['submitted', 'draft']) await addOrder(server, team, state, { OIL: 2 });
+  await server.db.write(() => server.db.run("UPDATE products SET price = 1300 WHERE sku = 'OIL'"));
+  await openAs(page, team.agent, `/outlets/${team.outletId}`);
+  await expect(page.getByRole('button', { name: 'Draft' })).toContainText('$26.00');
+  await expect(page.getByRole('button', { name: 'Submitted' })).toContainText('$25.00');
+});
+
 test('a rejected order is mended at present prices, which then stay, and an approved one has its PDF', async ({
   page,
   server,

@@ -7,6 +7,7 @@ import { Grid } from '../../../components/Grid';
 import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { VisitStatusBadge } from '../../../components/VisitStatusBadge';
 import { useLayout } from '../../../hooks/useLayout';
+import { useOrdersBy } from '../../../hooks/useOrders';
 import { useFieldOrg, useOutletHistory } from '../../../hooks/useRecords';
 import { formatDay, formatMoney, joinFacts } from '../../../utils/format';
 import { visitTimes } from '../visit/visitTimes';
@@ -24,7 +25,7 @@ export function OutletHistory({ outletId, limit, exceptVisitId }) {
   const visits = history.visits
     .filter(({ id, status }) => status !== 'planned' && id !== exceptVisitId)
     .slice(0, limit);
-  const orders = history.orders.slice(0, limit);
+  const orders = useOrdersBy('outletId', outletId).slice(0, limit);
 
   const openerOf = (visit) =>
     visit.mine && hasBegun(visit) && (() => navigation.push('Visit', { outletId, visitId: visit.id }));
@@ -49,7 +50,7 @@ export function OutletHistory({ outletId, limit, exceptVisitId }) {
             key={order.id}
             title={formatMoney(order.total, currency)}
             detail={joinFacts(
-              formatDay(dayIn(timeZone, order.submittedAt ?? order.createdAt)),
+              formatDay(dayIn(timeZone, order.at)),
               t('orders.products', { count: order.lines.length }),
               byWhom(order),
             )}
