@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radius, space } from '../../../styles/theme';
 import { formatDay, formatPercent, formatSigned } from '../../../utils/format';
+import { UnbrokenSku } from './UnbrokenSku';
 import { useVolume } from './useVolume';
 import { placeView } from './views';
 import { placeInSentence, productName } from './wording';
@@ -41,7 +42,8 @@ export function Finding({ finding, measure, onNarrow }) {
   const { inWords } = useVolume(measure);
   const { kind, sku, name, place, outlets, day } = finding;
   const sentence = sentenceOf(t, finding);
-  const nameAt = sentence.indexOf(name);
+  const product = productName(t, finding);
+  const productAt = sentence.indexOf(product);
 
   function open() {
     if (kind === 'stock') navigation.navigate('Portal', { tab: 'stock', distributorId: place.id, cover: 'low' });
@@ -53,9 +55,10 @@ export function Finding({ finding, measure, onNarrow }) {
       <IconDisc {...LOOKS[kind]} size={32} />
       <Column grow>
         <Text variant="small">
-          {sentence.slice(0, nameAt)}
+          {sentence.slice(0, productAt)}
           <Text variant="label">{name}</Text>
-          {sentence.slice(nameAt + name.length)}
+          <UnbrokenSku>{product.slice(name.length)}</UnbrokenSku>
+          {sentence.slice(productAt + product.length)}
         </Text>
         <Text variant="caption" color="secondary">
           {t(`dashboard.findings.stake.${kind}`, {

@@ -26,6 +26,9 @@ export function ForecastScreen() {
   const sku = view.sku || list?.skus[0]?.sku;
   const forecast = useForecast(sku);
   const scroller = useRef(null);
+  // The list moves between a card and a sheet with the layout. As state, each letter would redraw the forecast.
+  const searched = useRef('');
+  const search = { lastSearch: () => searched.current, onSearch: (text) => (searched.current = text) };
 
   const horizon = Number(view.months) === LONG_HORIZON ? LONG_HORIZON : SHORT_HORIZON;
   const setHorizon = (months) => setView({ months: months === SHORT_HORIZON ? undefined : String(months) });
@@ -83,14 +86,20 @@ export function ForecastScreen() {
       subtitle={list?.lastHistoryMonth && t('forecast.basedOn', { month: formatMonth(list.lastHistoryMonth, 'long') })}
       awaitsSubtitle={skus.isPending}
       actions={list && <ExportButton sku={sku} name={name} count={list.skus.length} horizon={horizon} />}
-      tabs={list && !isDesktop && <SkuPicker list={list} sku={sku} name={name} onChoose={choose} />}
+      tabs={list && !isDesktop && <SkuPicker list={list} sku={sku} name={name} search={search} onChoose={choose} />}
       scroll={!isDesktop}
       scrollRef={scroller}
     >
       {isDesktop && (list || !skus.isError) ? (
         <BesideList
           scrollRef={scroller}
-          list={list ? <SkuList list={list} chosen={sku} onChoose={choose} /> : <Skeleton count={8} height={44} />}
+          list={
+            list ? (
+              <SkuList list={list} chosen={sku} onChoose={choose} {...search} />
+            ) : (
+              <Skeleton count={8} height={44} />
+            )
+          }
         >
           {detail}
         </BesideList>

@@ -14,14 +14,22 @@ import { SkuRow } from './SkuRow';
 
 const ROW_HEIGHT = 64;
 
-/** Every SKU with next month's figure and its past error, filling a card or a sheet. Enter takes the first match. */
-export function SkuList({ list, chosen, onChoose }) {
+/**
+ * Every SKU with next month's figure and its past error, filling a card or a sheet. Enter takes the first match.
+ * The search starts as `lastSearch()`, and `onSearch` hears each change of it.
+ */
+export function SkuList({ list, chosen, lastSearch, onSearch, onChoose }) {
   const { t } = useTranslation();
   const columns = useMemo(() => skuColumns(t, list), [t, list]);
-  const { query, setQuery, matches } = useSearch(list.skus, skuSearchText);
+  const { query, setQuery, matches } = useSearch(list.skus, skuSearchText, lastSearch);
   const { sorted, sort, onSort } = useSort(matches, columns);
   const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const rows = useRef(null);
+
+  function search(text) {
+    setQuery(text);
+    onSearch(text);
+  }
 
   function revealChosen() {
     const index = sorted.findIndex(({ sku }) => sku === chosen);
@@ -35,7 +43,7 @@ export function SkuList({ list, chosen, onChoose }) {
       <SearchField
         label={t('forecast.list.search')}
         value={query}
-        onChange={setQuery}
+        onChange={search}
         onSubmitEditing={() => sorted[0] && onChoose(sorted[0].sku)}
       />
       {sorted.length === 0 ? (

@@ -10,12 +10,17 @@ import { colors, radius, space } from '../../../styles/theme';
 import { SkuList } from './SkuList';
 
 /** Names the SKU in view, and opens the list where there is no room for it beside the forecast. */
-export function SkuPicker({ list, sku, name, onChoose }) {
+export function SkuPicker({ list, sku, name, search, onChoose }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
-  function choose(chosen) {
+  function close() {
     setOpen(false);
+    search.onSearch('');
+  }
+
+  function choose(chosen) {
+    close();
     onChoose(chosen);
   }
 
@@ -39,8 +44,8 @@ export function SkuPicker({ list, sku, name, onChoose }) {
         <Icon name="chevron-down" size={18} color="onQuiet" />
       </Touchable>
       {open && (
-        <Sheet title={t('forecast.list.title')} scroll={false} onClose={() => setOpen(false)}>
-          <SkuList list={list} chosen={sku} onChoose={choose} />
+        <Sheet title={t('forecast.list.title')} scroll={false} onClose={close}>
+          <SkuList list={list} chosen={sku} onChoose={choose} {...search} />
         </Sheet>
       )}
     </>
