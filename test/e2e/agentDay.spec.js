@@ -16,6 +16,12 @@ const stop = (page, name) => page.getByRole('button', { name });
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 const stored = (server, sql) => expect.poll(() => server.db.all(sql));
 
+async function expectTabToReachOrder(page) {
+  await expect(button(page, 'Check out')).toBeEnabled();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: /order/i }).first()).toBeFocused();
+}
+
 function standAt(context, metresFromShop) {
   const { lat, lng } = northOf(SHOP, metresFromShop);
   return context.setGeolocation({ latitude: lat, longitude: lng });
@@ -50,6 +56,7 @@ test('check 2: a check-in 350 m from the outlet needs a reason, and stores the d
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Reason' }).fill('The road is closed');
   await button(page, 'Check in anyway').click();
+  await expectTabToReachOrder(page);
 
   await page.getByLabel('Visit notes').click();
   await page.keyboard.type('Wants a chiller');
@@ -94,7 +101,8 @@ test('check 12: unvisited stops are reordered by nearest neighbour from where th
 
   await standAt(context, 200);
   await button(page, 'Open visit').click();
-  await button(page, 'Check in').click();
+  await button(page, 'Check in').press('Enter');
+  await expectTabToReachOrder(page);
   await button(page, 'Check out').click();
 
   await standAt(context, 5000);

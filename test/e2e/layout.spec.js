@@ -1,4 +1,6 @@
+import { saveRoute } from '../../server/features/routes/service.js';
 import { addDashboardTrade, NOW } from '../support/dashboardTrade.js';
+import { act, addFieldTeam } from '../support/fieldTrade.js';
 import { giveName, giveOutlet } from '../support/partners.js';
 import { expect, expectAccessible, openAs, test } from './support/fixtures.js';
 import { press, tick } from './support/steps.js';
@@ -52,6 +54,51 @@ test('a card keeps its search when the columns change', async ({ page, server })
   await expect(search).toHaveValue('iced');
 });
 
+test('the search of the forecast’s list moves with it into a sheet and back', async ({ page, server }) => {
+  const { analyst } = await addDashboardTrade(server);
+  const search = page.getByRole('searchbox');
+  const picker = page.getByRole('button', { name: /Cola 500 ml/ }).first();
+  async function resize(size) {
+    await page.setViewportSize(size);
+    await expect(sidebar(page)).toBeVisible({ visible: size === DESKTOP });
+  }
+  await page.setViewportSize(DESKTOP);
+  await openAs(page, analyst, '/forecast');
+  await search.fill('iced');
+  for (const size of [SMALL_PHONE, DESKTOP]) await resize(size);
+  await expect(search).toHaveValue('iced');
+
+  await resize(SMALL_PHONE);
+  await picker.click();
+  await expect(search).toHaveValue('iced');
+  await press(page.getByRole('dialog'), 'Close');
+  await picker.click();
+  await expect(search).toHaveValue('');
+});
+
+test('a SKU in a sentence stays on one line at any width, and is copied as it is', async ({ page, server }) => {
+  const { analyst } = await addDashboardTrade(server);
+  await server.db.write(() => server.db.run("UPDATE products SET sku = 'TEA-ICE-05' WHERE sku = 'TEA'"));
+  await page.context().grantPermissions(['clipboard-read']);
+  await openAs(page, analyst, '/dashboard');
+  const sentence = page.getByText(/Iced tea \(TEA-.* fewer outlets/);
+  const widthsThatBreakIt = await sentence.evaluate((text) => {
+    const sku = text.ownerDocument.createRange();
+    const nodeWith = (part) => [...text.childNodes].find(({ data }) => data?.includes(part));
+    sku.setStart(nodeWith('(TEA'), nodeWith('(TEA').data.indexOf('(TEA') + 1);
+    sku.setEnd(nodeWith('05)'), nodeWith('05)').data.indexOf('05)') + 2);
+    return Array.from({ length: 100 }, (_, step) => 100 + step).filter((width) => {
+      text.style.width = `${width}px`;
+      return new Set([...sku.getClientRects()].map(({ top }) => top)).size > 1;
+    });
+  });
+  expect(widthsThatBreakIt).toEqual([]);
+
+  await sentence.selectText();
+  await page.keyboard.press('ControlOrMeta+C');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Iced tea (TEA-ICE-05) is in');
+});
+
 test('all five tabs of the portal are whole on a small phone', async ({ page, server }) => {
   const { analyst } = await server.addSupplier();
   await page.setViewportSize(SMALL_PHONE);
@@ -80,6 +127,20 @@ test('the chains to choose from are one stop for Tab', async ({ page, server }) 
   for (const key of ['Tab', 'ArrowDown']) await page.keyboard.press(key);
   await expect(page.getByRole('radio', { name: 'Beta' })).toBeFocused();
   await expect(page.locator('[role="radio"][tabindex="0"]')).toHaveCount(1);
+});
+
+test('Tab goes on from the footer once a route is saved', async ({ page, server }) => {
+  const { supervisor, agent, outletId } = await addFieldTeam(server);
+  const agentId = agent.ctx.actor.personId;
+  await act(supervisor, saveRoute, { agentId, date: NOW.slice(0, 10), outletIds: [outletId] });
+  await openAs(page, supervisor, `/team/${agentId}/route`);
+  const repeat = page.getByRole('combobox', { name: 'Repeat weekly' });
+  const save = page.getByRole('button', { name: 'Save route' });
+  await repeat.selectOption({ index: 2 });
+  await save.press('Enter');
+  await expect(save).toBeDisabled();
+  await page.keyboard.press('Tab');
+  await expect(repeat).toBeFocused();
 });
 
 test('a sheet that overflows and has no controls can be scrolled by keyboard', async ({ page, server }) => {

@@ -8,6 +8,7 @@ import { FooterButtons } from '../../../components/FooterButtons';
 import { Text } from '../../../components/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useCheckIn } from '../../../hooks/useCheckIn';
+import { useFocusWhen } from '../../../hooks/useFocusWhen';
 import { useRecordsBy } from '../../../hooks/useRecords';
 import { useSettled } from '../../../hooks/useSettled';
 import { useTodayRoute } from '../../../hooks/useToday';
@@ -18,7 +19,7 @@ import { ReasonSheet } from './ReasonSheet';
 // Check out takes the place of Check in and of the camera's Done, where one tap too many would end the visit for good.
 const STRAY_TAP_MS = 800;
 
-export function VisitActions({ outlet, visit, shooting }) {
+export function VisitActions({ outlet, visit, shooting, scrollRef }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useFeedback();
@@ -29,7 +30,11 @@ export function VisitActions({ outlet, visit, shooting }) {
   const [skipping, setSkipping] = useState(false);
   const status = visit?.status ?? 'planned';
   const underThumb = shooting ? 'camera' : status;
-  const justShown = useSettled(underThumb, STRAY_TAP_MS) !== underThumb;
+  const shownBefore = useSettled(underThumb, STRAY_TAP_MS);
+  const justShown = shownBefore !== underThumb;
+  const justBegun = status === 'inProgress' && !['inProgress', 'camera'].includes(shownBefore);
+  // Check in is the page's last control, so Tab would go on past the work that it opens.
+  useFocusWhen(justBegun && !checkIn.held, scrollRef);
   const orders = useRecordsBy('order', 'visitId', visit?.id);
   const ordered = orders.length > 0 && orders.every((order) => order.state !== 'draft');
 

@@ -39,7 +39,7 @@ export function VisitScreen({ route }) {
       width="reading"
       scrollRef={scrollRef}
       actions={<OutletButton id={outletId} />}
-      footer={!lookingBack && <VisitActions outlet={outlet} visit={visit} shooting={Boolean(shootingId)} />}
+      footer={!lookingBack && <VisitActions {...{ outlet, visit, scrollRef }} shooting={Boolean(shootingId)} />}
     >
       <Column gap="md" style={!isPhone && styles.sideBySide}>
         <Column gap="md" grow={!isPhone}>

@@ -5,10 +5,10 @@ import { Column } from '../../../components/Column';
 import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { useApproval } from '../../../hooks/useApprovals';
+import { useFocusWhen } from '../../../hooks/useFocusWhen';
 import { space } from '../../../styles/theme';
 import { DecisionButtons } from './DecisionButtons';
 import { OrderDetails } from './OrderDetails';
-import { useFocusWhen } from './useFocusWhen';
 
 /** The chosen order beside its queue. Its buttons stay in one place from order to order. */
 export function OrderPane({ view, id, nextId, focused, onDone, onReject }) {

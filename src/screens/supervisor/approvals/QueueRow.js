@@ -4,10 +4,10 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useFocusWhen } from '../../../hooks/useFocusWhen';
 import { colors, ruleBelow, space } from '../../../styles/theme';
 import { formatAge, formatMoney } from '../../../utils/format';
 import { Tick } from './Tick';
-import { useFocusWhen } from './useFocusWhen';
 import { WarningBadges } from './WarningBadges';
 import { numberAndAgent } from './wording';
 

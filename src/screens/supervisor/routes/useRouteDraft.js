@@ -48,6 +48,7 @@ export function useRouteDraft(day) {
     ...draft,
     stops: draft.stops.map((stop) => ({ ...stop, planned: true, status: latest.get(stop.id)?.status ?? 'planned' })),
     saving: assign.isPending,
+    saved: edited?.unsaved === false,
     error: assign.error,
     change: (changes) => setEdited({ ...draft, ...(changes.stops && { shortening: null }), ...changes, unsaved: true }),
     save: () => send({ agentId: day.agent.id, date, basedOn, repeatWeeks, outletIds: draft.stops.map(({ id }) => id) }),
