@@ -94,7 +94,7 @@ export const reports = {
     whole_other: 'Does the file cover all of {{first}} and {{last}}?',
     wholeNote: 'If more is to come, leave it. It will show as partly reported.',
     totalNote:
-      'An earlier report gave the month as one total. Replace only some of its days, and that total stays or goes in full.',
+      'An earlier report gave this month as one total, which cannot be split. Unless this file replaces the whole month, sales may be counted twice or lost.',
     wholeYes: 'Yes, all of it',
   },
   overlap: {
