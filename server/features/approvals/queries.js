@@ -1,31 +1,45 @@
-const ORDER = `
-  SELECT o.id, o.state, o.total, o.submitted_at, o.sale_day, o.decided_at, o.delivered_at, o.reject_reason,
-         o.updated_at AS version, o.agent_id, agent.name AS agent, decider.name AS decider, d.number,
-         t.name AS outlet, t.address, t.closed_on IS NOT NULL AS outlet_closed, c.name AS chain,
-         v.distance_m, v.no_gps, v.offsite_reason, v.notes
-  FROM orders o
+const PARTIES = `
   CROSS JOIN outlets t ON t.org_id = o.org_id AND t.id = o.outlet_id
   CROSS JOIN visits v ON v.org_id = o.org_id AND v.id = o.visit_id
   CROSS JOIN people agent ON agent.id = o.agent_id
-  LEFT JOIN people decider ON decider.id = o.decided_by
-  LEFT JOIN chains c ON c.org_id = t.org_id AND c.id = t.chain_id
   LEFT JOIN order_documents d ON d.org_id = o.org_id AND d.order_id = o.id`;
 
-/** A draft is its agent's own, and is not found. */
-export const findOrder = (db, key) =>
-  db.get(`${ORDER} WHERE o.org_id = :orgId AND o.id = :id AND o.state <> 'draft'`, key);
+const ON_A_CARD = `o.id, o.state, o.total, o.submitted_at, o.updated_at AS version, agent.name AS agent, d.number,
+  t.name AS outlet, t.address, t.closed_on IS NOT NULL AS outlet_closed, v.distance_m, v.no_gps`;
 
-export const listLines = (db, key) =>
-  db.all(
-    `SELECT l.product_id, p.sku, p.name, p.units_per_case, l.qty, l.price, NOT p.active AS archived,
-            coalesce(p.selling_price, p.price) AS catalogue_price,
-            coalesce(s.qty, 0) AS stock, coalesce(r.qty, 0) AS promised
-     FROM order_lines l
-     CROSS JOIN products p ON p.org_id = l.org_id AND p.id = l.product_id
-     LEFT JOIN stock s ON s.org_id = l.org_id AND s.product_id = l.product_id
-     LEFT JOIN promised_stock r ON r.org_id = l.org_id AND r.product_id = l.product_id
-     WHERE l.org_id = :orgId AND l.order_id = :id ORDER BY l.position`,
+const LINES = 'order_lines l CROSS JOIN products p ON p.org_id = l.org_id AND p.id = l.product_id';
+const WITH_STOCK = `LEFT JOIN stock s ON s.org_id = l.org_id AND s.product_id = l.product_id
+  LEFT JOIN promised_stock r ON r.org_id = l.org_id AND r.product_id = l.product_id`;
+const OF_ORDER = 'l.org_id = o.org_id AND l.order_id = o.id';
+
+// A line's fields, for json_object: those that a card shows, and those that its warnings are judged by.
+const SHOWN = "'sku', p.sku, 'name', p.name, 'qty', l.qty";
+const JUDGED = `'price', l.price, 'cataloguePrice', coalesce(p.selling_price, p.price), 'archived', NOT p.active,
+  'stock', coalesce(s.qty, 0), 'promised', coalesce(r.qty, 0)`;
+
+/** A draft is its agent's own, and is not found. `lines` is a JSON list. */
+export const findOrder = (db, key) =>
+  db.get(
+    `SELECT ${ON_A_CARD}, o.sale_day, o.decided_at, o.delivered_at, o.reject_reason, o.agent_id, v.offsite_reason, v.notes,
+            (SELECT name FROM people WHERE id = o.decided_by) AS decider,
+            (SELECT name FROM chains WHERE org_id = :orgId AND id = t.chain_id) AS chain,
+            (SELECT json_group_array(json_object('productId', p.id, 'unitsPerCase', p.units_per_case, ${SHOWN}, ${JUDGED})
+                                     ORDER BY l.position)
+             FROM ${LINES} ${WITH_STOCK} WHERE ${OF_ORDER}) AS lines
+     FROM orders o ${PARTIES} WHERE o.org_id = :orgId AND o.id = :id AND o.state <> 'draft'`,
     key,
+  );
+
+/** The orders with these `ids`, with JSON lists of their `firstLines` and, while they wait, of the lines to be `judged`. */
+export const listCards = (db, { ids, ...params }) =>
+  db.all(
+    `SELECT ${ON_A_CARD}, (SELECT count(*) FROM order_lines l WHERE ${OF_ORDER}) AS line_count,
+            (SELECT json_group_array(json_object(${SHOWN}) ORDER BY l.position)
+             FROM ${LINES} WHERE ${OF_ORDER} AND l.position < :linesOnACard) AS first_lines,
+            (SELECT json_group_array(json_object('qty', l.qty, ${JUDGED}))
+             FROM ${LINES} ${WITH_STOCK} WHERE ${OF_ORDER} AND o.state = 'submitted') AS judged
+     FROM json_each(:ids) wanted CROSS JOIN orders o ON o.org_id = :orgId AND o.id = wanted.value ${PARTIES}`,
+    { ...params, ids: JSON.stringify(ids) },
   );
 
 export const countOrders = (db, filter) =>

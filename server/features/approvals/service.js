@@ -11,25 +11,26 @@ import * as queries from './queries.js';
 const PAGE_SIZES = { waiting: 250, toDeliver: 250, past: 50 };
 const LINES_ON_A_CARD = 2;
 
+const warningsOf = (order, lines) => (order.state === 'submitted' ? orderWarnings(order, lines) : []);
+
 /** An order with its lines, its visit and, while it waits for a decision, its warnings. */
 function loadOrder({ db, actor }, id) {
-  const key = { orgId: actor.orgId, id };
-  const order = found(queries.findOrder(db, key));
-  order.lines = queries.listLines(db, key);
-  order.warnings = order.state === 'submitted' ? orderWarnings(order, order.lines) : [];
-  order.documentUrl = order.number && documentUrl(id);
-  return order;
+  const order = found(queries.findOrder(db, { orgId: actor.orgId, id }));
+  const lines = JSON.parse(order.lines);
+  return { ...order, lines, warnings: warningsOf(order, lines), documentUrl: order.number && documentUrl(id) };
 }
 
-function summary({ id, version, state, number, outlet, address, agent, submittedAt, total, warnings, lines }) {
-  const firstLines = lines.slice(0, LINES_ON_A_CARD).map(({ sku, name, qty }) => ({ sku, name, qty }));
-  const lineCount = lines.length;
+function summary(card) {
+  const { id, version, state, number, outlet, address, agent, submittedAt, total, lineCount } = card;
+  const [warnings, firstLines] = [warningsOf(card, JSON.parse(card.judged)), JSON.parse(card.firstLines)];
   return { id, version, state, number, outlet, address, agent, submittedAt, total, warnings, lineCount, firstLines };
 }
 
 export function listOrders(ctx, filters) {
+  const { orgId, org } = ctx.actor;
   const { ids, next } = findOrderIds(ctx, filters, PAGE_SIZES[filters.view]);
-  return { items: ids.map((id) => summary(loadOrder(ctx, id))), next, currency: ctx.actor.org.currency };
+  const cards = queries.listCards(ctx.db, { orgId, ids, linesOnACard: LINES_ON_A_CARD });
+  return { items: cards.map(summary), next, currency: org.currency };
 }
 
 /** How long the queues are, and what the lists can be narrowed by. */
