@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recordOrder, recordPurchase } from '../../dev/sample/fieldWork.js';
+import { loadPositions } from '../../server/features/purchasing/position.js';
 import { assertRefused } from '../support/client.js';
-import { act, addProductAs, linesOf, SHOP } from '../support/fieldTrade.js';
+import { act, addDrinksSupplier, addLinkedTeam, addProductAs, linesOf, SHOP } from '../support/fieldTrade.js';
 import { importFile, previewFile } from '../support/imports.js';
 import { serverFor } from '../support/server.js';
 import { addShortTeam, positionOf, readStock } from '../support/warehouse.js';
@@ -40,6 +41,35 @@ test('stock is listed by SKU, with numbers in their order', async (t) => {
     products.map(({ sku }) => sku),
     ['bw-20', 'BW-101', 'BW-1001'],
   );
+});
+
+test('the list that the server keeps follows every kind of change', async (t) => {
+  const server = await serverFor(t);
+  const supplier = await addDrinksSupplier(server);
+  const { admin, supervisor, linkId, products } = await addLinkedTeam(server, supplier);
+  const productId = products.COLA;
+  const setMinimum = (qty) => () =>
+    supervisor.put('/stock/levels', { levels: [{ productId, level: 'minStock', qty }] });
+  const changes = [
+    setMinimum(4),
+    setMinimum(9),
+    () => supervisor.post('/stock/counts', { id: 'count', productId, qty: 7 }),
+    () => act(supervisor, recordPurchase, { lines: [{ productId, qty: 3 }], state: 'sent' }),
+    () => addProductAs(admin, { sku: 'DRY' }),
+    () => supplier.admin.put(`/products/${supplier.products.TEA}`, { sku: 'ASSAM', name: 'Tea' }),
+    () => supplier.admin.post(`/products/${supplier.products.NEW}/archive`),
+    () => supplier.admin.post(`/products/${supplier.products.NEW}/restore`),
+    () => supplier.admin.put('/organisation', { name: 'Renamed', timeZone: 'UTC' }),
+    () => admin.post(`/links/${linkId}/end`),
+  ];
+  let before = await readStock(supervisor);
+  for (const change of changes) {
+    await change();
+    const after = await readStock(supervisor);
+    assert.notDeepEqual(after, before);
+    assert.deepEqual(after, loadPositions(supervisor.ctx));
+    before = after;
+  }
 });
 
 test('movements name their cause and the stock that they left, from page to page', async (t) => {

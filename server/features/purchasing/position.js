@@ -1,11 +1,10 @@
-import { packRecords } from '../../../domain/lists.js';
 import { STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { Download } from '../../http/download.js';
 import { todayOf } from '../../today.js';
 import { task } from '../../workers/pools.js';
 import { exportTable } from '../imports/service.js';
 import { listMovements, listStock } from '../stock/service.js';
-import * as queries from './queries.js';
+import { addOnOrder } from './onOrder.js';
 
 // A product's position is its stock together with what is on order.
 
@@ -28,15 +27,7 @@ const EXPORTED = {
   },
 };
 
-export function addOnOrder({ db, actor }, products) {
-  const onOrder = new Map(queries.listOnOrder(db, actor.orgId));
-  for (const product of products) product.onOrder = onOrder.get(product.productId) ?? 0;
-  return products;
-}
-
-export const loadPositions = (ctx) => addOnOrder(ctx, listStock(ctx));
-
-export const listPositions = (ctx) => ({ products: packRecords(loadPositions(ctx)) });
+export const loadPositions = (ctx) => addOnOrder(ctx, structuredClone(listStock(ctx)));
 
 export function readMovements(ctx, query) {
   const page = listMovements(ctx, query);

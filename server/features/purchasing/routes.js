@@ -6,15 +6,18 @@ import {
   purchaseReceipt,
   stockExport,
 } from '../../../domain/schemas/stock.js';
+import { inReader } from '../../workers/pools.js';
 import { downloadPurchaseDocument } from './document.js';
-import { exportPositions, listPositions, readMovements } from './position.js';
+import { exportPositions, readMovements } from './position.js';
 import * as service from './service.js';
 import { listPurchases, withSummary } from './views.js';
+
+const listPositions = inReader(import.meta.url, './onOrder.js', 'positionsJson');
 
 const summarised = (step) => (ctx, input) => withSummary(ctx, step(ctx, input));
 
 export const endpoints = [
-  { route: 'GET /stock', schema: nothing, handle: listPositions },
+  { route: 'GET /stock', schema: nothing, handle: listPositions, transaction: false },
   { route: 'GET /stock/export', schema: stockExport, handle: exportPositions, transaction: false },
   { route: 'GET /stock/:id/movements', schema: movementQuery, handle: readMovements },
   { route: 'GET /purchase-suggestions', schema: nothing, handle: service.suggestPurchases },

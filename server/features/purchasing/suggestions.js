@@ -3,7 +3,7 @@ import { groupBy, indexBy, sum } from '../../../domain/lists.js';
 import { compareNames } from '../../../domain/names.js';
 import { suggestedQty, supplierKey } from '../../../domain/procurement.js';
 import { readNeeds } from '../stock/service.js';
-import { addOnOrder } from './position.js';
+import { addOnOrder } from './onOrder.js';
 import * as queries from './queries.js';
 
 // Everyone is given the same id until an order takes it, so a suggestion that is sent twice is still one order.

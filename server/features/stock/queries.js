@@ -22,6 +22,29 @@ export const listStock = (db, orgId) =>
     }),
   );
 
+export const listStockOf = (db, orgId, ids) =>
+  db.all(
+    `SELECT ${FIGURES}, ${SOURCE} FROM json_each(:ids) wanted CROSS JOIN ${PRODUCTS}
+     WHERE p.org_id = :orgId AND p.id = wanted.value AND p.active`,
+    { orgId, ids: JSON.stringify(ids) },
+  );
+
+export const listChangedIds = (db, params) =>
+  db
+    .rows(
+      `SELECT id FROM changes INDEXED BY changes_in_order
+       WHERE org_id = :orgId AND entity IN ('product', 'levels') AND seq > :seq`,
+      params,
+    )
+    .flat();
+
+export const nameLinkedSuppliers = (db, orgId) =>
+  db.value(
+    `SELECT json_group_array(o.name) FROM supply_links k JOIN organisations o ON o.id = k.supplier_org_id
+     WHERE k.distributor_org_id = :orgId`,
+    { orgId },
+  );
+
 export const listLowStock = (db, orgId) =>
   inSkuOrder(
     db.all(

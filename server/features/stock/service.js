@@ -1,13 +1,12 @@
 import { found, Problem } from '../../../domain/errors/index.js';
 import * as queries from './queries.js';
 
+export { listStock } from './list.js';
+
 const PAGE_SIZE = 40;
 
 /** A product with its stock, minimum and target, and its supplier and buying price. */
 export const loadStock = ({ db, actor }, productId) => found(queries.findStock(db, { orgId: actor.orgId, productId }));
-
-/** The same for every product in use. */
-export const listStock = ({ db, actor }) => queries.listStock(db, actor.orgId);
 
 /** What buying starts from: the products that are `low`, all `suppliers`, and whether any product `hasLevels`. */
 export const readNeeds = ({ db, actor: { orgId } }) => ({
