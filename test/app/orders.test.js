@@ -30,6 +30,11 @@ test('an agent steps, types and submits an order, and finds it under Orders', as
   await press('Set quantity');
   expect(await screen.findByText('777 units')).toBeOnTheScreen();
 
+  await press('Added');
+  expect(screen.getAllByLabelText('More')).toHaveLength(1);
+  await press('All');
+  expect(screen.getAllByLabelText('More').length).toBeGreaterThan(1);
+
   await pressLabelled('Scan barcodes');
   expect(await screen.findByText('This device has no camera')).toBeOnTheScreen();
   await press('Done');

@@ -18,8 +18,9 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
   const list = useRef(null);
   const [filter, setFilter] = useState('all');
   // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
-  const [ordered, setOrdered] = useState(null);
-  if ((filter === 'ordered') !== Boolean(ordered)) setOrdered(ordered ? null : quantities);
+  const [held, setHeld] = useState(null);
+  const ordered = filter === 'ordered' ? (held ?? quantities) : null;
+  if (ordered !== held) setHeld(ordered);
   const { query, setQuery, matches } = useSearch(products, textOf);
 
   const shown = useMemo(() => {
