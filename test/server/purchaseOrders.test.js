@@ -30,6 +30,20 @@ test('a suggestion sent by two supervisors at once, and again later, is one orde
   assert.notEqual(next.orderId, order.id);
 });
 
+test('deleting a draft leaves the suggestion its id, under which unsent changes are kept', async (t) => {
+  const team = await addShortTeam(await serverFor(t));
+  const { supervisor } = team;
+  const draftIds = [(await suggestion(team)).orderId, 'named-by-its-author'];
+  for (const id of draftIds) await supervisor.post('/purchase-orders', { id, lines: linesOf(team, { COLA: 3 }) });
+
+  const { orderId } = await suggestion(team);
+  for (const id of draftIds) {
+    await supervisor.delete(`/purchase-orders/${id}`);
+    assert.equal((await suggestion(team)).orderId, orderId);
+  }
+  assert.equal((await supervisor.get('/purchase-orders')).hasOrders, false);
+});
+
 test('sending needs company details, and the PDF keeps those that it was sent with', async (t) => {
   const team = await addShortTeam(await serverFor(t), { withDetails: false });
   const { supervisor } = team;

@@ -78,6 +78,20 @@ export const countBySupplier = (db, orgId) =>
     { orgId },
   );
 
+export const countDeletedBySupplier = (db, orgId) =>
+  db.all(
+    `SELECT link_id, supplier_name, count(*) AS count FROM deleted_drafts WHERE org_id = :orgId
+     GROUP BY link_id, supplier_name`,
+    { orgId },
+  );
+
+export const wasIdTaken = (db, key) =>
+  db.value(
+    `SELECT EXISTS (SELECT 1 FROM purchase_orders WHERE org_id = :orgId AND id = :id)
+         OR EXISTS (SELECT 1 FROM deleted_drafts WHERE org_id = :orgId AND id = :id)`,
+    key,
+  );
+
 // With no search, :suppliers is null.
 const SOUGHT = `o.org_id = :orgId AND (:suppliers IS NULL OR o.number = :number
   OR o.supplier_name IN (SELECT value FROM json_each(:suppliers))

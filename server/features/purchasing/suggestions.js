@@ -7,9 +7,10 @@ import { addOnOrder } from './onOrder.js';
 import * as queries from './queries.js';
 
 // Everyone is given the same id until an order takes it, so a suggestion that is sent twice is still one order.
+// Deleted drafts go on counting, since the app keeps unsent changes under the id.
 function nextOrderId(db, orgId, key, serial) {
   const id = createHash('sha256').update(`${orgId} ${key} ${serial}`).digest('hex').slice(0, 32);
-  return queries.findPurchase(db, { orgId, id }) ? nextOrderId(db, orgId, key, serial + 1) : id;
+  return queries.wasIdTaken(db, { orgId, id }) ? nextOrderId(db, orgId, key, serial + 1) : id;
 }
 
 const toLine = ({ linkId, supplierName, ...position }) => ({ ...position, suggestedQty: suggestedQty(position) });
@@ -24,7 +25,8 @@ export function suggestPurchases(ctx) {
   const { db, actor } = ctx;
   const needs = readNeeds(ctx);
   const suggested = groupBy(addOnOrder(ctx, needs.low).filter(suggestedQty), supplierKey);
-  const ordered = groupBy(queries.countBySupplier(db, actor.orgId), supplierKey);
+  const counts = [...queries.countBySupplier(db, actor.orgId), ...queries.countDeletedBySupplier(db, actor.orgId)];
+  const ordered = groupBy(counts, supplierKey);
   const drafts = groupBy(queries.listDrafts(db, actor.orgId), supplierKey);
 
   const suppliers = [...indexBy(needs.suppliers, supplierKey)].map(([key, supplier]) => ({
