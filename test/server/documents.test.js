@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
+import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { saveCompanyDetails, saveLogo } from '../../server/features/company/service.js';
+import { FACES } from '../../server/features/documents/fonts.js';
 import { unprintable } from '../../server/features/documents/service.js';
+import { typeset } from '../../server/features/documents/typeset.js';
 import { printedAmount } from '../../server/features/documents/wording.js';
 import { assertRefused } from '../support/client.js';
 import { addSellingTeam, COMPANY, pagesOf, textOf } from '../support/documents.js';
@@ -53,6 +56,33 @@ test('a character that no font covers is printed as its number, with a note', as
   const text = textOf(await pdfOf(await approve({}, { lines: [{ productId, qty: 1 }] })));
   assert.match(text, /Green \[U\+8336\]/);
   assert.match(text, /Unicode number/);
+});
+
+test('numbers, Latin letters and brackets read the right way round in Arabic and Hebrew names', (t) => {
+  // Text extraction puts characters back in reading order, so the font is asked how each piece lies on the page.
+  function fromLeftToRight(text) {
+    const pdf = new PDFDocument({ font: null }).registerFont('regular', FACES.regular);
+    const { mock } = t.mock.method(pdf, 'text');
+    typeset(pdf, text, { width: 400 }).draw(0, 0);
+    return mock.calls
+      .map(({ arguments: [piece] }) => (FACES.regular.layout(piece).direction === 'rtl' ? reversed(piece) : piece))
+      .join('');
+  }
+  const reversed = (text) => [...text].reverse().join('');
+  const [water, ml, milk, litre] = ['ماء', 'مل', 'חלב', 'ל'];
+
+  for (const [text, pieces] of [
+    [`${water} 500 ${ml}`, [reversed(ml), '500', reversed(water)]],
+    [`${water} 500${ml}`, [reversed(ml), '500', reversed(water)]],
+    [`${water} ٥٠٠ ${ml}`, [reversed(ml), '٥٠٠', reversed(water)]],
+    [`${water} (500 ${ml})`, ['(', reversed(ml), '500', ')', reversed(water)]],
+    [`${milk} 3% 1.5${litre}`, [litre, '1.5', '3%', reversed(milk)]],
+    [`${milk}-Bio`, ['Bio', '-', reversed(milk)]],
+    [`Milk (fresh) ${milk}`, ['Milk', '(fresh)', reversed(milk)]],
+    ['Tax ID: ١٢٣-٤٥', ['Tax', 'ID:', '١٢٣-٤٥']],
+  ]) {
+    assert.equal(fromLeftToRight(text), pieces.join(''), text);
+  }
 });
 
 test('letters that an earlier document printed only as parts of others still extract as themselves', async (t) => {

@@ -1,10 +1,10 @@
 import { palette } from '../../../domain/palette.js';
+import { inVisualOrder } from './direction.js';
 import { fitsBold, printable } from './fonts.js';
 
 // Lines are broken here because PDFKit would set the words of Arabic and Hebrew from left to right.
 
 const LEADING = 1.35;
-const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 function breakLines(pdf, paragraph, width) {
   const fits = (text) => pdf.widthOfString(text) <= width;
@@ -21,19 +21,6 @@ function breakLines(pdf, paragraph, width) {
   return lines;
 }
 
-/** A line's pieces from left to right. A number or sign runs the same way as the word before it. */
-function inVisualOrder(line) {
-  if (!RIGHT_TO_LEFT.test(line)) return [line];
-  const runs = [];
-  for (const word of line.split(' ')) {
-    const backwards = /\p{L}/u.test(word) ? RIGHT_TO_LEFT.test(word) : Boolean(runs.at(-1)?.backwards);
-    if (runs.at(-1)?.backwards === backwards) runs.at(-1).words.push(word);
-    else runs.push({ backwards, words: [word] });
-  }
-  if (runs[0].backwards) runs.reverse();
-  return runs.flatMap(({ backwards, words }) => (backwards ? words.reverse() : words));
-}
-
 /** Sets `text` within `width`, cutting nothing off. Gives a block: its `height`, and `draw(x, y)`. */
 export function typeset(pdf, text, { width, size = 9, bold = false, color = 'text', right = false }) {
   const shown = printable(text).replace(/[^\S\n\u00A0]+/g, ' ');
@@ -45,9 +32,12 @@ export function typeset(pdf, text, { width, size = 9, bold = false, color = 'tex
     takePen().fillColor(palette[color]);
     lines.forEach((line, index) => {
       let left = right ? x + width - pdf.widthOfString(line) : x;
-      for (const piece of inVisualOrder(line)) {
-        pdf.text(piece, left, y + index * size * LEADING, { lineBreak: false });
-        left += pdf.widthOfString(piece) + pdf.widthOfString(' ');
+      for (const pieces of inVisualOrder(line)) {
+        for (const piece of pieces) {
+          pdf.text(piece, left, y + index * size * LEADING, { lineBreak: false });
+          left += pdf.widthOfString(piece);
+        }
+        left += pdf.widthOfString(' ');
       }
     });
   }
