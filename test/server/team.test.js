@@ -154,3 +154,21 @@ test('a visit left open on an earlier day does not put its agent in that outlet 
   await visit('Alder', '03-09T16:00', { status: 'inProgress' });
   assertHolds((await supervisor.get('/team')).agents[0], { name: 'Ana Silva', visiting: null });
 });
+
+test('a former agent with no stops stays in the team for the day of their last visit or order', async (t) => {
+  const { server, admin, supervisor, ana, page, visit, order } = await start(t);
+  const listed = async () => (await supervisor.get('/team')).agents.find(({ id }) => id === ana.user.id) ?? {};
+  const visitId = await visit('Alder', '03-11T08:00');
+  await admin.post(`/users/${ana.user.id}/deactivate`);
+  assertHolds(await listed(), { active: false, unplanned: 1, position: null });
+
+  server.setNow('2026-03-12T12:00:00Z');
+  await admin.post(`/users/${ana.user.id}/reactivate`);
+  await order(visitId, '03-12T08:05', 3);
+  await admin.put(`/users/${ana.user.id}/roles`, { roles: ['supervisor'] });
+  assertHolds(await listed(), { active: false, unplanned: 0, orders: 1, orderValue: 300 });
+  assertHolds((await supervisor.get(page)).scores.week, { visits: 1, orders: 1 });
+
+  server.setNow('2026-03-13T12:00:00Z');
+  assert.deepEqual(await listed(), {});
+});

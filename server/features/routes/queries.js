@@ -11,13 +11,14 @@ export const findRoute = (db, key) => toRoute(db.get(`${ROUTES} AND r.id = :id`,
 export const listRoutes = (db, params) =>
   db.all(`${ROUTES} AND r.date = :date AND (:agentId IS NULL OR r.agent_id = :agentId)`, params).map(toRoute);
 
-// Someone who has lost the role is still known by their routes.
+// Someone who has lost the role is still known by their routes or visits.
 export const findAgent = (db, params) =>
   db.get(
     `SELECT p.id, p.name, max(m.role = 'agent' AND m.active) AS active
      FROM memberships m JOIN people p ON p.id = m.person_id
      WHERE m.org_id = :orgId AND m.person_id = :agentId
-       AND (m.role = 'agent' OR EXISTS (SELECT 1 FROM route_plans WHERE org_id = :orgId AND agent_id = :agentId))
+       AND (m.role = 'agent' OR EXISTS (SELECT 1 FROM route_plans WHERE org_id = :orgId AND agent_id = :agentId)
+         OR EXISTS (SELECT 1 FROM visits WHERE org_id = :orgId AND agent_id = :agentId))
      GROUP BY p.id`,
     params,
   );

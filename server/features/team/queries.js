@@ -1,7 +1,7 @@
 // Drafts are the agent's own, and a rejected order is no order.
 export const IS_PLACED = `state IN ('submitted', 'approved', 'delivered')`;
 
-/** The agents, and former agents for as long as they have stops that someone must take over. */
+/** The agents, and former agents who have stops that someone must take over, or work that counts in the day's totals. */
 export const listAgents = (db, params) =>
   db.all(
     `SELECT p.id, p.name, m.active, s.synced_at,
@@ -14,7 +14,13 @@ export const listAgents = (db, params) =>
      LEFT JOIN agent_syncs s ON s.org_id = m.org_id AND s.agent_id = p.id
      WHERE m.active OR EXISTS (
        SELECT 1 FROM route_plans r CROSS JOIN route_stops t ON t.org_id = r.org_id AND t.route_id = r.id
-       WHERE r.org_id = m.org_id AND r.agent_id = p.id AND r.date >= :date)
+       WHERE r.org_id = m.org_id AND r.agent_id = p.id AND r.date >= :date
+     ) OR EXISTS (
+       SELECT 1 FROM visits INDEXED BY visits_by_date
+       WHERE org_id = m.org_id AND date = :date AND agent_id = p.id AND status <> 'planned'
+     ) OR EXISTS (
+       SELECT 1 FROM orders INDEXED BY orders_by_agent
+       WHERE org_id = m.org_id AND agent_id = p.id AND sale_day = :date AND ${IS_PLACED})
      ORDER BY p.name COLLATE NOCASE, p.id`,
     params,
   );
