@@ -23,13 +23,27 @@ export function withFigures(sku, figures) {
   return changed;
 }
 
+const shortestText = (qty, sku, measure) => formatNumber(inMeasure(qty, sku, measure), caseDecimals(sku));
+
 /** Units as the grid shows them. Part of a case has decimals. */
-export const formatEntry = (qty, sku, measure) =>
-  qty === null ? '' : formatNumber(inMeasure(qty, sku, measure), caseDecimals(sku));
+export function formatEntry(qty, sku, measure) {
+  if (qty === null) return '';
+  const text = shortestText(qty, sku, measure);
+  const looksLikeThousands = qty % unitSize(sku, measure) !== 0 && readTypedNumber(text).problem === 'unclear_number';
+  return looksLikeThousands ? text + formatNumber(0) : text;
+}
+
+// An export has 1.125 where the grid shows 1.1250. That is no guess if it is one of the SKU's own figures.
+function readFigure(text, sku, measure) {
+  const reading = readTypedNumber(text);
+  if (reading.problem !== 'unclear_number') return reading;
+  const own = [sku.stock, ...Object.values(sku.plans)].find((qty) => shortestText(qty, sku, measure) === text.trim());
+  return own ? { value: inMeasure(own, sku, measure) } : reading;
+}
 
 /** What typed text means for a SKU: `{text, value}` in units, or `{text, problem: {code, details}}`. */
 export function readEntry(text, sku, measure) {
-  const { value, problem } = readTypedNumber(text);
+  const { value, problem } = readFigure(text, sku, measure);
   if (problem) return { text, problem: { code: problem } };
   const size = unitSize(sku, measure);
   const units = value !== null && size > 1 ? Math.round(value * size) : value;
