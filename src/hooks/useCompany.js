@@ -4,7 +4,11 @@ import { useWrite } from './useWrite';
 
 export const useCompany = () => useRead('/company');
 
-export const useSaveCompany = () => useWrite((api, details) => api.put('/company', details), { inline: true });
+/** Takes only the details that were changed. The others are read afresh, since a colleague may have changed those. */
+export const useSaveCompany = () =>
+  useWrite(async (api, changes) => api.put('/company', { ...(await api.get('/company')), ...changes }), {
+    inline: true,
+  });
 
 // Pictures are cached by their path, so each logo needs its own.
 export const useLogo = (key) => usePicture(key && `/company/logo?key=${encodeURIComponent(key)}`, 'full');
