@@ -37,7 +37,7 @@ const columnsOf = (t, titleOf) =>
     { key: 'state', width: 100, sortBy: ({ state }) => state, render: ({ state }) => <StateBadge state={state} /> },
   ].map((column) => ({ ...column, title: t(`users.columns.${column.key}`) }));
 
-/** A `notice` takes the place of the search. Only a distributor has agents, and so times of syncing. */
+/** A `notice` takes the place of an empty search. Only a distributor has agents, and so times of syncing. */
 export function UserList({ users, kind, notice }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -73,7 +73,9 @@ export function UserList({ users, kind, notice }) {
       onPressRow={open}
       renderCard={renderCard}
       header={
-        notice || <SearchField label={t('users.search')} value={query} onChange={setQuery} style={styles.search} />
+        (query === '' && notice) || (
+          <SearchField label={t('users.search')} value={query} onChange={setQuery} style={styles.search} />
+        )
       }
     />
   );

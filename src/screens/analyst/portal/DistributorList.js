@@ -59,7 +59,7 @@ export function DistributorList({ distributors, thisMonth, linking, onAdd }) {
         <Button small variant="secondary" icon="add" iconOnly={isPhone} label={t('portal.add.title')} onPress={onAdd} />
       </Row>
       {silent && <SilenceNotice key={silent.id} distributor={silent} />}
-      {distributors.length > LONGEST_LIST_WITHOUT_SEARCH && (
+      {(distributors.length > LONGEST_LIST_WITHOUT_SEARCH || query !== '') && (
         <SearchField label={t('portal.search')} value={query} onChange={setQuery} />
       )}
       <Row wrap gap="xs" justify="space-between">

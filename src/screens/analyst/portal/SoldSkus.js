@@ -34,7 +34,7 @@ export function SoldSkus({ skus, period, onOpen }) {
 
   return (
     <Card fill title={title} note={period}>
-      {skus.length > PAGE_SIZE && <SearchField value={query} onChange={setQuery} />}
+      {(skus.length > PAGE_SIZE || query !== '') && <SearchField value={query} onChange={setQuery} />}
       {page.length > 0 ? (
         <Table label={title} columns={columns} rows={page} keyOf={({ sku }) => sku} onPressRow={onOpen} />
       ) : (
