@@ -8,7 +8,8 @@ import { useRead, useReadKey } from './useRead';
 
 const COLLEAGUES_CHANGES_MS = 30_000;
 
-export const useGrid = ({ path, unpack }) => useRead(path, {}, { unpack, refetchInterval: COLLEAGUES_CHANGES_MS });
+export const useGrid = ({ path, unpack }, options) =>
+  useRead(path, {}, { unpack, refetchInterval: COLLEAGUES_CHANGES_MS, ...options });
 
 /** A grid's cell editor. What it could not save is kept with the cached reads, and so outlives the app. */
 export function useGridEditor(grid) {

@@ -14,7 +14,7 @@ const DOUBLE_TAP_MS = 500;
 
 const purchasePath = (id) => `/purchase-orders/${encodeURIComponent(id)}`;
 
-export const useStock = () => useGrid(stockGrid);
+export const useStock = (options) => useGrid(stockGrid, options);
 
 export const useStockEditor = () => useGridEditor(stockGrid);
 

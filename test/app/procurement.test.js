@@ -20,3 +20,23 @@ test('a supervisor sees what to buy, sets a target and shares a purchase order',
   await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
   expect(device.shareFile.mock.calls[0][0].name).toMatch(/^Purchase order PO-\d+\.pdf$/);
 });
+
+test('a product added to an unsent order shows its present figures, not those it was added with', async () => {
+  await renderApp('supervisor-priya');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Procurement' }));
+  fireEvent.press((await screen.findAllByLabelText('Add product'))[0]);
+  fireEvent.press((await screen.findAllByRole('radio'))[Platform.OS === 'ios' ? 2 : 5]);
+  const { accessibilityLabel, 'aria-label': label = accessibilityLabel } =
+    screen.getAllByLabelText(/^Quantity of /)[0].props;
+  const sku = label.replace('Quantity of ', '');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Stock' }));
+  fireEvent.changeText(await screen.findByLabelText('Product or supplier'), sku);
+  const cell = await screen.findByLabelText(`Target of ${sku}`);
+  fireEvent.changeText(cell, '87654');
+  fireEvent(cell, 'blur');
+  await screen.findByText('Saved');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'To buy' }));
+  expect(await screen.findByText(/target 87,654/i)).toBeOnTheScreen();
+});

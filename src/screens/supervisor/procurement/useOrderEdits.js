@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { inWholeCases, suggestedQty } from '../../../../domain/procurement';
 import { useKept } from '../../../hooks/useKept';
+import { useStock } from '../../../hooks/useProcurement';
 import { readQty } from '../../../utils/typedQty';
 
 const NO_EDITS = { texts: {}, dropped: [], added: [] };
@@ -38,8 +39,12 @@ export function useOrderEdits(id, lines) {
     if (edits) keep(edits);
   }, [edits, keep]);
 
+  // An added product is kept as it was then, and its price or pack may have changed since.
+  const stock = useStock({ enabled: added.length > 0 }).data?.products;
+  const present = added.map((old) => ({ ...old, ...stock?.find(({ productId }) => productId === old.productId) }));
+
   const replaced = new Set([...dropped, ...added.map(({ productId }) => productId)]);
-  const entries = [...added, ...lines.filter(({ productId }) => !replaced.has(productId))].map((product) => {
+  const entries = [...present, ...lines.filter(({ productId }) => !replaced.has(productId))].map((product) => {
     const { productId, draftQty, suggestedQty: suggested } = product;
     const typed = texts[productId];
     return { productId, product, ...(typed === undefined ? { value: draftQty ?? suggested } : readQty(typed)) };
