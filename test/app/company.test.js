@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newSupplier } from './support/newSupplier';
 import { renderOn } from './support/renderApp';
 
@@ -18,4 +18,9 @@ test('saving company details keeps what a colleague has changed meanwhile in the
 
   expect(await screen.findByText('Company details saved')).toBeOnTheScreen();
   expect((await api.get('/company')).data).toMatchObject({ taxId: '', bankAccount: 'NEW 0042', address: '7 New Quay' });
+
+  fireEvent.changeText(screen.getByLabelText(/^Tax ID/), 'T1');
+  await press('Save');
+  await waitFor(async () => expect((await api.get('/company')).data.taxId).toBe('T1'));
+  expect(await screen.findByText('Complete')).toBeOnTheScreen();
 });
