@@ -7,6 +7,7 @@ import { sum } from '../../domain/lists';
 import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
 import { formatMoney } from '../utils/format';
+import { useOrdersBy } from './useOrders';
 import { useFieldOrg, useRecord, useRecordsBy, useRecordWrites } from './useRecords';
 import { useOwnVisitsToday } from './useToday';
 
@@ -49,7 +50,7 @@ export function useCheckOut(visit) {
   const { confirm } = useFeedback();
   const { currency } = useFieldOrg();
   const writes = useRecordWrites();
-  const drafts = useRecordsBy('order', 'state', 'draft').filter((order) => order.visitId === visit?.id);
+  const drafts = useOrdersBy('state', 'draft').filter((order) => order.visitId === visit?.id);
 
   function mayLeaveDrafts() {
     const total = formatMoney(sum(drafts.map((draft) => draft.total)), currency);
