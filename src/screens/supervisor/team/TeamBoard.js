@@ -41,7 +41,7 @@ export function TeamBoard({ team }) {
       {!isPhone && stats}
       <ListWithMap
         top={
-          agents.length > LONGEST_UNSEARCHED && (
+          (agents.length > LONGEST_UNSEARCHED || query !== '') && (
             <SearchField label={t('team.search')} value={query} onChange={setQuery} />
           )
         }
