@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../calendar.js';
 import { problem } from '../errors/inputs.js';
 import { ORG_KINDS, ROLES } from '../permissions.js';
-import { email, id, line } from './common.js';
+import { email, id, line, seen } from './common.js';
 
 export const codeRequest = z.object({
   email,
@@ -27,7 +27,7 @@ export const newOrganisation = z.object({
     .refine((code) => /^[A-Z]{3}$/.test(code), problem('currency')),
 });
 
-export const organisationChange = newOrganisation.pick({ name: true, timeZone: true });
+export const organisationChange = newOrganisation.pick({ name: true, timeZone: true }).extend({ seen });
 
 export const profile = z.object({ name: line(120) });
 

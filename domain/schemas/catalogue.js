@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { barcodeKey, isMistyped } from '../barcodes.js';
 import { problem } from '../errors/inputs.js';
-import { id, line, money, optionalLine } from './common.js';
+import { id, line, money, optionalLine, seen } from './common.js';
 
 export const newProduct = z.object({
   sku: line(64),
@@ -19,11 +19,11 @@ export function typedProduct(storedBarcode) {
   return newProduct.extend({ barcode: newProduct.shape.barcode.refine(isSound, problem('check_digit')) });
 }
 
-export const changedProduct = newProduct.extend({ id });
-export const sellingPrice = z.object({ id, sellingPrice: money.nullable() });
+export const changedProduct = newProduct.extend({ id, seen });
+export const sellingPrice = z.object({ id, sellingPrice: money.nullable(), seen });
 
 export const newName = z.object({ name: line() });
-export const changedName = newName.extend({ id });
+export const changedName = newName.extend({ id, seen });
 
 export const newOutlet = z.object({
   name: line(),
@@ -42,7 +42,7 @@ const withWholePosition = (schema) =>
     .refine(({ lat, lng }) => lng !== null || lat === null, problem('required', {}, ['lng']));
 
 export const typedOutlet = withWholePosition(newOutlet);
-export const wholeOutlet = withWholePosition(newOutlet.extend({ id }));
+export const changedOutlet = withWholePosition(newOutlet.extend({ id, seen }));
 
 /** What an agent may say of an outlet: `outletDetails` in their form, and `agentOutlet` once it has its id. */
 const detailFields = newOutlet.omit({ code: true, distributorId: true });

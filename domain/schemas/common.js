@@ -38,6 +38,9 @@ export function list(entry, { min = 0, max = Infinity } = {}) {
 export const nothing = z.object({});
 export const byId = z.object({ id });
 
+/** The record as its editor read it, for `applyEdit`. It is only compared, and so may hold anything. */
+export const seen = z.object({}).loose().optional();
+
 /** Adds the rules of a period to an object schema that has the months `from` and `to`. */
 export function withPeriodRules(schema) {
   const length = ({ from, to }) => (from && to ? monthsBetween(from, to) + 1 : 1);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { tidyName } from '../names.js';
+import { seen } from './common.js';
 
 const oneLine = (maximum) => z.string().max(maximum).transform(tidyName);
 
@@ -13,5 +14,7 @@ export const companyDetails = z.object({
   bankAccount: oneLine(120),
   address: z.string().max(300).transform(lines),
 });
+
+export const companyChange = companyDetails.extend({ seen });
 
 export const COMPANY_FIELDS = Object.keys(companyDetails.shape);

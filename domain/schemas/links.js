@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, email, id, list, month } from './common.js';
+import { byId, email, id, list, month, seen } from './common.js';
 
 const MOST_ENTRIES = 20_000;
 const ids = list(id, { max: MOST_ENTRIES });
@@ -21,7 +21,12 @@ export const newInvitation = terms.extend({ email });
 export const acceptance = linkTerms.extend({ id });
 export const termsQuery = z.object({ id: id.optional() });
 
-export const skuChange = byId.extend({ productIds: ids });
-export const handoverChange = byId.extend({ continuesDistributorId: id.nullable(), endMonth });
-export const sharingChange = byId.extend({ categoryIds: ids, sharesImages: z.boolean(), sharesStock: z.boolean() });
+export const skuChange = byId.extend({ productIds: ids, seen });
+export const handoverChange = byId.extend({ continuesDistributorId: id.nullable(), endMonth, seen });
+export const sharingChange = byId.extend({
+  categoryIds: ids,
+  sharesImages: z.boolean(),
+  sharesStock: z.boolean(),
+  seen,
+});
 export const matchDecisions = byId.extend({ matches });

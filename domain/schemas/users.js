@@ -3,7 +3,7 @@ import { problem } from '../errors/inputs.js';
 import { JOINING, splitAddresses } from '../invitations.js';
 import { ROLES } from '../permissions.js';
 import { profile } from './accounts.js';
-import { byId, email, list } from './common.js';
+import { byId, email, list, seen } from './common.js';
 
 const roles = list(z.enum(ROLES), { max: ROLES.length }).refine((chosen) => chosen.length > 0, problem('roles'));
 
@@ -25,6 +25,6 @@ export const newInvitations = z.object({ emails, roles });
 /** The same as a form holds it, with the addresses as one text. */
 export const typedInvitations = z.object({ emails: typedEmails.pipe(emails), roles });
 
-export const roleChange = byId.extend({ roles });
+export const roleChange = byId.extend({ roles, seen });
 
 export const joining = byId.extend(profile.partial().shape);

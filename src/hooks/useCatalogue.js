@@ -30,14 +30,15 @@ export const useOutletChoices = () => useRead('/outlet-choices');
 
 export const useCatalogueExport = (list) => useDownload(`/exports/${list}`);
 
-/** Changes the record of this `id`, or without one adds a record. */
-export function useSaveRecord(list, id) {
-  const save = (api, record) => (id ? api.put(pathOf(list, id), record) : api.post(PATHS[list], record));
+/** Changes the record that the form began with (`seen`), or adds one if that has no id. */
+export function useSaveRecord(list, seen) {
+  const save = (api, record) =>
+    seen.id ? api.put(pathOf(list, seen.id), { ...record, seen }) : api.post(PATHS[list], record);
   return useWrite(save, { inline: true });
 }
 
-export const useSaveSellingPrice = () =>
-  useWrite((api, { id, sellingPrice }) => api.put(`/products/${id}/selling-price`, { sellingPrice }), { inline: true });
+export const useSaveSellingPrice = (seen) =>
+  useWrite((api, price) => api.put(`/products/${seen.id}/selling-price`, { ...price, seen }), { inline: true });
 
 /** `mutate(record)` archives a record that is in use or restores an archived one, and offers to undo that. */
 export function useArchiving(list) {

@@ -23,7 +23,7 @@ export const useUsers = () => useRead('/users');
 export const useInviteUsers = () => useWrite((api, invitations) => api.post('/invitations', invitations), INLINE);
 
 export const useChangeRoles = (user) =>
-  useMovingWrite((api, roles) => api.put(`${pathOf(user)}/roles`, { roles }), INLINE);
+  useMovingWrite((api, roles) => api.put(`${pathOf(user)}/roles`, { roles, seen: user }), INLINE);
 
 /** Takes 'deactivate' or 'reactivate' for a member, and 'resend' or 'withdraw' for an invitation. */
 export const useUserAction = (user) => useMovingWrite((api, action) => api.post(`${pathOf(user)}/${action}`));

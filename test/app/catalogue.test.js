@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './support/renderApp';
+import { newSupplier } from './support/newSupplier';
+import { renderApp, renderOn } from './support/renderApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -17,4 +18,23 @@ test('a distributor’s admin adds a product, finds it, and sees its price in th
   fireEvent.changeText(await screen.findByLabelText('Search products'), sku);
   await press(new RegExp(sku));
   expect(await screen.findByLabelText('Selling price')).toHaveDisplayValue('1.50');
+});
+
+test.each([
+  ['Products', '/products', { sku: 'OAT' }, { price: 250 }],
+  ['Outlets', '/outlets', {}, { lat: 51.5, lng: -0.1 }],
+])('a form under %s keeps what a colleague has changed while it was open', async (list, path, details, theirs) => {
+  const { device, api } = await newSupplier('admin');
+  const record = { name: 'Old name', ...details };
+  const { id } = (await api.post(path, record)).data;
+  renderOn(device);
+
+  await press(new RegExp(`^${list}`));
+  await press(/Old name/);
+  fireEvent.changeText(await screen.findByDisplayValue('Old name'), 'New name');
+  await api.put(`${path}/${id}`, { ...record, ...theirs });
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /New name/ })).toBeOnTheScreen();
+  expect((await api.get(`${path}/${id}`)).data).toMatchObject({ name: 'New name', ...theirs });
 });

@@ -12,6 +12,9 @@ export const insertOrganisation = (db, org) =>
     org,
   );
 
+export const findOrganisation = (db, orgId) =>
+  db.get('SELECT name, time_zone FROM organisations WHERE id = :orgId', { orgId });
+
 export const updateOrganisation = (db, params) =>
   db.run('UPDATE organisations SET name = :name, time_zone = :timeZone WHERE id = :orgId', params);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { applyEdit } from '../../../domain/edits.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { INPUT_PROBLEMS } from '../../../domain/errors/inputs.js';
 import { FOUNDER_ROLE } from '../../../domain/permissions.js';
@@ -43,8 +44,9 @@ export function createOrganisation(ctx, org) {
   return { id };
 }
 
-export function changeOrganisation({ db, actor }, change) {
-  queries.updateOrganisation(db, { ...change, orgId: actor.orgId });
+export function changeOrganisation({ db, actor }, edit) {
+  const { orgId } = actor;
+  queries.updateOrganisation(db, { ...applyEdit(queries.findOrganisation(db, orgId), edit), orgId });
 }
 
 export const listOrganisations = ({ db, actor }) => ({ orgs: queries.listMemberships(db, actor.personId) });

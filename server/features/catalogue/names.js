@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { applyEdit } from '../../../domain/edits.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
 import * as queries from './nameQueries.js';
@@ -54,8 +55,9 @@ export function addNamed(ctx, { kind, name }) {
   return { id: ensureNamed(ctx, kind, name) };
 }
 
-export function rename(ctx, { kind, id, name }) {
+export function rename(ctx, { kind, id, ...edit }) {
   const stored = ownNamed(ctx, kind, id);
+  const { name } = applyEdit(stored, edit);
   const hidden = claimName(ctx, kind, { id, name });
   // Undone rows still point to a hidden chain, so it stays, under a key that no name has.
   if (hidden) queries.updateNamed(ctx.db, kind, { ...hidden, nameKey: `${hidden.nameKey} ${hidden.id}` });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { applyEdit } from '../../../domain/edits.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
 import { nameKey } from '../../../domain/names.js';
@@ -82,4 +83,4 @@ export function saveOutlet(ctx, given) {
 
 export const createOutlet = (ctx, outlet) => saveOutlet(ctx, { ...outlet, id: randomUUID() });
 
-export const changeOutlet = (ctx, outlet) => saveOutlet(ctx, { ...getOutlet(ctx, outlet), ...outlet });
+export const changeOutlet = (ctx, edit) => saveOutlet(ctx, applyEdit(getOutlet(ctx, edit), edit));

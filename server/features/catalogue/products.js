@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { barcodeKey } from '../../../domain/barcodes.js';
+import { applyEdit } from '../../../domain/edits.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nameKey } from '../../../domain/names.js';
 import { can } from '../../../domain/permissions.js';
@@ -69,9 +70,9 @@ function ownProduct(ctx, key) {
   return product;
 }
 
-export function changeProduct(ctx, given) {
-  const stored = ownProduct(ctx, given);
-  const product = { ...stored, ...parseInput(typedProduct(stored.barcode), given) };
+export function changeProduct(ctx, edit) {
+  const stored = ownProduct(ctx, edit);
+  const product = { ...stored, ...parseInput(typedProduct(stored.barcode), applyEdit(stored, edit)) };
   checkSkuIsFree(ctx, product);
   rewriteProduct(ctx, product);
 }
@@ -80,7 +81,8 @@ export function setProductActive(ctx, { id, active }) {
   rewriteProduct(ctx, { ...ownProduct(ctx, { id }), active });
 }
 
-export function setSellingPrice(ctx, { id, sellingPrice }) {
-  if (!getProduct(ctx, { id }).linked) throw new Problem('product_not_linked');
+export function setSellingPrice(ctx, edit) {
+  const { id, linked, sellingPrice } = applyEdit(getProduct(ctx, edit), edit);
+  if (!linked) throw new Problem('product_not_linked');
   queries.updateSellingPrice(ctx.db, { orgId: ctx.actor.orgId, id, sellingPrice });
 }

@@ -40,7 +40,7 @@ const forAdmins = [
   { route: 'GET /outlet-choices', schema: nothing, handle: outletChoices },
   { route: 'POST /outlets', schema: schemas.typedOutlet, handle: createOutlet },
   { route: 'GET /outlets/:id', schema: byId, handle: getOutlet },
-  { route: 'PUT /outlets/:id', schema: schemas.wholeOutlet, handle: changeOutlet },
+  { route: 'PUT /outlets/:id', schema: schemas.changedOutlet, handle: changeOutlet },
   ...archiving('/outlets', setOutletActive),
   ...naming('/chains', 'chain'),
   ...naming('/photo-categories', 'category'),

@@ -1,3 +1,4 @@
+import { applyEdit } from '../../../domain/edits.js';
 import { COMPANY_FIELDS } from '../../../domain/schemas/company.js';
 import { unprintable } from '../documents/service.js';
 import { readCompanyDetails, saveCompanyDetails } from './service.js';
@@ -10,4 +11,5 @@ function withUnprintable(details) {
 
 export const describeCompany = (ctx) => withUnprintable(readCompanyDetails(ctx));
 
-export const changeCompany = (ctx, details) => withUnprintable(saveCompanyDetails(ctx, details));
+export const changeCompany = (ctx, edit) =>
+  withUnprintable(saveCompanyDetails(ctx, applyEdit(readCompanyDetails(ctx), edit)));

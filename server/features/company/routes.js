@@ -1,13 +1,13 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { nothing } from '../../../domain/schemas/common.js';
-import { companyDetails } from '../../../domain/schemas/company.js';
+import { companyChange } from '../../../domain/schemas/company.js';
 import { hideChecklist, readOverview } from './overview.js';
 import { changeCompany, describeCompany } from './printing.js';
 import { downloadLogo, removeLogo, uploadLogo } from './service.js';
 
 export const endpoints = [
   { route: 'GET /company', schema: nothing, handle: describeCompany },
-  { route: 'PUT /company', schema: companyDetails, handle: changeCompany },
+  { route: 'PUT /company', schema: companyChange, handle: changeCompany },
   { route: 'GET /company/logo', schema: nothing, handle: downloadLogo },
   {
     route: 'POST /company/logo',

@@ -3,14 +3,14 @@ import { tellOfEnd, tellOfMatches } from './letters.js';
 import { close } from './queries.js';
 import { ownLink } from './sides.js';
 import { endContinued, reopenContinued } from './termQueries.js';
-import { storeHandover, storeSharing, storeSkus } from './terms.js';
+import { editedTerms, storeHandover, storeSharing, storeSkus } from './terms.js';
 
 export async function changeSkus(ctx, change) {
   const { db } = ctx;
   const linkToReview = await db.write(() => {
     const link = ownLink(ctx, change.id);
     const waitedBefore = countWaiting(db, link);
-    storeSkus(ctx, change);
+    storeSkus(ctx, editedTerms(ctx, link, change));
     if (link.state !== 'active') return null;
     releaseCopies(db, link);
     placeCopies(db, link);
@@ -21,15 +21,14 @@ export async function changeSkus(ctx, change) {
 
 export function changeHandover(ctx, change) {
   const link = ownLink(ctx, change.id);
-  storeHandover(ctx, change);
+  storeHandover(ctx, editedTerms(ctx, link, change));
   if (link.state !== 'active') return;
   reopenContinued(ctx.db, link);
   endContinued(ctx.db, link.id);
 }
 
 export function changeSharing(ctx, change) {
-  ownLink(ctx, change.id);
-  storeSharing(ctx, change);
+  storeSharing(ctx, editedTerms(ctx, ownLink(ctx, change.id), change));
 }
 
 export function decideMatches(ctx, { id, matches }) {

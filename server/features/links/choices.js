@@ -6,18 +6,14 @@ import { planCopies } from './copies.js';
 import { findLink } from './queries.js';
 import { isSupplier, joinedBy, ownLink, partnerName } from './sides.js';
 import * as terms from './termQueries.js';
-
-const idOf = ({ id }) => id;
+import { distributorTerms, supplierTerms } from './terms.js';
 
 function supplierChoices(ctx, link) {
   const { db, actor } = ctx;
-  const listed = new Set(link && terms.listSkus(db, link.id).map(idOf));
+  const stored = supplierTerms(db, link);
+  const listed = new Set(stored.productIds);
   return {
-    terms: {
-      productIds: [...listed],
-      continuesDistributorId: link?.continuesDistributorId ?? null,
-      endMonth: link?.handoverMonth ?? null,
-    },
+    terms: stored,
     products: inSkuOrder(listProducts(ctx).products)
       .filter(({ id, active }) => active || listed.has(id))
       .map(({ id, sku, name }) => ({ id, sku, name })),
@@ -30,19 +26,17 @@ function supplierChoices(ctx, link) {
 }
 
 function distributorChoices({ db, actor }, link) {
-  const categoryIds = link ? terms.listSharedCategories(db, link.id).map(idOf) : [];
+  const stored = distributorTerms(db, link);
   const matches = link ? planCopies(db, joinedBy(link, actor.orgId)).matches : [];
   const named = ({ id, sku, name }) => ({ id, sku, name });
   return {
     terms: {
-      categoryIds,
-      sharesImages: Boolean(link?.sharesImages),
-      sharesStock: Boolean(link?.sharesStock),
+      ...stored,
       matches: matches.map(({ listed, own }) => ({ productId: listed.id, ownProductId: own.id, merge: false })),
     },
     categories: terms
       .listCategories(db, actor.orgId)
-      .filter(({ id, active }) => active || categoryIds.includes(id))
+      .filter(({ id, active }) => active || stored.categoryIds.includes(id))
       .map(({ id, name }) => ({ id, name })),
     matches: matches.map(({ listed, own, by }) => ({ listed: named(listed), own: named(own), by })),
   };

@@ -1,10 +1,32 @@
 import { addMonths } from '../../../domain/calendar.js';
+import { applyEdit } from '../../../domain/edits.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { presentMonthOf } from '../../today.js';
 import { isSupplier } from './sides.js';
 import * as queries from './termQueries.js';
 
 // Each side sets its own terms: the supplier its SKUs and the handover, the distributor what it shares.
+
+const idsOf = (records) => records.map(({ id }) => id);
+
+/** With no `link`, these two give the terms that a new invitation starts from. */
+export const supplierTerms = (db, link) => ({
+  productIds: link ? idsOf(queries.listSkus(db, link.id)) : [],
+  continuesDistributorId: link?.continuesDistributorId ?? null,
+  endMonth: link?.handoverMonth ?? null,
+});
+
+export const distributorTerms = (db, link) => ({
+  categoryIds: link ? idsOf(queries.listSharedCategories(db, link.id)) : [],
+  sharesImages: Boolean(link?.sharesImages),
+  sharesStock: Boolean(link?.sharesStock),
+});
+
+/** The acting side's terms of `link` after an `edit`. */
+export function editedTerms(ctx, link, edit) {
+  const stored = (isSupplier(ctx) ? supplierTerms : distributorTerms)(ctx.db, link);
+  return applyEdit({ ...stored, id: link.id }, edit);
+}
 
 export function storeSkus({ db, actor }, { id, productIds }) {
   found(queries.replaceSkus(db, { id, orgId: actor.orgId, ids: productIds }) === new Set(productIds).size);

@@ -5,7 +5,7 @@ import { checkResendWait, JOINING, joinState } from '../../../domain/invitations
 import * as queries from './invitationQueries.js';
 import { joinLetter } from './letters.js';
 import { findMemberByEmail } from './queries.js';
-import { fittingRoles } from './roles.js';
+import { editedRoles, fittingRoles } from './roles.js';
 
 // An address is looked up only among the organisation's own users, so no reply can tell whether it is known elsewhere.
 
@@ -91,8 +91,9 @@ export async function resendInvitation(ctx, { id }) {
   if (refusal) throw refusal;
 }
 
-export function changeInvitedRoles(ctx, { id, roles }) {
-  queries.store(ctx.db, { ...sentInvitation(ctx, id), roles: fittingRoles(ctx, roles) });
+export function changeInvitedRoles(ctx, edit) {
+  const invitation = sentInvitation(ctx, edit.id);
+  queries.store(ctx.db, { ...invitation, roles: editedRoles(ctx, invitation, edit) });
 }
 
 /** Takes back an open invitation, or clears one that was declined or has expired. */

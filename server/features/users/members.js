@@ -3,7 +3,7 @@ import { found, Problem } from '../../../domain/errors/index.js';
 import { joinState } from '../../../domain/invitations.js';
 import { listSent } from './invitationQueries.js';
 import * as queries from './queries.js';
-import { fittingRoles, tokenFor } from './roles.js';
+import { editedRoles, fittingRoles, tokenFor } from './roles.js';
 
 /** Invitations, then members. An invitation shows only its address, whether or not someone has signed in with it. */
 export function listUsers(ctx) {
@@ -37,8 +37,10 @@ async function changeMember(ctx, id, change) {
   return { token: await tokenFor(ctx, actor.orgId, roles) };
 }
 
-export const changeRoles = (ctx, { id, roles }) =>
-  changeMember(ctx, id, (member) => queries.replaceRoles(ctx.db, { ...member, roles: fittingRoles(ctx, roles) }));
+export const changeRoles = (ctx, edit) =>
+  changeMember(ctx, edit.id, (member) =>
+    queries.replaceRoles(ctx.db, { ...member, roles: editedRoles(ctx, member, edit) }),
+  );
 
 const setActive =
   (active) =>

@@ -14,8 +14,8 @@ const placeOf = (timeZone) => timeZone.replace(/.*\//, '').replace(/_/g, ' ');
 export function OrganisationCard({ org: { name, kind, currency, timeZone } }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const change = useChangeOrganisation();
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState(null);
+  const change = useChangeOrganisation(editing);
 
   return (
     <>
@@ -24,7 +24,11 @@ export function OrganisationCard({ org: { name, kind, currency, timeZone } }) {
         title={name}
         detail={t('settings.about', { kind: t(`orgKinds.${kind}`), currency, place: placeOf(timeZone) })}
         action={
-          <IconButton icon="create-outline" label={t('settings.organisation.edit')} onPress={() => setEditing(true)} />
+          <IconButton
+            icon="create-outline"
+            label={t('settings.organisation.edit')}
+            onPress={() => setEditing({ name, timeZone })}
+          />
         }
       />
       {editing && (
@@ -33,14 +37,14 @@ export function OrganisationCard({ org: { name, kind, currency, timeZone } }) {
           title={t('settings.organisation.title')}
           message={t('settings.organisation.message')}
           schema={organisationChange}
-          values={{ name, timeZone }}
+          values={editing}
           fields={[
             { name: 'name', label: t('account.create.name'), autoComplete: 'organization' },
             { name: 'timeZone', as: TimeZoneSelect },
           ]}
           write={change}
           onSaved={() => toast(t('settings.organisation.saved'))}
-          onClose={() => setEditing(false)}
+          onClose={() => setEditing(null)}
         />
       )}
     </>

@@ -61,9 +61,8 @@ export function CompanyForm({ query, frame }) {
         else toast(t('company.saved'));
         if (saved.complete) next(saved);
       }
-      const changes = Object.entries(details).filter(([name, value]) => value !== form.formState.defaultValues[name]);
       setTried(true);
-      if (isDirty) save.mutate(Object.fromEntries(changes), { onSuccess });
+      if (isDirty) save.mutate({ ...details, seen: form.formState.defaultValues }, { onSuccess });
       else if (Object.values(details).every(Boolean)) next(company);
     });
   const submit = saveAnd(({ unprintable }) => frame.back && (!isDirty || unprintable.length === 0) && leave());

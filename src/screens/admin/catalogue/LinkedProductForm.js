@@ -14,6 +14,7 @@ import { RecordForm } from './RecordForm';
 export function LinkedProductForm({ org: { currency }, record }) {
   const { t } = useTranslation();
   const form = useSchemaForm(sellingPrice, record);
+  const save = useSaveSellingPrice(form.formState.defaultValues);
   const facts = {
     sku: record.sku,
     barcode: record.barcode || NO_VALUE,
@@ -22,7 +23,7 @@ export function LinkedProductForm({ org: { currency }, record }) {
   };
 
   return (
-    <RecordForm list="products" record={record} form={form} write={useSaveSellingPrice()}>
+    <RecordForm list="products" record={record} form={form} write={save}>
       <Card title={record.name}>
         {Object.entries(facts).map(([name, fact]) => (
           <Row key={name} justify="space-between" gap="lg">

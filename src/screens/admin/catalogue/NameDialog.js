@@ -12,7 +12,7 @@ export function NameDialog({ list, record: { id, name }, ...dialog }) {
       schema={newName}
       values={{ name }}
       fields={[{ name: 'name', label: t('catalogue.fields.name') }]}
-      write={useSaveRecord(list, id)}
+      write={useSaveRecord(list, { id, name })}
     />
   );
 }

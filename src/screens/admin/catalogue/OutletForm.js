@@ -13,10 +13,11 @@ const BLANK = { name: '', chainId: null, address: '', lat: null, lng: null, code
 export function OutletForm({ org, record, chains, distributors }) {
   const { t } = useTranslation();
   const form = useSchemaForm(typedOutlet, record ?? BLANK);
+  const save = useSaveRecord('outlets', form.formState.defaultValues);
   const field = (name) => ({ form, name, label: t(`catalogue.fields.${name}`) });
 
   return (
-    <RecordForm list="outlets" record={record} form={form} write={useSaveRecord('outlets', record?.id)}>
+    <RecordForm list="outlets" record={record} form={form} write={save}>
       <Card>
         <OutletFields form={form} chains={chains} autoFocus={!record} />
       </Card>

@@ -14,12 +14,13 @@ const BLANK = { name: '', sku: '', barcode: '', price: null, unitsPerCase: null,
 export function ProductForm({ org: { kind, currency }, record }) {
   const { t } = useTranslation();
   const form = useSchemaForm(typedProduct(record?.barcode), record ?? BLANK);
+  const save = useSaveRecord('products', form.formState.defaultValues);
   const field = (name, label = name) => ({ form, name, label: t(`catalogue.fields.${label}`) });
   const money = { as: MoneyField, currency, hint: t('catalogue.hints.perUnit') };
   const buys = kind === 'distributor';
 
   return (
-    <RecordForm list="products" record={record} form={form} write={useSaveRecord('products', record?.id)}>
+    <RecordForm list="products" record={record} form={form} write={save}>
       <Card>
         <FormField {...field('name')} autoFocus={!record} />
         <FormField {...field('sku')} hint={t('catalogue.hints.sku')} autoCapitalize="characters" autoCorrect={false} />

@@ -31,7 +31,7 @@ export function TermsForm({ title, choices, steps, email = '', schema = linkTerm
   const goOn = form.handleSubmit(async (terms) => {
     const asked = question?.(t, terms, choices);
     if (asked && !(await confirm(asked))) return;
-    if (isLast) write.mutate(terms);
+    if (isLast) write.mutate({ ...terms, seen: form.formState.defaultValues });
     else setPosition(position + 1);
   });
 

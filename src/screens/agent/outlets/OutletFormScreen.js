@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { likelyDuplicates } from '../../../../domain/duplicateOutlets';
+import { changedFields } from '../../../../domain/edits';
 import { outletDetails } from '../../../../domain/schemas/catalogue';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -58,8 +59,7 @@ export function OutletFormScreen({ navigation, route }) {
   async function save(details) {
     setDoubt(null);
     // Fields left alone are not written, since a sync may have brought newer values meanwhile.
-    const changes = Object.entries(details).filter(([key, value]) => value !== form.formState.defaultValues[key]);
-    const savedId = await saveOutlet(id ? Object.fromEntries(changes) : details);
+    const savedId = await saveOutlet(id ? changedFields(form.formState.defaultValues, details) : details);
     if (savedId) setExit(id || purpose ? {} : { id: savedId });
   }
 
