@@ -43,6 +43,14 @@ test('a chain goes with the last report that names it, and comes back with the n
   await assertChains(['By hand', 'Shared']);
 });
 
+test('Settings does not count the outlets and chains of an undone report', async () => {
+  const { admin, sellTo, undo } = await addSupplier();
+  await sellTo('01', 'Kept');
+  await undo(await sellTo('02', 'Wrong', 'Worse'));
+  const { outlets, chains } = (await admin.get('/organisation')).counts;
+  assert.deepEqual({ outlets, chains }, { outlets: 1, chains: 1 });
+});
+
 test('a report’s chains are not listed before its publishing has finished', async () => {
   const { sellTo, assertChains } = await addSupplier();
   const { id } = await sellTo('01', 'Mart');

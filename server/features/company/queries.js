@@ -1,3 +1,5 @@
+import { hiddenChainIds, OUTLET_IN_SIGHT } from '../catalogue/service.js';
+
 export const findDetails = (db, orgId) =>
   db.get('SELECT legal_name, tax_id, bank_account, address, logo_key FROM organisations WHERE id = :orgId', { orgId });
 
@@ -14,10 +16,11 @@ export const updateLogo = (db, params) =>
 export const countCatalogues = (db, orgId) =>
   db.get(
     `SELECT (SELECT count(*) FROM products WHERE org_id = :orgId AND active) AS products,
-            (SELECT count(*) FROM outlets WHERE org_id = :orgId AND closed_on IS NULL) AS outlets,
-            (SELECT count(*) FROM chains WHERE org_id = :orgId AND active) AS chains,
+            (SELECT count(*) FROM outlets WHERE org_id = :orgId AND closed_on IS NULL AND ${OUTLET_IN_SIGHT}) AS outlets,
+            (SELECT count(*) FROM chains WHERE org_id = :orgId AND active
+               AND id NOT IN (SELECT value FROM json_each(:hiddenChains))) AS chains,
             (SELECT count(*) FROM photo_categories WHERE org_id = :orgId AND active) AS categories`,
-    { orgId },
+    { orgId, hiddenChains: JSON.stringify([...hiddenChainIds(db, orgId)]) },
   );
 
 /** Archived records and ended links count too, so that tidying up never brings the checklist back. */
