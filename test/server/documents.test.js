@@ -66,7 +66,8 @@ test('numbers, Latin letters and brackets read the right way round in Arabic and
     typeset(pdf, text, { width: 400 }).draw(0, 0);
     return mock.calls
       .map(({ arguments: [piece] }) => (FACES.regular.layout(piece).direction === 'rtl' ? reversed(piece) : piece))
-      .join('');
+      .join('')
+      .replaceAll(' ', '');
   }
   const reversed = (text) => [...text].reverse().join('');
   const [water, ml, milk, litre] = ['ماء', 'مل', 'חלב', 'ל'];
@@ -79,6 +80,11 @@ test('numbers, Latin letters and brackets read the right way round in Arabic and
     [`${milk} 3% 1.5${litre}`, [litre, '1.5', '3%', reversed(milk)]],
     [`${milk}-Bio`, ['Bio', '-', reversed(milk)]],
     [`Milk (fresh) ${milk}`, ['Milk', '(fresh)', reversed(milk)]],
+    [`Milk ${milk} 500 ml`, ['Milk', reversed(milk), '500', 'ml']],
+    [`Milk (${milk} 3%), 6`, ['Milk', '(', reversed(milk), '3%),', '6']],
+    [`Bio-${milk}, 3% fat`, ['Bio-', reversed(milk), ',', '3%', 'fat']],
+    [`Water ${water} (500 ${ml}) x 6`, ['Water', '(', reversed(ml), '500', ')', reversed(water), 'x', '6']],
+    [`${'W'.repeat(49)} ${milk} 500 ml`, ['W'.repeat(49), reversed(milk), '500', 'ml']],
     ['Tax ID: ١٢٣-٤٥', ['Tax', 'ID:', '١٢٣-٤٥']],
   ]) {
     assert.equal(fromLeftToRight(text), pieces.join(''), text);

@@ -7,6 +7,14 @@ const FORWARD_STRETCH = new RegExp(
   String.raw`([+#\p{Sc}]?${FORWARD_CHARACTERS}(?:[.,:/'’&+٫٬-]${FORWARD_CHARACTERS})*[%°\p{Sc}]?)`,
   'u',
 );
+const LETTER = String.raw`(?:(?=\p{L})${RIGHT_TO_LEFT.source}[\p{M}ـ׳]*)`;
+const SIGN = String.raw`[^\p{L}\p{M}׳()[\]«»]`;
+const BRACKETED = String.raw`[([«](?:${LETTER}|${SIGN})*[)\]»]`;
+/** Arabic or Hebrew words with the numbers and signs between them, and none after the last. */
+const BACKWARD_STRETCH = new RegExp(
+  String.raw`(${LETTER}(?:(?:${SIGN}|${BRACKETED})*?(?:${LETTER}|(?=.${SIGN}*${LETTER})${BRACKETED}))*)`,
+  'u',
+);
 const TURNED = { '(': ')', ')': '(', '[': ']', ']': '[', '«': '»', '»': '«' };
 
 const reversed = (text) => [...text].reverse().join('');
@@ -26,17 +34,27 @@ const backwardPieces = (word) =>
     .flat()
     .filter(Boolean);
 
-/** A line's words from left to right, each as its pieces. A number or sign goes with the word before it. */
-export function inVisualOrder(line) {
-  if (!RIGHT_TO_LEFT.test(line)) return [[line]];
+const withSpaces = (words) => words.flatMap((pieces, index) => (index > 0 ? [' ', ...pieces] : pieces));
+
+/** A number or sign goes with the word before it. */
+function setBackwardLine(line) {
   const runs = [];
   for (const word of line.split(' ')) {
     const letters = word.replace(/\P{L}/gu, '');
-    const backwards = letters ? RIGHT_TO_LEFT.test(letters) : (runs.at(-1)?.backwards ?? RIGHT_TO_LEFT.test(word));
+    const backwards = letters ? RIGHT_TO_LEFT.test(letters) : (runs.at(-1)?.backwards ?? true);
     const pieces = backwards ? backwardPieces(word) : setForwards(word);
     if (runs.at(-1)?.backwards === backwards) runs.at(-1).words.push(pieces);
     else runs.push({ backwards, words: [pieces] });
   }
-  if (runs[0].backwards) runs.reverse();
-  return runs.flatMap(({ backwards, words }) => (backwards ? words.reverse() : words));
+  return withSpaces(runs.reverse().flatMap(({ backwards, words }) => (backwards ? words.reverse() : words)));
+}
+
+const setForwardLine = (line) =>
+  line.split(BACKWARD_STRETCH).flatMap((part, index) => (index % 2 ? setBackwardLine(part) : setForwards(part)));
+
+/** The pieces of one line of `paragraph`, from left to right. Its first letter gives every line its direction. */
+export function inVisualOrder(line, paragraph) {
+  if (!RIGHT_TO_LEFT.test(line)) return [line];
+  const [firstLetter = ''] = paragraph.match(/\p{L}/u) ?? [];
+  return (RIGHT_TO_LEFT.test(firstLetter) ? setBackwardLine(line) : setForwardLine(line)).filter(Boolean);
 }

@@ -26,18 +26,17 @@ export function typeset(pdf, text, { width, size = 9, bold = false, color = 'tex
   const shown = printable(text).replace(/[^\S\n\u00A0]+/g, ' ');
   const takePen = () => pdf.font(bold && fitsBold(shown) ? 'bold' : 'regular').fontSize(size);
   takePen();
-  const lines = shown.split('\n').flatMap((paragraph) => breakLines(pdf, paragraph, width));
+  const lines = shown
+    .split('\n')
+    .flatMap((paragraph) => breakLines(pdf, paragraph, width).map((line) => [line, paragraph]));
 
   function draw(x, y) {
     takePen().fillColor(palette[color]);
-    lines.forEach((line, index) => {
+    lines.forEach(([line, paragraph], index) => {
       let left = right ? x + width - pdf.widthOfString(line) : x;
-      for (const pieces of inVisualOrder(line)) {
-        for (const piece of pieces) {
-          pdf.text(piece, left, y + index * size * LEADING, { lineBreak: false });
-          left += pdf.widthOfString(piece);
-        }
-        left += pdf.widthOfString(' ');
+      for (const piece of inVisualOrder(line, paragraph)) {
+        if (piece !== ' ') pdf.text(piece, left, y + index * size * LEADING, { lineBreak: false });
+        left += pdf.widthOfString(piece);
       }
     });
   }
