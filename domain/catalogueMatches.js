@@ -1,7 +1,8 @@
 import { barcodeKey } from './barcodes.js';
 import { groupBy, indexBy } from './lists.js';
 import { nameKey } from './names.js';
-import { matchOutlets, only, withoutZeros } from './reportMatches.js';
+import { matchOutlets, only } from './reportMatches.js';
+import { asNumber, ungrouped } from './tables/codes.js';
 
 const TELLING_FIELDS = { supplierName: nameKey, productName: nameKey, barcode: barcodeKey };
 
@@ -34,22 +35,25 @@ function narrow(record, candidates) {
  */
 export function productFinder(products) {
   const bySku = groupBy(products, ({ fields }) => nameKey(fields.sku));
-  const byShortSku = groupBy(products, ({ fields }) => withoutZeros(nameKey(fields.sku)));
+  const byShortSku = groupBy(products, ({ fields }) => asNumber(nameKey(fields.sku)));
 
   // A spreadsheet may have dropped a SKU's zeros, but 7 and 007 can also be two products.
-  const withOtherZeros = (record, key) =>
-    (byShortSku.get(withoutZeros(key)) ?? []).filter((product) => !record.productName || looksAlike(record, product));
+  const speltOtherwise = (record, key) =>
+    (byShortSku.get(asNumber(key)) ?? []).filter(
+      (product) =>
+        ungrouped(nameKey(product.fields.sku)) === ungrouped(key) || !record.productName || looksAlike(record, product),
+    );
 
   return (record, skuKeysInFile) => {
     const key = nameKey(record.sku);
     const alike =
-      bySku.get(key) ?? withOtherZeros(record, key).filter(({ fields }) => !skuKeysInFile.has(nameKey(fields.sku)));
+      bySku.get(key) ?? speltOtherwise(record, key).filter(({ fields }) => !skuKeysInFile.has(nameKey(fields.sku)));
     const candidates = alike.filter((product) => !isAnotherSuppliers(record, product));
     return candidates.length > 1 ? narrow(record, candidates) : candidates;
   };
 }
 
-export const isSameCode = (a, b) => Boolean(a && b) && withoutZeros(nameKey(a)) === withoutZeros(nameKey(b));
+export const isSameCode = (a, b) => Boolean(a && b) && asNumber(nameKey(a)) === asNumber(nameKey(b));
 
 const wholeKey = (...texts) => texts.map((text) => nameKey(text ?? '')).join(' ');
 

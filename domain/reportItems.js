@@ -2,6 +2,7 @@ import { barcodeKey } from './barcodes.js';
 import { groupBy, indexBy } from './lists.js';
 import { nameKey } from './names.js';
 import { only } from './reportMatches.js';
+import { ungrouped } from './tables/codes.js';
 
 // An item is what a report's rows say of one product: `{sku, barcode, productName}`, any two of which may be null.
 
@@ -56,16 +57,20 @@ export function relateItems(items) {
  * or as `isIgnored`, or with neither if it is unknown. It `isInDoubt` if several products could be meant.
  * `itemCodes` maps the keys of the distributor's remembered codes to a product's id, or to null for another supplier's.
  */
-export function productMatcher(products, itemCodes) {
+export function productMatcher(products, itemCodes, skuKeysInFile = new Set()) {
   const byId = indexBy(products, (product) => product.id);
   const bySku = indexBy(products, (product) => product.skuKey);
   const byBarcode = groupBy(products, (product) => product.barcodeKey);
   const byName = groupBy(products, (product) => nameKey(product.name));
+  const spellings = groupBy([...new Set([...itemCodes.keys(), ...bySku.keys()])], ungrouped);
 
   function lookUp(code, inCatalogue) {
     const key = nameKey(code);
-    const isIgnored = itemCodes.get(key) === null;
-    return { code, key, isIgnored, product: isIgnored ? null : (byId.get(itemCodes.get(key)) ?? inCatalogue(key)) };
+    // 26.823 is the known 26823, unless the file has both.
+    const known =
+      only(spellings.get(ungrouped(key))?.filter((other) => other === key || !skuKeysInFile.has(other))) ?? key;
+    const isIgnored = itemCodes.get(known) === null;
+    return { code, key, isIgnored, product: isIgnored ? null : (byId.get(itemCodes.get(known)) ?? inCatalogue(known)) };
   }
 
   return ({ sku, barcode, productName, sharesBarcode }) => {

@@ -1,6 +1,7 @@
 import { barcodeKey } from './barcodes.js';
 import { groupBy, indexBy } from './lists.js';
 import { nameKey } from './names.js';
+import { asNumber } from './tables/codes.js';
 import { plainText } from './tables/headings.js';
 
 const MOST_SUGGESTIONS = 3;
@@ -9,16 +10,12 @@ const LEAST_LIKENESS = 0.5;
 const COMMON_WORD_PRODUCTS = 500;
 
 export const only = (candidates = []) => (candidates.length === 1 ? candidates[0] : null);
-export const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
-
-/** A spreadsheet may write the code 26823 as "26 823". Matching ignores spaces, so only the spelling changes. */
-export const withoutGrouping = (code) => (/^[1-9]\d{0,2}(\s\d{3})+$/.test(code) ? code.replace(/\s/g, '') : code);
 
 // Three letters are enough to meet a word's abbreviation; numbers, which are sizes, count whole.
 const stemsOf = (name) =>
   new Set((plainText(name).match(/\d+|\p{L}+/gu) ?? []).map((word) => (/\d/.test(word) ? word : word.slice(0, 3))));
 
-const looseCode = (code) => withoutZeros(nameKey(code).replace(/[^\p{L}\d]/gu, ''));
+const looseCode = (code) => asNumber(nameKey(code).replace(/[^\p{L}\d]/gu, ''));
 
 /** Gives a function from an unknown item to the products that it may be, the likeliest first. */
 export function productSuggester(products) {
@@ -62,7 +59,7 @@ function matchAmong(named, known) {
   const placeKey = (name, address) => `${nameKey(name)} ${nameKey(address ?? '')}`;
   const byPlace = groupBy(known, (outlet) => placeKey(outlet.name, outlet.address));
   const byName = groupBy(known, (outlet) => nameKey(outlet.name));
-  const byShortCode = groupBy(known, (outlet) => withoutZeros(nameKey(outlet.code)));
+  const byShortCode = groupBy(known, (outlet) => asNumber(nameKey(outlet.code)));
   const namesakes = groupBy(named, (outlet) => nameKey(outlet.outletName ?? ''));
   const taken = new Set(exact);
 
@@ -75,9 +72,9 @@ function matchAmong(named, known) {
 
   return named.map((outlet, index) => {
     if (exact[index] || !outlet.outletCode) return exact[index] ?? atPlace(outlet)[0] ?? null;
-    // A spreadsheet has dropped the code's zeros, or earlier files gave no codes.
+    // A spreadsheet has taken the code for a number, or earlier files gave no codes.
     const uncoded = only(atPlace(outlet));
-    const match = only(byShortCode.get(withoutZeros(nameKey(outlet.outletCode)))) ?? (uncoded?.code ? null : uncoded);
+    const match = only(byShortCode.get(asNumber(nameKey(outlet.outletCode)))) ?? (uncoded?.code ? null : uncoded);
     if (!match || taken.has(match) || isAnotherOutlet(outlet, match)) return null;
     taken.add(match);
     return match;

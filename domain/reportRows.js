@@ -1,6 +1,5 @@
-import { earlier, firstDayOf, lastDayOf, monthOf } from './calendar.js';
+import { earlier, firstDayOf, lastDayOf, later, monthOf } from './calendar.js';
 import { coverageOf } from './coverage.js';
-import { isOneTotal } from './periods.js';
 
 const MOST_UNITS = 1_000_000_000;
 const CASE_ROUNDING = 0.005;
@@ -22,24 +21,25 @@ export function toUnits(quantity, pack) {
 }
 
 /**
- * The past months that `range` would leave partly reported, with the range that covers them whole. Null if none. It
- * `splitsTotal` if it has part of a month that was published as one total, by that month's `saleDaysOf(month)`.
+ * The past months that `range` would leave partly reported, and the `split` ones (see monthTotals.js), with the range
+ * that covers them whole. Null if none.
  */
-export function wholeMonthsOffer(range, { publishedRanges, saleDaysOf, today }) {
-  const coverage = (ranges, month) => coverageOf(ranges, firstDayOf(month), lastDayOf(month));
+export function wholeMonthsOffer(range, { published, split, today }) {
   const isCut = (month) => range.fromDay > firstDayOf(month) || range.toDay < lastDayOf(month);
-  const isPartial = (month) => coverage([...publishedRanges, range], month) === 'partial';
-  const isTotal = (month) => coverage(publishedRanges, month) === 'reported' && isOneTotal(month, saleDaysOf(month));
+  const isPartial = (month) => coverageOf([...published, range], firstDayOf(month), lastDayOf(month)) === 'partial';
+  // The month in progress is whole as far as it has been reported.
+  const endOf = (month) =>
+    month < monthOf(today) ? lastDayOf(month) : [...published, range].map(({ toDay }) => toDay).reduce(later);
 
   const [first, last] = [monthOf(range.fromDay), monthOf(range.toDay)];
   const months = [...new Set([first, last])].filter(
-    (month) => month < monthOf(today) && isCut(month) && (isPartial(month) || isTotal(month)),
+    (month) => split.includes(month) || (month < monthOf(today) && isCut(month) && isPartial(month)),
   );
   if (months.length === 0) return null;
   return {
     months,
     fromDay: months.includes(first) ? firstDayOf(first) : range.fromDay,
-    toDay: months.includes(last) ? lastDayOf(last) : range.toDay,
-    ...(months.some(isTotal) && { splitsTotal: true }),
+    toDay: months.includes(last) ? endOf(last) : range.toDay,
+    ...(split.length > 0 && { splitsTotal: true }),
   };
 }

@@ -10,6 +10,7 @@ export const reportErrors = {
     409,
     'Days from {{fromDay}} to {{toDay}} are published already. Replace them or add to them.',
   ],
+  total_split: [409, 'A monthly total cannot be replaced in part. Cover the whole month, or add to it.'],
   nothing_to_publish: [409, 'No row of this file is left to publish.'],
   range_in_future: [400, 'A report cannot cover days after today.'],
   list_has_no_range: [400, 'An outlet list covers no range of days.'],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../errors/inputs.js';
 import { FIELDS } from '../tables/fields.js';
-import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, UNITS } from '../tables/formats.js';
+import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, MEASURES, UNITS } from '../tables/formats.js';
 import { day, fileType, id, list } from './common.js';
 
 export const REPORT_KINDS = ['sales', 'stock', 'outlets'];
@@ -33,6 +33,7 @@ export const tableFormat = z.object({
   dateOrder: z.enum(DATE_ORDERS).nullish(),
   decimal: z.enum(DECIMAL_MARKS).nullish(),
   unit: z.enum(UNITS).nullish(),
+  measures: z.record(heading, z.enum(MEASURES)).optional(),
   encoding: z.string().transform(standardEncoding).pipe(z.enum(ENCODINGS)).nullish(),
   sheet: heading.nullish(),
 });

@@ -1,16 +1,18 @@
 import { barcodeKey } from '../barcodes.js';
 import { monthOf } from '../calendar.js';
 import { nameKey, tidyName } from '../names.js';
+import { isBlank, isDash, mayBeBlank } from './blanks.js';
+import { ungrouped, withoutNumberFormat } from './codes.js';
 import { dateReadings } from './dates.js';
 import { plainText, understand } from './headings.js';
+import { measureOf } from './measures.js';
 import { amountReadings, numberReadings } from './numbers.js';
 
 const LARGEST_PACK = 100_000;
 const LARGEST_PRICE = 100_000_000;
-const NOTHING = /^(-+|–|—|#?n\/a|null|nan|\(blank\))$/i;
 const SPREADSHEET_ERROR = /^#(ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?e\+\d+$/i;
-const FORMULA_OR_NUMBER = /^[=+\-@]|^\d+(\.0)?$/;
+const FORMULA_OR_NUMBER = /^[=+\-@]|^\d[\d\s.,'’]*$/;
 
 const YES = /^(1|y|yes|true|x|ja|wahr|si|sim|oui|tak|да|так)$/;
 const NO = /^(0|n|no|false|nein|nee|falsch|nao|non|nie|нет|ні)$/;
@@ -21,14 +23,18 @@ const CLOSED =
 
 const fault = (code) => ({ fault: code });
 
-// Programs that hold every number as a fraction write the code 2191 as "2191.0"; ="007" keeps a spreadsheet's zeros.
-const codeText = (cell) => String(cell).replace(/^(\d+)\.0$|^="(.*)"$|^'(\d+)$/, '$1$2$3');
+/** What a dash among stock figures reads as. Accounts write it for zero, and people for "not counted". */
+export const ZERO_OR_NONE = '-';
+
+// ="007" keeps a spreadsheet's zeros.
+const codeText = (cell) => withoutNumberFormat(String(cell)).replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
 
 /** As in a spreadsheet, an apostrophe marks as plain text what would be taken for a formula, a number or no value. */
 function isMarkedAsText(cell) {
   if (cell[0] !== "'") return false;
   const text = cell.replace(/^'+/, '');
-  return [FORMULA_OR_NUMBER, NOTHING, SPREADSHEET_ERROR, ROUNDED_BY_SPREADSHEET].some((pattern) => pattern.test(text));
+  if (text && (isBlank(text) || mayBeBlank(text))) return true;
+  return [FORMULA_OR_NUMBER, SPREADSHEET_ERROR, ROUNDED_BY_SPREADSHEET].some((pattern) => pattern.test(text));
 }
 
 function readText(cell, { longest }) {
@@ -46,7 +52,7 @@ const readCode = (cell, field) =>
 
 function readBarcode(cell) {
   if (ROUNDED_BY_SPREADSHEET.test(cell)) return fault('cell_rounded');
-  const digits = codeText(cell).replace(/[\s-]/g, '');
+  const digits = ungrouped(codeText(cell)).replace(/[\s-]/g, '');
   if (!barcodeKey(digits)) return fault('cell_not_barcode');
   return Number(digits) > 0 ? digits : null;
 }
@@ -71,11 +77,7 @@ function readCoordinate(cell, { largest }) {
   return degrees !== null && Math.abs(degrees) <= largest ? degrees : fault('cell_not_coordinate');
 }
 
-function readMeasure(cell) {
-  const { meanings } = understand(String(cell));
-  if (meanings.includes('case')) return 'cases';
-  return meanings.includes('unit') ? 'units' : fault('cell_not_measure');
-}
+const readMeasure = (cell) => measureOf(String(cell)) ?? fault('cell_not_measure');
 
 function readStatus(cell, { heading }) {
   const word = plainText(String(cell)).replace(/\.$/, '');
@@ -92,8 +94,12 @@ const number = { setting: 'decimal', readings: numberReadings, unreadable: 'cell
  * choice. `read` gives the value, null for none, or `{fault}`. `isTypical` tells the values that suggest the type.
  */
 export const CELL_TYPES = {
-  name: { read: readText, isTypical: (text) => /\p{L}/u.test(text) && (/\s/.test(text) || !/\d/.test(text)) },
-  code: { read: readCode, isTypical: (text) => /^\S*\d\S*$/.test(text) },
+  name: {
+    read: readText,
+    isText: true,
+    isTypical: (text) => /\p{L}/u.test(text) && (/\s/.test(text) || !/\d/.test(text)),
+  },
+  code: { read: readCode, isText: true, isTypical: (text) => /^\S*\d\S*$/.test(text) },
   barcode: { read: readBarcode, isTypical: (digits) => digits.length >= 11 },
   status: { read: readStatus },
   measure: { read: readMeasure },
@@ -101,18 +107,17 @@ export const CELL_TYPES = {
   date: { setting: 'dateOrder', readings: dateReadings, unreadable: 'cell_not_date', read: readDate },
   quantity: { ...number, read: (quantity) => quantity, isTypical: Number.isInteger },
   // Like a quantity, but a table has several, so none is ever told by its values alone.
-  level: { ...number, read: (level) => level },
+  level: { ...number, read: (level) => level, dash: ZERO_OR_NONE },
   pack: { ...number, read: readPack, isTypical: (pack) => pack < 150 },
   price: { ...number, readings: amountReadings, read: readPrice },
   amount: { ...number, readings: amountReadings, read: (amount) => (amount < 0 ? fault('cell_negative') : amount) },
 };
 
-export const isBlank = (cell) => cell === '' || NOTHING.test(cell);
-
 /** A cell's value, null or `{fault}`, for a field with its `heading`. A setting that is not given takes any reading. */
 export function readCell(cell, field, format = {}) {
-  if (isBlank(cell)) return null;
-  const { setting, readings, unreadable, read } = CELL_TYPES[field.type];
+  const { setting, readings, unreadable, read, isText, dash = null } = CELL_TYPES[field.type];
+  if (isDash(cell)) return dash;
+  if (isBlank(cell) || (!isText && mayBeBlank(cell))) return null;
   if (!setting) return read(cell, field);
   const choices = readings(cell);
   const meant = format[setting] ? choices[format[setting]] : Object.values(choices).find((value) => value !== null);
@@ -120,4 +125,4 @@ export function readCell(cell, field, format = {}) {
 }
 
 /** The cell that reads back as exactly this name or code. */
-export const textCell = (text, field) => (readCell(text, field) === text ? text : `'${text}`);
+export const textCell = (text, field) => (readCell(text, field) === text && !mayBeBlank(text) ? text : `'${text}`);

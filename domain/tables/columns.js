@@ -1,5 +1,6 @@
 import { nameKey } from '../names.js';
 import { fitsPattern, understand, unitOf } from './headings.js';
+import { isCount, measureOf, namesOtherPack } from './measures.js';
 import { numberReadings } from './numbers.js';
 import { recogniseColumns } from './recognise.js';
 
@@ -14,12 +15,20 @@ function locate(wanted, table, columns) {
 }
 
 /** The recognised fields that may mean something else, given what the quantities count. */
-function doubtfulFields({ qty, price, measure }, unit, given) {
+function doubtfulFields({ qty, price, measure }, unit, given, columns) {
   const says = (heading, meaning) => understand(heading ?? '').meanings.includes(meaning);
+  const words = columns.find(({ heading }) => heading === measure)?.cells.filter(Boolean) ?? [];
+  const rowsTell = !says(qty, 'unit') && words.map(String).some(measureOf);
   // Beside "Cases", a column that says "bottle" tells what is in them.
-  const unitIsStated = given.unit === 'cases' || says(qty, 'case') || says(qty, 'unit');
-  const hasCases = unit === 'cases' || (measure && !unitIsStated);
+  const unitIsStated = given.unit === 'cases' || says(qty, 'case') || (given.unit && !rowsTell);
+  const hasCases = unit === 'cases' || (measure && !unitIsStated && !says(qty, 'unit'));
   return [unitIsStated && 'measure', hasCases && !says(price, 'unit') && 'price'].filter(Boolean);
+}
+
+/** Whether nothing says what the quantities count: "Amount" may be money, and "Trays" units or cases. */
+function isUnitOpen({ qty, measure }, stated) {
+  if (!qty || measure) return false;
+  return namesOtherPack(qty) || (!stated.qty && !isCount(qty));
 }
 
 /** The required fields that have a likelier column than their remembered one, which earlier files did not have. */
@@ -48,7 +57,8 @@ const isOnlyOrdered = (heading, columns) =>
 
 /**
  * Settles a file's columns from what the user has `given`, then what is `remembered`, then what is recognised. Gives
- * each field's heading as `chosen`, the quantities' `unit`, and the groups of fields to ask about as `missing`.
+ * each field's heading as `chosen`, the quantities' `unit`, and what to ask about: the `missing` groups of fields, and
+ * whether it `needsUnit`.
  */
 export function chooseColumns({ table, given, remembered }, columns) {
   const stated = locate(given.columns, table, columns);
@@ -70,9 +80,10 @@ export function chooseColumns({ table, given, remembered }, columns) {
   const usualUnit = chosen.qty && ((chosen.qty === recalled.qty && remembered.unit) || unitOf(chosen.qty));
   const unit = given.unit ?? usualUnit ?? null;
   const trusted = isSameLayout ? settled : stated;
-  for (const field of doubtfulFields(chosen, unit, given)) if (!(field in trusted)) delete chosen[field];
+  for (const field of doubtfulFields(chosen, unit, given, columns)) if (!(field in trusted)) delete chosen[field];
 
   const missing = [...open.map((field) => [field]), ...unfilled];
   const isAsRecalled = Object.keys(chosen).every((field) => chosen[field] === (recalled[field] ?? null));
-  return { chosen, unit, missing, isRemembered: isSameLayout && isAsRecalled && missing.length === 0 };
+  const needsUnit = !given.unit && chosen.qty !== recalled.qty && isUnitOpen(chosen, stated);
+  return { chosen, unit, missing, needsUnit, isRemembered: isSameLayout && isAsRecalled && missing.length === 0 };
 }

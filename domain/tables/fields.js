@@ -77,7 +77,7 @@ export const FIELDS = {
     title: 'Unit of measure',
     type: 'measure',
     headings: ['measure unit? qty? sold?'],
-    vague: ['unit qty? sold?'],
+    vague: ['unit qty? sold? document?', 'unit other', 'qty other', 'sold per?'],
   },
   unitsPerCase: {
     title: 'Units per case',

@@ -1,6 +1,7 @@
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'];
 export const DECIMAL_MARKS = ['.', ','];
 export const UNITS = ['units', 'cases'];
+export const MEASURES = [...UNITS, 'neither'];
 
 export const ENCODINGS = [
   'utf-8',

@@ -1,6 +1,8 @@
 import { nameKey } from '../names.js';
-import { CELL_TYPES, isBlank, readCell } from './cells.js';
+import { isBlank } from './blanks.js';
+import { CELL_TYPES, readCell } from './cells.js';
 import { fitsPattern, understand } from './headings.js';
+import { tellsMeasure } from './measures.js';
 
 const CLEAR = 100;
 const VAGUE = 40;
@@ -30,14 +32,13 @@ function score(field, column, isRequired) {
 
   const { readable, typical, filled } = suitability(field, column);
   if (clear >= 0) {
-    // "Pack" over "6 x 330 ml" is something else, but spoilt barcodes and unknown states must not go unmentioned.
-    const mustBeMentioned = isRequired || ['barcode', 'status'].includes(field.type);
+    // "Pack" over "6 x 330 ml" is something else, but spoilt barcodes and unknown states or units must be mentioned.
+    const mustBeMentioned = isRequired || ['barcode', 'status', 'measure'].includes(field.type);
     if (filled && readable === 0 && !mustBeMentioned) return 0;
     return CLEAR - 2 * clear - 12 * Math.min(2, understood.unknownWords) - (readable < 0.5 ? 30 : 0);
   }
-  const isText = ['code', 'name'].includes(field.type);
-  // Were "Unit" passed over for its "pallets", they and its cases would silently count as units.
-  const suits = isText || typical > 0.9 || (field.type === 'measure' && readable > 0);
+  // Were "Unit" passed over for its "pallets", they would silently count as units.
+  const suits = field.type === 'measure' ? tellsMeasure(column) : CELL_TYPES[field.type].isText || typical > 0.9;
   return filled && suits ? VAGUE - 2 * vague - 20 * (1 - typical) : 0;
 }
 

@@ -45,7 +45,7 @@ export const WORDS = {
   per: 'per pro je por par za за',
   retail: 'retail wholesale',
   price: 'price rrp preis precio pvp prix prezzo preço prijs cena цена ціна',
-  currency: 'usd eur gbp pln rub uah mxn brl chf dollars euro euros zł руб грн',
+  currency: 'usd eur gbp pln rub uah mxn brl chf sek nok dkk czk huf cad aud inr zar dollars euro euros zł руб грн',
   volume: 'volume amount volumen объем',
   status: 'status estado statut stato situação статус',
   open: 'active open aktiv activo actif attivo ativo actief aktywny активен активна',

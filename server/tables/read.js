@@ -2,10 +2,12 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { Problem } from '../../domain/errors/index.js';
+import { UNITS } from '../../domain/tables/formats.js';
 import { countHeadings } from '../../domain/tables/recognise.js';
 import { openCsv } from './csv.js';
 import { gatherRows } from './gather.js';
 import { findLayout, isFilled } from './layout.js';
+import { settleMeasures } from './measures.js';
 import { Question } from './question.js';
 import { readValues, settleSetting } from './values.js';
 import { openXlsx } from './xlsx.js';
@@ -62,6 +64,11 @@ function askForColumns({ missing, columns }, { fields }, given) {
   );
 }
 
+function askForUnit({ headings, format }) {
+  const column = headings.find(({ heading }) => heading === format.columns.qty);
+  return new Question('which_unit', column, 'unit', UNITS);
+}
+
 /** Fills in `findings` step by step, so that a question comes with all that was found before it. */
 async function readRows(request, findings) {
   const { path, table, given, remembered, onProgress } = request;
@@ -78,6 +85,7 @@ async function readRows(request, findings) {
   Object.assign(findings, { headings: layout.columns.map(describeColumn), remembered: layout.isRemembered });
   Object.assign(format, { columns: layout.chosen, unit: layout.unit, sheet: layout.sheet.name });
   if (layout.missing.length > 0) throw askForColumns(layout, table, given);
+  if (layout.needsUnit) throw askForUnit(findings);
 
   const gathered = await gatherRows(layout, table, onProgress);
   if (gathered.rowNumbers.length === 0) throw new Problem('table_empty');
@@ -86,7 +94,8 @@ async function readRows(request, findings) {
   for (const setting of ['dateOrder', 'decimal']) {
     format[setting] ??= settleSetting(gathered, setting, { remembered: remembered[setting], otherCells });
   }
-  return readValues(gathered, format);
+  format.measures = settleMeasures(gathered, { given, remembered });
+  return readValues(gathered, format, unused);
 }
 
 /**
@@ -114,5 +123,6 @@ export async function readTable({ path, table, given = {}, remembered = {}, onPr
 export function formatToRemember({ format, sheets, headings }, remembered) {
   const used = Object.entries(format).filter(([, value]) => value !== null);
   const seen = { headings: headings.map(({ heading }) => heading), ...(format.sheet && { sheets }) };
-  return { ...remembered, ...Object.fromEntries(used), ...seen };
+  const measures = { ...remembered.measures, ...format.measures };
+  return { ...remembered, ...Object.fromEntries(used), ...seen, measures };
 }

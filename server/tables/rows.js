@@ -30,7 +30,8 @@ export function faultAt(rows, index) {
   }
   const unfilled = rows.required.find((group) => group.every((name) => valueAt(rows, name, index) === null));
   const name = unfilled.find((candidate) => candidate in rows.columns);
-  return cellFault(rows, name, index, 'cell_empty');
+  const { cells, places } = rows.columns[name];
+  return cellFault(rows, name, index, cells[places[index]] === '' ? 'cell_empty' : 'cell_no_value');
 }
 
 export const describeBadRow = (rows, index, { code, details }) => ({

@@ -1,5 +1,7 @@
 import { CELL_TYPES, readCell } from '../../domain/tables/cells.js';
 import { settleDateOrder, settleDecimal } from '../../domain/tables/settle.js';
+import { readMeasure } from './measures.js';
+import { findPlaceholders } from './placeholders.js';
 import { Question } from './question.js';
 import { valueAt } from './rows.js';
 
@@ -30,7 +32,7 @@ function endsInBareTotal(rows) {
   const texts = Object.values(rows.columns).filter(({ field }) => !CELL_TYPES[field.type].isFigure);
   if (last < 1 || !texts.every(({ cells, places }) => cells[places[last]] === '')) return false;
   let total = 0;
-  for (let index = 0; index < last; index += 1) total += valueAt(rows, 'qty', index);
+  for (let index = 0; index < last; index += 1) total += Number(valueAt(rows, 'qty', index)) || 0;
   return total !== 0 && Math.abs(total - valueAt(rows, 'qty', last)) < 0.005;
 }
 
@@ -52,12 +54,14 @@ function markFaulty({ rowNumbers, columns, required, misshapen }) {
 }
 
 /** Reads each different cell once, and gives the rows in the form that rows.js works on. */
-export function readValues(gathered, format) {
+export function readValues(gathered, format, unusedColumns) {
+  const placeholders = findPlaceholders(gathered, unusedColumns);
   const rows = { ...gathered, columns: {} };
   for (const [name, column] of Object.entries(gathered.columns)) {
     const faults = new Map();
+    const read = name === 'measure' ? readMeasure : readCell;
     const values = column.cells.map((cell, place) => {
-      const value = readCell(cell, column.field, format);
+      const value = placeholders.has(cell) ? null : read(cell, column.field, format);
       if (value?.fault) faults.set(place, value.fault);
       return value?.fault ? null : value;
     });

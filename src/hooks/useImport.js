@@ -18,7 +18,8 @@ export function useImport(kind) {
   async function readAgain(api, { format, ...options }) {
     // Another sheet or encoding has other headings.
     const columns = format?.sheet || format?.encoding ? undefined : choices.format.columns;
-    const next = { ...choices, ...options, format: { ...choices.format, columns, ...format } };
+    const measures = { ...choices.format.measures, ...format?.measures };
+    const next = { ...choices, ...options, format: { ...choices.format, columns, ...format, measures } };
     setState({ reading: await api.post(`${path}/preview`, next), choices: next });
   }
 

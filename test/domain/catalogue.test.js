@@ -15,7 +15,7 @@ test('check digits of EAN-13, EAN-8, UPC-A, UPC-E and GTIN-14 pass, with or with
 });
 
 test('any name or code is exported as a cell that reads back the same', () => {
-  const pieces = ["'", '=', '"', '+', '-', '@', '0', '7', '.0', 'E+12', 'N/A', '#REF!', 'null', 'a', ' '];
+  const pieces = ["'", '=', '"', '+', '-', '@', '0', '7', '.0', 'E+12', 'N/A', '#REF!', 'null', 'NA', ',000', 'a', ' '];
   const texts = fc.array(fc.constantFrom(...pieces), { maxLength: 5 }).map((some) => tidyName(some.join('')));
   fc.assert(
     fc.property(texts.filter(nameKey), fc.constantFrom(FIELDS.sku, FIELDS.productName), (text, field) => {

@@ -158,6 +158,34 @@ test('a "Unit" column that names units or cases is used, even beside words that 
     recogniseColumns(REPORT_TABLES.stock, [stock, { heading: 'Unit', isNamed: true, cells }]).measure;
   assert.equal(measureOf('pallets', 'trays', 'cases'), 'Unit');
   assert.equal(measureOf('trays', 'trays', 'each'), 'Unit');
-  assert.equal(measureOf('500 ml', 'kg', '1 l'), undefined);
-  assert.deepEqual(read('measure', 'pallets'), { fault: 'cell_not_measure' });
+  assert.equal(measureOf('trays', 'trays', 'kg'), 'Unit');
+  assert.equal(measureOf('500 ml', '0,5l', '1 kg'), undefined);
+});
+
+test('a word is units or cases only if it can be nothing else', () => {
+  for (const cell of ['EA', 'pcs.', '1 each', '70cl bottle', '500 ml'])
+    assert.equal(read('measure', cell), 'units', cell);
+  for (const cell of ['CS', 'Case of 12', 'Case 24x330ml']) assert.equal(read('measure', cell), 'cases', cell);
+  for (const cell of [
+    'pallets',
+    'dozen',
+    '100 pcs',
+    'tray of cans',
+    '6 x 330 ml',
+    'half case',
+    '1/2 case',
+    '9L case',
+  ]) {
+    assert.deepEqual(read('measure', cell), { fault: 'cell_not_measure' }, cell);
+  }
+});
+
+test('a code loses a number format that no real code has', () => {
+  for (const cell of ['26,823', '26 823', '26’823', '26,823.00', '26.823,00', '26 823,00', '26823,0']) {
+    assert.deepEqual([read('sku', cell), read('outletCode', cell)], ['26823', '26823'], cell);
+  }
+  for (const cell of ['10.100', '100.00', '12,50', '012,345', 'A1,000']) assert.equal(read('sku', cell), cell);
+  for (const cell of ['4,006,381,333,931', '4.006.381.333.931', '4006381333931.00']) {
+    assert.equal(read('barcode', cell), '4006381333931', cell);
+  }
 });

@@ -73,8 +73,15 @@ test('a SKU listed later that matches a private product waits for the distributo
   assert.equal((await distributor.admin.get(`/links/${id}`)).waiting, 1);
   assert.equal((await supplier.admin.get(`/links/${id}`)).waiting, 0);
   assert.equal(await unitsSeenBy(supplier), 0);
+  const teaDistribution = async () => {
+    const month = server.db.value('SELECT substr(min(day), 1, 7) FROM sales_days');
+    const { skus } = await supplier.analyst.get('/analytics/distribution', { from: month, to: month, sku: 'TEA' });
+    return skus.map(({ outlets, activeOutlets }) => [outlets, activeOutlets]);
+  };
+  assert.deepEqual(await teaDistribution(), []);
 
   await distributor.admin.put(`/links/${id}/matches`, { matches: await decisionsFor(distributor, id, [tea]) });
+  assert.deepEqual(await teaDistribution(), [[1, 1]]);
   assert.equal(await unitsSeenBy(supplier), 9);
   const merged = server.db.get('SELECT barcode, units_per_case FROM products WHERE id = :ownTea', { ownTea });
   assert.deepEqual(merged, { barcode: '42', unitsPerCase: 6 });

@@ -47,6 +47,20 @@ test('a new SKU loses the spaces between its thousands, and no others', async ()
   assert.equal((await upload(file('26823', '1 026 824'))).preview.unknownCount, 0);
 });
 
+test('a code in a number format is the same product, outlet and remembered code', async () => {
+  const { analyst, publish, upload } = await addReporter(server);
+  const file = (...codes) =>
+    ['Date;Outlet code;SKU;Qty', ...codes.map((code) => `2024-03-01;${code};${code};1`)].join('\n');
+  await publish(file('26,823', '26823', '10.100', '90001'), { codes: [{ code: '90001', action: 'ignore' }] });
+  assert.deepEqual(
+    (await analyst.get('/products')).products.map(({ sku }) => sku),
+    ['10.100', '26823'],
+  );
+  const { preview } = await upload(file('26.823', '10100', '90.001'));
+  assert.deepEqual([preview.products, preview.unknownCount, preview.newOutlets, preview.ignoredRows], [2, 0, 0, 1]);
+  assert.equal((await upload(file('26.823', '26823'))).preview.unknownCount, 1);
+});
+
 test('a barcode matches without its leading zero, and 4E+12 is a bad row', async () => {
   const { upload } = await withMarch();
   const { qty, preview } = await upload('Date,Outlet code,EAN,Qty\n2024-04-01,S1,12345678905,3\n2024-04-01,S1,4E+12,1');

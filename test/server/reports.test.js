@@ -112,17 +112,40 @@ test('rows dated by month alone cover whole months, up to today', async () => {
   assert.deepEqual([report.fromDay, report.toDay, await marchAndApril(analyst)], ['2024-03-01', '2024-05-10', [5, 6]]);
 });
 
-test('the preview warns of replacing part of a month that came as one total, which would count it twice', async () => {
-  const { analyst, publish, upload, change, finish } = await addReporter(server);
+test('a month that came as one total is replaced whole or not at all', async () => {
+  const { analyst, publish, upload, change, attemptToPublish, finish } = await addReporter(server);
   await publish(sales({ '03': 100 }));
-  const byDay = await upload(sales({ '03-04': 60, '03-29': 40 }));
-  const offer = { months: ['2024-03'], fromDay: '2024-03-01', toDay: '2024-03-31', splitsTotal: true };
-  assert.deepEqual(byDay.preview.wholeMonths, offer);
+  await publish(sales({ '03-12': -4 }), { overlap: 'add' });
+  const [wouldLose, wouldDouble] = [
+    { '03-01': 6, '03-10': 4 },
+    { '03-04': 60, '03-29': 40 },
+  ];
+  const replace = { overlap: 'replace' };
+  await assertRefused(attemptToPublish(await upload(sales(wouldLose)), replace), 409, 'total_split');
+  const byDay = await upload(sales(wouldDouble));
+  await assertRefused(attemptToPublish(byDay, replace), 409, 'total_split');
+  const { wholeMonths, overlap } = byDay.preview;
+  assert.deepEqual(wholeMonths, { months: ['2024-03'], fromDay: '2024-03-01', toDay: '2024-03-31', splitsTotal: true });
+  assert.deepEqual([overlap.publishedQty, overlap.addQty], [96, 196]);
 
-  assert.equal((await change(byDay, 'range', offer)).preview.wholeMonths, null);
-  await finish(byDay, { overlap: 'replace' });
-  assert.deepEqual(await marchAndApril(analyst), [100, 0]);
-  assert.equal((await upload(sales({ '03-29': 45 }))).preview.wholeMonths, null);
+  assert.equal((await change(byDay, 'range', wholeMonths)).preview.wholeMonths, null);
+  await finish(byDay, replace);
+  await publish(sales({ '03-29': 45 }), replace);
+  assert.deepEqual(await marchAndApril(analyst), [105, 0]);
+});
+
+test('totals dated by a month’s last day, of the month so far, or in the new file are not split either', async () => {
+  const offerAfter = async (published, next) => {
+    const { publish, upload } = await addReporter(server);
+    await publish(sales(published));
+    const { splitsTotal, fromDay, toDay } = (await upload(sales(next))).preview.wholeMonths ?? {};
+    return splitsTotal && `${fromDay} ${toDay}`;
+  };
+  const monthEnds = { '02-29': 90, '03-31': 100 };
+  assert.equal(await offerAfter(monthEnds, { '03-04': 5, '03-08': 5 }), '2024-03-01 2024-03-31');
+  assert.equal(await offerAfter({ '05': 30 }, { '05-06': 5, '05-08': 5 }), '2024-05-01 2024-05-10');
+  assert.equal(await offerAfter({ '02-05': 5, '03-20': 5 }, monthEnds), '2024-02-01 2024-03-31');
+  assert.equal(await offerAfter(monthEnds, { '03-31': 110 }), undefined);
 });
 
 test('bad rows stop publishing until they are skipped, and can be downloaded before and after', async () => {

@@ -127,6 +127,15 @@ test('an import names each row that it cannot use', async (t) => {
   );
 });
 
+test('a dash, which may be zero, never leaves a figure standing unasked', async (t) => {
+  const { supervisor } = await addShortTeam(await serverFor(t));
+  const { preview } = await previewFile(supervisor, 'stock', 'SKU,Stock,Min\nCOLA, -  ,n/a\nNEW,4,-');
+  assert.deepEqual(
+    [preview.changed, preview.badRowList.map(({ row, code }) => [row, code])],
+    [1, [[2, 'cell_is_dash']]],
+  );
+});
+
 test('importing an old export does not undo what has moved since', async (t) => {
   const team = await addShortTeam(await serverFor(t));
   const { supervisor } = team;

@@ -106,7 +106,7 @@ test('bad rows are named by their number in the file and their cause', async () 
 });
 
 test('a remembered column is asked about once a likelier one appears beside it', async () => {
-  const earlier = await readContent('Date;Outlet;SKU;Amount\n2024-03-01;Shop;A1;5');
+  const earlier = await readContent('Date;Outlet;SKU;Amount\n2024-03-01;Shop;A1;5', { given: { unit: 'units' } });
   const remembered = formatToRemember(earlier.findings, {});
   const withExtra = (heading) =>
     readContent(`Date;Outlet;SKU;Amount;${heading}\n2024-04-01;Shop;A1;90;6`, { remembered });
@@ -123,6 +123,21 @@ test('units beside cases are the quantity, unless they are only the loose ones',
 test('units ordered beside cases shipped are asked about', async () => {
   const { question } = await readContent('Date;Outlet;SKU;Qty Ordered;Cases Shipped\n2024-03-01;Shop;A1;60;4');
   assert.deepEqual(question.details.missing, [['qty']]);
+});
+
+test('NA and NAN are a name or code, unless the file shows that it writes them for no value', async () => {
+  const outletsOf = async (...rows) =>
+    (await readContent(['Code,Name,Chain', ...rows].join('\n'), { kind: 'outlets' })).records.map((record) =>
+      Object.values(record).join(),
+    );
+  assert.deepEqual(await outletsOf('NA,Nan,NAN', '2,Null,n/a', '3,NaN,NULL'), ['NA,Nan,NAN', '2,Null,', '3,,']);
+  assert.deepEqual(await outletsOf('NA,Kiosk,Fresh', 'NA,Deli,#N/A'), [',Kiosk,Fresh', ',Deli,']);
+  assert.deepEqual(await outletsOf('None,Kiosk,Fresh', '2,Deli,None'), [',Kiosk,Fresh', '2,Deli,']);
+});
+
+test('NA is no price, and a bad row where a quantity is needed', async () => {
+  const { records, faults } = await readContent(`${HEADINGS};Price\n2024-03-01;Shop;A1;2;NA\n2024-03-01;Shop;A1;n/a;1`);
+  assert.deepEqual([records.map(({ price }) => price), faults], [[null], [[3, 'cell_no_value']]]);
 });
 
 test('a count under an outlet list is no outlet, but a filling station named Total is', async () => {

@@ -3,6 +3,7 @@ import { agreeOn, productFinder } from '../../../domain/catalogueMatches.js';
 import { nameKey } from '../../../domain/names.js';
 import { buyingPrice, outletPrice } from '../../../domain/products.js';
 import { productTable, statusOf } from '../../../domain/tables/catalogueTables.js';
+import { listWithdrawnIds } from './productQueries.js';
 import { describeProducts, rewriteProduct, setSellingPrice, storeProduct } from './products.js';
 
 const toFields = (product) => ({
@@ -48,10 +49,12 @@ function match(ctx, records) {
   }));
   const find = productFinder(products);
   const skuKeys = new Set(records.map(({ sku }) => nameKey(sku)));
+  const withdrawn = new Set(listWithdrawnIds(ctx.db, ctx.actor.orgId));
   return records.map((record) => {
     const [product, rival] = find(record, skuKeys);
     if (rival) return { fault: { field: 'sku', code: 'row_of_several_products' } };
-    return product ? knownEntry(record, product) : newEntry(record);
+    const isNew = !product || (withdrawn.has(product.id) && record.status !== 'closed');
+    return isNew ? newEntry(record) : knownEntry(record, product);
   });
 }
 

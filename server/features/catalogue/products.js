@@ -26,6 +26,7 @@ const toRow = (orgId, id, product) => ({
   supplierProductId: product.supplierProductId ?? null,
   supplierName: product.supplierName ?? '',
   cost: product.cost ?? null,
+  fromReport: Number(product.fromReport ?? false),
 });
 
 export function listProducts({ db, actor }) {
@@ -55,7 +56,7 @@ export const rewriteProduct = ({ db, actor }, product) =>
 
 function checkSkuIsFree(ctx, { id, sku }) {
   const holder = findProductBySku(ctx, sku);
-  if (!holder || holder.id === id) return;
+  if (!holder || holder.id === id || (!id && holder.withdrawn)) return;
   throw new Problem(getProduct(ctx, holder).active ? 'sku_taken' : 'sku_archived', { sku: holder.sku });
 }
 

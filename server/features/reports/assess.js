@@ -12,7 +12,8 @@ const DATE_FAULTS = ['row_in_future', 'row_outside_range'];
 
 /** Each item with its `product`, or as `isIgnored`. One that `isUnknown` has the user's `action`, if any. */
 function resolveItems(db, report, items, products) {
-  const match = productMatcher(products, new Map(queries.listItemCodes(db, report)));
+  const skuKeys = new Set(items.map(({ sku }) => nameKey(sku ?? '')));
+  const match = productMatcher(products, new Map(queries.listItemCodes(db, report)), skuKeys);
   const byId = indexBy(products, (product) => product.id);
   const choices = indexBy(report.codeChoices, (choice) => nameKey(choice.code));
 

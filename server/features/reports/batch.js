@@ -2,7 +2,6 @@ import { groupBy, sum } from '../../../domain/lists.js';
 import { toMinor } from '../../../domain/money.js';
 import { nameKey } from '../../../domain/names.js';
 import { freeSku } from '../../../domain/productMatches.js';
-import { withoutGrouping } from '../../../domain/reportMatches.js';
 import { FIELDS } from '../../../domain/tables/fields.js';
 import { addOutlet, addProduct, ensureNamed } from '../catalogue/service.js';
 import { appendSales, ENTRY_LENGTH } from '../salesIndex/service.js';
@@ -32,7 +31,7 @@ function addProducts(ctx, { report, items, products }) {
   const unknown = items.filter((item) => item.isKept && !item.product);
   return writeInTurns(ctx.db, unknown, (item) => {
     const code = item.sku ?? item.barcode ?? item.productName;
-    const sku = freeSku(withoutGrouping(code).slice(0, FIELDS.sku.longest).trim(), takenSkus);
+    const sku = freeSku(code.slice(0, FIELDS.sku.longest).trim(), takenSkus);
     takenSkus.add(nameKey(sku));
     const { id, number } = addProduct(ctx, {
       sku,
@@ -40,6 +39,7 @@ function addProducts(ctx, { report, items, products }) {
       barcode: item.barcode ?? '',
       price: (item.price && toMinor(item.price, ctx.actor.org.currency)) || null,
       unitsPerCase: item.unitsPerCase,
+      fromReport: true,
     });
     item.product = { id, number, skuKey: nameKey(sku) };
     queries.noteAddition(ctx.db, report, 'products', id);
@@ -49,7 +49,7 @@ function addProducts(ctx, { report, items, products }) {
 /** An outlet as a file describes it. Half a position is none. */
 export function outletDetails({ outletCode, outletName, address, lat, lng }) {
   const position = lat !== null && lng !== null ? { lat, lng } : { lat: null, lng: null };
-  const code = withoutGrouping(outletCode ?? '');
+  const code = outletCode ?? '';
   return { code, name: outletName ?? code, address: address ?? '', ...position };
 }
 

@@ -14,6 +14,7 @@ const BAD_ROWS = task(import.meta.url, './reading.js', 'listBadRows');
 const UNDO = task(import.meta.url, './undoing.js', 'withdrawReport');
 // Above this, work on a report would hold up the threads that answer everyone else.
 const SMALL_REPORT_ROWS = 20_000;
+const FEW_PRODUCTS = 5000;
 const WAIT_FOR_SPACE_MS = 1000;
 // A small report may be queued behind a large one, and its request must not time out meanwhile.
 const WAIT_FOR_PUBLISHING_MS = 20_000;
@@ -35,8 +36,10 @@ const look = (ctx, target, report) =>
 export const previewOf = (ctx, report) => look(ctx, PREVIEW, report);
 export const badRowsOf = (ctx, report) => look(ctx, BAD_ROWS, report);
 
-export const undo = (ctx, report) =>
-  isSmall(report) || !report.namesChains ? withdrawReport(ctx, report) : ctx.workers.job(ctx, UNDO, report);
+export function undo(ctx, report) {
+  const changesMany = !isSmall(report) && (report.namesChains || report.preview?.products > FEW_PRODUCTS);
+  return changesMany ? ctx.workers.job(ctx, UNDO, report) : withdrawReport(ctx, report);
+}
 
 const isUnfinished = ({ db }, report) => queries.listUnfinished(db).some(({ number }) => number === report.number);
 

@@ -1,6 +1,7 @@
-import { earlier, later, monthOf } from '../../../domain/calendar.js';
+import { earlier, firstDayOf, lastDayOf, later, monthOf } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { groupBy, sum } from '../../../domain/lists.js';
+import { monthTotalsOf, splitMonths } from '../../../domain/monthTotals.js';
 import { nameKey } from '../../../domain/names.js';
 import { productSuggester } from '../../../domain/reportMatches.js';
 import { wholeMonthsOffer } from '../../../domain/reportRows.js';
@@ -21,11 +22,27 @@ const senderOf = (ctx, { report, today }) => ({
   lastDay: today,
 });
 
-function findOverlap(ctx, assessment, published) {
+const soldDates = ({ report, dates }) => (report.kind === 'sales' ? dates.filter((date) => date.rows > 0) : []);
+
+function findOverlap(ctx, assessment, published, ownTotals) {
   const { range, totals } = assessment;
   const touched = published.filter(({ fromDay, toDay }) => fromDay <= range.toDay && toDay >= range.fromDay);
   if (touched.length === 0) return null;
-  const months = [...monthlySales(ctx.db, senderOf(ctx, assessment), range).values()];
+  const sender = senderOf(ctx, assessment);
+  const split = splitMonths(range, {
+    ownTotals,
+    published: published.map((other) => ({
+      ...other,
+      monthTotals: touched.includes(other) ? queries.listMonthTotals(ctx.db, other) : [],
+    })),
+    saleDaysOf: (month) => (openSales(ctx.db, sender).daysByMonth.get(month) ?? []).map(({ day }) => day),
+  });
+  // What some days of a total have sold is not known, so its month is counted whole.
+  const counted = {
+    fromDay: [range.fromDay, ...split.map(firstDayOf)].reduce(earlier),
+    toDay: [range.toDay, ...split.map(lastDayOf)].reduce(later),
+  };
+  const months = [...monthlySales(ctx.db, sender, counted).values()];
   const publishedQty = sum(months.flatMap((units) => [...units.values()]));
   return {
     fromDay: later(range.fromDay, touched.map((other) => other.fromDay).reduce(earlier)),
@@ -33,6 +50,7 @@ function findOverlap(ctx, assessment, published) {
     publishedQty,
     replaceQty: totals.qty,
     addQty: publishedQty + totals.qty,
+    splitMonths: split,
     reports: touched.map(({ id, fileName, fromDay, toDay }) => ({ id, fileName, fromDay, toDay })),
   };
 }
@@ -46,14 +64,14 @@ function compareWithPublished(ctx, assessment) {
   const { id, fileName, publishedAt, fromDay, toDay } = twin ?? {};
   const coversDays = report.kind === 'sales' && range.fromDay !== null;
   const { endMonth } = queries.findDistributor(ctx.db, report);
-  function saleDaysOf(month) {
-    const { daysByMonth } = openSales(ctx.db, senderOf(ctx, assessment));
-    return daysByMonth.get(month)?.map(({ day }) => day) ?? [];
-  }
+  const monthTotals = monthTotalsOf(soldDates(assessment), range);
+  const overlap = coversDays ? findOverlap(ctx, assessment, published, monthTotals) : null;
+  const split = overlap?.splitMonths ?? [];
   return {
     duplicateOf: twin ? { id, fileName, publishedAt, fromDay, toDay } : null,
-    overlap: coversDays ? findOverlap(ctx, assessment, published) : null,
-    wholeMonths: coversDays ? wholeMonthsOffer(range, { publishedRanges: published, saleDaysOf, today }) : null,
+    monthTotals,
+    overlap,
+    wholeMonths: coversDays ? wholeMonthsOffer(range, { published, split, today }) : null,
     pastEndMonth: coversDays && endMonth && monthOf(range.toDay) > endMonth ? endMonth : null,
   };
 }
@@ -87,10 +105,10 @@ function describeBadRows({ rows, bad, faultOf }) {
   };
 }
 
-function countContents({ report, rows, items, outlets, dates, totals }) {
+function countContents(assessment) {
+  const { rows, items, outlets, totals } = assessment;
   const named = outlets.filter((outlet) => outlet.isKept);
   const chains = new Set(named.flatMap((outlet) => outlet.named.chain ?? []));
-  const sold = report.kind === 'sales' ? dates.filter((date) => date.rows > 0) : [];
   return {
     outlets: new Set(named.map((outlet) => outlet.known ?? outlet)).size,
     newOutlets: named.filter((outlet) => !outlet.known).length,
@@ -99,7 +117,7 @@ function countContents({ report, rows, items, outlets, dates, totals }) {
     products: new Set(items.filter((item) => item.isKept).map((item) => item.product ?? item)).size,
     ignoredRows: rows.rowNumbers.length - totals.rows - totals.badRows,
     totalsRows: rows.totalsRows.slice(0, LISTED.totalsRows),
-    months: [...groupBy(sold, (date) => monthOf(date.day))]
+    months: [...groupBy(soldDates(assessment), (date) => monthOf(date.day))]
       .map(([month, days]) => ({ month, qty: sum(days.map((date) => date.qty)) }))
       .sort((a, b) => a.month.localeCompare(b.month)),
   };
@@ -130,4 +148,6 @@ export function checkChoices({ kind, rows, badRows, fromDay, toDay, preview }, c
   if (badRows > 0 && !choices.skipBadRows) throw new Problem('bad_rows', { count: badRows });
   if (rows === 0) throw new Problem('nothing_to_publish');
   if (overlap && !choices.overlap) throw new Problem('overlap_choice_needed', overlap);
+  const [month] = choices.overlap === 'replace' && overlap ? overlap.splitMonths : [];
+  if (month) throw new Problem('total_split', { month });
 }

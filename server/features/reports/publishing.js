@@ -7,6 +7,7 @@ import { describeOutlet } from './batchQueries.js';
 import { applyReportedChains, keepChainsSetByHand, listMovedByPublishing } from './chainQueries.js';
 import { loadContents } from './contents.js';
 import { checkChoices, describe } from './preview.js';
+import { holdProducts } from './productQueries.js';
 import * as queries from './queries.js';
 
 function remember({ db }, { report, items }) {
@@ -49,7 +50,8 @@ export async function publishRows(ctx, { report, choices }) {
   checkChoices(description, choices);
   await writeBatch(ctx, assessment);
 
-  const { rows, bad, faultOf, range, totals } = assessment;
+  const { rows, bad, faultOf, range, totals, items } = assessment;
+  const productNumbers = items.filter((item) => item.isKept).map(({ product }) => product.number);
   const outcome = {
     ...range,
     preview: description.preview,
@@ -64,6 +66,7 @@ export async function publishRows(ctx, { report, choices }) {
     queries.markPublished(db, report, outcome);
     applyReportedChains(ctx, report, moved);
     fillInOutlets(ctx, assessment);
+    holdProducts(db, report, productNumbers);
     remember(ctx, assessment);
   });
 }

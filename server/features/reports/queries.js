@@ -1,4 +1,4 @@
-import { OUTLET_IN_SIGHT } from '../catalogue/service.js';
+import { OUTLET_IN_SIGHT, PRODUCT_WITHDRAWN } from '../catalogue/service.js';
 
 const JSON_FIELDS = ['answers', 'codeChoices', 'findings', 'problem', 'preview'];
 
@@ -31,11 +31,15 @@ export const countReports = (db, filter) => db.value(`SELECT count(*) FROM repor
 
 export const listPublished = (db, report) =>
   db.all(
-    `SELECT id, file_name, file_hash, findings ->> '$.format.sheet' AS sheet, from_day, to_day, published_at FROM reports
-     WHERE org_id = :orgId AND distributor_id = :distributorId AND kind = :kind AND state = 'published'
+    `SELECT number, id, file_name, file_hash, findings ->> '$.format.sheet' AS sheet, from_day, to_day, overlap,
+            published_at
+     FROM reports WHERE org_id = :orgId AND distributor_id = :distributorId AND kind = :kind AND state = 'published'
      ORDER BY publish_order`,
     report,
   );
+
+export const listMonthTotals = (db, { number }) =>
+  JSON.parse(db.value(`SELECT preview -> '$.monthTotals' FROM reports WHERE number = :number`, { number }) ?? '[]');
 
 export const listUnfinished = (db) =>
   db.all(`SELECT number, org_id, distributor_id, state FROM reports WHERE state IN ('reading', 'publishing')`);
@@ -130,9 +134,11 @@ export const saveItemCode = (db, params) =>
   );
 
 export const listProducts = (db, { orgId }) =>
-  db.all('SELECT id, number, sku, sku_key, name, barcode_key, units_per_case FROM products WHERE org_id = :orgId', {
-    orgId,
-  });
+  db.all(
+    `SELECT id, number, sku, sku_key, name, barcode_key, units_per_case FROM products
+     WHERE org_id = :orgId AND NOT ${PRODUCT_WITHDRAWN}`,
+    { orgId },
+  );
 
 // Worked out once for a statement, which spares most distributors a look through their reports for each outlet.
 const HAS_UNDONE = `EXISTS (

@@ -95,7 +95,8 @@ export async function changeFormat(ctx, { id, ...format }) {
     const reused = ([, heading]) => heading && Object.values(format.columns ?? {}).includes(heading);
     const earlier = Object.entries((keepsColumns && report.answers.columns) || {}).filter((entry) => !reused(entry));
     const columns = { ...Object.fromEntries(earlier), ...format.columns };
-    queries.markReading(ctx.db, report, { ...report.answers, ...format, columns });
+    const measures = { ...report.answers.measures, ...format.measures };
+    queries.markReading(ctx.db, report, { ...report.answers, ...format, columns, measures });
     return report;
   });
   startReading(ctx, ownReport(ctx, id));

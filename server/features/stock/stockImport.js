@@ -5,12 +5,14 @@ import { groupBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { LEVELS, MAX_STOCK_QTY } from '../../../domain/procurement.js';
 import { toUnits } from '../../../domain/reportRows.js';
+import { ZERO_OR_NONE } from '../../../domain/tables/cells.js';
 import { countsCases, STOCK_FIGURES, STOCK_TABLE } from '../../../domain/tables/stockTable.js';
 import { listProducts } from '../catalogue/service.js';
 import { countStock, listStock, storeLevels } from './service.js';
 
 /** One of a row's figures as `{units}`, or as the `{code}` of what is wrong with it. */
 function readFigure(field, record, stored, format) {
+  if (record[field] === ZERO_OR_NONE) return stored[field] === 0 ? { units: 0 } : { code: 'cell_is_dash' };
   const needsPack = countsCases(field, record, format) && record[field] !== 0;
   const units = toUnits(record[field], needsPack ? stored.unitsPerCase : 1);
   if (typeof units === 'string') return { code: units };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, UNITS } from '../../../domain/tables/formats';
+import { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, MEASURES, UNITS } from '../../../domain/tables/formats';
 import { useLayout } from '../../hooks/useLayout';
 import { Card } from '../Card';
 import { Grid } from '../Grid';
@@ -12,7 +12,9 @@ export function FormatChoices({ format, sheets, onChange }) {
   const { isPhone } = useLayout();
   const choices = { sheet: sheets, unit: UNITS, dateOrder: DATE_ORDERS, decimal: DECIMAL_MARKS, encoding: ENCODINGS };
   const settings = Object.keys(choices).filter((setting) => format[setting] && choices[setting].length > 1);
-  if (settings.length === 0) return null;
+  const measures = Object.entries(format.measures ?? {});
+  const optionsOf = (setting, values) => values.map((value) => ({ value, label: settingText(t, setting, value) }));
+  if (settings.length + measures.length === 0) return null;
 
   return (
     <Card title={t('importing.format')}>
@@ -21,9 +23,18 @@ export function FormatChoices({ format, sheets, onChange }) {
           <Select
             key={setting}
             label={t(`importing.settings.${setting}`)}
-            options={choices[setting].map((value) => ({ value, label: settingText(t, setting, value) }))}
+            options={optionsOf(setting, choices[setting])}
             value={format[setting]}
             onChange={(value) => onChange({ [setting]: value })}
+          />
+        ))}
+        {measures.map(([word, measure]) => (
+          <Select
+            key={`word ${word}`}
+            label={t('importing.settings.measures', { word, context: word ? undefined : 'empty' })}
+            options={optionsOf('measures', MEASURES)}
+            value={measure}
+            onChange={(value) => onChange({ measures: { ...format.measures, [word]: value } })}
           />
         ))}
       </Grid>

@@ -12,6 +12,8 @@ const ICONS = {
   sheet: 'albums-outline',
   dateOrder: 'calendar-outline',
   decimal: 'calculator-outline',
+  unit: 'cube-outline',
+  measures: 'cube-outline',
 };
 
 // A thousands mark in the answer would be as ambiguous as the question.
@@ -24,7 +26,13 @@ const READINGS = {
 export function ImportQuestion({ question: { setting, choices, details }, onAnswer }) {
   const { t } = useTranslation();
   const failed = setting === 'encoding' ? details.encoding : null;
-  const replace = { ...details, encoding: failed && settingText(t, setting, failed) };
+  const replace = {
+    ...details,
+    encoding: failed && settingText(t, setting, failed),
+    samples: details?.samples?.join(' · '),
+  };
+  const wording = { replace, context: details?.value === '' ? 'empty' : undefined };
+  const answer = (choice) => onAnswer({ [setting]: setting === 'measures' ? { [details.value]: choice } : choice });
   const readingOf = (choice) => details?.readings?.[choice];
   const isUnread = (choice) => readingOf(choice) === undefined;
   const offered = choices.filter((choice) => choice !== failed).sort((a, b) => isUnread(a) - isUnread(b));
@@ -33,16 +41,19 @@ export function ImportQuestion({ question: { setting, choices, details }, onAnsw
     <Column gap="gutter" style={styles.question}>
       <Lead
         icon={ICONS[setting]}
-        title={t(`importing.questions.${setting}.title`, { replace })}
-        message={t(`importing.questions.${setting}.message`, { replace })}
+        title={t(`importing.questions.${setting}.title`, wording)}
+        message={t(`importing.questions.${setting}.message`, wording)}
       />
       <Column gap="sm">
         {offered.map((choice) => {
           const name = settingText(t, setting, choice);
           const read = readingOf(choice);
           const [title, detail] = READINGS[setting] ? [READINGS[setting](read), name] : [name, read];
-          return <RowCard key={choice} title={title} detail={detail} onPress={() => onAnswer({ [setting]: choice })} />;
+          return <RowCard key={choice} title={title} detail={detail} onPress={() => answer(choice)} />;
         })}
+        {setting === 'unit' && (
+          <RowCard title={t('importing.questions.unit.neither')} onPress={() => onAnswer({ columns: { qty: null } })} />
+        )}
       </Column>
     </Column>
   );

@@ -63,6 +63,17 @@ export const importing = {
       title: 'Which number is {{value}}?',
       message: 'It is in row {{row}}, under “{{heading}}”. Nothing else in the file tells.',
     },
+    unit: {
+      title: 'How is “{{heading}}” counted?',
+      message: 'The heading does not say. Under it are {{samples}}.',
+      neither: 'In money, or something else',
+    },
+    measures: {
+      title: 'How are rows marked “{{value}}” counted?',
+      title_empty: 'How are rows with no unit counted?',
+      message: 'Row {{row}} has it under “{{heading}}”. Cases are multiplied by the units per case.',
+      message_empty: 'Row {{row}} has nothing under “{{heading}}”, and not all the others are in units.',
+    },
   },
   fields: {
     date: 'Date',
@@ -97,9 +108,18 @@ export const importing = {
     missing_other: 'Choose a column for one of: {{fields}}.',
   },
   format: 'How the file is written',
-  settings: { sheet: 'Sheet', unit: 'Quantities', dateOrder: 'Dates', decimal: 'Numbers', encoding: 'Encoding' },
+  settings: {
+    sheet: 'Sheet',
+    unit: 'Quantities',
+    measures: 'Rows marked “{{word}}”',
+    measures_empty: 'Rows with no unit',
+    dateOrder: 'Dates',
+    decimal: 'Numbers',
+    encoding: 'Encoding',
+  },
   values: {
     unit: { units: 'In units', cases: 'In cases' },
+    measures: { units: 'In units', cases: 'In cases', neither: 'Neither: they are bad rows' },
     dateOrder: { DMY: 'Day first', MDY: 'Month first', YMD: 'Year first' },
     decimal: { '.': 'Written as 1,234.5', ',': 'Written as 1.234,5' },
     encoding: {

@@ -93,8 +93,7 @@ export const reports = {
     whole_one: 'Does the file cover all of {{first}}?',
     whole_other: 'Does the file cover all of {{first}} and {{last}}?',
     wholeNote: 'If more is to come, leave it. It will show as partly reported.',
-    totalNote:
-      'An earlier report gave this month as one total, which cannot be split. Unless this file replaces the whole month, sales may be counted twice or lost.',
+    totalNote: 'Sales that come as one monthly total cannot be split by day. To replace them, cover the whole month.',
     wholeYes: 'Yes, all of it',
   },
   overlap: {
@@ -102,10 +101,12 @@ export const reports = {
     note_one: '{{range}} is already published, in {{fileName}}.',
     note_other: '{{range}} is already published, in {{count, number}} reports.',
     now: 'This file’s days now have $t(reports.units)',
+    nowByMonth: 'This file’s months now have $t(reports.units)',
     replace: 'Replace, leaving $t(reports.units)',
     replaceDetail: 'This file takes the place of those days. For a corrected report.',
     add: 'Add, making $t(reports.units)',
     addDetail: 'Its rows count on top of what is there. For further sales or credit notes.',
+    notInPart: { label: 'Replace', detail: 'A monthly total can only be replaced whole.' },
     neverTwice: 'The same file is never added twice.',
   },
   codes: {
@@ -141,6 +142,7 @@ export const reports = {
     codes: 'First add, match or ignore the unknown products.',
     badRows: 'First choose to skip the bad rows.',
     overlap: 'First choose to replace or add.',
+    total: 'First cover the whole month, or choose to add.',
   },
   publish: 'Publish',
   result: {

@@ -5,13 +5,19 @@ import { formatDayRange } from '../../../utils/format';
 
 export function OverlapCard({ preview: { overlap, duplicateOf }, value, onChange }) {
   const { t } = useTranslation();
-  const { fromDay, toDay, publishedQty, replaceQty, addQty, reports } = overlap;
+  const { fromDay, toDay, publishedQty, replaceQty, addQty, splitMonths, reports } = overlap;
+  const splitsTotal = splitMonths.length > 0;
   const option = (choice, after) => ({
     value: choice,
     label: t(`reports.overlap.${choice}`, { count: after }),
     detail: t(`reports.overlap.${choice}Detail`),
   });
   const add = option('add', addQty);
+  const cannotReplace = {
+    value: 'replace',
+    disabled: true,
+    ...t('reports.overlap.notInPart', { returnObjects: true }),
+  };
 
   return (
     <Card
@@ -23,9 +29,9 @@ export function OverlapCard({ preview: { overlap, duplicateOf }, value, onChange
       })}
     >
       <RadioList
-        label={t('reports.overlap.now', { count: publishedQty })}
+        label={t(splitsTotal ? 'reports.overlap.nowByMonth' : 'reports.overlap.now', { count: publishedQty })}
         options={[
-          option('replace', replaceQty),
+          splitsTotal ? cannotReplace : option('replace', replaceQty),
           duplicateOf ? { ...add, disabled: true, detail: t('reports.overlap.neverTwice') } : add,
         ]}
         value={value}

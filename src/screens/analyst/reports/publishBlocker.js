@@ -10,6 +10,7 @@ export function publishBlocker(report, choices) {
   if (leavesPartOfTwin(report)) return 'duplicate';
   if (preview.unknownCount > 0 && !choices.addUnknownProducts) return 'codes';
   if (badRows > 0 && !choices.skipBadRows) return 'badRows';
+  if (preview.overlap?.splitMonths.length > 0 && choices.overlap !== 'add') return 'total';
   if (preview.overlap && !choices.overlap) return 'overlap';
   return null;
 }

@@ -1,0 +1,39 @@
+import { earlier, firstDayOf, lastDayOf, later, monthOf } from './calendar.js';
+import { reportsCountedOn } from './coverage.js';
+
+// A month's total is `{day, fromDay, toDay}`: the sales of those days, all held on the one. Replacing only some of the
+// days would lose it whole or leave it whole.
+
+/** The totals among a report's `dates` that have rows: months alone, or a file of only first or only last days. */
+export function monthTotalsOf(dates, range) {
+  const isByEdge = [firstDayOf, lastDayOf].some((edgeOf) => dates.every(({ day }) => day === edgeOf(monthOf(day))));
+  const days = dates.filter(({ fromDay, toDay }) => isByEdge || fromDay < toDay).map(({ day }) => day);
+  return [...new Set(days)].sort().map((day) => ({
+    day,
+    fromDay: later(range.fromDay, firstDayOf(monthOf(day))),
+    toDay: earlier(range.toDay, lastDayOf(monthOf(day))),
+  }));
+}
+
+const holds = ({ fromDay, toDay }, day) => fromDay <= day && day <= toDay;
+
+/**
+ * The months in which replacing `range` would lose sales or count them twice, because a total would be split: one of
+ * the `published` reports' `monthTotals`, or one of the file's `ownTotals`. `saleDaysOf(month)` gives the days on which
+ * published sales count.
+ */
+export function splitMonths(range, { ownTotals, published, saleDaysOf }) {
+  const ownDays = ownTotals.map(({ day }) => day);
+  const isCut = ({ day, fromDay, toDay }) =>
+    fromDay <= range.toDay &&
+    toDay >= range.fromDay &&
+    !(holds(range, fromDay) && holds(range, toDay)) &&
+    !ownDays.includes(day);
+  const theirs = published.flatMap((report) =>
+    report.monthTotals.filter((total) => isCut(total) && reportsCountedOn(published, total.day).includes(report)),
+  );
+  // A file of a single date may well be that day's alone.
+  const leavesSales = ({ day }) => saleDaysOf(monthOf(day)).some((saleDay) => !holds(range, saleDay));
+  const own = ownTotals.length > 1 ? [ownTotals[0], ownTotals.at(-1)].filter(leavesSales) : [];
+  return [...new Set([...theirs, ...own].map(({ day }) => monthOf(day)))].sort();
+}
