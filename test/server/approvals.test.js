@@ -6,7 +6,7 @@ import { newOutlet } from '../../domain/schemas/catalogue.js';
 import { agentOrder } from '../../domain/schemas/fieldWork.js';
 import { addOutlet } from '../../server/features/catalogue/service.js';
 import { saveCompanyDetails } from '../../server/features/company/service.js';
-import { approveOrders, saveOrder } from '../../server/features/orders/service.js';
+import { approveOrders, deleteDraft, saveOrder } from '../../server/features/orders/service.js';
 import { assertRefused } from '../support/client.js';
 import { addSellingTeam, COMPANY } from '../support/documents.js';
 import { act, linesOf, SHOP } from '../support/fieldTrade.js';
@@ -85,6 +85,24 @@ test('an order that was rejected or changed since it was seen is not approved', 
   await assertRefused(supervisor.attempt.post(`/orders/${id}/approve`, { version }), 409, 'order_changed');
   assert.deepEqual((await supervisor.post('/orders/approve', { ids: [id], versions: [version] })).approvedIds, []);
   assert.equal((await supervisor.post(`/orders/${id}/approve`, await read(id))).state, 'approved');
+});
+
+test('among many orders, one deleted meanwhile is reported, as is another tenant’s, and the rest are approved', async (t) => {
+  const { server, team, agent, supervisor, outletId, submit, numbers } = await setUp(t);
+  const visitId = await act(agent, recordVisit, { outletId });
+  const [first, id, last] = [await submit(), await submit({ COLA: 1 }, { visitId }), await submit()];
+  const foreign = await (await addSellingTeam(server)).submit();
+  await supervisor.post(`/orders/${id}/reject`, { reason: 'Too small' });
+  const lines = [{ productId: team.products.COLA, qty: 1, price: 1 }];
+  await act(agent, saveOrder, { id, visitId, state: 'draft', lines }, agentOrder);
+  await act(agent, deleteDraft, { id });
+
+  assert.deepEqual(await supervisor.post('/orders/approve', { ids: [first, id, foreign, last] }), {
+    approvedIds: [first, last],
+    passedOver: [id, foreign].map((gone) => ({ id: gone, state: null })),
+  });
+  assert.deepEqual(numbers(), [1, 2]);
+  await assertRefused(supervisor.attempt.post(`/orders/${id}/approve`), 404, 'not_found');
 });
 
 test('a rejection that comes late or again does not send back the order that the agent has mended', async (t) => {
@@ -209,6 +227,6 @@ test("drafts and another organisation's orders are not found", async (t) => {
   const stranger = (await server.addDistributor()).supervisor;
   assert.deepEqual((await stranger.get('/approvals/orders')).items, []);
   await assertRefused(stranger.attempt.get(`/approvals/orders/${id}`), 404, 'not_found');
-  for (const path of [`${id}/approve`, `${id}/reject`, `${id}/deliver`, 'approve', 'deliver'])
+  for (const path of [`${id}/approve`, `${id}/reject`, `${id}/deliver`, 'deliver'])
     await assertRefused(stranger.attempt.post(`/orders/${path}`, { ids: [id], reason: 'No' }), 404, 'not_found');
 });

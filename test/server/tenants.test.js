@@ -21,6 +21,7 @@ const ANSWERED_OTHERWISE = {
   'a filter that matches nothing':
     /^GET .* (chainId|categoryId|agentIds?|visitedBy)$|^POST \/outlet-chains chainId|stock\/export| historyOf$/,
   'a pair that is not on offer is asked about again': /(matches|accept) (productId|ownProductId)$/,
+  'passed over among many': /^POST \/orders\/approve ids$/,
   'an error of its own': /^PUT \/plans sku|hand-over outletIds/,
 };
 

@@ -21,12 +21,12 @@ const stamp = ({ actor, now }, order) => ({
 /**
  * Approves those of the orders that are waiting, issues their documents and counts their lines as sales. `versions`
  * holds the `updatedAt` at which each was seen. Gives the `approvedIds` of this call, and as `passedOver` the
- * `{id, state}` of any that somebody else got to first or that has changed since.
+ * `{id, state}` of any that somebody else got to first or that has changed since. One that is gone has no state.
  */
 export function approveOrders(ctx, { ids, versions = [] }) {
   const { db, actor } = ctx;
   const { orgId } = actor;
-  const orders = [...new Set(ids)].map((id) => loadOrder(ctx, id));
+  const orders = [...new Set(ids)].map((id) => queries.findOrder(db, { orgId, id }) ?? { id, state: null });
   const seenAt = new Map(ids.map((id, index) => [id, versions[index]]));
   const isWaiting = ({ id, state, updatedAt }) =>
     canMoveOrder('supervisor', state, 'approved') && (seenAt.get(id) ?? updatedAt) === updatedAt;
