@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { orderNumber } from '../../domain/approvals';
 import { sum } from '../../domain/lists';
@@ -12,6 +11,7 @@ import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 const POLLING = { refetchInterval: 30_000 };
+const DECIDING = { inline: true, contested: true };
 const DOUBLE_TAP_MS = 350;
 
 export const useApprovalsOverview = () => useRead('/approvals', {}, POLLING);
@@ -29,25 +29,11 @@ export const useApproval = (id, agentId) =>
 const decide = (api, id, verb, body) =>
   noSoonerThan(DOUBLE_TAP_MS, api.post(`/orders/${encodeURIComponent(id)}/${verb}`, body));
 
-/** A refusal refreshes the order behind the dialog, so that the next try is made on what it says now. */
-export function useRejection() {
-  const queryClient = useQueryClient();
-  function refreshAndFail(error) {
-    queryClient.invalidateQueries();
-    throw error;
-  }
-  return useWrite((api, { id, ...body }) => decide(api, id, 'reject', body).catch(refreshAndFail), { inline: true });
-}
+export const useRejection = () => useWrite((api, { id, ...body }) => decide(api, id, 'reject', body), DECIDING);
 
-/** A write whose refusal refreshes the lists too, as it mostly means that someone else got there first. */
 function useStep(send, onSuccess) {
-  const queryClient = useQueryClient();
-  const explain = useCompanyPrompt();
-  const { mutate, isPending } = useWrite(send, { inline: true });
-  function onError(error) {
-    queryClient.invalidateQueries();
-    explain(error);
-  }
+  const onError = useCompanyPrompt();
+  const { mutate, isPending } = useWrite(send, DECIDING);
   return { busy: isPending, take: (input) => mutate(input, { onError, onSuccess }) };
 }
 

@@ -4,6 +4,7 @@ import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 const LIVE = { refetchInterval: 20_000 };
+const PLANNING = { inline: true, contested: true };
 
 const agentPath = (id) => `/team/agents/${encodeURIComponent(id)}`;
 
@@ -30,6 +31,6 @@ export const useAgentPhotos = (id, filters) => usePagedRead(`${agentPath(id)}/ph
 export const useStopSearch = (filters) =>
   useRead('/routes/outlets', filters, { keepPrevious: true, meta: { keep: false } });
 
-export const useAssignRoute = () => useWrite((api, plan) => api.put('/routes', plan), { inline: true });
+export const useAssignRoute = () => useWrite((api, plan) => api.put('/routes', plan), PLANNING);
 
-export const useHandOver = () => useWrite((api, stops) => api.post('/routes/hand-over', stops), { inline: true });
+export const useHandOver = () => useWrite((api, stops) => api.post('/routes/hand-over', stops), PLANNING);

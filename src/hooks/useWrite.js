@@ -8,8 +8,9 @@ import { errorText } from '../utils/errorText';
 /**
  * A mutation that calls `send(api, input)` and then refreshes every read, so no list is left behind.
  * A failure shows as a toast, unless the screen shows it in place (`inline`) with an ErrorNotice.
+ * Where it mostly means that someone else got there first (`contested`), a failure refreshes the reads too.
  */
-export function useWrite(send, { inline = false } = {}) {
+export function useWrite(send, { inline = false, contested = false } = {}) {
   const { t } = useTranslation();
   const { api } = useSession();
   const { haptics } = useDevice();
@@ -24,6 +25,7 @@ export function useWrite(send, { inline = false } = {}) {
     },
     onError(error) {
       haptics?.error();
+      if (contested) queryClient.invalidateQueries();
       if (!inline) toast(errorText(t, error), { tone: 'danger' });
     },
   });

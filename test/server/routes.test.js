@@ -68,6 +68,24 @@ test('an edit of a route that has changed since is refused, but a repeated save 
   assert.equal((await assign(['Birch'], { basedOn: repeated.body.updatedAt })).status, 200);
 });
 
+test('a stop that has been checked in at can be moved but not removed, also if that came after the route was read', async (t) => {
+  const { ana, ben, outlets, assign, routeOf } = await start(t);
+  const { updatedAt: basedOn } = (await assign(['Alder', 'Birch', 'Cedar', 'Damson'])).body;
+  await act(ana, recordVisit, { outletId: outlets.Damson, at: '2026-03-10T09:00:00Z' });
+  await act(ben, recordVisit, { outletId: outlets.Damson });
+  await act(ana, recordVisit, { outletId: outlets.Cedar, status: 'skipped', skipReason: 'Closed', checkInAt: null });
+  for (const name of ['Alder', 'Elm']) await act(ana, recordVisit, { outletId: outlets[name] });
+  await act(ana, recordVisit, { outletId: outlets.Birch, status: 'inProgress' });
+
+  await assertRefused(assign(['Birch'], { basedOn, repeatWeeks: 1 }), 409, 'stop_visited');
+  assert.match((await assign(['Alder'])).body.error.message, /checked in at Birch/);
+  assert.deepEqual(await routeOf(ana, TODAY), ['Alder', 'Birch', 'Cedar', 'Damson']);
+  assert.deepEqual(await routeOf(ana, '2026-03-18'), []);
+
+  await assign(['Birch', 'Alder'], { basedOn });
+  assert.deepEqual(await routeOf(ana, TODAY), ['Birch', 'Alder']);
+});
+
 test('a weekly repeat replaces its own copies, and another route only when told to', async (t) => {
   const { supervisor, ana, assign, routeOf } = await start(t);
   const weeks = () =>

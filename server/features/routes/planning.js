@@ -10,6 +10,9 @@ import { findAgent, findRoute, openAmong, saveRoute } from './service.js';
 const stopsOf = (ctx, agentId, date) => findRoute(ctx, { agentId, date })?.outletIds ?? [];
 const without = (ids, others) => ids.filter((id) => !others.includes(id));
 
+const findVisitedAmong = ({ db, actor }, { agentId, date }, outletIds) =>
+  queries.listVisitedOutlets(db, { orgId: actor.orgId, agentId, date }).find(({ id }) => outletIds.includes(id));
+
 function checkNewStops({ db, actor }, agent, outletIds) {
   if (outletIds.length > 0 && !agent.active) throw new Problem('route_agent_inactive', { name: agent.name });
   const [closed] = queries.listClosedOutlets(db, { orgId: actor.orgId, outletIds });
@@ -39,6 +42,8 @@ export function assignRoute(ctx, plan) {
   if (basedOn !== undefined && basedOn !== updatedAt && String(before) !== String(outletIds)) {
     throw new Problem('route_changed');
   }
+  const visited = findVisitedAmong(ctx, plan, without(before, outletIds));
+  if (visited) throw new Problem('stop_visited', { name: visited.name });
   checkNewStops(ctx, agent, without(outletIds, before));
   if (plan.repeatWeeks > 0) repeatWeekly(ctx, agent, plan, before);
   return saveRoute(ctx, plan);
@@ -46,14 +51,14 @@ export function assignRoute(ctx, plan) {
 
 /** Moves unvisited stops to the end of another agent's route. Those of a past day stay missed, and are planned for today. */
 export function handOverStops(ctx, { agentId, date, toAgentId, outletIds }) {
-  const { db, actor } = ctx;
   const [giver, taker] = [findAgent(ctx, agentId), findAgent(ctx, toAgentId)];
   const toDate = later(date, todayOf(ctx));
   if (giver.id === taker.id && date === toDate) throw new Problem('hand_over_to_self');
 
   const planned = stopsOf(ctx, agentId, date);
-  const unvisited = without(planned, queries.listVisitedOutlets(db, { orgId: actor.orgId, agentId, date }));
-  if (without(outletIds, unvisited).length > 0) throw new Problem('stop_not_open');
+  if (without(outletIds, planned).length > 0 || findVisitedAmong(ctx, { agentId, date }, outletIds)) {
+    throw new Problem('stop_not_open');
+  }
   checkNewStops(ctx, taker, outletIds);
 
   const moved = planned.filter((id) => outletIds.includes(id));

@@ -24,13 +24,11 @@ export const findAgent = (db, params) =>
   );
 
 export const listVisitedOutlets = (db, params) =>
-  db
-    .rows(
-      `SELECT outlet_id FROM visits
-       WHERE org_id = :orgId AND date = :date AND agent_id = :agentId AND status IN ('inProgress', 'done')`,
-      params,
-    )
-    .flat();
+  db.all(
+    `SELECT o.id, o.name FROM visits v CROSS JOIN outlets o ON o.org_id = v.org_id AND o.id = v.outlet_id
+     WHERE v.org_id = :orgId AND v.date = :date AND v.agent_id = :agentId AND v.status IN ('inProgress', 'done')`,
+    params,
+  );
 
 export const listClosedOutlets = (db, { orgId, outletIds }) =>
   db.all(

@@ -1,11 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { indexBy } from '../../../../domain/lists';
+import { hasBegun } from '../../../../domain/visits';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useAssignRoute } from '../../../hooks/useTeam';
 import { errorText } from '../../../utils/errorText';
 
 const CONSENTS = { route_changed: { basedOn: undefined }, routes_differ: { replaceOthers: true } };
+
+/** The edited stops as far as the agent has got with them. One that was removed and then visited is back in its place. */
+function withProgress(edited, dayStops = []) {
+  const latest = indexBy(dayStops, ({ id }) => id);
+  const stops = edited.map((stop) => ({ ...stop, planned: true, status: latest.get(stop.id)?.status ?? 'planned' }));
+  dayStops.forEach((stop, place) => {
+    if (stop.planned && hasBegun(stop) && !stops.some(({ id }) => id === stop.id)) stops.splice(place, 0, stop);
+  });
+  return stops;
+}
 
 /** The stops of the route of `day` (an agent's day, once it has loaded) as they are being edited, and their saving. */
 export function useRouteDraft(day) {
@@ -43,15 +54,15 @@ export function useRouteDraft(day) {
   }
 
   const { date, basedOn, repeatWeeks } = draft;
-  const latest = indexBy(day?.stops ?? [], ({ id }) => id);
+  const stops = withProgress(draft.stops, day?.stops);
   return {
     ...draft,
-    stops: draft.stops.map((stop) => ({ ...stop, planned: true, status: latest.get(stop.id)?.status ?? 'planned' })),
+    stops,
     saving: assign.isPending,
     saved: edited?.unsaved === false,
     error: assign.error,
     change: (changes) => setEdited({ ...draft, ...(changes.stops && { shortening: null }), ...changes, unsaved: true }),
-    save: () => send({ agentId: day.agent.id, date, basedOn, repeatWeeks, outletIds: draft.stops.map(({ id }) => id) }),
+    save: () => send({ agentId: day.agent.id, date, basedOn, repeatWeeks, outletIds: stops.map(({ id }) => id) }),
     discard() {
       setEdited(null);
       assign.reset();
