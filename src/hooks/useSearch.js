@@ -1,6 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { keyMatcher, nameKey } from '../../domain/names';
 
+const FEW_ITEMS = 6;
+
 /** Narrows `items` as the user types. `textOf` gives an item's searchable text, and must not change between renders. */
 export function useSearch(items, textOf, firstQuery = '') {
   const [query, setQuery] = useState(firstQuery);
@@ -10,5 +12,7 @@ export function useSearch(items, textOf, firstQuery = '') {
     const isMatch = keyMatcher(settledQuery);
     return settledQuery ? items.filter((_, index) => isMatch(keys[index])) : items;
   }, [items, keys, settledQuery]);
-  return { query, setQuery, matches };
+  // A box that holds text stays when its list shrinks, or it could not be cleared.
+  const needsBox = (few = FEW_ITEMS) => items.length > few || query !== '';
+  return { query, setQuery, matches, needsBox };
 }

@@ -107,6 +107,21 @@ test('the team refreshes by itself, and its map moves by pointer, keyboard and t
   await expect(page).toHaveURL(/\/approvals\/./);
 });
 
+test('the search for an agent can still be cleared once the team has become short', async ({ page, server }) => {
+  const { admin, supervisor, ana, addMember } = await addRouteTeam(server);
+  for (let more = 0; more < 5; more += 1) await addMember('agent');
+  await page.clock.install({ time: NOW });
+  await openAs(page, supervisor, '/team');
+  await page.getByRole('searchbox').fill('Silva');
+
+  await admin.post(`/users/${ana.user.id}/deactivate`);
+  await page.clock.fastForward(21_000);
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await page.getByRole('searchbox').clear();
+  await expect(page.getByText('Ben Cole')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeHidden();
+});
+
 test('a supervisor plans, shortens and repeats a route, then hands stops over', async ({ page, server }) => {
   const { supervisor, ana, ben, plan, routeOf } = await addRouteTeam(server);
   const tomorrow = '2026-03-12';
@@ -147,6 +162,32 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   await button(page, 'Hand over 3 stops').click();
   await expect(page.getByRole('radio', { name: /^Thu.*1 stop$/ })).toBeVisible();
   expect(await routeOf(ben, tomorrow)).toEqual(['Birch', 'Cedar', 'Elm']);
+});
+
+test('a stop that is visited while it is being removed or handed over stays with its agent', async ({
+  page,
+  server,
+}) => {
+  const { supervisor, ana, ben, outlets, plan, routeOf } = await addRouteTeam(server);
+  await plan(ana, TODAY, ['Alder', 'Birch', 'Cedar', 'Damson']);
+  // The check-in lands just ahead of the save, so that no refresh can show it first.
+  const visitBefore = (path, outletId) =>
+    page.route(path, (route) => act(ana, recordVisit, { outletId }).then(() => route.fallback()), { times: 1 });
+  await visitBefore('**/api/routes', outlets.Alder);
+  await visitBefore('**/api/routes/hand-over', outlets.Cedar);
+  await openAs(page, supervisor, `/team/${ana.user.id}`);
+
+  for (const name of ['Plan route', 'Remove Alder', 'Remove Birch', 'Save route']) await button(page, name).click();
+  await expect(page.getByText(/^The agent has checked in at Alder/)).toBeVisible();
+  await expect(button(page, 'Remove Alder')).toBeDisabled();
+  await button(page, 'Save route').click();
+  await expect(page.getByText('Route saved')).toBeVisible();
+
+  for (const name of ['Back', 'Hand over']) await button(page, name).click();
+  await choose(page, 'To agent', 'Ben Cole');
+  for (const name of ['Hand over 2 stops', 'Hand over 1 stop']) await button(page, name).click();
+  await expect(page.getByText('1 stop handed to Ben Cole')).toBeVisible();
+  expect([await routeOf(ana, TODAY), await routeOf(ben, TODAY)]).toEqual([['Alder', 'Cedar'], ['Damson']]);
 });
 
 test('a skipped stop is offered for handing over with its reason, and starts unticked', async ({ page, server }) => {

@@ -37,13 +37,13 @@ const columnsOf = (t, titleOf) =>
     { key: 'state', width: 100, sortBy: ({ state }) => state, render: ({ state }) => <StateBadge state={state} /> },
   ].map((column) => ({ ...column, title: t(`users.columns.${column.key}`) }));
 
-/** A `notice` takes the place of an empty search. Only a distributor has agents, and so times of syncing. */
+/** A `notice` stands above a list of one. Only a distributor has agents, and so times of syncing. */
 export function UserList({ users, kind, notice }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { personId } = useSession();
   const textOf = useCallback(({ name = '', email, roles }) => `${name} ${email} ${rolesText(t, roles)}`, [t]);
-  const { query, setQuery, matches } = useSearch(users, textOf);
+  const { query, setQuery, matches, needsBox } = useSearch(users, textOf);
 
   const open = useCallback(({ id }) => navigate('User', { id }), [navigate]);
   const titleOf = useCallback(
@@ -73,8 +73,10 @@ export function UserList({ users, kind, notice }) {
       onPressRow={open}
       renderCard={renderCard}
       header={
-        (query === '' && notice) || (
+        needsBox(1) ? (
           <SearchField label={t('users.search')} value={query} onChange={setQuery} style={styles.search} />
+        ) : (
+          notice
         )
       }
     />

@@ -19,8 +19,6 @@ import { MonthPager } from './MonthPager';
 import { SilenceNotice } from './SilenceNotice';
 import { useMonthsInView } from './useMonthsInView';
 
-const LONGEST_LIST_WITHOUT_SEARCH = 8;
-
 const nameOf = ({ name }) => name;
 
 export function DistributorList({ distributors, thisMonth, linking, onAdd }) {
@@ -28,7 +26,7 @@ export function DistributorList({ distributors, thisMonth, linking, onAdd }) {
   const navigation = useNavigation();
   const { isPhone } = useLayout();
   const [{ until }, setParams] = useViewParams();
-  const { query, setQuery, matches } = useSearch(distributors, nameOf);
+  const { query, setQuery, matches, needsBox } = useSearch(distributors, nameOf);
 
   const lastMonth = earlier(thisMonth, monthSchema.safeParse(until).data ?? openingMonth(distributors, thisMonth));
   const months = useMonthsInView(lastMonth);
@@ -59,9 +57,7 @@ export function DistributorList({ distributors, thisMonth, linking, onAdd }) {
         <Button small variant="secondary" icon="add" iconOnly={isPhone} label={t('portal.add.title')} onPress={onAdd} />
       </Row>
       {silent && <SilenceNotice key={silent.id} distributor={silent} />}
-      {(distributors.length > LONGEST_LIST_WITHOUT_SEARCH || query !== '') && (
-        <SearchField label={t('portal.search')} value={query} onChange={setQuery} />
-      )}
+      {needsBox() && <SearchField label={t('portal.search')} value={query} onChange={setQuery} />}
       <Row wrap gap="xs" justify="space-between">
         <MonthPager months={months} thisMonth={thisMonth} onChange={(month) => setParams({ until: month })} />
         <MonthLegend distributors={distributors} months={months} />

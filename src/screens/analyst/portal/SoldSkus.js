@@ -16,7 +16,7 @@ const PAGE_SIZE = 5;
 export function SoldSkus({ skus, period, onOpen }) {
   const { t } = useTranslation();
   const ranked = useMemo(() => [...skus].sort((a, b) => b.qty - a.qty), [skus]);
-  const { query, setQuery, matches } = useSearch(ranked, skuSearchText);
+  const { query, setQuery, matches, needsBox } = useSearch(ranked, skuSearchText);
   const { page, pager } = usePages(matches, PAGE_SIZE);
   const title = t('portal.overview.skus');
   const figure = (key, heading, width) => ({
@@ -34,7 +34,7 @@ export function SoldSkus({ skus, period, onOpen }) {
 
   return (
     <Card fill title={title} note={period}>
-      {(skus.length > PAGE_SIZE || query !== '') && <SearchField value={query} onChange={setQuery} />}
+      {needsBox(PAGE_SIZE) && <SearchField value={query} onChange={setQuery} />}
       {page.length > 0 ? (
         <Table label={title} columns={columns} rows={page} keyOf={({ sku }) => sku} onPressRow={onOpen} />
       ) : (

@@ -11,8 +11,6 @@ import { ListWithMap } from './ListWithMap';
 import { agentPin } from './pins';
 import { TeamStats } from './TeamStats';
 
-const LONGEST_UNSEARCHED = 6;
-
 const nameOf = (agent) => agent.name;
 
 export function TeamBoard({ team }) {
@@ -23,7 +21,7 @@ export function TeamBoard({ team }) {
     () => team.agents.map((agent, index) => ({ ...agent, color: agentColors[index % agentColors.length] })),
     [team.agents],
   );
-  const { query, setQuery, matches } = useSearch(agents, nameOf);
+  const { query, setQuery, matches, needsBox } = useSearch(agents, nameOf);
   const paths = useTeamPaths(matches);
   const open = ({ id }) => navigation.navigate('Agent', { id });
   const plan = ({ id }) => navigation.navigate('PlanRoute', { id, step: 'add' });
@@ -40,11 +38,7 @@ export function TeamBoard({ team }) {
     <>
       {!isPhone && stats}
       <ListWithMap
-        top={
-          (agents.length > LONGEST_UNSEARCHED || query !== '') && (
-            <SearchField label={t('team.search')} value={query} onChange={setQuery} />
-          )
-        }
+        top={needsBox() && <SearchField label={t('team.search')} value={query} onChange={setQuery} />}
         aboveMap={isPhone && stats}
         map={map}
         isBare={!agents.some(({ position, planned }) => position || planned > 0)}
