@@ -12,7 +12,7 @@ const LARGEST_PACK = 100_000;
 const LARGEST_PRICE = 100_000_000;
 const SPREADSHEET_ERROR = /^#(ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?e\+\d+$/i;
-const FORMULA_OR_NUMBER = /^[=+\-@]|^\d[\d\s.,'’]*$/;
+const FORMULA_OR_NUMBER = /^[=+\-@]|^\p{Nd}[\p{Nd}\s.,'’]*$/u;
 
 const YES = /^(1|y|yes|true|x|ja|wahr|si|sim|oui|tak|да|так)$/;
 const NO = /^(0|n|no|false|nein|nee|falsch|nao|non|nie|нет|ні)$/;
@@ -25,6 +25,8 @@ const fault = (code) => ({ fault: code });
 
 /** What a dash among stock figures reads as. Accounts write it for zero, and people for "not counted". */
 export const ZERO_OR_NONE = '-';
+
+const isRounded = (cell) => ROUNDED_BY_SPREADSHEET.test(cell) && withoutNumberFormat(String(cell)) === String(cell);
 
 // ="007" keeps a spreadsheet's zeros.
 const codeText = (cell) => withoutNumberFormat(String(cell)).replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
@@ -46,12 +48,12 @@ function readText(cell, { longest }) {
 }
 
 const readCode = (cell, field) =>
-  ROUNDED_BY_SPREADSHEET.test(cell) || (typeof cell === 'number' && cell >= 1e15)
+  isRounded(cell) || (typeof cell === 'number' && cell >= 1e15)
     ? fault('cell_rounded')
     : readText(codeText(cell), field);
 
 function readBarcode(cell) {
-  if (ROUNDED_BY_SPREADSHEET.test(cell)) return fault('cell_rounded');
+  if (isRounded(cell)) return fault('cell_rounded');
   const digits = ungrouped(codeText(cell)).replace(/[\s-]/g, '');
   if (!barcodeKey(digits)) return fault('cell_not_barcode');
   return Number(digits) > 0 ? digits : null;

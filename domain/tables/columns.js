@@ -1,6 +1,6 @@
 import { nameKey } from '../names.js';
 import { fitsPattern, understand, unitOf } from './headings.js';
-import { isCount, measureOf, namesOtherPack } from './measures.js';
+import { isCount, namesOtherPack, namesUnitsOrCases } from './measures.js';
 import { numberReadings } from './numbers.js';
 import { recogniseColumns } from './recognise.js';
 
@@ -15,12 +15,13 @@ function locate(wanted, table, columns) {
 }
 
 /** The recognised fields that may mean something else, given what the quantities count. */
-function doubtfulFields({ qty, price, measure }, unit, given, columns) {
+function doubtfulFields({ qty, price, measure }, unit, { given, remembered }, columns) {
   const says = (heading, meaning) => understand(heading ?? '').meanings.includes(meaning);
-  const words = columns.find(({ heading }) => heading === measure)?.cells.filter(Boolean) ?? [];
-  const rowsTell = !says(qty, 'unit') && words.map(String).some(measureOf);
-  // Beside "Cases", a column that says "bottle" tells what is in them.
-  const unitIsStated = given.unit === 'cases' || says(qty, 'case') || (given.unit && !rowsTell);
+  const rowsTell =
+    !says(qty, 'unit') && namesUnitsOrCases(columns.find(({ heading }) => heading === measure)?.cells ?? []);
+  // Beside cases, a column that says "bottle" tells what is in them.
+  const isInCases = says(qty, 'case') || (unit === 'cases' && (given.unit || remembered.headings?.includes(measure)));
+  const unitIsStated = isInCases || (given.unit && !rowsTell);
   const hasCases = unit === 'cases' || (measure && !unitIsStated && !says(qty, 'unit'));
   return [unitIsStated && 'measure', hasCases && !says(price, 'unit') && 'price'].filter(Boolean);
 }
@@ -80,7 +81,8 @@ export function chooseColumns({ table, given, remembered }, columns) {
   const usualUnit = chosen.qty && ((chosen.qty === recalled.qty && remembered.unit) || unitOf(chosen.qty));
   const unit = given.unit ?? usualUnit ?? null;
   const trusted = isSameLayout ? settled : stated;
-  for (const field of doubtfulFields(chosen, unit, given, columns)) if (!(field in trusted)) delete chosen[field];
+  for (const field of doubtfulFields(chosen, unit, { given, remembered }, columns))
+    if (!(field in trusted)) delete chosen[field];
 
   const missing = [...open.map((field) => [field]), ...unfilled];
   const isAsRecalled = Object.keys(chosen).every((field) => chosen[field] === (recalled[field] ?? null));

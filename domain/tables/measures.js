@@ -26,11 +26,13 @@ export function measureOf(text) {
   return isOneUnit || isOneSize(text) ? 'units' : null;
 }
 
+const wordsIn = (cells) => cells.filter((cell) => /\p{L}/u.test(cell) && !isBlank(cell) && !isOneSize(String(cell)));
+
+export const namesUnitsOrCases = (cells) => wordsIn(cells).some((word) => measureOf(String(word)));
+
 /** Whether a vaguely headed column says what its rows count, as "trays" does and "500 ml" does not. */
-export function tellsMeasure({ heading, cells }) {
-  const words = cells.filter((cell) => /\p{L}/u.test(cell) && !isBlank(cell) && !isOneSize(cell));
-  return words.some(measureOf) || (words.length > 0 && JUST_UNIT.test(plainText(heading)));
-}
+export const tellsMeasure = ({ heading, cells }) =>
+  namesUnitsOrCases(cells) || (wordsIn(cells).length > 0 && JUST_UNIT.test(plainText(heading)));
 
 /** Whether the figures under a heading can only be a count of goods. */
 export function isCount(heading) {

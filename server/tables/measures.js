@@ -1,17 +1,23 @@
 import { nameKey } from '../../domain/names.js';
 import { readCell } from '../../domain/tables/cells.js';
-import { MEASURES } from '../../domain/tables/formats.js';
+import { MEASURES, UNITS } from '../../domain/tables/formats.js';
 import { understand } from '../../domain/tables/headings.js';
+import { namesUnitsOrCases } from '../../domain/tables/measures.js';
 import { STOCK_FIGURES } from '../../domain/tables/stockTable.js';
 import { Question } from './question.js';
 
-// A column with more unknown words, or longer ones, holds something else, and its rows are left to be bad ones.
+// A column with more unknown words, or longer ones, describes packs or holds something else.
 const MOST_WORDS_ASKED = 10;
 const LONGEST_WORD = 60;
 
 const keyOf = (cell) => nameKey(String(cell));
 
 const answerFor = (cell, measures = {}) => Object.entries(measures).findLast(([word]) => keyOf(word) === keyOf(cell));
+
+export function askForUnit({ headings, format }) {
+  const column = headings.find(({ heading }) => heading === format.columns.qty);
+  return new Question('which_unit', column, 'unit', UNITS);
+}
 
 /** Whether a cell leaves it open what its row counts. */
 function doubtTest({ measure, qty }, given) {
@@ -39,10 +45,12 @@ function firstRowWith({ columns, misshapen }, place) {
  * The user's answer for each word of the file's unit column that needs one, or undefined if none does. Throws a Question
  * about the first that has no answer.
  */
-export function settleMeasures(rows, { given, remembered }) {
-  const { measure } = rows.columns;
+export function settleMeasures(rows, { given, remembered }, findings) {
+  const { measure, qty } = rows.columns;
   const doubtful = measure?.cells.filter(doubtTest(rows.columns, given)) ?? [];
-  if (doubtful.length === 0 || new Set(doubtful.map(keyOf)).size > MOST_WORDS_ASKED) return undefined;
+  const areTooMany = new Set(doubtful.map(keyOf)).size > MOST_WORDS_ASKED;
+  if (areTooMany && qty && !given.unit && !namesUnitsOrCases(measure.cells)) throw askForUnit(findings);
+  if (areTooMany || doubtful.length === 0) return undefined;
 
   const answers = doubtful.map((cell) => answerFor(cell, given.measures) ?? answerFor(cell, remembered.measures));
   for (const cell of doubtful.filter((word, at) => !answers[at] && String(word).length <= LONGEST_WORD)) {

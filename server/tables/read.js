@@ -2,12 +2,11 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { Problem } from '../../domain/errors/index.js';
-import { UNITS } from '../../domain/tables/formats.js';
 import { countHeadings } from '../../domain/tables/recognise.js';
 import { openCsv } from './csv.js';
 import { gatherRows } from './gather.js';
 import { findLayout, isFilled } from './layout.js';
-import { settleMeasures } from './measures.js';
+import { askForUnit, settleMeasures } from './measures.js';
 import { Question } from './question.js';
 import { readValues, settleSetting } from './values.js';
 import { openXlsx } from './xlsx.js';
@@ -64,11 +63,6 @@ function askForColumns({ missing, columns }, { fields }, given) {
   );
 }
 
-function askForUnit({ headings, format }) {
-  const column = headings.find(({ heading }) => heading === format.columns.qty);
-  return new Question('which_unit', column, 'unit', UNITS);
-}
-
 /** Fills in `findings` step by step, so that a question comes with all that was found before it. */
 async function readRows(request, findings) {
   const { path, table, given, remembered, onProgress } = request;
@@ -94,7 +88,7 @@ async function readRows(request, findings) {
   for (const setting of ['dateOrder', 'decimal']) {
     format[setting] ??= settleSetting(gathered, setting, { remembered: remembered[setting], otherCells });
   }
-  format.measures = settleMeasures(gathered, { given, remembered });
+  format.measures = settleMeasures(gathered, request, findings);
   return readValues(gathered, format, unused);
 }
 

@@ -40,3 +40,17 @@ test('a picked file is read, previewed and discarded', async () => {
   await press('Discard');
   expect(await screen.findByText('Distributors')).toBeOnTheScreen();
 });
+
+test('an unknown unit is asked about, and its rows count as answered', async () => {
+  const { pickSpreadsheet } = await renderApp('analyst-tomas');
+  const text = 'Date,Outlet name,SKU,Units per case,Qty,Unit\n2020-01-02,Kiosk,NEW-1,12,7,trays';
+  pickSpreadsheet.mockResolvedValue({ name: 'trays.csv', size: text.length, part: new File([text], 'trays.csv') });
+
+  await press('Portal');
+  await press('Upload report');
+  await press('Choose a file');
+  expect(await screen.findByText('How are rows marked “trays” counted?')).toBeOnTheScreen();
+  await press('In cases');
+  await press('Confirm columns');
+  expect(await screen.findByText('84')).toBeOnTheScreen();
+});

@@ -181,10 +181,21 @@ test('a word is units or cases only if it can be nothing else', () => {
 });
 
 test('a code loses a number format that no real code has', () => {
-  for (const cell of ['26,823', '26 823', '26’823', '26,823.00', '26.823,00', '26 823,00', '26823,0']) {
+  for (const cell of [
+    '26,823',
+    '26 823',
+    '26’823',
+    '26,823.00',
+    '26.823,00',
+    '26 823,00',
+    '26823,0',
+    '2.6823E+04',
+    '２６８２３',
+  ]) {
     assert.deepEqual([read('sku', cell), read('outletCode', cell)], ['26823', '26823'], cell);
   }
   for (const cell of ['10.100', '100.00', '12,50', '012,345', 'A1,000']) assert.equal(read('sku', cell), cell);
+  assert.deepEqual(read('sku', '2.68E+04'), { fault: 'cell_rounded' });
   for (const cell of ['4,006,381,333,931', '4.006.381.333.931', '4006381333931.00']) {
     assert.equal(read('barcode', cell), '4006381333931', cell);
   }

@@ -33,6 +33,7 @@ test('a row is asked about wherever its unit column leaves a doubt', async () =>
     [sales('Units,UOM', '2,EA', '2,CS'), 'measures CS'],
     [sales('Qty,UOM', '2,CS', '2,'), 'measures '],
     [sales('Qty,UOM', '2,CS', '2,n/a'), 'measures n/a'],
+    [sales('Qty,Unit', ...Array.from({ length: 11 }, (_, at) => `2,${at + 2} x 330 ml`)), 'unit Qty'],
     [sales('Qty,UOM', '2,EA', '2,')],
     [`${sales('Qty,UOM', '2,CS', '3,EA')}\n,,,,5,`],
     [sales('Qty,Unit,ST', '2,500 ml,TX')],
@@ -63,4 +64,10 @@ test('the answer about a doubtful column is remembered, and refusing it asks for
     addUnknownProducts: true,
   });
   assert.equal((await upload(sales('Sales', 3))).qty, 36);
+});
+
+test('cases of bottles stay cases in the next file', async (t) => {
+  const { upload, publish } = await addReporter(await serverFor(t, { now: '2024-05-10T12:00:00Z' }));
+  await publish(sales('Qty,Unit', '2,bottle'), { format: { unit: 'cases' } });
+  assert.equal((await upload(sales('Qty,Unit', '3,bottle'))).qty, 36);
 });

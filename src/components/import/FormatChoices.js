@@ -4,15 +4,15 @@ import { useLayout } from '../../hooks/useLayout';
 import { Card } from '../Card';
 import { Grid } from '../Grid';
 import { Select } from '../Select';
-import { settingText } from './settingText';
+import { hasSetting, measureLabel, measuresOf, settingText } from './settingText';
 
 /** The settings of `format` that a file needs, besides its columns. `onChange` gets the one that changed. */
 export function FormatChoices({ format, sheets, onChange }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const choices = { sheet: sheets, unit: UNITS, dateOrder: DATE_ORDERS, decimal: DECIMAL_MARKS, encoding: ENCODINGS };
-  const settings = Object.keys(choices).filter((setting) => format[setting] && choices[setting].length > 1);
-  const measures = Object.entries(format.measures ?? {});
+  const settings = Object.keys(choices).filter((setting) => hasSetting(format, setting) && choices[setting].length > 1);
+  const measures = measuresOf(format);
   const optionsOf = (setting, values) => values.map((value) => ({ value, label: settingText(t, setting, value) }));
   if (settings.length + measures.length === 0) return null;
 
@@ -31,7 +31,7 @@ export function FormatChoices({ format, sheets, onChange }) {
         {measures.map(([word, measure]) => (
           <Select
             key={`word ${word}`}
-            label={t('importing.settings.measures', { word, context: word ? undefined : 'empty' })}
+            label={measureLabel(t, word)}
             options={optionsOf('measures', MEASURES)}
             value={measure}
             onChange={(value) => onChange({ measures: { ...format.measures, [word]: value } })}

@@ -65,7 +65,7 @@ export const importing = {
     },
     unit: {
       title: 'How is “{{heading}}” counted?',
-      message: 'The heading does not say. Under it are {{samples}}.',
+      message: 'Its first values: {{samples}}',
       neither: 'In money, or something else',
     },
     measures: {
@@ -119,7 +119,7 @@ export const importing = {
   },
   values: {
     unit: { units: 'In units', cases: 'In cases' },
-    measures: { units: 'In units', cases: 'In cases', neither: 'Neither: they are bad rows' },
+    measures: { units: 'In units', cases: 'In cases', neither: 'Neither (bad rows)' },
     dateOrder: { DMY: 'Day first', MDY: 'Month first', YMD: 'Year first' },
     decimal: { '.': 'Written as 1,234.5', ',': 'Written as 1.234,5' },
     encoding: {

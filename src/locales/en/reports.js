@@ -165,7 +165,8 @@ export const reports = {
   },
   undo: {
     title: 'Undo this report?',
-    message: 'Its rows leave every figure, and whatever it replaced counts again. The original file is kept.',
+    message:
+      'Its rows leave every figure, and whatever it replaced counts again. Products that it added are archived if nothing else uses them. The original file is kept.',
     confirmLabel: 'Undo report',
   },
 };
