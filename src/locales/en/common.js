@@ -47,7 +47,7 @@ export const common = {
   crash: { title: 'Something went wrong', message: 'What you had saved is safe. Open the screen again to go on.' },
   unsaved: {
     title: 'Leave without saving?',
-    message: 'What you typed here will be lost.',
+    message: 'Your changes will be lost.',
     confirmLabel: 'Leave',
     cancelLabel: 'Keep editing',
   },
