@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { recordPurchase } from '../../dev/sample/fieldWork.js';
 import { assertRefused } from '../support/client.js';
 import { COMPANY, textOf } from '../support/documents.js';
-import { act, linesOf } from '../support/fieldTrade.js';
+import { act, addProductAs, linesOf } from '../support/fieldTrade.js';
+import { importFile } from '../support/imports.js';
 import { serverFor } from '../support/server.js';
 import { addShortTeam, positionOf } from '../support/warehouse.js';
 
@@ -42,6 +43,21 @@ test('deleting a draft leaves the suggestion its id, under which unsent changes 
     assert.equal((await suggestion(team)).orderId, orderId);
   }
   assert.equal((await supervisor.get('/purchase-orders')).hasOrders, false);
+});
+
+test('a draft’s line follows its product to another supplier, whether that is typed or imported', async (t) => {
+  const { admin, supervisor } = await (await serverFor(t)).addDistributor();
+  const product = (sku, supplierName) => ({ sku, name: sku, supplierName });
+  const products = {};
+  for (const sku of ['CUP', 'LID', 'TRAY']) products[sku] = await addProductAs(admin, product(sku, 'Paper Co'));
+  await supervisor.post('/purchase-orders', { lines: linesOf({ products }, { CUP: 1, LID: 20, TRAY: 300 }) });
+  const drafts = async () =>
+    Object.fromEntries((await supervisor.get('/purchase-orders')).items.map((one) => [one.supplierName, one.qty]));
+
+  await admin.put(`/products/${products.CUP}`, product('CUP', 'Plastic Co'));
+  assert.deepEqual(await drafts(), { 'Paper Co': 320, 'Plastic Co': 1 });
+  await importFile(admin, 'products', 'SKU,Name,Supplier\nLID,LID,PLASTIC CO\nTRAY,TRAY,paper co');
+  assert.deepEqual(await drafts(), { 'Paper Co': 300, 'Plastic Co': 21 });
 });
 
 test('sending needs company details, and the PDF keeps those that it was sent with', async (t) => {

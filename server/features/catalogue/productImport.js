@@ -3,6 +3,7 @@ import { agreeOn, productFinder } from '../../../domain/catalogueMatches.js';
 import { nameKey } from '../../../domain/names.js';
 import { buyingPrice, outletPrice } from '../../../domain/products.js';
 import { productTable, statusOf } from '../../../domain/tables/catalogueTables.js';
+import { refileDrafts } from '../purchasing/service.js';
 import { listWithdrawnIds } from './productQueries.js';
 import { describeProducts, rewriteProduct, setSellingPrice, storeProduct } from './products.js';
 
@@ -64,6 +65,7 @@ function save(ctx, entries) {
     else if (product.linked) setSellingPrice(ctx, { id: product.id, sellingPrice: next.price });
     else rewriteProduct(ctx, { ...fromFields(next), id: product.id });
   }
+  refileDrafts(ctx.db, ctx.actor.orgId);
 }
 
 export const productImport = {

@@ -2,12 +2,18 @@ import * as schemas from '../../../domain/schemas/catalogue.js';
 import { byId, nothing } from '../../../domain/schemas/common.js';
 import { inReader } from '../../workers/pools.js';
 import { importEndpoints } from '../imports/service.js';
+import { refileDrafts } from '../purchasing/service.js';
 import { setOutletActive } from './closures.js';
 import { addNamed, listCategories, rename, setNamedActive } from './names.js';
 import { outletImport } from './outletImport.js';
 import { changeOutlet, createOutlet, getOutlet, outletChoices } from './outlets.js';
 import { productImport } from './productImport.js';
 import { addProduct, changeProduct, getProduct, setProductActive, setSellingPrice } from './products.js';
+
+function changeProductAndDrafts(ctx, edit) {
+  changeProduct(ctx, edit);
+  refileDrafts(ctx.db, ctx.actor.orgId);
+}
 
 const longList = (file, name) => ({ handle: inReader(import.meta.url, file, name), transaction: false });
 
@@ -34,7 +40,7 @@ const forMembers = [
 const forAdmins = [
   { route: 'POST /products', schema: schemas.typedProduct(), handle: addProduct },
   { route: 'GET /products/:id', schema: byId, handle: getProduct },
-  { route: 'PUT /products/:id', schema: schemas.changedProduct, handle: changeProduct },
+  { route: 'PUT /products/:id', schema: schemas.changedProduct, handle: changeProductAndDrafts },
   { route: 'PUT /products/:id/selling-price', schema: schemas.sellingPrice, handle: setSellingPrice },
   ...archiving('/products', setProductActive),
   { route: 'GET /outlet-choices', schema: nothing, handle: outletChoices },

@@ -1,24 +1,17 @@
-/** Lines of drafts whose product now comes from another supplier than the draft's, with that supplier and its price. */
-export const listMisfiledLines = (db, orgId) =>
+/** Every draft's lines, each with its draft's supplier, and with its product's present supplier and price. */
+export const listDraftLines = (db, orgId) =>
   db.all(
-    `SELECT o.org_id, o.id AS from_id, o.created_at, line.product_id, line.qty, p.link_id,
+    `SELECT o.org_id, o.id AS from_id, o.link_id AS from_link_id, o.supplier_name AS from_supplier_name,
+            o.created_at, line.product_id, line.qty, p.link_id,
             coalesce(s.name, p.supplier_name) AS supplier_name, iif(p.link_id IS NULL, p.cost, p.price) AS price
      FROM purchase_orders o
      JOIN purchase_order_lines line ON line.org_id = o.org_id AND line.purchase_order_id = o.id
      JOIN products p ON p.org_id = line.org_id AND p.id = line.product_id
      LEFT JOIN supply_links l ON l.id = p.link_id
      LEFT JOIN organisations s ON s.id = l.supplier_org_id
-     WHERE o.org_id = :orgId AND o.state = 'draft' AND o.link_id IS NOT p.link_id
+     WHERE o.org_id = :orgId AND o.state = 'draft'
      ORDER BY line.position`,
     { orgId },
-  );
-
-export const findDraft = (db, line) =>
-  db.value(
-    `SELECT id FROM purchase_orders
-     WHERE org_id = :orgId AND state = 'draft' AND link_id IS :linkId
-       AND (link_id IS NOT NULL OR supplier_name = :supplierName)`,
-    line,
   );
 
 export const insertDraft = (db, draft) =>
