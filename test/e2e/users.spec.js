@@ -35,10 +35,16 @@ test('from two empty organisations, through mailed invitations and a link, to sh
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect((await supplier.analyst.attempt.get('/me')).status).toBe(401);
 
+  // The invitation does not wait for the person's name.
+  let onShown;
+  const shown = new Promise((resolve) => (onShown = resolve));
+  await page.route('**/api/me', (route) => shown.then(() => route.continue()));
   await page.goto(joinAddress);
   await signInByMail(page, server, email);
-  await page.getByLabel('Your name').fill('Kim Lee');
   await expect(page.getByText('Vans invites you to join')).toBeVisible();
+  onShown();
+  await expect(page.getByLabel('Your name')).toHaveValue('K Lee');
+  await page.getByLabel('Your name').fill('Kim Lee');
   await expectAccessible(page);
   await press(page, 'Accept and join');
   await expect(page.getByRole('button', { name: '2 active users' })).toBeVisible();

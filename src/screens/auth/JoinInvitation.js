@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { profile } from '../../../domain/schemas/accounts';
 import { FormField } from '../../components/FormField';
 import { RowCard } from '../../components/RowCard';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFormWithName } from '../../hooks/useFormWithName';
 import { useDeclineToJoin, useJoin, useJoinInvitation } from '../../hooks/useUsers';
 import { InvitationSheet } from './InvitationSheet';
 import { ROLE_ICONS } from './MembershipList';
 
-/** An invitation to join. It asks for the person's `name`, which for a newcomer is only a guess from their address. */
-export function JoinInvitation({ id, name, onClose }) {
+/** An invitation to join. It asks for the person's name, which for a newcomer is only a guess from their address. */
+export function JoinInvitation({ id, onClose }) {
   const { t } = useTranslation();
   const join = useJoin(id);
   const decline = useDeclineToJoin(id);
-  const form = useSchemaForm(profile, { name });
+  const form = useFormWithName(profile, 'name');
   const accept = form.handleSubmit((values) => join.mutate(values));
   const next = { label: t('account.join.accept'), busy: join.isPending, onPress: accept };
   const leadOf = ({ from }) => ({

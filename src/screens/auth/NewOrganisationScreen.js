@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstOrganisation, newOrganisation } from '../../../domain/schemas/accounts';
 import { Button } from '../../components/Button';
@@ -11,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
 import { TimeZoneSelect } from '../../components/TimeZoneSelect';
 import { useSession } from '../../context/SessionContext';
-import { useCreateOrganisation, useMe, useRegions } from '../../hooks/useAccount';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useCreateOrganisation, useRegions } from '../../hooks/useAccount';
+import { useFormWithName } from '../../hooks/useFormWithName';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 
 /** An `invitation` to link gives, as params, its id and the `kind` and `currency` that it needs. */
@@ -21,21 +21,15 @@ export function NewOrganisationScreen({ route }) {
   const { kind, currency = '', invitation } = route.params ?? {};
   // A newcomer's name is only a guess from their address, and their invitations will carry it.
   const asksName = !useSession().role;
-  const guessedName = useMe().data?.name;
   const regions = useRegions();
   const create = useCreateOrganisation(invitation);
-  const form = useSchemaForm(asksName ? firstOrganisation : newOrganisation, {
-    founderName: guessedName ?? '',
+  const form = useFormWithName(asksName ? firstOrganisation : newOrganisation, 'founderName', {
     name: '',
     kind,
     currency,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   useUnsavedGuard(form.formState.isDirty);
-
-  useEffect(() => {
-    if (guessedName && !form.getValues('founderName')) form.setValue('founderName', guessedName);
-  }, [form, guessedName]);
 
   const kinds = ['supplier', 'distributor'].map((value) => ({
     value,

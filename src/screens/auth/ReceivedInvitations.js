@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/RowCard';
 import { Section } from '../../components/Section';
-import { useMe, useWaitingInvitations } from '../../hooks/useAccount';
+import { useWaitingInvitations } from '../../hooks/useAccount';
 import { LinkInvitation } from '../admin/links/LinkInvitation';
 import { rolesText } from '../admin/users/wording';
 import { JoinInvitation } from './JoinInvitation';
@@ -12,7 +12,6 @@ export function ReceivedInvitations() {
   const { t } = useTranslation();
   const { setParams } = useNavigation();
   const { join, invitation } = useRoute().params ?? {};
-  const { data: me } = useMe();
   const waiting = useWaitingInvitations();
   const close = () => setParams({ join: undefined, invitation: undefined });
 
@@ -36,7 +35,7 @@ export function ReceivedInvitations() {
           ))}
         </Section>
       )}
-      {Boolean(join && me) && <JoinInvitation id={join} name={me.name} onClose={close} />}
+      {Boolean(join) && <JoinInvitation id={join} onClose={close} />}
       {Boolean(invitation) && <LinkInvitation id={invitation} onClose={close} />}
     </>
   );
