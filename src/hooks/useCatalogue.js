@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext';
 import { useDownload } from './useDownload';
-import { useRead } from './useRead';
+import { FOR_FORM, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 const PATHS = { products: '/products', outlets: '/outlets', chains: '/chains', categories: '/photo-categories' };
 const pathOf = (list, id) => `${PATHS[list]}/${encodeURIComponent(id)}`;
-
-// A form starts from what the server has now, never from what was read earlier.
-const AFRESH = { gcTime: 0, meta: { keep: false } };
 
 export const useCatalogue = (list) => useRead(PATHS[list]);
 
@@ -24,7 +21,7 @@ function withNames({ outlets, chains, distributors }) {
 
 export const useOutletCatalogue = () => useRead(PATHS.outlets, {}, { select: withNames });
 
-export const useCatalogueRecord = (list, id) => useRead(pathOf(list, id), {}, { ...AFRESH, enabled: Boolean(id) });
+export const useCatalogueRecord = (list, id) => useRead(pathOf(list, id), {}, { ...FOR_FORM, enabled: Boolean(id) });
 
 export const useOutletChoices = () => useRead('/outlet-choices');
 

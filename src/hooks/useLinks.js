@@ -1,9 +1,7 @@
-import { useRead } from './useRead';
+import { FOR_FORM, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
 const INLINE = { inline: true };
-// A form starts from these, so they are read afresh each time it opens and then left alone.
-const ONCE = { gcTime: 0, staleTime: 'static', meta: { keep: false } };
 
 /** How to enter an organisation in order to accept the invitation `id` for it. */
 export const toAccept = (id) => ({ role: 'admin', landOn: `/settings/invitations/${encodeURIComponent(id)}` });
@@ -17,7 +15,7 @@ export const useReceivedInvitations = () => useRead('/link-invitations');
 export const useReceivedInvitation = (id) => useRead(`/link-invitations/${encodeURIComponent(id)}`);
 
 /** This side's terms and what it can choose from: of a link, a received invitation or, with no id, a new one. */
-export const useLinkTerms = (id) => useRead('/link-terms', { id }, ONCE);
+export const useLinkTerms = (id) => useRead('/link-terms', { id }, { ...FOR_FORM, staleTime: 'static' });
 
 export const useInvite = () => useWrite((api, invitation) => api.post('/links', invitation), INLINE);
 

@@ -9,6 +9,12 @@ export function useReadKey(path, params = {}) {
 }
 
 /**
+ * Options for a read that a form starts from, which must be what the server has now. It is dropped when the form
+ * closes, and not when another screen covers it, which would take what was typed along.
+ */
+export const FOR_FORM = { gcTime: 0, subscribed: true, meta: { keep: false } };
+
+/**
  * Reads `GET path?params` through the cache. A screen that is out of sight does not refresh until it is back.
  * With `keepPrevious`, the old answer stays while one for new `params` loads. `unpack` turns a reply into what is cached.
  * Other options are react-query's.

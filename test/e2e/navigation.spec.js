@@ -1,3 +1,4 @@
+import { giveProduct } from '../support/partners.js';
 import { expect, openAs, test } from './support/fixtures.js';
 import { addTeamInShop, button } from './support/openVisit.js';
 
@@ -24,4 +25,19 @@ test('the keyboard’s focus moves into each screen that opens, and Back returns
   await tab('Orders').press('Enter');
   await expect(title('Account')).toHaveCount(0);
   await expect(title('Orders')).toBeFocused();
+});
+
+test('an admin’s form keeps what was typed while Account covers it', async ({ page, server }) => {
+  const supplier = await server.addSupplier();
+  const productId = await giveProduct(supplier, 'COLA');
+  const firstField = page.getByRole('textbox').first();
+
+  for (const path of [`/settings/products/${productId}`, '/settings/links/new']) {
+    await openAs(page, supplier.admin, path);
+    await firstField.fill('Typed');
+    await page.getByRole('navigation').getByRole('button').click();
+    await expect(page.getByText('Admin · Supplier')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(firstField).toHaveValue('Typed');
+  }
 });
