@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   passive: { pointerEvents: 'none' },
-  message: { marginRight: space.sm },
+  // In a browser, a long word would otherwise push the action out.
+  message: { marginRight: space.sm, minWidth: 0 },
 });

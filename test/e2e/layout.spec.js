@@ -152,3 +152,12 @@ test('a sheet that overflows and has no controls can be scrolled by keyboard', a
   await expect(page.getByRole('dialog').locator('[tabindex="0"]', { hasText: 'Accept for' })).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a long word in a toast leaves its action in sight', async ({ page, server }) => {
+  const supplier = await server.addSupplier();
+  await giveName(supplier, 'chain', 'Lebensmitteleinzelhandelsgenossenschaft');
+  await page.setViewportSize(SMALL_PHONE);
+  await openAs(page, supplier.admin, '/settings/catalogues?tab=chains');
+  await press(page, /^Archive Lebensmittel/);
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
+});
