@@ -31,6 +31,7 @@ test('a supplier invites, the distributor merges and shares, and the link is cha
   await tick(page, 'Select all 1');
   await expectAccessible(page);
   await press(page, 'Continue');
+  await expect(page.getByRole('heading', { name: 'Have they been sending you files?' })).toBeFocused();
   await page.getByRole('radio', { name: 'Vans by file' }).click();
   await press(page, 'Send invitation');
   await expect(page.getByText('Invitation sent to')).toBeVisible();

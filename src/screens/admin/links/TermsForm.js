@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { linkTerms } from '../../../../domain/schemas/links';
 import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Column';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { WizardProgress } from '../../../components/WizardProgress';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useLeaveWhenSaved } from '../../../hooks/useLeaveWhenSaved';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { StepHeading } from './StepHeading';
 import { hasNothingToAsk, STEPS } from './steps';
 
 /** Leads through `steps` of a link's terms, hands them to the mutation `write`, and then calls `onSaved(terms)`. */
@@ -60,16 +59,7 @@ export function TermsForm({ title, choices, steps, email = '', schema = linkTerm
   return (
     <Screen back title={title} subtitle={addressee} width="form" scroll={!list} footer={footer}>
       {steps.length > 1 && <WizardProgress step={position + 1} steps={steps.length} />}
-      {!isEmptyList && (
-        <Column gap="xs">
-          <Text variant="section" heading={2}>
-            {t(`links.${step}.heading`)}
-          </Text>
-          <Text variant="small" color="secondary">
-            {t(`links.${step}.help`)}
-          </Text>
-        </Column>
-      )}
+      {!isEmptyList && <StepHeading key={step} step={step} focused={position > 0} />}
       <Fields form={form} choices={choices} onDone={goOn} />
     </Screen>
   );
