@@ -7,6 +7,7 @@ const FeedbackContext = createContext(null);
 
 /**
  * - `toast(message, {tone, action: {label, onPress}})` says what just happened.
+ * - `withdrawToast(message)` takes it away early, if it is still showing.
  * - `raiseToasts(raised)` sets whether every toast is `raised`.
  * - `await confirm({title, message, confirmLabel, icon, tone})` asks, and gives true or false.
  */
@@ -31,6 +32,7 @@ export function FeedbackProvider({ children }) {
     () => ({
       toast: (message, options) =>
         setToast({ message, ...options, outlets: outlets.current, onDone: () => setToast(null) }),
+      withdrawToast: (message) => setToast((shown) => (shown?.message === message ? null : shown)),
       raiseToasts: setRaised,
       confirm: (asked) =>
         new Promise((onAnswer) => setQuestion({ ...asked, onAnswer })).finally(() => setQuestion(null)),

@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../context/DeviceContext';
 import { useFeedback } from '../context/FeedbackContext';
@@ -7,26 +8,30 @@ import { errorText } from '../utils/errorText';
 
 /**
  * A mutation that calls `send(api, input)` and then refreshes every read, so no list is left behind.
- * A failure shows as a toast, unless the screen shows it in place (`inline`) with an ErrorNotice.
+ * A failure shows as a toast, which goes once the same input succeeds, unless the screen shows it in place (`inline`).
  * Where it mostly means that someone else got there first (`contested`), a failure refreshes the reads too.
  */
 export function useWrite(send, { inline = false, contested = false } = {}) {
   const { t } = useTranslation();
   const { api } = useSession();
   const { haptics } = useDevice();
-  const { toast } = useFeedback();
+  const { toast, withdrawToast } = useFeedback();
   const queryClient = useQueryClient();
+  const failure = useRef(null);
 
   return useMutation({
     mutationFn: (input) => send(api, input),
-    onSuccess() {
+    onSuccess(_, input) {
       haptics?.success();
+      if (failure.current && failure.current.key === hashKey([input])) withdrawToast(failure.current.message);
       queryClient.invalidateQueries();
     },
-    onError(error) {
+    onError(error, input) {
       haptics?.error();
       if (contested) queryClient.invalidateQueries();
-      if (!inline) toast(errorText(t, error), { tone: 'danger' });
+      if (inline) return;
+      failure.current = { key: hashKey([input]), message: errorText(t, error) };
+      toast(failure.current.message, { tone: 'danger' });
     },
   });
 }
