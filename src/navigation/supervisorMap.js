@@ -22,7 +22,7 @@ export const supervisorMap = {
     { name: 'Approval', path: 'approvals/:id', tab: 'Approvals', component: ApprovalScreen },
     { name: 'PurchaseOrder', path: 'procurement/orders/:id', tab: 'Procurement', component: PurchaseOrderScreen },
     { name: 'Movements', path: 'procurement/stock/:id', tab: 'Procurement', component: MovementsScreen },
-    { name: 'Import', path: 'procurement/import/:kind', tab: 'Procurement', component: ImportScreen },
+    { name: 'Import', path: 'procurement/import/:kind(stock)', tab: 'Procurement', component: ImportScreen },
     { name: 'Company', path: 'settings/company', tab: 'Settings', component: CompanyScreen },
   ],
 };

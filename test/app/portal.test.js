@@ -52,5 +52,5 @@ test('an unknown unit is asked about, and its rows count as answered', async () 
   expect(await screen.findByText('How are rows marked “trays” counted?')).toBeOnTheScreen();
   await press('In cases');
   await press('Confirm columns');
-  expect(await screen.findByText('84')).toBeOnTheScreen();
+  expect(await screen.findAllByText('84')).toHaveLength(2);
 });

@@ -54,7 +54,7 @@ export const listItemCodes = (db, key) =>
   db.all(
     `SELECT c.code, c.product_id, p.sku, p.name
      FROM item_codes c LEFT JOIN products p ON p.org_id = c.org_id AND p.id = c.product_id
-     WHERE c.org_id = :orgId AND c.distributor_id = :id ORDER BY c.product_id IS NULL, c.code_key`,
+     WHERE c.org_id = :orgId AND c.distributor_id = :id ORDER BY c.code_key`,
     key,
   );
 

@@ -8,12 +8,12 @@ export const importing = {
     products: {
       title: 'Import products',
       needs:
-        'A row for each product, with its SKU and name. Products that you already have are updated, and you see every change before it is saved.',
+        'A row for each product, with its SKU and name. Products that you already have are updated, and you see what changes before it is saved.',
     },
     outlets: {
       title: 'Import outlets',
       needs:
-        'A row for each outlet, with its name or code. Outlets that you already have are updated, and you see every change before it is saved.',
+        'A row for each outlet, with its name or code. Outlets that you already have are updated, and you see what changes before it is saved.',
     },
   },
   notes: {

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { StepCount } from '../../components/import/StepCount';
-import { Screen } from '../../components/Screen';
+import { StepScreen } from '../../components/import/StepScreen';
 
 export function ImportFrame({ flow: { kind, reading, apply, startOver }, step, width = 'reading', footer, children }) {
   const { t } = useTranslation();
   const isUnderWay = step !== 'file';
   return (
-    <Screen
-      back
+    <StepScreen
       title={t(`importing.kinds.${kind}.title`)}
       subtitle={isUnderWay && reading.fileName}
       actions={
@@ -22,10 +20,9 @@ export function ImportFrame({ flow: { kind, reading, apply, startOver }, step, w
           />
         )
       }
-      {...{ width, footer }}
+      {...{ step, width, footer }}
     >
-      <StepCount step={step} />
       {children}
-    </Screen>
+    </StepScreen>
   );
 }

@@ -18,7 +18,7 @@ export function ImportScreen({ route }) {
   const showColumns = () => setAtColumns({ [id]: true });
   if (question && question.setting !== 'columns') {
     return (
-      <ImportFrame flow={flow} step="format" width="form">
+      <ImportFrame key={question.message} flow={flow} step="format" width="form">
         <ImportQuestion question={question} onAnswer={(format) => !reread.isPending && reread.mutate({ format })} />
       </ImportFrame>
     );

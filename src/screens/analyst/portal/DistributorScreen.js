@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { InnerTabs } from '../../../components/InnerTabs';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
-import { useDistributor } from '../../../hooks/useDistributors';
+import { useDistributor, useDistributors } from '../../../hooks/useDistributors';
 import { useLayout } from '../../../hooks/useLayout';
 import { DistributorOutlets } from './DistributorOutlets';
 import { DistributorOverview } from './DistributorOverview';
@@ -22,7 +22,10 @@ export function DistributorScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const query = useDistributor(params.id);
-  const sendsFiles = query.data?.kind === 'file';
+  // The list has all that the header needs, so the page does not jump when the rest arrives.
+  const listed = useDistributors().data?.distributors.find(({ id }) => id === params.id);
+  const known = query.data ?? listed;
+  const sendsFiles = known?.kind === 'file';
   const tab = sendsFiles && Object.keys(TABS).includes(params.tab) ? params.tab : 'overview';
   const { Tab, scroll } = TABS[tab];
   const options = Object.keys(TABS).map((value) => ({ value, label: t(`portal.page.${value}`) }));
@@ -30,8 +33,8 @@ export function DistributorScreen({ navigation, route: { params } }) {
   return (
     <Screen
       back
-      title={query.data?.name ?? t('portal.distributor')}
-      subtitle={query.data && standingText(t, query.data)}
+      title={known?.name ?? t('portal.distributor')}
+      subtitle={known && standingText(t, known)}
       awaitsSubtitle={query.isPending}
       scroll={scroll}
       tabs={

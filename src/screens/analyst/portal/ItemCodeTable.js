@@ -23,7 +23,7 @@ export function ItemCodeTable({ distributorId, codes }) {
   const [changing, setChanging] = useState(null);
 
   async function askToForget(code) {
-    const title = t('portal.codes.forget', { code });
+    const title = t('portal.codes.forgetTitle', { code });
     const message = t('portal.codes.forgetMessage');
     if (await confirm({ title, message, confirmLabel: t('portal.forget'), tone: 'danger' })) forget.mutate(code);
   }
@@ -75,7 +75,7 @@ export function ItemCodeTable({ distributorId, codes }) {
       {changing && (
         <ProductSheet
           ignorable
-          code={changing.code}
+          theirName={changing.code}
           value={changing.productId}
           onChange={(product) => change.mutate({ code: changing.code, productId: product?.id ?? null })}
           onClose={() => setChanging(null)}

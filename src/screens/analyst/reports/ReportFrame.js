@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
+import { StepScreen } from '../../../components/import/StepScreen';
 import { Loaded } from '../../../components/Loaded';
-import { Screen } from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { useDiscardReport } from '../../../hooks/useReports';
 import { REPORT_STATES } from './reportStates';
-import { StepCount } from '../../../components/import/StepCount';
 
 /** What every step of a report has around it. `query` is the report's read. */
 export function ReportFrame({ query, step, width = 'reading', footer, children }) {
@@ -22,8 +21,8 @@ export function ReportFrame({ query, step, width = 'reading', footer, children }
   }
 
   return (
-    <Screen
-      back
+    <StepScreen
+      step={step}
       title={distributorName}
       subtitle={`${t(`reports.kinds.${kind}`)} · ${fileName}`}
       width={width}
@@ -39,8 +38,7 @@ export function ReportFrame({ query, step, width = 'reading', footer, children }
         )
       }
     >
-      {step && <StepCount step={step} />}
       <Loaded query={query}>{() => children}</Loaded>
-    </Screen>
+    </StepScreen>
   );
 }

@@ -75,7 +75,7 @@ export function UnknownCodesSheet({ report, onClose }) {
       />
       {matching && (
         <ProductSheet
-          code={matching.code}
+          theirName={matching.name || matching.code}
           value={decisionOn(matching).product?.id}
           onChange={(product) => decide([matching], { action: 'match', product })}
           onClose={() => setMatching(null)}

@@ -8,13 +8,13 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Field } from '../../../components/Field';
 import { FileTile } from '../../../components/import/FileTile';
 import { ImportProgress } from '../../../components/import/ImportProgress';
+import { TemplateLinks } from '../../../components/import/TemplateLinks';
 import { Notice } from '../../../components/Notice';
 import { Segments } from '../../../components/Segments';
 import { useUploadReport } from '../../../hooks/useReports';
 import { formatMonth } from '../../../utils/format';
 import { AddDistributorDialog } from '../portal/AddDistributorDialog';
 import { SenderField } from './SenderField';
-import { TemplateLinks } from '../../../components/import/TemplateLinks';
 
 /** Sends a file as soon as it is known whose it is. `wanted` is what the user came to upload. */
 export function UploadForm({ senders, wanted }) {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { REPORT_KINDS } from '../../../../domain/schemas/reports';
 import { month } from '../../../../domain/schemas/common';
+import { StepScreen } from '../../../components/import/StepScreen';
 import { Loaded } from '../../../components/Loaded';
-import { Screen } from '../../../components/Screen';
 import { useDistributors } from '../../../hooks/useDistributors';
-import { StepCount } from '../../../components/import/StepCount';
 import { UploadForm } from './UploadForm';
 
 export function UploadScreen({ route: { params = {} } }) {
@@ -15,13 +14,12 @@ export function UploadScreen({ route: { params = {} } }) {
     month: month.safeParse(params.month).data,
   };
   return (
-    <Screen back title={t('reports.upload.title')} width="form">
-      <StepCount step="file" />
+    <StepScreen step="file" title={t('reports.upload.title')} width="form">
       <Loaded query={useDistributors()}>
         {({ distributors }) => (
           <UploadForm senders={distributors.filter(({ kind }) => kind === 'file')} wanted={wanted} />
         )}
       </Loaded>
-    </Screen>
+    </StepScreen>
   );
 }
