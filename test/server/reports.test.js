@@ -75,6 +75,31 @@ test('an original, its correction and an addition can be undone in any order', a
   }
 });
 
+test('a published report says whether it still counts, in the history and on its page', async () => {
+  const { analyst, distributorId, publish, undo } = await addReporter(server);
+  const standings = async (kind) =>
+    (await analyst.get('/reports', { kind })).reports.map(({ standing }) => standing).reverse();
+
+  const march = await publish(sales({ '03-01': 1, '03-31': 2 }));
+  await publish(sales({ '03-01': 3, '03-31': 4 }), { overlap: 'add' });
+  assert.deepEqual(await standings('sales'), ['counted', 'counted']);
+  await publish(sales({ '03-17': 5, '03-31': 6 }), { overlap: 'replace' });
+  await publish(sales({ '03-01': 7, '03-15': 8 }), { overlap: 'replace' });
+  assert.deepEqual(await standings('sales'), ['partlyReplaced', 'partlyReplaced', 'counted', 'counted']);
+  const lastDayLeft = await publish(sales({ '03-16': 9 }), { overlap: 'replace' });
+  assert.equal((await settled(analyst, march.id)).standing, 'replaced');
+  await undo(lastDayLeft);
+  await publish(sales({ '04-01': 10 }));
+
+  await publish('Date,SKU,Qty\n2024-03-31,A1,5', { kind: 'stock' });
+  await publish('Date,SKU,Qty\n2024-02-29,A1,5', { kind: 'stock' });
+  assert.deepEqual(await standings('stock'), ['counted', 'replaced']);
+
+  await analyst.put(`/distributors/${distributorId}`, { endMonth: '2024-03' });
+  assert.deepEqual((await standings('sales')).slice(1), ['partlyReplaced', 'counted', 'counted', null, 'pastEnd']);
+  assert.deepEqual(await standings('stock'), ['pastEnd', 'replaced']);
+});
+
 test('the very same file is never added twice, even when sent twice at once', async () => {
   const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
   const file = sales({ '03-01': 10 });

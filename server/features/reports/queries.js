@@ -2,8 +2,8 @@ import { OUTLET_IN_SIGHT, PRODUCT_WITHDRAWN } from '../catalogue/service.js';
 
 const JSON_FIELDS = ['answers', 'codeChoices', 'findings', 'problem', 'preview'];
 
-const SUMMARY = `r.id, r.distributor_id, d.name AS distributor_name, r.kind, r.state, r.file_name,
-  uploader.name AS uploaded_by, r.uploaded_at, r.published_at, r.undone_at, undoer.name AS undone_by,
+const SUMMARY = `r.number, r.id, r.distributor_id, d.name AS distributor_name, d.end_month, r.kind, r.state,
+  r.file_name, uploader.name AS uploaded_by, r.uploaded_at, r.published_at, r.undone_at, undoer.name AS undone_by,
   r.from_day, r.to_day, r.overlap, r.row_count AS rows, r.bad_row_count AS bad_rows, r.qty
   FROM reports r
   JOIN file_distributors d ON d.org_id = r.org_id AND d.id = r.distributor_id

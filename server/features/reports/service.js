@@ -8,6 +8,7 @@ import { todayOf } from '../../today.js';
 import { badRowsOf, previewOf, progressOf, startPublishing, startReading, undo, unsavedFailureOf } from './jobs.js';
 import { checkChoices } from './preview.js';
 import * as queries from './queries.js';
+import { withStandings } from './standing.js';
 
 export { clearAbandoned } from './jobs.js';
 
@@ -43,16 +44,17 @@ export async function uploadReport(ctx, { distributorId, kind, format, file }) {
   return { id };
 }
 
-export function listReports({ db, actor }, { distributorId = null, kind = null, limit }) {
+export function listReports(ctx, { distributorId = null, kind = null, limit }) {
+  const { db, actor } = ctx;
   const filter = { orgId: actor.orgId, distributorId, kind, limit };
   if (distributorId) found(queries.findDistributor(db, filter));
-  return { reports: queries.listSummaries(db, filter), total: queries.countReports(db, filter) };
+  return { reports: withStandings(ctx, queries.listSummaries(db, filter)), total: queries.countReports(db, filter) };
 }
 
-function describeReport(db, report) {
+function describeReport(ctx, report) {
   const { state, problem, findings, answers, preview } = report;
   return {
-    ...queries.findSummary(db, report),
+    ...withStandings(ctx, [queries.findSummary(ctx.db, report)])[0],
     state,
     ...(findings ?? {
       fileType: null,
@@ -73,7 +75,7 @@ function describeReport(db, report) {
 export async function getReport(ctx, { id }) {
   const [report, description] = ctx.db.atomically(() => {
     const current = { ...ownReport(ctx, id), ...unsavedFailureOf(id) };
-    return [current, describeReport(ctx.db, current)];
+    return [current, describeReport(ctx, current)];
   });
   if (report.state !== 'ready') return description;
   try {

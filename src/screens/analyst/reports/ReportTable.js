@@ -26,7 +26,9 @@ function coverOf({ fromDay, toDay }) {
   return wholeMonths ? formatPeriod(from, to) : formatDayRange(fromDay, toDay);
 }
 
-const unitsOf = ({ kind, rows, qty }) => (kind === 'outlets' || rows === 0 ? null : qty);
+// Until it is published, a file's totals change with its range and codes, and only its preview has them right.
+const rowsOf = ({ publishedAt, rows }) => (publishedAt ? rows : null);
+const unitsOf = ({ publishedAt, kind, qty }) => (publishedAt && kind !== 'outlets' ? qty : null);
 
 export function ReportTable({ reports, ...list }) {
   const { t } = useTranslation();
@@ -42,9 +44,9 @@ export function ReportTable({ reports, ...list }) {
       flex: 2,
       render: (one) => <NameWithDetail name={coverOf(one) ?? NO_VALUE} detail={kindOf(one)} />,
     },
-    { key: 'rows', width: 64, numeric: true, render: ({ rows }) => formatNumber(rows || null) },
+    { key: 'rows', width: 64, numeric: true, render: (one) => formatNumber(rowsOf(one)) },
     { key: 'units', width: 88, numeric: true, render: (one) => formatNumber(unitsOf(one)) },
-    { key: 'state', width: 120, centred: true, render: ({ state }) => <ReportBadge state={state} /> },
+    { key: 'state', width: 128, centred: true, render: (one) => <ReportBadge report={one} /> },
     {
       key: 'uploaded',
       flex: 2.3,
@@ -67,7 +69,7 @@ export function ReportTable({ reports, ...list }) {
             {joinFacts(formatUpload(report.uploadedAt), report.uploadedBy)}
           </Text>
         </Column>
-        <ReportBadge state={report.state} />
+        <ReportBadge report={report} />
       </Row>
     </RowCard>
   );

@@ -11,7 +11,7 @@ import { formatDayRange } from '../../../utils/format';
 import { ReportFrame } from './ReportFrame';
 import { ReportHistory } from './ReportHistory';
 import { ReportMonths } from './ReportMonths';
-import { REPORT_STATES } from './reportStates';
+import { REPORT_STATES, shownState } from './reportStates';
 import { ReportTotals } from './ReportTotals';
 
 /** The tab that shows what a published report has brought in. */
@@ -26,9 +26,18 @@ export function ResultStep({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const report = query.data;
-  const { state, kind, fromDay, toDay, distributorId } = report;
-  const published = state === 'published';
+  const { kind, fromDay, toDay, distributorId } = report;
+  const published = report.state === 'published';
+  const state = shownState(report);
   const range = fromDay && formatDayRange(fromDay, toDay);
+  const openFigures = {
+    label: t(kind === 'stock' ? 'reports.result.openStock' : 'reports.result.openDashboard'),
+    onPress: () => navigation.popTo('Tabs', destinationOf(report)),
+  };
+  const openEndMonth = {
+    label: t('reports.result.openEndMonth'),
+    onPress: () => navigation.navigate('Distributor', { id: distributorId, tab: 'settings' }),
+  };
 
   return (
     <ReportFrame query={query}>
@@ -36,16 +45,10 @@ export function ResultStep({ query }) {
         <Lead
           {...REPORT_STATES[state]}
           title={t(`reports.states.${state}`)}
-          message={t(published ? `reports.result.${kind}` : 'reports.result.undone', { range })}
+          message={t(`reports.result.${kind}.${state}`, { range })}
         />
         <Row wrap gap="md" justify="center">
-          {published && (
-            <Button
-              label={t(kind === 'stock' ? 'reports.result.openStock' : 'reports.result.openDashboard')}
-              onPress={() => navigation.popTo('Tabs', destinationOf(report))}
-              style={styles.button}
-            />
-          )}
+          {published && <Button {...(state === 'pastEnd' ? openEndMonth : openFigures)} style={styles.button} />}
           <Button
             variant="secondary"
             label={t('reports.uploadAnother')}
