@@ -92,8 +92,17 @@ export const hasMeasure = ({ unitsPerCase }, measure) => measure === 'units' || 
 
 export const inMeasure = (qty, sku, measure) => (qty === null ? null : qty / unitSize(sku, measure));
 
-/** Enough decimals for part of a case to be read back as the same units. Three would look like thousands. */
-export const caseDecimals = ({ unitsPerCase }) => (unitsPerCase > 100 ? 6 : 2);
+// Three would look like thousands.
+const CASE_DECIMALS = [2, 4, 6];
+export const MOST_CASE_DECIMALS = CASE_DECIMALS.at(-1);
+
+/** Whole units in a measure, with no more decimals than part of a case needs to be read back as the same units. */
+export function shortestInMeasure(qty, sku, measure) {
+  if (qty === null) return null;
+  const size = unitSize(sku, measure);
+  const roundings = CASE_DECIMALS.map((decimals) => Number((qty / size).toFixed(decimals)));
+  return roundings.find((figure) => Math.round(figure * size) === qty);
+}
 
 /** The sum of the figures that are there, or null if none is. */
 export const totalOf = (figures) =>

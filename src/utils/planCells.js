@@ -1,6 +1,6 @@
 // In the plan grid a cell's row is its SKU, and its column a month or the opening stock of one.
 import { describeIssue } from '../../domain/errors/inputs';
-import { caseDecimals, inMeasure, PLANNING, unitSize } from '../../domain/plans';
+import { inMeasure, MOST_CASE_DECIMALS, PLANNING, shortestInMeasure, unitSize } from '../../domain/plans';
 import { planQty } from '../../domain/schemas/plans';
 import { formatNumber } from './format';
 import { readTypedNumber } from './typedNumber';
@@ -23,7 +23,7 @@ export function withFigures(sku, figures) {
   return changed;
 }
 
-const shortestText = (qty, sku, measure) => formatNumber(inMeasure(qty, sku, measure), caseDecimals(sku));
+const shortestText = (qty, sku, measure) => formatNumber(shortestInMeasure(qty, sku, measure), MOST_CASE_DECIMALS);
 
 /** Units as the grid shows them. Part of a case has decimals. */
 export function formatEntry(qty, sku, measure) {

@@ -1,5 +1,5 @@
 import { later, monthRange } from '../../../domain/calendar.js';
-import { caseDecimals, hasMeasure, inMeasure, outlook } from '../../../domain/plans.js';
+import { hasMeasure, outlook, shortestInMeasure } from '../../../domain/plans.js';
 import { Download } from '../../http/download.js';
 import { toCsv, toXlsx } from '../../tables/write.js';
 import { task } from '../../workers/pools.js';
@@ -15,10 +15,9 @@ const PAST_FIGURES = Object.entries({ qty: 'Plan', forecast: 'Forecast when plan
 const PRODUCT_HEADINGS = ['SKU', 'Product', 'Counted in'];
 const productCells = (sku, measure) => [sku.sku, sku.name, hasMeasure(sku, measure) ? measure : 'units'];
 
-const shown = (qty, sku, measure) => qty && Number(inMeasure(qty, sku, measure).toFixed(caseDecimals(sku)));
 const monthHeadings = (figures, months) => figures.flatMap(([, title]) => months.map((month) => `${title} ${month}`));
 const monthCells = (figures, cells, sku, measure) =>
-  figures.flatMap(([figure]) => cells.map((cell) => shown(cell[figure], sku, measure)));
+  figures.flatMap(([figure]) => cells.map((cell) => shortestInMeasure(cell[figure], sku, measure)));
 
 export const writeWorkbook = (ctx, rows) => toXlsx([{ name: 'Plans', rows }]);
 
@@ -38,7 +37,7 @@ export async function exportPlans(ctx, { format, measure }) {
     ...skus.map((sku) => {
       const { cells, firstShortMonth } = outlook(sku, months);
       const figures = monthCells(FIGURES, cells, sku, measure);
-      return [...productCells(sku, measure), shown(sku.stock, sku, measure), ...figures, firstShortMonth];
+      return [...productCells(sku, measure), shortestInMeasure(sku.stock, sku, measure), ...figures, firstShortMonth];
     }),
   ]);
 }

@@ -1,14 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { inMeasure } from '../../../../domain/plans';
+import { inMeasure, MOST_CASE_DECIMALS } from '../../../../domain/plans';
 import { Text } from '../../../components/Text';
 import { space } from '../../../styles/theme';
 import { formatCompact, formatNumber, formatSigned } from '../../../utils/format';
 
 const LONG_FIGURE = 7;
 
+// A few units of a case never read as 0, which would hide a shortage.
+function decimalsFor(size) {
+  if (size >= 1000) return 0;
+  return Math.min(MOST_CASE_DECIMALS, Math.max(1, Math.ceil(-Math.log10(size))));
+}
+
 function formatToFit(value, compactFrom = 10_000_000) {
   const size = Math.abs(value);
-  return size < compactFrom ? formatNumber(value, size < 1000 ? 1 : 0) : formatCompact(value);
+  return size < compactFrom ? formatNumber(value, decimalsFor(size)) : formatCompact(value);
 }
 
 const formatGap = (gap) => formatSigned(gap, (value) => formatToFit(value, 1_000_000));

@@ -35,7 +35,7 @@ export function GridHead({ page, totals, shape }) {
       />
       <GridLine
         shape={shape}
-        name={<Text variant="label">{t('plans.total', { count: totals.skuCount })}</Text>}
+        name={<Text variant="label">{t('plans.total', { count: totals.summedCount })}</Text>}
         months={totalCells(totals, page)}
         end={page.isPast && <Figure cell={totals.overall} name="gap" />}
         style={styles.totals}

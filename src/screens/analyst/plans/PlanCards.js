@@ -23,7 +23,7 @@ export function PlanCards({ skus, totals, sheet, header, empty }) {
   const summary = skus.length > 1 && (
     <Card>
       <Row justify="space-between">
-        <Text variant="row">{t('plans.total', { count: totals.skuCount })}</Text>
+        <Text variant="row">{t('plans.total', { count: totals.summedCount })}</Text>
         {totals.shortCount > 0 && <Badge tone="danger" label={t('plans.shortCount', { count: totals.shortCount })} />}
       </Row>
       <MonthLines page={page} months={totalCells(totals, page)} />

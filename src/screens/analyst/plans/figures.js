@@ -23,6 +23,7 @@ export function totalsOf(skus, { page, measure }) {
     cells,
     overall: sumEach(cells, (cell, name) => cell[name]),
     skuCount: skus.length,
+    summedCount: counted.length,
     shortCount: lines.filter(({ isShort }) => isShort).length,
     plannedCount: lines.flatMap((line) => line.cells).filter(({ qty }) => qty !== null).length,
   };
