@@ -1,13 +1,15 @@
-import { firstDayOf } from '../calendar.js';
+import { firstDayOf, lastDayOf } from '../calendar.js';
 import { isOldStock, isRunningLow } from '../stockCover.js';
 
 export const SHORTAGE_DAYS = 30;
+
+const isNearMonth = (day, month) => !isOldStock(day, firstDayOf(month)) && !isOldStock(lastDayOf(month), day);
 
 /** Stock about to run out, with the sales of the next days that it cannot cover. Stock belongs to no chain. */
 export function findShortages({ stock, period, filters }) {
   if (filters.chain) return [];
   return stock
-    .filter((row) => isRunningLow(row) && !isOldStock(row.day, firstDayOf(period.to)))
+    .filter((row) => isRunningLow(row) && isNearMonth(row.day, period.to))
     .map(({ sku, name, distributorId, distributorName, qty, day, dailyRate, dailyVolume, daysOfCover }) => {
       const daysShort = SHORTAGE_DAYS - qty / dailyRate;
       return {

@@ -110,6 +110,11 @@ test('low stock is told with the sales of thirty days that it cannot cover', () 
   assert.deepEqual(told({ stock, chain: { id: 'A' } }), []);
 });
 
+test('stock is told in a period that has just ended, but not in one long past', () => {
+  const stock = [stockOf('soon after', 50, 10, '2025-08-14'), stockOf('long after', 50, 10, '2025-08-15')];
+  assert.deepEqual(told({ stock }), [['stock', 'soon after', 'North', 250]]);
+});
+
 test('five findings hold the largest of each kind, ranked by volume', () => {
   const losing = (qtyPerBuyer) => ({ lost: [10, 10, 30], qtyPerBuyer });
   const products = {
