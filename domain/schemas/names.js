@@ -30,4 +30,5 @@ export const chainChange = outletFilter.extend({
 
 export const formerChains = z.object({
   chains: list(z.object({ chainId: id.nullable(), numbers: outletNumbers }), { max: MOST_NAMES }),
+  addedChainId: id.nullish(),
 });

@@ -98,6 +98,24 @@ test('the chain is set for everything a search finds, past its first page, and c
   assert.equal((await analyst.get('/outlet-chains', { chainId: 'none' })).total, 121);
 });
 
+test('undoing takes away a chain that was new, unless another outlet has joined it', async (t) => {
+  const { supplier } = await tradeFor(t);
+  const setChain = (search, name) => supplier.analyst.post('/outlet-chains', { search, name });
+  const takeBack = ({ undo, addedChainId }) => supplier.analyst.put('/outlet-chains', { chains: undo, addedChainId });
+  await giveName(supplier, 'chain', 'Unused');
+  const atFirst = await countsOf(supplier);
+
+  for (const name of ['Mistyped', 'unused']) {
+    await takeBack(await setChain('shop', name));
+    assert.deepEqual(await countsOf(supplier), atFirst);
+  }
+
+  const first = await setChain('cooperative', 'Newco');
+  await setChain('food', 'Newco');
+  await takeBack(first);
+  assert.deepEqual(await countsOf(supplier), { ...atFirst, 'Coop Food': 0, Newco: 1 });
+});
+
 test('a linked distributor’s outlets can be neither found nor changed', async (t) => {
   const { supplier, distributor, linkId } = await tradeFor(t);
   const { analyst } = supplier;

@@ -33,6 +33,16 @@ export const listOutlets = (db, { orgId, numbers }) =>
 export const hasChain = (db, params) =>
   db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND id = :chainId', params);
 
+export const hasChainNamed = (db, params) =>
+  db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND name_key = :key', params);
+
+export const deleteEmptyChain = (db, params) =>
+  db.run(
+    `DELETE FROM chains WHERE org_id = :orgId AND id = :chainId
+       AND NOT EXISTS (SELECT 1 FROM outlets WHERE org_id = :orgId AND chain_id = :chainId)`,
+    params,
+  );
+
 /** Takes `[outlet number, chain id]` pairs. */
 export function setChains(db, { orgId, pairs, at }) {
   for (const [chainId, members] of groupBy(pairs, ([, chain]) => chain)) {

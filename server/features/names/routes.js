@@ -7,5 +7,5 @@ export const endpoints = [
   { route: 'PUT /names/:kind/merges', schema: schemas.mergeChanges, handle: service.changeMerges },
   { route: 'GET /outlet-chains', schema: schemas.outletSearch, handle: service.searchOutlets, transaction: false },
   { route: 'POST /outlet-chains', schema: schemas.chainChange, handle: service.setOutletsChain, transaction: false },
-  { route: 'PUT /outlet-chains', schema: schemas.formerChains, handle: service.assignChains, transaction: false },
+  { route: 'PUT /outlet-chains', schema: schemas.formerChains, handle: service.restoreChains, transaction: false },
 ].map((endpoint) => ({ ...endpoint, permission: 'analyse' }));
