@@ -107,13 +107,18 @@ test('the team refreshes by itself, and its map moves by pointer, keyboard and t
   await expect(page).toHaveURL(/\/approvals\/./);
 });
 
-test('the search for an agent can still be cleared once the team has become short', async ({ page, server }) => {
-  const { admin, supervisor, ana, addMember } = await addRouteTeam(server);
+test('a search shows its agent first, and can be cleared once the team is short', async ({ page, server }) => {
+  const { admin, supervisor, ana, addMember, plan } = await addRouteTeam(server);
+  await plan(ana, TODAY, ['Alder']);
   for (let more = 0; more < 5; more += 1) await addMember('agent');
   await page.clock.install({ time: NOW });
+  // What a phone's keyboard leaves of the screen.
+  await page.setViewportSize({ ...PHONE, height: 420 });
   await openAs(page, supervisor, '/team');
   await page.getByRole('searchbox').fill('Silva');
+  await expect(page.getByText('0 of 1 visit')).toBeInViewport();
 
+  await plan(ana, TODAY, []);
   await admin.post(`/users/${ana.user.id}/deactivate`);
   await page.clock.fastForward(21_000);
   await expect(page.getByText('Nothing matches')).toBeVisible();

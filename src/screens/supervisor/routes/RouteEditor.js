@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { DayWithMap } from '../team/DayWithMap';
 import { drawRoute } from '../team/pins';
@@ -7,8 +8,11 @@ import { AddOutletsSheet } from './AddOutletsSheet';
 import { RouteStop } from './RouteStop';
 import { RouteTools } from './RouteTools';
 
+const ROOM_FOR_MAP_AND_ROWS = 840;
+
 export function RouteEditor({ day, draft, startAdding, onChangeDay }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { agent, date, today } = day;
   const isOver = date < today;
   const stops = isOver ? [] : draft.stops;
@@ -30,7 +34,7 @@ export function RouteEditor({ day, draft, startAdding, onChangeDay }) {
         day={day}
         onChangeDay={onChangeDay}
         map={drawRoute(t, stops)}
-        rowsFirst
+        isMapLast={height < ROOM_FOR_MAP_AND_ROWS}
         header={isOver ? null : <RouteTools day={day} draft={draft} onAdd={onPress} />}
         rows={stops}
         renderCard={(stop, index) => (

@@ -7,20 +7,18 @@ import { MapColumns } from './MapColumns';
 
 const STRIP_SHARE = 0.3;
 const LOWEST_STRIP = 200;
-const ROOM_FOR_MAP_AND_ROWS = 840;
 
 /**
  * A CardList with a MapCard's props as `map`, under `top` and `aboveMap`. Where there is room the map stands beside
- * the list; on a phone it scrolls away with it, and is left out if it `isBare`. With `rowsFirst`, a short phone has it
- * after the rows. Another `mapKey` shows the whole map again.
+ * the list; on a phone it scrolls away with it, and is left out if it `isBare`. It comes after the rows if
+ * `isMapLast`. Another `mapKey` shows the whole map again.
  */
-export function ListWithMap({ top, aboveMap, map, mapKey, isBare, rowsFirst, header, ...list }) {
+export function ListWithMap({ top, aboveMap, map, mapKey, isBare, isMapLast, header, ...list }) {
   const { isPhone } = useLayout();
   const { height } = useWindowDimensions();
   const strip = { height: Math.max(LOWEST_STRIP, Math.round(STRIP_SHARE * height)) };
   const mapCard = <MapCard key={mapKey} {...map} style={isPhone ? strip : styles.whole} />;
   const mapInList = isPhone && list.rows.length > 0 && !isBare ? mapCard : null;
-  const isMapLast = rowsFirst && height < ROOM_FOR_MAP_AND_ROWS;
   const phoneHeader = (
     <>
       {top}

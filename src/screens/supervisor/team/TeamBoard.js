@@ -33,13 +33,16 @@ export function TeamBoard({ team }) {
     lines: paths.map(({ agentId: id, points }) => ({ id, points, color: agents.find((one) => one.id === id).color })),
   };
   const stats = <TeamStats agents={agents} currency={team.currency} />;
+  // What is found comes straight under the search, where a phone's keyboard does not cover it.
+  const isSearching = query !== '';
 
   return (
     <>
       {!isPhone && stats}
       <ListWithMap
         top={needsBox() && <SearchField label={t('team.search')} value={query} onChange={setQuery} />}
-        aboveMap={isPhone && stats}
+        aboveMap={isPhone && !isSearching && stats}
+        isMapLast={isSearching}
         map={map}
         isBare={!agents.some(({ position, planned }) => position || planned > 0)}
         rows={matches}
