@@ -43,6 +43,7 @@ export function MovementsScreen({ route }) {
       back
       title={product?.name ?? t('procurement.movements.label')}
       subtitle={product && `${product.sku} · ${supplierNameOf(t, product)}`}
+      awaitsSubtitle={query.isPending}
       width="reading"
       scroll={false}
       actions={product && <Button small label={t('procurement.count.open')} onPress={count} />}

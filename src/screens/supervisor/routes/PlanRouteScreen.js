@@ -64,6 +64,7 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
       scroll={false}
       title={t('team.route.title')}
       subtitle={query.data && joinFacts(formatWeekday(draft.date), query.data.agent.name)}
+      awaitsSubtitle={query.isPending}
       footer={(query.data || !query.error) && footer}
     >
       <Loaded

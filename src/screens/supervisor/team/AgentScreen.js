@@ -34,6 +34,7 @@ export function AgentScreen({ navigation, route: { params } }) {
       scroll={false}
       title={agent?.name ?? t('team.agent.title')}
       subtitle={agent && standing}
+      awaitsSubtitle={query.isPending}
       actions={agent && <Button small label={t('team.day.plan')} onPress={plan} />}
       tabs={<InnerTabs options={options} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />}
     >
