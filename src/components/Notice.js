@@ -7,10 +7,12 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const ICONS = { success: 'checkmark-circle-outline', warning: 'warning-outline', danger: 'alert-circle-outline' };
+const LONG_MESSAGE = 100;
 
 /** A tinted message in the page, with an optional `action: {label, onPress}`. */
 export function Notice({ tone = 'info', icon = ICONS[tone] ?? 'information-circle-outline', title, message, action }) {
   const { color, tint } = tones[tone];
+  const isWordy = (title && message) || message?.length > LONG_MESSAGE;
   return (
     <Row
       wrap
@@ -18,7 +20,7 @@ export function Notice({ tone = 'info', icon = ICONS[tone] ?? 'information-circl
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <Row align="flex-start" style={[styles.words, title && message && styles.manyWords]}>
+      <Row align="flex-start" style={[styles.words, isWordy && styles.manyWords]}>
         <Icon name={icon} color={color} />
         <Column grow>
           {Boolean(title) && (
