@@ -46,9 +46,22 @@ export function formatSigned(value, format = formatNumber) {
   return value > 0 && format(value) !== format(0) ? `+${format(value)}` : format(value);
 }
 
+const MAGNITUDES = Object.entries({ T: 1e12, B: 1e9, M: 1e6, k: 1e3 });
+// From here two decimals round up to the next magnitude: 999,999 is "1M", not "1,000k".
+const NEARLY_ONE = 0.999995;
+const LONGEST_BRIEF_SUM = 12;
+
 export function formatCompact(value) {
-  const [suffix, unit] = Object.entries({ B: 1e9, M: 1e6, k: 1e3 }).find(([, at]) => Math.abs(value) >= at) ?? ['', 1];
+  const [suffix, unit] = MAGNITUDES.find(([, at]) => Math.abs(value) / at >= NEARLY_ONE) ?? ['', 1];
   return formatNumber(value / unit, 2) + suffix;
+}
+
+/** A sum for a narrow place: without its cents, and as "£1.23B" if it is still long. */
+export function formatBriefMoney(minor, currency) {
+  const whole = formatMoney(minor, currency, { whole: true });
+  if (whole.length <= LONGEST_BRIEF_SUM) return whole;
+  const one = number(Math.sign(minor), { style: 'currency', currency, ...exactly(0) });
+  return one.replace(formatNumber(1), formatCompact(Math.abs(toMajor(minor, currency))));
 }
 
 const calendar = (day, options) => dateFormat({ ...options, timeZone: 'UTC' }).format(new Date(`${day}T12:00:00Z`));

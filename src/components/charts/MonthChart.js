@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
-import { formatCompact, formatMonth, formatNumber, NO_VALUE } from '../../utils/format';
+import { formatCompact, formatNumber } from '../../utils/format';
 import { IconButton } from '../IconButton';
-import { NameWithDetail } from '../NameWithDetail';
 import { Row } from '../Row';
-import { Table } from '../Table';
 import { Text } from '../Text';
 import { Legend } from './Legend';
+import { MonthTable } from './MonthTable';
 import { Plot } from './Plot';
 
 // A line has a dot at zero, where a bar shows nothing.
@@ -41,7 +40,6 @@ export function MonthChart({
 }) {
   const { t } = useTranslation();
   const [asTable, setAsTable] = useState(false);
-  const { months, notes, tags } = plot;
   const explained = legend.filter(({ color }) => series.some((one) => showsColor(one, color)));
 
   function textAt({ kind, values, lows }, index) {
@@ -52,27 +50,13 @@ export function MonthChart({
   }
   const linesAt = (index) => listed.map((one) => ({ ...one, text: textAt(one, index) })).filter(({ text }) => text);
 
-  const columns = [
-    {
-      key: 'month',
-      title: t('chart.month'),
-      render: (index) => <NameWithDetail name={formatMonth(months[index])} detail={tags?.[index] || notes?.[index]} />,
-    },
-    ...tabled.map((one) => ({
-      key: one.label,
-      title: one.label,
-      numeric: true,
-      render: (index) => textAt(one, index) ?? NO_VALUE,
-    })),
-  ];
-
   return (
     <View style={styles.chart}>
       <Text variant="caption" color="secondary" style={!asTable && styles.unit}>
         {unit}
       </Text>
       {asTable ? (
-        <Table label={unit} columns={columns} rows={[...months.keys()]} keyOf={String} />
+        <MonthTable {...plot} label={unit} series={tabled} textAt={textAt} linesAt={linesAt} />
       ) : (
         <Plot {...plot} series={series} minHeight={height} formatTick={formatTick} linesAt={linesAt} />
       )}

@@ -12,12 +12,12 @@ export function Tooltip({ title, note, lines, left }) {
     <View aria-hidden style={[styles.tooltip, { left }]}>
       <Text variant="label">{title}</Text>
       {lines.map((line) => (
-        <Row key={line.label} gap="xs">
+        <Row key={line.label} wrap gap="xs">
           <Swatch {...line} />
-          <Text variant="caption" color="secondary" style={styles.name}>
+          <Text variant="caption" color="secondary">
             {line.label}
           </Text>
-          <Text variant="caption" align="right" bold>
+          <Text variant="caption" align="right" bold style={styles.figure}>
             {line.text}
           </Text>
         </Row>
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     width: TOOLTIP_WIDTH,
     ...shadows.floating,
   },
-  name: { flexGrow: 1 },
+  figure: { flexGrow: 1 },
 });

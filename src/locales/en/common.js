@@ -55,7 +55,13 @@ export const common = {
   ticks: { all: 'Select all {{count, number}}', count: '{{count, number}} selected' },
   search: { noMatch: 'Nothing matches', noMatchHint: 'Check the spelling, or search for less.' },
   pageContent: 'Page content',
-  chart: { month: 'Month', showTable: 'Show as table', showChart: 'Show as chart', range: '{{low}} to {{high}}' },
+  chart: {
+    month: 'Month',
+    figures: 'Figures',
+    showTable: 'Show as table',
+    showChart: 'Show as chart',
+    range: '{{low}} to {{high}}',
+  },
   pages: {
     range: '{{first, number}}–{{last, number}} of {{total, number}}',
     previous: 'Previous page',

@@ -102,7 +102,6 @@ export const dashboard = {
   },
   months: {
     incomplete: 'Reports missing',
-    incompleteNote: 'A distributor has not fully reported this month.',
     soFarNote: 'So far: this month is not over.',
   },
   sellIn: {

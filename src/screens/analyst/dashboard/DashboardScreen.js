@@ -8,6 +8,7 @@ import { useDashboard, useDashboardChoices } from '../../../hooks/useDashboard';
 import { useLayout } from '../../../hooks/useLayout';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { joinFacts } from '../../../utils/format';
+import { isBrokenView } from '../isBrokenView';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { ExportButton } from './ExportButton';
 import { Figures } from './Figures';
@@ -39,10 +40,9 @@ export function DashboardScreen() {
 
   const shown = dashboard.data;
   const neverSold = choices?.lastMonth === null;
-  const brokenView = [400, 404].includes(dashboard.error?.status);
   const filters = { view, choices, onChange: setView };
 
-  if (brokenView) {
+  if (isBrokenView(dashboard)) {
     return (
       <Screen title={t('tabs.Dashboard')}>
         <EmptyState

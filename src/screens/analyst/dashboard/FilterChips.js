@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_CHAIN } from '../../../../domain/schemas/analytics';
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
 import { Select } from '../../../components/Select';
 import { useLayout } from '../../../hooks/useLayout';
 import { UNFILTERED } from './views';
@@ -35,22 +36,27 @@ export function FilterChips({ view, choices, onChange }) {
     />
   );
 
-  // A phone's row scrolls, and its end may be out of sight.
+  const chip = (kind) => (
+    <Select
+      chip
+      label={t(`dashboard.filters.${kind}`)}
+      text={!isDesktop && !view[PARAMS[kind]] ? t(`dashboard.filters.${kind}`) : undefined}
+      options={options[kind]}
+      value={view[PARAMS[kind]] || undefined}
+      onChange={(value) => onChange({ [PARAMS[kind]]: value })}
+    />
+  );
+
+  // A phone's row scrolls, and its end may be out of sight. Where the row wraps, the cross never has a line to itself.
   return (
     <>
       {isPhone && clear}
-      {Object.entries(PARAMS).map(([kind, param]) => (
-        <Select
-          key={kind}
-          chip
-          label={t(`dashboard.filters.${kind}`)}
-          text={!isDesktop && !view[param] ? t(`dashboard.filters.${kind}`) : undefined}
-          options={options[kind]}
-          value={view[param] || undefined}
-          onChange={(value) => onChange({ [param]: value })}
-        />
-      ))}
-      {!isPhone && clear}
+      {chip('distributor')}
+      {chip('chain')}
+      <Row>
+        {chip('sku')}
+        {!isPhone && clear}
+      </Row>
     </>
   );
 }

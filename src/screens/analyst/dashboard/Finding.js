@@ -39,7 +39,7 @@ function sentenceOf(t, finding) {
 export function Finding({ finding, measure, onNarrow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { inWords } = useVolume(measure);
+  const { inBriefWords } = useVolume(measure);
   const { kind, sku, name, place, outlets, day } = finding;
   const sentence = sentenceOf(t, finding);
   const product = productName(t, finding);
@@ -63,7 +63,7 @@ export function Finding({ finding, measure, onNarrow }) {
         <Text variant="caption" color="secondary">
           {t(`dashboard.findings.stake.${kind}`, {
             outlets,
-            amount: inWords(finding),
+            amount: inBriefWords(finding),
             day: day && formatDay(day),
             days: SHORTAGE_DAYS,
           })}

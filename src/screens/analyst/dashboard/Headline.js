@@ -22,10 +22,10 @@ function comparisonText(t, { period, previous, notCompared, headline }) {
 export function Headline({ figures }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const { format, inWords } = useVolume(figures.measure);
+  const { formatBrief, inBriefWords } = useVolume(figures.measure);
   const { sellIn, distribution, buyingOutlets, skusPerOutlet } = figures.headline;
   const sold = figures.skus.filter(({ outlets }) => outlets > 0);
-  const perBuyer = sold[0] && inWords({ volume: sold[0].volumePerBuyer, qty: sold[0].qtyPerBuyer });
+  const perBuyer = sold[0] && inBriefWords({ volume: sold[0].volumePerBuyer, qty: sold[0].qtyPerBuyer });
   const words = (key, values) => t(`dashboard.headline.${key}`, values);
 
   // The earlier figure is given only where whole periods are compared, so that it agrees with the charts.
@@ -49,7 +49,7 @@ export function Headline({ figures }) {
       <Grid columns={isPhone ? 2 : 4}>
         <StatCard
           label={words('sellIn')}
-          {...figureOf(knownVolume(figures, sellIn.volume), sellIn, format, formatPercent)}
+          {...figureOf(knownVolume(figures, sellIn.volume), sellIn, formatBrief, formatPercent)}
           note={words(`sold.${figures.measure}`)}
         />
         <StatCard

@@ -19,7 +19,7 @@ export function SellInCard({ figures, onNarrow }) {
   const { months, period, skus, headline } = figures;
   const volume = knownVolume(figures, headline.sellIn.volume);
   const inUnits = volume === null;
-  const { inWords, ...formats } = useVolume(inUnits ? 'units' : figures.measure);
+  const { inWords, unit, format, formatTick } = useVolume(inUnits ? 'units' : figures.measure);
 
   const lines = Object.entries(inUnits ? {} : LINES)
     .map(([figure, color]) => ({
@@ -54,7 +54,7 @@ export function SellInCard({ figures, onNarrow }) {
       action={forecast}
     >
       <MonthChart
-        {...formats}
+        {...{ unit, format, formatTick }}
         {...monthMarks(t, months, onNarrow)}
         height={isDesktop ? 250 : 180}
         series={[monthBars(t('dashboard.sellIn.series'), months, inUnits ? 'qty' : 'volume'), ...lines]}

@@ -13,7 +13,8 @@ export function TrendCard({ figures, onNarrow }) {
   const { isDesktop } = useLayout();
   const { months, skus } = figures;
   const known = months.filter(({ percent }) => percent !== null);
-  const latest = known.findLast(({ soFar, inPeriod }) => inPeriod && !soFar) ?? known.at(-1);
+  const ended = known.filter(({ soFar, inPeriod }) => inPeriod && !soFar);
+  const latest = ended.findLast(({ incomplete }) => !incomplete) ?? ended.at(-1) ?? known.at(-1);
   const month = latest && periodName(t, { from: latest.month, to: latest.month, soFar: latest.soFar });
 
   return (

@@ -3,7 +3,7 @@ import { chartColors } from '../../../styles/theme';
 /** What both month charts show of `months`: the period, the month in progress and months that are still owed. */
 export function monthMarks(t, months, onNarrow) {
   const noteOf = ({ soFar, incomplete }) =>
-    (incomplete && t('dashboard.months.incompleteNote')) || (soFar && t('dashboard.months.soFarNote'));
+    (incomplete && t('dashboard.months.incomplete')) || (soFar && t('dashboard.months.soFarNote'));
 
   return {
     months: months.map(({ month }) => month),

@@ -13,6 +13,14 @@ import { formatMonth, formatMonthName, formatNumber } from '../../../utils/forma
 import { OwnFigureDialog } from './OwnFigureDialog';
 import { OwnFigureRow } from './OwnFigureRow';
 
+const LONG_FIGURE = 10_000_000;
+
+const renderQty = (qty, look) => (
+  <Text variant={qty < LONG_FIGURE ? 'small' : 'caption'} {...look}>
+    {formatNumber(qty)}
+  </Text>
+);
+
 export function MonthsCard({ sku, months }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
@@ -40,9 +48,9 @@ export function MonthsCard({ sku, months }) {
   const figureColumn = (key, render) => ({ key, title: t(`forecast.months.${key}`), numeric: true, render });
   const columns = [
     { key: 'month', title: t('chart.month'), flex: 0.6, render: ({ month }) => formatMonthName(month) },
-    figureColumn('computed', ({ computed }) => formatNumber(computed)),
-    figureColumn('own', (figure) => (figure.own ? formatNumber(figure.own.qty) : adder(figure))),
-    figureColumn('final', ({ qty }) => <Text variant="label">{formatNumber(qty)}</Text>),
+    figureColumn('computed', ({ computed }) => renderQty(computed)),
+    figureColumn('own', (figure) => (figure.own ? renderQty(figure.own.qty) : adder(figure))),
+    figureColumn('final', ({ qty }) => renderQty(qty, { bold: true })),
   ];
 
   return (

@@ -3,7 +3,7 @@ import { sum } from '../../../../domain/lists';
 import { Grid } from '../../../components/Grid';
 import { StatCard } from '../../../components/StatCard';
 import { useLayout } from '../../../hooks/useLayout';
-import { formatMoney, formatNumber, joinFacts } from '../../../utils/format';
+import { formatBriefMoney, formatMoney, formatNumber, joinFacts } from '../../../utils/format';
 
 // In minor units. A card has no room for the pennies of so large a sum.
 const ROUNDED_FROM = 1e7;
@@ -13,6 +13,7 @@ export function TeamStats({ agents, currency }) {
   const { isPhone } = useLayout();
   const total = (figure) => sum(agents.map((agent) => agent[figure]));
   const skipped = total('skipped');
+  const orderValue = total('orderValue');
   const rest = joinFacts(
     t('team.stats.left', { count: total('planned') - total('done') - skipped }),
     skipped > 0 && t('team.agent.skipped', { count: skipped }),
@@ -36,7 +37,7 @@ export function TeamStats({ agents, currency }) {
       />
       <StatCard
         label={t('team.score.value')}
-        value={formatMoney(total('orderValue'), currency, { whole: total('orderValue') >= ROUNDED_FROM })}
+        value={(orderValue < ROUNDED_FROM ? formatMoney : formatBriefMoney)(orderValue, currency)}
         note={t('team.orders', { count: total('orders') })}
       />
       {!isPhone && (
