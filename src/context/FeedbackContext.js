@@ -30,8 +30,11 @@ export function FeedbackProvider({ children }) {
 
   const feedback = useMemo(
     () => ({
-      toast: (message, options) =>
-        setToast({ message, ...options, outlets: outlets.current, onDone: () => setToast(null) }),
+      toast(message, options) {
+        // Its time may run out after the next has been raised, and before that is drawn.
+        const onDone = () => setToast((shown) => (shown?.onDone === onDone ? null : shown));
+        setToast({ message, ...options, outlets: outlets.current, onDone });
+      },
       withdrawToast: (message) => setToast((shown) => (shown?.message === message ? null : shown)),
       raiseToasts: setRaised,
       confirm: (asked) =>

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
@@ -64,6 +64,18 @@ test('a toast shows over the open sheet, and stays when that closes', async () =
   expect(within(nativeModals()[0]).getByText('Not saved')).toBe(screen.getByText('Not saved'));
 
   screen.rerender(<Scene sheet={false} />);
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('a toast whose time runs out just as the next arrives does not take that one with it', () => {
+  jest.useFakeTimers();
+  const { toast } = renderHook(useFeedback, { wrapper: Providers }).result.current;
+  act(() => toast('Saved'));
+  act(() => {
+    toast('Not saved', { tone: 'danger' });
+    jest.runOnlyPendingTimers();
+  });
+  jest.useRealTimers();
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 });
 
