@@ -1,5 +1,5 @@
 import { distanceM, isPlaced } from './geo.js';
-import { nameKey } from './names.js';
+import { looseKey } from './names.js';
 import { OFFSITE_LIMIT_M } from './visits.js';
 
 const SAME_DOOR_M = 20;
@@ -10,10 +10,7 @@ const MOST_SHOWN = 3;
 const FAR_DEGREES = 0.01;
 
 // "St. Anne's Café" and "st annes cafe" are one shop, typed by two people.
-const looseKey = (text) =>
-  nameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\p{P}]/gu, '');
+const lettersOf = (text) => looseKey(text).replace(/\p{P}/gu, '');
 
 const letterPairs = (key) => new Set(Array.from({ length: key.length - 1 }, (_, at) => key.slice(at, at + 2)));
 
@@ -26,7 +23,7 @@ function namesAlike(a, b) {
 
 // Branches share names and towns share streets, so outlets that are known to stand apart never count.
 function resembling(candidate, outlets) {
-  const [name, address] = [candidate.name, candidate.address].map(looseKey);
+  const [name, address] = [candidate.name, candidate.address].map(lettersOf);
 
   return outlets.flatMap((outlet) => {
     const bothPlaced = isPlaced(candidate) && isPlaced(outlet);
@@ -34,7 +31,7 @@ function resembling(candidate, outlets) {
     const metres = bothPlaced ? distanceM(candidate, outlet) : null;
     if (metres > OFFSITE_LIMIT_M) return [];
 
-    const [otherName, otherAddress] = [outlet.name, outlet.address].map(looseKey);
+    const [otherName, otherAddress] = [outlet.name, outlet.address].map(lettersOf);
     const bothAddressed = address !== '' && otherAddress !== '';
     const sameAddress = bothAddressed && address === otherAddress;
     const mayBeThere = bothPlaced || sameAddress || !bothAddressed;

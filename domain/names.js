@@ -2,7 +2,7 @@ const QUOTES = /["`´‘’‚‛“”„‟‹›«»′″ʼ]/g;
 const DASHES = /[‐-―−]/g;
 const SPACES_AND_INVISIBLES = /[\s\p{Cc}\p{Cf}]/gu;
 
-/** What names are matched and searched by: case, spacing, Unicode form and the kind of quote or dash do not count. */
+/** What names are matched by: case, spacing, Unicode form and the kind of quote or dash do not count. */
 export function nameKey(name) {
   return name
     .replace(QUOTES, "'")
@@ -13,6 +13,12 @@ export function nameKey(name) {
     .replace(DASHES, '-')
     .replace(SPACES_AND_INVISIBLES, '');
 }
+
+/** A name's key without the accents and apostrophes that few type: "annes cafe" finds "Anne's Café". */
+export const looseKey = (name) =>
+  nameKey(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f']/g, '');
 
 /** A name as it is stored and shown: one line, single spaces, composed accents. */
 export function tidyName(name) {
@@ -28,8 +34,8 @@ export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 /** Sorts rows in place. SQLite orders text alone, which puts BW-1001 before BW-101. */
 export const inSkuOrder = (rows) => rows.sort((a, b) => compareNames(a.sku, b.sku));
 
-/** Gives a test of whether a name's key holds every word of `query`. */
-export function keyMatcher(query) {
-  const words = query.split(/\s+/).map(nameKey);
+/** Gives a test of whether a name's key, as `keyOf` makes it, holds every word of `query`. */
+export function keyMatcher(query, keyOf = nameKey) {
+  const words = query.split(/\s+/).map(keyOf);
   return (key) => words.every((word) => key.includes(word));
 }

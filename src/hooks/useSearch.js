@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { keyMatcher, nameKey } from '../../domain/names';
+import { keyMatcher, looseKey } from '../../domain/names';
 
 const FEW_ITEMS = 6;
 
@@ -7,9 +7,9 @@ const FEW_ITEMS = 6;
 export function useSearch(items, textOf, firstQuery = '') {
   const [query, setQuery] = useState(firstQuery);
   const settledQuery = useDeferredValue(query);
-  const keys = useMemo(() => items.map((item) => nameKey(textOf(item))), [items, textOf]);
+  const keys = useMemo(() => items.map((item) => looseKey(textOf(item))), [items, textOf]);
   const matches = useMemo(() => {
-    const isMatch = keyMatcher(settledQuery);
+    const isMatch = keyMatcher(settledQuery, looseKey);
     return settledQuery ? items.filter((_, index) => isMatch(keys[index])) : items;
   }, [items, keys, settledQuery]);
   // A box that holds text stays when its list shrinks, or it could not be cleared.

@@ -4,7 +4,7 @@ import { barcodeKey } from '../../domain/barcodes.js';
 import { addMonths, dayIn, lastDayOf, monthRange } from '../../domain/calendar.js';
 import { distanceM } from '../../domain/geo.js';
 import { linesTotal, toMajor, toMinor } from '../../domain/money.js';
-import { keyMatcher, nameKey } from '../../domain/names.js';
+import { keyMatcher, looseKey, nameKey } from '../../domain/names.js';
 
 test('barcodes compare as 14 digits', () => {
   assert.equal(barcodeKey('012345678905'), '00012345678905');
@@ -18,6 +18,13 @@ test('names match ignoring case, spacing, Unicode form and the kind of quote or 
   assert.notEqual(nameKey('Café'), nameKey('Cafe'));
   assert.ok(keyMatcher('lime COLA')(nameKey('Cola with Lime')));
   assert.ok(!keyMatcher('lime tonic')(nameKey('Cola with Lime')));
+});
+
+test('a search needs no accents or apostrophes, and keeps a decimal point', () => {
+  const finds = (query, name) => keyMatcher(query, looseKey)(looseKey(name));
+  assert.ok(finds('annes cafe', 'Anne’s Café'));
+  assert.ok(finds("café anne's", 'Annes Cafe'));
+  assert.ok(!finds('1.5', 'Crisps 150 g'));
 });
 
 test('money is whole minor units', () => {

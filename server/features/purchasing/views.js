@@ -1,5 +1,5 @@
 import { dayIn } from '../../../domain/calendar.js';
-import { keyMatcher, nameKey } from '../../../domain/names.js';
+import { keyMatcher, looseKey, nameKey } from '../../../domain/names.js';
 import { PURCHASE_STATES, summariseLines } from '../../../domain/procurement.js';
 import * as queries from './queries.js';
 
@@ -16,12 +16,12 @@ export function withSummary({ actor: { org } }, purchase, lines = purchase.lines
 function readSearch({ db, actor: { orgId } }, search) {
   const key = nameKey(search);
   if (!key) return { orgId, number: null, suppliers: null, skuKey: null };
-  const isMatch = keyMatcher(search);
+  const isMatch = keyMatcher(search, looseKey);
   const names = queries.countBySupplier(db, orgId).map(({ supplierName }) => supplierName);
   return {
     orgId,
     number: Number(/^(?:po-?)?(\d+)$/.exec(key)?.[1] ?? 0),
-    suppliers: JSON.stringify(names.filter((name) => isMatch(nameKey(name)))),
+    suppliers: JSON.stringify(names.filter((name) => isMatch(looseKey(name)))),
     skuKey: key,
   };
 }

@@ -1,5 +1,5 @@
 import { toMajor } from '../../../domain/money.js';
-import { keyMatcher, nameKey } from '../../../domain/names.js';
+import { keyMatcher, looseKey } from '../../../domain/names.js';
 import { lineAmount, outstandingQty, purchaseProgress } from '../../../domain/procurement.js';
 import { nameStock, narrowStock, stockSearchText } from '../../../domain/stockCover.js';
 import { toCsv } from '../../tables/write.js';
@@ -48,8 +48,8 @@ const lineRecords = (order) => order.lines.map((line) => ({ order, line }));
 
 export function exportStock(ctx, filters) {
   const stock = readStock(ctx);
-  const isMatch = keyMatcher(filters.search);
-  const rows = narrowStock(nameStock(stock), filters).filter((row) => isMatch(nameKey(stockSearchText(row))));
+  const isMatch = keyMatcher(filters.search, looseKey);
+  const rows = narrowStock(nameStock(stock), filters).filter((row) => isMatch(looseKey(stockSearchText(row))));
   return csvFile(`stock-${stock.today}`, STOCK_COLUMNS, rows);
 }
 

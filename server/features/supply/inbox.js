@@ -1,5 +1,5 @@
 import { found } from '../../../domain/errors/index.js';
-import { keyMatcher, nameKey } from '../../../domain/names.js';
+import { keyMatcher, looseKey } from '../../../domain/names.js';
 import { SENT_STATES, summariseLines } from '../../../domain/procurement.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { findSentOrder, listSentOrders } from '../../supplierView/purchaseOrders.js';
@@ -10,16 +10,16 @@ const PAGE_SIZE = 40;
 
 /** Gives a distributor's orders whose number or sender matches `search`, or that hold a product that does. */
 function orderFinder(ctx, search) {
-  if (!nameKey(search)) return (distributor) => listSentOrders(ctx, distributor);
-  const isMatch = keyMatcher(search);
-  const products = listProducts(ctx).products.filter(({ sku, name }) => isMatch(nameKey(`${sku} ${name}`)));
+  if (!looseKey(search)) return (distributor) => listSentOrders(ctx, distributor);
+  const isMatch = keyMatcher(search, looseKey);
+  const products = listProducts(ctx).products.filter(({ sku, name }) => isMatch(looseKey(`${sku} ${name}`)));
   const productIds = products.map(({ id }) => id);
 
   return (distributor) => {
     const holding = productIds.length > 0 ? listSentOrders(ctx, distributor, productIds) : [];
     const numbers = new Set(holding.map(({ number }) => number));
     return listSentOrders(ctx, distributor).filter(
-      ({ number }) => numbers.has(number) || isMatch(nameKey(`PO-${number} ${distributor.name}`)),
+      ({ number }) => numbers.has(number) || isMatch(looseKey(`PO-${number} ${distributor.name}`)),
     );
   };
 }
