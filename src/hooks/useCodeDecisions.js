@@ -6,7 +6,8 @@ import { useWrite } from './useWrite';
  * the preview of a large file to be worked out again, and is taken back if it cannot be saved.
  */
 export function useCodeDecisions(reportId) {
-  const write = useWrite((api, codes) => api.put(`/reports/${reportId}/codes`, { codes }), { inline: true });
+  const path = `/reports/${reportId}/codes`;
+  const write = useWrite((api, codes) => api.put(path, { codes }), { inline: true, queue: path });
   const [made, setMade] = useState(new Map());
   const decisionOn = (unknown) => made.get(unknown.code) ?? unknown;
 

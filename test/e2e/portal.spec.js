@@ -110,14 +110,25 @@ test('a dropped correction has its codes settled, replaces the month, and is und
   await total(page, 'N-100')
     .getByRole('checkbox', { name: /COLA · Suggested match/ })
     .click();
+  // A first thought that is slow to arrive must not win over the second.
+  let deliver;
+  const delivered = new Promise((resolve) => (deliver = resolve));
+  await page.route('**/reports/*/codes', async (route) => {
+    if (route.request().postData().includes('"add"')) await delivered;
+    await route.continue();
+  });
+  await total(page, 'N-200').getByRole('radio', { name: 'Add' }).click();
   await total(page, 'N-200').getByRole('radio', { name: 'Match' }).click();
   await page.getByRole('radio', { name: /Iced tea/ }).click();
   await button(page, 'Ignore the 2 left').click();
+  deliver();
   await expect(total(page, 'R-2').getByRole('radio', { name: 'Ignore' })).toBeChecked();
+  await expect(button(page, 'Done')).not.toHaveAttribute('aria-busy', 'true');
   await expectAccessible(page);
   await button(page, 'Done').click();
 
   await expect(page.getByRole('radio', { name: /Add, making 40 units/ })).toBeVisible();
+  await expect(total(page, 'SKUs').getByText('2', { exact: true })).toBeVisible();
   await expect(button(page, 'Publish')).toBeDisabled();
   await page.getByRole('radio', { name: /Replace, leaving 25 units/ }).click();
   await page.route('**/publish', (route) => route.abort(), { times: 1 });
