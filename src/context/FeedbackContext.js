@@ -7,7 +7,7 @@ const FeedbackContext = createContext(null);
 
 /**
  * - `toast(message, {tone, action: {label, onPress}})` says what just happened.
- * - `withdrawToast(message)` takes it away early, if it is still showing.
+ * - `withdrawToast(message)` takes it away early, if it is still showing. With no message, it takes any toast.
  * - `raiseToasts(raised)` sets whether every toast is `raised`.
  * - `await confirm({title, message, confirmLabel, icon, tone})` asks, and gives true or false.
  */
@@ -35,7 +35,7 @@ export function FeedbackProvider({ children }) {
         const onDone = () => setToast((shown) => (shown?.onDone === onDone ? null : shown));
         setToast({ message, ...options, outlets: outlets.current, onDone });
       },
-      withdrawToast: (message) => setToast((shown) => (shown?.message === message ? null : shown)),
+      withdrawToast: (message) => setToast((shown) => (!message || shown?.message === message ? null : shown)),
       raiseToasts: setRaised,
       confirm: (asked) =>
         new Promise((onAnswer) => setQuestion({ ...asked, onAnswer })).finally(() => setQuestion(null)),

@@ -31,7 +31,8 @@ export function useWrite(send, { inline = false, contested = false, queue } = {}
     onError(error, input) {
       haptics?.error();
       if (contested) queryClient.invalidateQueries();
-      if (inline) return;
+      // An earlier "Saved" would lie on top of the screen's notice.
+      if (inline) return withdrawToast();
       failure.current = { key: hashKey([input]), message: errorText(t, error) };
       toast(failure.current.message, { tone: 'danger' });
     },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newSupplier } from './support/newSupplier';
 import { renderApp, renderOn } from './support/renderApp';
 
@@ -37,4 +37,22 @@ test.each([
 
   expect(await screen.findByRole('button', { name: /New name/ })).toBeOnTheScreen();
   expect((await api.get(`${path}/${id}`)).data).toMatchObject({ name: 'New name', ...theirs });
+});
+
+test('a refused save is not covered by the toast of the one before', async () => {
+  renderOn((await newSupplier('admin')).device);
+  async function add(name) {
+    fireEvent.changeText(await screen.findByLabelText('Name'), name);
+    fireEvent.changeText(screen.getByLabelText('SKU'), 'OAT');
+    await press('Save and add another');
+  }
+
+  await press(/^Products/);
+  await press('Add first product');
+  await add('Oats');
+  await screen.findByText('Oats saved');
+  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
+  await add('Oat bran');
+  await screen.findByText(/SKU OAT/);
+  expect(screen.queryByText('Oats saved')).toBeNull();
 });
