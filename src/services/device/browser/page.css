@@ -10,6 +10,7 @@ body {
 
 /* A field draws the ring around its whole box, and a title is no control. */
 h1:focus-visible,
+h2:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;
