@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AS_READ, renderApp } from './support/renderApp';
+import { newSupplier } from './support/newSupplier';
+import { AS_READ, renderApp, renderOn } from './support/renderApp';
 
 // fireEvent gives back the handler's promise, which for a question lasts until it is answered.
 const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
@@ -32,4 +33,21 @@ test('a logo that is too large is refused before it is sent', async () => {
   expect(await screen.findByDisplayValue('Northgate Distribution Ltd')).toBeOnTheScreen();
   await press(/Change the logo/);
   expect(await screen.findByText('The file is larger than the limit of 5 MB.')).toBeOnTheScreen();
+});
+
+test('saving roles does not give back one that a colleague has taken meanwhile', async () => {
+  const { device, api } = await newSupplier('admin');
+  await api.post('/invitations', {
+    emails: [`both.${process.pid}.${Date.now()}@example.com`],
+    roles: ['analyst', 'admin'],
+  });
+  const [{ id }] = (await api.get('/users')).data.users;
+  renderOn(device);
+
+  await press(/^Users/);
+  await press(/Invited/);
+  await press(/^Analyst/, 'checkbox');
+  await api.put(`/invitations/${id}/roles`, { roles: ['analyst'] });
+  await press('Save roles');
+  expect(await screen.findByText(/Someone else has just changed these roles/)).toBeOnTheScreen();
 });
