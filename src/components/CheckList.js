@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useArrowKeys } from '../hooks/useArrowKeys';
 import { colors, ruleAbove, ruleBelow, space, surface } from '../styles/theme';
 import { NoMatches } from './NoMatches';
 import { Option } from './Option';
@@ -13,6 +14,9 @@ import { Text } from './Text';
  */
 export function CheckList({ label, rows, total = rows.length, ticks, renderUnder, onEndReached }) {
   const { t } = useTranslation();
+  // Or Tab would pass hundreds of rows on its way to the button under them.
+  const targets = rows.map(() => [true]);
+  const keysAt = useArrowKeys(targets, { entry: [0, 0] });
   if (rows.length === 0) return <NoMatches />;
 
   return (
@@ -41,6 +45,7 @@ export function CheckList({ label, rows, total = rows.length, ticks, renderUnder
               value={ticks.has(item.value)}
               onChange={() => ticks.toggle(item.value)}
               style={styles.option}
+              {...keysAt(index, 0)}
             />
             {renderUnder && <View style={styles.under}>{renderUnder(item)}</View>}
           </View>

@@ -134,7 +134,9 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   await page.getByRole('radio', { name: /^Thu.*No stops$/ }).click();
   await expect(page.getByRole('radio', { name: /^Thu/ })).toBeChecked();
   await button(page, 'Add first stop').click();
-  for (const name of ['Elm', 'Alder', 'Cedar', 'Birch', 'Damson']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Elm', 'Alder', 'Cedar', 'Birch']) await page.getByRole('checkbox', { name }).click();
+  for (const key of ['ArrowDown', 'ArrowDown', 'Space', 'Tab']) await page.keyboard.press(key);
+  await expect(button(page, 'Add 5 stops')).toBeFocused();
   await expectAccessible(page);
   await button(page, 'Add 5 stops').click();
 
