@@ -47,7 +47,9 @@ test('a supervisor goes from the map to an agent’s day, shares a photo and sho
 
   fireEvent.press(screen.getByLabelText('Plan route'));
   fireEvent.press(await screen.findByLabelText('Add outlets'));
-  fireEvent.changeText(await screen.findByLabelText('Search outlets'), 'daybreak');
+  const [listed] = (await screen.findByText(/^Select all \d+$/)).props.children.match(/\d+/);
+  expect(screen.getByText(`The first ${listed} of`, { exact: false })).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Search outlets'), 'daybreak');
   fireEvent.press(await screen.findByText(/^Select all \d\d$/));
   fireEvent.press(screen.getByLabelText(/^Add \d+ stops$/));
   fireEvent.press(screen.getByLabelText('Shorten route'));

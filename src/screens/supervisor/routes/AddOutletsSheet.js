@@ -33,6 +33,7 @@ export function AddOutletsSheet({ agentId, date, stops, onAdd, onClose }) {
 
   function renderOutlets({ outlets, total }) {
     const free = outlets.filter(({ id }) => !stops.some((stop) => stop.id === id));
+    const unlisted = total - outlets.length;
     if (total === 0 && !(search || chainId || visitedBy || query.isPlaceholderData)) {
       return <AskAdmin icon="storefront-outline" texts="team.outlets.empty" landOn="/settings/outlets/new" />;
     }
@@ -41,9 +42,9 @@ export function AddOutletsSheet({ agentId, date, stops, onAdd, onClose }) {
     }
     return (
       <>
-        {total > outlets.length && (
+        {unlisted > 0 && (
           <Text variant="caption" color="secondary">
-            {t('team.outlets.more', { shown: outlets.length, total })}
+            {t('team.outlets.more', { shown: free.length, total: free.length + unlisted })}
           </Text>
         )}
         <OutletChoices outlets={free} ticked={ticked} onChange={setTicked} />
