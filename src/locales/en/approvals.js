@@ -47,7 +47,7 @@ export const approvals = {
     archivedProduct: 'Product archived',
   },
   notices: {
-    offsite: 'Checked in {{distance, number}} m from the outlet',
+    offsite: 'Checked in {{distance}} from the outlet',
     noGps: 'Checked in without a position',
     reason: 'The agent’s reason: {{reason}}',
     rejected: 'Reason for rejecting',

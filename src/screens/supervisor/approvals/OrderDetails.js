@@ -9,7 +9,7 @@ import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { Row } from '../../../components/Row';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
-import { formatMoney, joinFacts } from '../../../utils/format';
+import { formatMetres, formatMoney, joinFacts } from '../../../utils/format';
 import { DocumentButton } from './DocumentButton';
 import { OrderFacts } from './OrderFacts';
 import { WarningBadges } from './WarningBadges';
@@ -46,7 +46,7 @@ export function OrderDetails({ order }) {
       {checkIn && (
         <Notice
           tone="warning"
-          title={t(`approvals.notices.${checkIn}`, { distance: order.distanceM })}
+          title={t(`approvals.notices.${checkIn}`, { distance: formatMetres(order.distanceM) })}
           message={reason && t('approvals.notices.reason', { reason })}
         />
       )}
