@@ -1,4 +1,6 @@
-import { useRef } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, useRef } from 'react';
+import { supplierKey } from '../../domain/procurement';
 import { useDevice } from '../context/DeviceContext';
 import { stockGrid } from '../services/store/stockGrid';
 import { randomId } from '../utils/ids';
@@ -6,7 +8,7 @@ import { noSoonerThan } from '../utils/noSoonerThan';
 import { useDownload } from './useDownload';
 import { useGrid, useGridEditor } from './useGridEditor';
 import { usePagedRead } from './usePagedRead';
-import { useRead } from './useRead';
+import { useRead, useReadKey } from './useRead';
 import { useWrite } from './useWrite';
 
 const INLINE = { inline: true };
@@ -15,6 +17,13 @@ const DOUBLE_TAP_MS = 500;
 const purchasePath = (id) => `/purchase-orders/${encodeURIComponent(id)}`;
 
 export const useStock = (options) => useGrid(stockGrid, options);
+
+/** The stock's `query`, and once it has loaded, the `products` that can be bought from `supplier`. */
+export function useProductsOf(supplier, options) {
+  const query = useStock(options);
+  const [all, key] = [query.data?.products, supplierKey(supplier)];
+  return { query, products: useMemo(() => all?.filter((product) => supplierKey(product) === key), [all, key]) };
+}
 
 export const useStockEditor = () => useGridEditor(stockGrid);
 
@@ -42,10 +51,18 @@ export const usePurchase = (id) => useRead(purchasePath(id));
 
 export const usePurchaseDocument = (id) => useDownload(`${purchasePath(id)}/document`);
 
-// A card stays for the length of a double tap, or the second could land on the next supplier's Send as that moves up.
-const place = (api, order) => noSoonerThan(DOUBLE_TAP_MS, api.post('/purchase-orders', order));
+export function usePlacePurchase(id) {
+  const queryClient = useQueryClient();
+  const queryKey = useReadKey(purchasePath(id));
 
-export const usePlacePurchase = () => useWrite(place, INLINE);
+  async function place(api, order) {
+    // A card stays for the length of a double tap, or the second could land on the next supplier's Send as that moves up.
+    const placed = await noSoonerThan(DOUBLE_TAP_MS, api.post('/purchase-orders', { id, ...order }));
+    // Or a saved draft would show its old lines, and could be sent with them, until it is read again.
+    return queryClient.setQueryData(queryKey, placed);
+  }
+  return useWrite(place, INLINE);
+}
 
 // A receipt is named by what had come before it, so one delivery counts once, whoever records it and however often.
 export const useReceivePurchase = ({ id, receivedQty }) =>

@@ -1,5 +1,5 @@
 import { recordPurchase } from '../../dev/sample/fieldWork.js';
-import { act, linesOf } from '../support/fieldTrade.js';
+import { act, addProductAs, linesOf } from '../support/fieldTrade.js';
 import { addShortTeam, positionOf } from '../support/warehouse.js';
 import { expect, expectAccessible, openAs, PHONE, test } from './support/fixtures.js';
 
@@ -20,6 +20,7 @@ test('check 9: stock 5, minimum 10, target 50 and 15 on order suggest 30', async
 
   await press(page, 'Round to cases');
   await press(page, 'Add product');
+  await expect(page.getByRole('searchbox')).toBeFocused();
   await page.getByRole('radio', { name: /Novelty/ }).click();
   await press(page, 'Remove NEW');
   await press(page, 'Add product');
@@ -108,7 +109,16 @@ test('on a phone, a draft waits for the company details and is then sent', async
   await press(page, 'Save draft');
   await press(page, 'Open draft');
   await expect(page.getByRole('heading', { name: 'Draft purchase order' })).toBeVisible();
+  await press(page, 'Remove COLA');
+  await expect(page.getByText('Every line is removed')).toBeVisible();
+  await press(page, 'Undo changes');
   await cell(page, 'Quantity of COLA').fill('60');
+  // What was saved must be what is sent, though the draft cannot be read back meanwhile.
+  await page.route('**/api/purchase-orders/*', (route) => route.abort());
+  await press(page, 'Save draft');
+  await expect(page.getByRole('button', { name: 'Undo changes' })).toBeHidden();
+  await expect(cell(page, 'Quantity of COLA')).toHaveValue('60');
+  await page.unrouteAll();
   await press(page, 'Send order');
 
   await press(page, 'Fill them in');
@@ -118,4 +128,24 @@ test('on a phone, a draft waits for the company details and is then sent', async
   await expect(page.getByRole('heading', { name: 'PO-1' })).toBeVisible();
   expect(await positionOf(team)).toEqual([5, 10, 50, 60]);
   await expectAccessible(page);
+});
+
+test('an added product leaves the order once it is archived or has another supplier', async ({ page, server }) => {
+  const { admin, supervisor } = await server.addDistributor();
+  const product = (sku, supplierName) => ({ sku, name: sku, supplierName });
+  const ids = {};
+  for (const sku of ['CUP', 'LID', 'TRAY']) ids[sku] = await addProductAs(admin, product(sku, 'Paper Co'));
+  await page.clock.install();
+  await openAs(page, supervisor, '/procurement');
+  for (const name of Object.keys(ids)) {
+    await press(page, 'Add product');
+    await page.getByRole('radio', { name }).click();
+  }
+  await expect(cell(page, 'Quantity of')).toHaveCount(3);
+
+  await admin.put(`/products/${ids.TRAY}`, product('TRAY', 'Plastic Co'));
+  await admin.post(`/products/${ids.LID}/archive`);
+  await page.clock.fastForward(31_000);
+  await expect(cell(page, 'Quantity of')).toHaveCount(1);
+  await expect(cell(page, 'Quantity of CUP')).toHaveValue('1');
 });

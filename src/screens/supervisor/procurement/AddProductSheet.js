@@ -1,35 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { supplierKey } from '../../../../domain/procurement';
+import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
-import { Notice } from '../../../components/Notice';
-import { SearchSheet } from '../../../components/SearchSheet';
+import { SearchChoices } from '../../../components/SearchChoices';
 import { Sheet } from '../../../components/Sheet';
-import { useStock } from '../../../hooks/useProcurement';
+import { useProductsOf } from '../../../hooks/useProcurement';
 
 /** A choice among the supplier's products that are not among the order's `entries`. */
 export function AddProductSheet({ supplier, entries, onAdd, onClose }) {
   const { t } = useTranslation();
-  const query = useStock();
+  const { query, products } = useProductsOf(supplier);
   const title = t('procurement.editor.add');
-  const key = supplierKey(supplier);
   const taken = new Set(entries.map(({ productId }) => productId));
-  const offered = query.data?.products.filter(
-    (product) => !taken.has(product.productId) && supplierKey(product) === key,
-  );
+  const offered = products?.filter(({ productId }) => !taken.has(productId));
 
-  if (!offered?.length) {
-    return (
-      <Sheet title={title} onClose={onClose}>
-        <Loaded query={query}>{() => <Notice message={t('procurement.editor.allAdded')} />}</Loaded>
-      </Sheet>
-    );
+  function add(chosen) {
+    onClose();
+    onAdd(offered.find(({ productId }) => productId === chosen));
   }
+
+  function renderChoices() {
+    if (offered.length === 0) {
+      return (
+        <EmptyState icon="checkmark-done-outline" {...t('procurement.editor.allAdded', { returnObjects: true })} />
+      );
+    }
+    const options = offered.map(({ productId, name, sku }) => ({ value: productId, label: name, detail: sku }));
+    return <SearchChoices label={title} options={options} onChange={add} />;
+  }
+
   return (
-    <SearchSheet
-      title={title}
-      options={offered.map(({ productId, name, sku }) => ({ value: productId, label: name, detail: sku }))}
-      onChange={(chosen) => onAdd(offered.find(({ productId }) => productId === chosen))}
-      onClose={onClose}
-    />
+    <Sheet title={title} scroll={false} onClose={onClose}>
+      <Loaded query={query}>{renderChoices}</Loaded>
+    </Sheet>
   );
 }

@@ -22,7 +22,7 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
   const { toast } = useFeedback();
   const { isPhone } = useLayout();
   const onError = useCompanyPrompt();
-  const place = usePlacePurchase();
+  const place = usePlacePurchase(id);
   const wrong = edits.entries.find(({ problem }) => problem);
   const ordered = edits.entries.filter(({ value }) => value > 0);
   const summary = summariseLines(
@@ -47,7 +47,7 @@ export function EditorFooter({ id, edits, currency, isDraft }) {
     small: true,
     disabled: Boolean(wrong) || ordered.length === 0,
     busy: place.isPending && place.variables.send === send,
-    onPress: () => place.mutate({ id, lines: toLines(ordered), send }, { onSuccess, onError }),
+    onPress: () => place.mutate({ lines: toLines(ordered), send }, { onSuccess, onError }),
     style: isPhone && styles.grow,
   });
 

@@ -16,11 +16,12 @@ export function OrderEditor({ id, supplier, lines, currency, isDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPhone } = useLayout();
-  const edits = useOrderEdits(id, lines);
+  const edits = useOrderEdits(id, supplier, lines);
   const [adding, setAdding] = useState(false);
   const [start, setStart] = useState(0);
   const count = edits.entries.length;
   const route = t(supplier.linkId ? 'procurement.buy.linked' : 'procurement.buy.private');
+  const whyEmpty = t(lines.length > 0 ? 'procurement.buy.allRemoved' : 'procurement.buy.nothingLow');
   const openDraft = () => navigation.navigate('PurchaseOrder', { id: supplier.draftId });
 
   function add(product) {
@@ -52,7 +53,7 @@ export function OrderEditor({ id, supplier, lines, currency, isDraft }) {
   );
 
   return (
-    <Card title={supplierNameOf(t, supplier)} note={count > 0 ? route : t('procurement.buy.nothingLow')} action={tools}>
+    <Card title={supplierNameOf(t, supplier)} note={count > 0 ? route : whyEmpty} action={tools}>
       {supplier.draftId && (
         <Notice
           message={t('procurement.buy.hasDraft')}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { inWholeCases, suggestedQty } from '../../../../domain/procurement';
 import { useKept } from '../../../hooks/useKept';
-import { useStock } from '../../../hooks/useProcurement';
+import { useProductsOf } from '../../../hooks/useProcurement';
 import { readQty } from '../../../utils/typedQty';
 
 const NO_EDITS = { texts: {}, dropped: [], added: [] };
@@ -29,7 +29,7 @@ function createChanges(setEdits) {
  * An order's `entries`: its `lines`, each starting at its `draftQty` or `suggestedQty`, as the user has changed them.
  * The changes are kept under the order's id until they are `reset`, so leaving the screen loses nothing.
  */
-export function useOrderEdits(id, lines) {
+export function useOrderEdits(id, supplier, lines) {
   const [kept, keep] = useKept(`purchase ${id}`);
   const [edits, setEdits] = useState(kept);
   const { texts, dropped, added } = edits ?? NO_EDITS;
@@ -39,9 +39,11 @@ export function useOrderEdits(id, lines) {
     if (edits) keep(edits);
   }, [edits, keep]);
 
-  // An added product is kept as it was then, and its price or pack may have changed since.
-  const stock = useStock({ enabled: added.length > 0 }).data?.products;
-  const present = added.map((old) => ({ ...old, ...stock?.find(({ productId }) => productId === old.productId) }));
+  // An added product is kept as it was then. Since, it may have been repriced, archived or given another supplier.
+  const { products = added } = useProductsOf(supplier, { enabled: added.length > 0 });
+  const present = added.flatMap(({ productId, draftQty }) =>
+    products.filter((product) => product.productId === productId).map((product) => ({ ...product, draftQty })),
+  );
 
   const replaced = new Set([...dropped, ...added.map(({ productId }) => productId)]);
   const entries = [...present, ...lines.filter(({ productId }) => !replaced.has(productId))].map((product) => {
