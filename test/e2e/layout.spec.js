@@ -54,9 +54,13 @@ test('a card keeps its search when the columns change', async ({ page, server })
   await expect(search).toHaveValue('iced');
 });
 
-test('the search of the forecast’s list moves with it into a sheet and back', async ({ page, server }) => {
+test('the forecast keeps its search, sort and table as its list moves into a sheet and back', async ({
+  page,
+  server,
+}) => {
   const { analyst } = await addDashboardTrade(server);
   const search = page.getByRole('searchbox');
+  const byError = page.getByRole('columnheader', { name: 'Off by' });
   const picker = page.getByRole('button', { name: /Cola 500 ml/ }).first();
   async function resize(size) {
     await page.setViewportSize(size);
@@ -65,15 +69,20 @@ test('the search of the forecast’s list moves with it into a sheet and back', 
   await page.setViewportSize(DESKTOP);
   await openAs(page, analyst, '/forecast');
   await search.fill('iced');
+  await press(page, 'Off by');
+  await press(page, 'Show as table');
   for (const size of [SMALL_PHONE, DESKTOP]) await resize(size);
   await expect(search).toHaveValue('iced');
+  await expect(byError).toHaveAttribute('aria-sort', 'descending');
 
   await resize(SMALL_PHONE);
+  await expect(page.getByRole('table', { name: 'Units a month' })).toBeVisible();
   await picker.click();
   await expect(search).toHaveValue('iced');
   await press(page.getByRole('dialog'), 'Close');
   await picker.click();
   await expect(search).toHaveValue('');
+  await expect(byError).toHaveAttribute('aria-sort', 'descending');
 });
 
 test('a SKU in a sentence stays on one line at any width, and is copied as it is', async ({ page, server }) => {

@@ -27,9 +27,9 @@ export function ChartCard({ figures, onChangeHorizon }) {
     />
   );
 
-  // On narrower screens the picker above this card names the SKU.
+  // On narrower screens the picker above this card names the SKU. A change of role would reset the chart.
   return (
-    <Card title={isDesktop ? name : undefined} note={t('forecast.sku', { sku })}>
+    <Card role="region" aria-label={name} title={isDesktop ? name : undefined} note={t('forecast.sku', { sku })}>
       {forecast.length > 0 ? (
         <Row gap="md">
           <Headline figure={forecast[0]} />

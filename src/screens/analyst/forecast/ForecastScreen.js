@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LONG_HORIZON, SHORT_HORIZON } from '../../../../domain/schemas/forecast';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,8 +10,10 @@ import { useForecast, useForecastSkus } from '../../../hooks/useForecast';
 import { useLayout } from '../../../hooks/useLayout';
 import { useViewParams } from '../../../hooks/useViewParams';
 import { formatMonth } from '../../../utils/format';
+import { isBrokenView } from '../isBrokenView';
 import { BesideList } from './BesideList';
 import { ExportButton } from './ExportButton';
+import { createListMemory } from './listMemory';
 import { SkuForecast } from './SkuForecast';
 import { SkuList } from './SkuList';
 import { SkuPicker } from './SkuPicker';
@@ -26,9 +28,7 @@ export function ForecastScreen() {
   const sku = view.sku || list?.skus[0]?.sku;
   const forecast = useForecast(sku);
   const scroller = useRef(null);
-  // The list moves between a card and a sheet with the layout. As state, each letter would redraw the forecast.
-  const searched = useRef('');
-  const search = { lastSearch: () => searched.current, onSearch: (text) => (searched.current = text) };
+  const [memory] = useState(createListMemory);
 
   const horizon = Number(view.months) === LONG_HORIZON ? LONG_HORIZON : SHORT_HORIZON;
   const setHorizon = (months) => setView({ months: months === SHORT_HORIZON ? undefined : String(months) });
@@ -60,7 +60,7 @@ export function ForecastScreen() {
   }
 
   const name = list?.skus.find((row) => row.sku === sku)?.name ?? forecast.data?.name ?? sku;
-  const detail = [400, 404].includes(forecast.error?.status) ? (
+  const detail = isBrokenView(forecast) ? (
     <EmptyState
       icon="search-outline"
       tone="neutral"
@@ -80,32 +80,25 @@ export function ForecastScreen() {
     </Loaded>
   );
 
+  const hasList = Boolean(list) || !skus.isError;
+  const listInCard = list ? (
+    <SkuList list={list} chosen={sku} memory={memory} onChoose={choose} />
+  ) : (
+    <Skeleton count={8} height={44} />
+  );
+
   return (
     <Screen
       title={title}
       subtitle={list?.lastHistoryMonth && t('forecast.basedOn', { month: formatMonth(list.lastHistoryMonth, 'long') })}
       awaitsSubtitle={skus.isPending}
       actions={list && <ExportButton sku={sku} name={name} count={list.skus.length} horizon={horizon} />}
-      tabs={list && !isDesktop && <SkuPicker list={list} sku={sku} name={name} search={search} onChoose={choose} />}
-      scroll={!isDesktop}
-      scrollRef={scroller}
+      tabs={hasList && !isDesktop && <SkuPicker list={list} sku={sku} name={name} memory={memory} onChoose={choose} />}
+      scroll={false}
     >
-      {isDesktop && (list || !skus.isError) ? (
-        <BesideList
-          scrollRef={scroller}
-          list={
-            list ? (
-              <SkuList list={list} chosen={sku} onChoose={choose} {...search} />
-            ) : (
-              <Skeleton count={8} height={44} />
-            )
-          }
-        >
-          {detail}
-        </BesideList>
-      ) : (
-        detail
-      )}
+      <BesideList scrollRef={scroller} list={hasList && isDesktop && listInCard}>
+        {detail}
+      </BesideList>
     </Screen>
   );
 }

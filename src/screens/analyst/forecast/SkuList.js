@@ -16,20 +16,17 @@ const ROW_HEIGHT = 64;
 
 /**
  * Every SKU with next month's figure and its past error, filling a card or a sheet. Enter takes the first match.
- * The search starts as `lastSearch()`, and `onSearch` hears each change of it.
+ * Its search and sort are kept in `memory`.
  */
-export function SkuList({ list, chosen, lastSearch, onSearch, onChoose }) {
+export function SkuList({ list, chosen, memory, onChoose }) {
   const { t } = useTranslation();
   const columns = useMemo(() => skuColumns(t, list), [t, list]);
-  const { query, setQuery, matches } = useSearch(list.skus, skuSearchText, lastSearch);
-  const { sorted, sort, onSort } = useSort(matches, columns);
+  const { query, setQuery, matches } = useSearch(list.skus, skuSearchText, memory.recall().query);
+  const { sorted, sort, onSort } = useSort(matches, columns, memory.recall().sort);
   const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const rows = useRef(null);
 
-  function search(text) {
-    setQuery(text);
-    onSearch(text);
-  }
+  useEffect(() => memory.keep({ query, sort }), [memory, query, sort]);
 
   function revealChosen() {
     const index = sorted.findIndex(({ sku }) => sku === chosen);
@@ -43,7 +40,7 @@ export function SkuList({ list, chosen, lastSearch, onSearch, onChoose }) {
       <SearchField
         label={t('forecast.list.search')}
         value={query}
-        onChange={search}
+        onChange={setQuery}
         onSubmitEditing={() => sorted[0] && onChoose(sorted[0].sku)}
       />
       {sorted.length === 0 ? (

@@ -10,13 +10,13 @@ import { colors, radius, space } from '../../../styles/theme';
 import { SkuList } from './SkuList';
 
 /** Names the SKU in view, and opens the list where there is no room for it beside the forecast. */
-export function SkuPicker({ list, sku, name, search, onChoose }) {
+export function SkuPicker({ list, sku, name, memory, onChoose }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
   function close() {
     setOpen(false);
-    search.onSearch('');
+    memory.keep({ query: '' });
   }
 
   function choose(chosen) {
@@ -24,6 +24,7 @@ export function SkuPicker({ list, sku, name, search, onChoose }) {
     onChoose(chosen);
   }
 
+  if (!list) return <Column style={styles.picker} />;
   return (
     <>
       <Touchable
@@ -45,7 +46,7 @@ export function SkuPicker({ list, sku, name, search, onChoose }) {
       </Touchable>
       {open && (
         <Sheet title={t('forecast.list.title')} scroll={false} onClose={close}>
-          <SkuList list={list} chosen={sku} onChoose={choose} {...search} />
+          <SkuList list={list} chosen={sku} memory={memory} onChoose={choose} />
         </Sheet>
       )}
     </>
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     marginBottom: space.md,
     marginHorizontal: space.gutter,
+    minHeight: 54,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

@@ -29,6 +29,7 @@ function decimalsOf({ applied, steps }) {
 function standard(t, { working, forecast }) {
   const { applied } = working;
   const steps = working.steps.slice(0, forecast.length);
+  const firstBelowZero = steps.find(({ qty }) => qty < 0)?.month;
   const [next, ...later] = steps.map(({ month, mean, qty }) =>
     sentences(
       t('forecast.working.result', {
@@ -38,7 +39,7 @@ function standard(t, { working, forecast }) {
         qty: formatNumber(qty),
         month: formatMonthName(month, 'long'),
       }),
-      qty < 0 && t('forecast.working.belowZero'),
+      month === firstBelowZero && t('forecast.working.belowZero'),
     ),
   );
   const [first, second, third] = steps[0].from.map(exact);
