@@ -14,4 +14,4 @@ export const useOutletChains = (filter) => usePagedRead('/outlet-chains', filter
 
 export const useSetOutletsChain = () => useWrite((api, change) => api.post('/outlet-chains', change));
 
-export const useRestoreChains = () => useWrite((api, chains) => api.put('/outlet-chains', { chains }));
+export const useRestoreChains = () => useWrite((api, former) => api.put('/outlet-chains', former));

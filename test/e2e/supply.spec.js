@@ -67,8 +67,13 @@ test('the gallery narrows by chain, its viewer goes on past the first page, and 
   await page.getByRole('combobox', { name: 'Chain' }).selectOption({ label: 'No chain' });
   await expect(tiles).toHaveCount(1);
 
+  const narrowed = page.url();
+  await page.goto('/portal?tab=photos&from=2026-03&to=2026-01');
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await expect(page.getByRole('combobox', { name: 'Category' })).toBeInViewport({ ratio: 1 });
+
   await north.admin.post(`/links/${north.linkId}/end`);
-  await page.reload();
+  await page.goto(narrowed);
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(page.getByText('No shared photos yet')).toBeVisible();
 });

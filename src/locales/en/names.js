@@ -18,6 +18,7 @@ export const names = {
     count_other: '{{count, number}} photos',
     emptyTitle: 'No photo categories yet',
     emptyMessage: 'They appear once a linked distributor shares some with you.',
+    emptyAction: 'See distributors',
   },
   merge: {
     action: 'Merge',

@@ -9,9 +9,9 @@ export const supply = {
   cases_one: '{{cases}} case',
   cases_other: '{{cases}} cases',
   noMatch: 'Nothing is left inside these filters.',
-  gone: {
-    title: 'This distributor is no longer here',
-    message: 'Its link may have ended. Clear the filters to see the others.',
+  brokenView: {
+    title: 'These filters no longer apply',
+    message: 'They name a distributor that you no longer have, or something that is not valid.',
   },
   stock: {
     label: 'Distributors’ stock',

@@ -4,6 +4,7 @@ import { NameList } from './NameList';
 import { OutletChains } from './OutletChains';
 
 const TABS = ['chain', 'category', 'outlets'];
+const DISTRIBUTORS = { screen: 'Portal', params: { tab: 'distributors' } };
 
 /** Takes the params `tab`, and for the outlets' tab `distributorId` and `chainId`. */
 export function NamesScreen({ navigation, route }) {
@@ -30,6 +31,9 @@ export function NamesScreen({ navigation, route }) {
       />
     );
   }
-  const addChain = { label: t('names.chain.emptyAction'), onPress: () => show('outlets') };
-  return <NameList key={tab} frame={frame} kind={tab} emptyAction={tab === 'chain' ? addChain : undefined} />;
+  const emptyAction = {
+    label: t(`names.${tab}.emptyAction`),
+    onPress: () => (tab === 'chain' ? show('outlets') : navigation.popTo('Tabs', DISTRIBUTORS)),
+  };
+  return <NameList key={tab} frame={frame} kind={tab} emptyAction={emptyAction} />;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { CheckList } from '../../../components/CheckList';
 import { EmptyState } from '../../../components/EmptyState';
 import { StepFooter } from '../../../components/import/StepFooter';
-import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
@@ -12,6 +11,7 @@ import { useNames, useOutletChains, useRestoreChains, useSetOutletsChain } from 
 import { useSearchTicks } from '../../../hooks/useSearchTicks';
 import { useSettled } from '../../../hooks/useSettled';
 import { joinFacts } from '../../../utils/format';
+import { LoadedInFilters } from '../supply/LoadedInFilters';
 import { ChainSheet } from './ChainSheet';
 import { OutletFilters } from './OutletFilters';
 
@@ -39,11 +39,16 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
   const setChain = useSetOutletsChain();
   const restore = useRestoreChains();
 
+  function showAll() {
+    setTyped('');
+    onNarrow({ distributorId: undefined, chainId: undefined });
+  }
+
   function choose(name) {
     setChoosing(false);
-    function onSuccess({ count, undo }) {
+    function onSuccess({ count, undo, addedChainId }) {
       ticks.setAll(false);
-      const action = { label: t('actions.undo'), onPress: () => restore.mutate(undo) };
+      const action = { label: t('actions.undo'), onPress: () => restore.mutate({ chains: undo, addedChainId }) };
       toast(t(name ? 'names.outlets.done' : 'names.outlets.cleared', { count, name }), { action });
     }
     setChain.mutate({ ...filter, ...ticks.selection, name }, { onSuccess });
@@ -80,11 +85,11 @@ export function OutletChains({ frame, narrowing, onNarrow, emptyAction }) {
       </Text>
       <SearchField label={t('names.outlets.search')} value={typed} onChange={setTyped} />
       <OutletFilters chains={chains} {...narrowing} onChange={onNarrow} />
-      <Loaded query={query}>
+      <LoadedInFilters query={query} filters={filter} onClear={showAll}>
         {() => (
           <CheckList label={t('names.tabs.outlets')} rows={rows} total={total} ticks={ticks} onEndReached={loadMore} />
         )}
-      </Loaded>
+      </LoadedInFilters>
       {choosing && <ChainSheet title={action} chains={chains} onChoose={choose} onClose={() => setChoosing(false)} />}
     </Screen>
   );

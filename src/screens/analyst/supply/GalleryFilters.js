@@ -1,23 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { NO_CHAIN } from '../../../../domain/schemas/analytics';
-import { ChipRow } from '../../../components/ChipRow';
 import { NameFilter } from '../../../components/NameFilter';
 import { PeriodSelect } from '../../../components/PeriodSelect';
+import { Row } from '../../../components/Row';
 import { DistributorFilter } from './DistributorFilter';
 
+/** They wrap even on a phone, since a cell of the dashboard leads here with its chain and category set. */
 export function GalleryFilters({ gallery, filters, onChange }) {
   const { t } = useTranslation();
   return (
-    <ChipRow>
+    <Row wrap>
       <PeriodSelect {...gallery.period} onChange={onChange} />
-      <DistributorFilter distributors={gallery.distributors} />
-      <NameFilter
-        label={t('supply.gallery.category')}
-        all={t('supply.gallery.allCategories')}
-        choices={gallery.categories}
-        value={filters.categoryId}
-        onChange={(categoryId) => onChange({ categoryId })}
-      />
       <NameFilter
         label={t('supply.gallery.chain')}
         all={t('supply.gallery.allChains')}
@@ -25,6 +18,14 @@ export function GalleryFilters({ gallery, filters, onChange }) {
         value={filters.chainId}
         onChange={(chainId) => onChange({ chainId })}
       />
-    </ChipRow>
+      <NameFilter
+        label={t('supply.gallery.category')}
+        all={t('supply.gallery.allCategories')}
+        choices={gallery.categories}
+        value={filters.categoryId}
+        onChange={(categoryId) => onChange({ categoryId })}
+      />
+      <DistributorFilter distributors={gallery.distributors} />
+    </Row>
   );
 }

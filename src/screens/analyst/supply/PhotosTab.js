@@ -6,7 +6,7 @@ import { useFilters } from '../../../hooks/useFilters';
 import { sharedPhotoPath, useGallery } from '../../../hooks/useSupply';
 import { formatDay } from '../../../utils/format';
 import { GalleryFilters } from './GalleryFilters';
-import { LoadedWhileLinked } from './LoadedWhileLinked';
+import { LoadedInFilters } from './LoadedInFilters';
 import { NothingShared } from './NothingShared';
 
 export function PhotosTab() {
@@ -47,8 +47,8 @@ export function PhotosTab() {
     );
 
   return (
-    <LoadedWhileLinked query={query} onClear={clear}>
+    <LoadedInFilters query={query} filters={filters} onClear={clear}>
       {renderGallery}
-    </LoadedWhileLinked>
+    </LoadedInFilters>
   );
 }

@@ -11,7 +11,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useSettled } from '../../../hooks/useSettled';
 import { useInbox, useInboxExport } from '../../../hooks/useSupply';
 import { DistributorFilter } from './DistributorFilter';
-import { LoadedWhileLinked } from './LoadedWhileLinked';
+import { LoadedInFilters } from './LoadedInFilters';
 import { NothingShared } from './NothingShared';
 import { OrderSheet } from './OrderSheet';
 
@@ -68,9 +68,9 @@ export function PurchaseOrdersTab() {
 
   return (
     <>
-      <LoadedWhileLinked query={query} onClear={showAll}>
+      <LoadedInFilters query={query} filters={{ ...filters, search }} onClear={showAll}>
         {renderInbox}
-      </LoadedWhileLinked>
+      </LoadedInFilters>
       {opened && <OrderSheet summary={opened} onClose={() => setOpened(null)} />}
     </>
   );
