@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { recordOrder } from '../../dev/sample/fieldWork.js';
 import { addDashboardTrade, NOW } from '../support/dashboardTrade.js';
 import { addFieldTeam, addProductAs } from '../support/fieldTrade.js';
+import { publishCsv } from '../support/reports.js';
 import { addSharedTrade, NOW as SHARED_NOW } from '../support/sharedTrade.js';
 import { expect, expectAccessible, openAs, PHONE, test } from './support/fixtures.js';
 
@@ -128,4 +129,21 @@ test('the legend explains amber only while an amber bar can be seen', async ({ p
   await page.goto(`/dashboard?from=2025-04&to=2025-06&distributorId=${west.id}`);
   await expect(stat(page, 'Buying outlets')).toContainText('No change');
   await expect(sellIn).not.toContainText('Reports missing');
+});
+
+test('on a phone, trillions are brief in the headline and whole in the table', async ({ page, server }) => {
+  const { admin, analyst } = await server.addSupplier({ currency: 'IDR' });
+  await addProductAs(admin, { sku: 'MIE', price: 4_000_000 });
+  const { id } = await analyst.post('/distributors', { name: 'Java' });
+  await publishCsv(analyst, id, 'Month,Outlet name,SKU,Quantity\n2024-06,Toko,MIE,500000\n2025-06,Toko,MIE,880000');
+  await page.setViewportSize(PHONE);
+  await openAs(page, analyst, '/dashboard?measure=value');
+  await expect(stat(page, 'Sell-in')).toContainText('IDR 3.52T');
+
+  await press(card(page, 'Sell-in by month'), /table/i);
+  for (const figure of ['IDR 3,520,000,000,000', 'IDR 2,000,000,000,000']) {
+    const text = page.getByRole('row', { name: 'Jun 2025' }).getByText(figure);
+    const lines = () => text.evaluate((one) => one.clientHeight / parseFloat(getComputedStyle(one).lineHeight));
+    await expect.poll(lines).toBe(1);
+  }
 });
