@@ -33,7 +33,7 @@ export function PlanStats({ totals: { cells, overall, skuCount, shortCount, plan
       )}
       <StatCard
         label={t('plans.stats.short')}
-        value={formatNumber(shortCount)}
+        value={formatNumber(skuCount > 0 ? shortCount : null)}
         color={shortCount > 0 ? 'danger' : undefined}
         note={t(page.isPast ? 'plans.stats.pastShortNote' : 'plans.stats.shortNote')}
       />
