@@ -24,10 +24,10 @@ export function useTodayRoute() {
 
   async function addStop(outlet) {
     const limit = LIMITS.routeStops;
-    if (outletIds.length >= limit) return toast(t('today.full', { limit }), { tone: 'danger', raised: true });
+    if (outletIds.length >= limit) return toast(t('today.full', { limit }), { tone: 'danger' });
     if (!(await change((ids) => [...new Set([...ids, outlet.id])]))) return;
     const onPress = () => change((ids) => ids.filter((other) => other !== outlet.id));
-    toast(t('today.added', { name: outlet.name }), { action: { label: t('actions.undo'), onPress }, raised: true });
+    toast(t('today.added', { name: outlet.name }), { action: { label: t('actions.undo'), onPress } });
   }
 
   return { date, outletIds, addStop, reorder: (order) => change((ids) => inOrderOf(order, ids)) };

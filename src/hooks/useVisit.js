@@ -81,7 +81,7 @@ export function useSkip(outlet, visit) {
     const id = visit?.id ?? newId();
     if (!(await save('visit', { id, outletId: outlet.id, status: 'skipped', skipReason }))) return false;
     const action = { label: t('actions.undo'), onPress: () => restore(id) };
-    toast(t('today.skip.done', { name: outlet.name }), { action, raised: true });
+    toast(t('today.skip.done', { name: outlet.name }), { action });
     return true;
   }
   return { skip, restore: () => restore(visit.id) };

@@ -10,7 +10,7 @@ const AGENT = Platform.select({ ios: 'agent-daniel', android: 'agent-ella' });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('an agent optimises the day, adds an outlet and visits it without location', async () => {
-  const name = 'Zebra Stall on the Quay';
+  const name = 'Zoë’s Stall on the Quay';
   const openSettings = jest.fn();
   render(<DevApp device={await createDevice(AGENT, { photoFiles, openSettings })} />);
 
@@ -22,9 +22,13 @@ test('an agent optimises the day, adds an outlet and visits it without location'
   await press('Add as new outlet');
   await press('Save outlet');
   expect(await screen.findByText('No position yet')).toBeOnTheScreen();
+  await press('Back');
+  fireEvent.changeText(await screen.findByLabelText('Search name, address or chain'), 'zoes');
+  await press(new RegExp(name));
 
   fireEvent.press(screen.getByRole('radio', { name: 'Denied' }));
   await press('Start visit');
+  expect(await screen.findByText('Unplanned')).toBeOnTheScreen();
   await press('Check in');
   await press('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);

@@ -82,6 +82,20 @@ test('a stop says that its outlet has been archived, before the agent sets out f
   await expect(stop(page, 'Kiosk Zebra')).not.toContainText('Archived');
 });
 
+test('a toast from another tab stays off the button at the foot of Today', async ({ page, context, server }) => {
+  const team = await addFieldTeam(server);
+  await startDay(page, team, [team.outletId]);
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Sync' }).click();
+  await shown(page, 'No connection');
+  await button(page, 'Sync now').click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  const toast = page.getByRole('alert').filter({ hasText: 'Still no connection' });
+  const { y: buttonTop } = await button(page, 'Open visit').boundingBox();
+  await expect.poll(() => toast.boundingBox().then(({ y, height }) => y + height)).toBeLessThan(buttonTop);
+});
+
 test('check 12: unvisited stops are reordered by nearest neighbour from where the agent is', async ({
   page,
   context,

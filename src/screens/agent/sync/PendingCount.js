@@ -17,7 +17,7 @@ export function PendingCount({ style }) {
   return (
     <View
       role="img"
-      aria-label={t('sync.count', { count })}
+      aria-label={pending > 0 ? t('sync.count', { count }) : t('sync.standing.lost.title')}
       style={[styles.count, errors + losses > 0 && styles.urgent, style]}
     >
       <Text variant="caption" color="onAccent" bold maxFontSizeMultiplier={1.3}>

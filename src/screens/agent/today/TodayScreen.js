@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
+import { useRaisedToasts } from '../../../hooks/useRaisedToasts';
 import { useToday } from '../../../hooks/useToday';
 import { useOpenVisit } from '../../../hooks/useVisit';
 import { formatWeekday } from '../../../utils/format';
@@ -26,6 +27,8 @@ export function TodayScreen({ navigation }) {
   const [unfolded, setUnfolded] = useState(false);
 
   const next = stops.find(isToVisit);
+  const onwardId = open?.outletId ?? next?.outlet.id;
+  useRaisedToasts(Boolean(onwardId));
   const finished = stops.findIndex(isAhead);
   const canFold = finished > MOST_FINISHED_SHOWN;
   const folded = canFold && !unfolded ? finished : 0;
@@ -54,7 +57,7 @@ export function TodayScreen({ navigation }) {
       width="reading"
       scroll={false}
       actions={stops.length > 0 && <Button small variant="quiet" {...add} />}
-      footer={(open || next) && <NextStep outletId={open?.outletId ?? next.outlet.id} open={open} onOpen={openVisit} />}
+      footer={onwardId && <NextStep outletId={onwardId} open={open} onOpen={openVisit} />}
     >
       <CardList
         rows={stops.slice(folded)}

@@ -11,7 +11,6 @@ import { useCheckIn } from '../../../hooks/useCheckIn';
 import { useFocusWhen } from '../../../hooks/useFocusWhen';
 import { useRecordsBy } from '../../../hooks/useRecords';
 import { useSettled } from '../../../hooks/useSettled';
-import { useTodayRoute } from '../../../hooks/useToday';
 import { useCheckOut, useSkip } from '../../../hooks/useVisit';
 import { CheckInReason } from './CheckInReason';
 import { ReasonSheet } from './ReasonSheet';
@@ -19,14 +18,13 @@ import { ReasonSheet } from './ReasonSheet';
 // Check out takes the place of Check in and of the camera's Done, where one tap too many would end the visit for good.
 const STRAY_TAP_MS = 800;
 
-export function VisitActions({ outlet, visit, shooting, scrollRef }) {
+export function VisitActions({ outlet, visit, onRoute, shooting, scrollRef }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const checkIn = useCheckIn(outlet, visit);
   const checkOut = useCheckOut(visit);
   const { skip, restore } = useSkip(outlet, visit);
-  const onRoute = useTodayRoute().outletIds.includes(outlet.id);
   const [skipping, setSkipping] = useState(false);
   const status = visit?.status ?? 'planned';
   const underThumb = shooting ? 'camera' : status;
@@ -42,7 +40,7 @@ export function VisitActions({ outlet, visit, shooting, scrollRef }) {
 
   async function leave() {
     if (!(await checkOut())) return;
-    toast(t('visit.checkedOut', { name: outlet.name }), { raised: true });
+    toast(t('visit.checkedOut', { name: outlet.name }));
     moveOn();
   }
 

@@ -4,7 +4,8 @@ import { hasBegun } from '../../../../domain/visits';
 import { Column } from '../../../components/Column';
 import { Screen } from '../../../components/Screen';
 import { useLayout } from '../../../hooks/useLayout';
-import { useFieldDay, useRecord } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/useRecords';
+import { useTodayRoute } from '../../../hooks/useToday';
 import { useVisitAt } from '../../../hooks/useVisit';
 import { VisitOrders } from '../orders/VisitOrders';
 import { MissingOutlet } from '../outlets/MissingOutlet';
@@ -21,12 +22,13 @@ export function VisitScreen({ route }) {
   const { outletId, visitId } = route.params;
   const outlet = useRecord('outlet', outletId);
   const visit = useVisitAt(outletId, visitId);
-  const today = useFieldDay();
+  const { date: today, outletIds } = useTodayRoute();
   const { isPhone } = useLayout();
   const scrollRef = useRef(null);
   const [shootingId, setShootingId] = useState(null);
   if (!outlet) return <MissingOutlet />;
 
+  const onRoute = outletIds.includes(outletId);
   const begun = visit && hasBegun(visit);
   const open = visit?.status === 'inProgress';
   const lookingBack = visit && visit.id === visitId && !open;
@@ -39,11 +41,13 @@ export function VisitScreen({ route }) {
       width="reading"
       scrollRef={scrollRef}
       actions={<OutletButton id={outletId} />}
-      footer={!lookingBack && <VisitActions {...{ outlet, visit, scrollRef }} shooting={Boolean(shootingId)} />}
+      footer={
+        !lookingBack && <VisitActions {...{ outlet, visit, onRoute, scrollRef }} shooting={Boolean(shootingId)} />
+      }
     >
       <Column gap="md" style={!isPhone && styles.sideBySide}>
         <Column gap="md" grow={!isPhone}>
-          <VisitSummary outlet={outlet} visit={visit} today={today} />
+          <VisitSummary {...{ outlet, visit, onRoute, today }} />
           {begun && <VisitOrders visitId={visit.id} open={open} />}
         </Column>
         {begun && (
