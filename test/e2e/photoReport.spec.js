@@ -53,7 +53,9 @@ test('check 7: an eleventh photo in a category is blocked, and photos taken offl
     width: 1600,
     height: 1200,
   });
-  await button(page, 'Delete photo').click();
+  await button(page, 'Delete photo').press('ArrowRight');
+  await expect(shown(sheet, '2 of 10')).toBeVisible();
+  await page.keyboard.press('Enter');
   await button(page, 'Delete').click();
 
   await context.setOffline(false);

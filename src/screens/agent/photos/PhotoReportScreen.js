@@ -43,7 +43,7 @@ export function PhotoReportScreen({ route, navigation }) {
     ...photo,
     title: category.name,
     details: [`${formatTime(photo.takenAt)} · ${t(`orders.syncStates.${photo.syncState}`)}`],
-    action: <DeletePhotoButton key={photo.id} id={photo.id} />,
+    action: <DeletePhotoButton id={photo.id} />,
   }));
   const footer = (
     <FooterButtons>
