@@ -22,9 +22,18 @@ test('an agent steps, types and submits an order, and finds it under Orders', as
   await renderApp(AGENT, { photoFiles, loadViewfinder: async () => null });
   await press('Return to visit');
   await press('Take order');
+  await press('Added');
+  await press('Show all products');
   await pressLabelled('Units');
   await pressLabelled('More');
   await pressLabelled('1 unit. Type a quantity');
+  const countIn = (unit) => fireEvent.press(screen.getAllByLabelText(unit).at(-1));
+  countIn('Cases');
+  fireEvent.changeText(await screen.findByLabelText('Number of cases'), '9999');
+  await press('Set quantity');
+  await screen.findByText(/or less/);
+  countIn('Units');
+  expect(screen.queryByText(/or less/)).toBeNull();
   fireEvent.changeText(await screen.findByLabelText('Number of units'), '777');
   expect(screen.UNSAFE_queryAllByProps({ removeClippedSubviews: true })).toHaveLength(0);
   await press('Set quantity');
@@ -39,6 +48,9 @@ test('an agent steps, types and submits an order, and finds it under Orders', as
   expect(await screen.findByText('This device has no camera')).toBeOnTheScreen();
   await press('Done');
   await press('Review order');
+  await pressLabelled('Remove');
+  await press('Undo');
+  await screen.findByText(/^777 × /);
   await press('Submit order');
   await screen.findByText('Take another order');
   await pressLabelled('Back');

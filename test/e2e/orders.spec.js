@@ -173,13 +173,23 @@ test('a rejected order is mended at present prices, which then stay, and an appr
   await change("price = 1300 WHERE sku = 'OIL'");
 
   await openAs(page, team.agent, '/orders');
+  await expect(page.getByRole('row', { name: /Approved/ })).toContainText('SO-1');
   await page.getByRole('row', { name: /unpaid invoices.*Rejected/ }).click();
   await button(page, 'Edit as draft').click();
   const panel = page.getByRole('region', { name: 'This order' });
   await expect(page.getByRole('group').first()).toContainText(/Olive oil.*Last time 2 cases/);
   await expect(product(panel, 'TEA')).toContainText('No longer for sale.');
+  // Added has a card beside each line of the panel, and keeps it when the line goes.
+  await page.getByRole('checkbox', { name: 'Added' }).click();
+  await expect(product(page, 'OIL')).toHaveCount(0);
+  await expect(product(page, 'TEA')).toHaveText([/Archived.*5 units/, /No longer for sale/]);
   await button(panel, 'Add the rest of the last order').click();
   await expect(page.getByText('Added 1 product. 1 is no longer for sale.')).toBeVisible();
+  await expect(product(page, 'OIL')).toHaveCount(2);
+  await button(product(panel, 'TEA'), 'Remove').click();
+  await expect(product(page, 'TEA')).toHaveText([/Archived/]);
+  await button(page, 'Undo').click();
+  await expect(product(panel, 'TEA')).toContainText('5 × $4.00');
   await button(product(panel, 'TEA'), 'Remove').click();
   await button(product(panel, 'OIL'), 'Less').click();
   await expect(panel).toContainText('6 × $13.00');

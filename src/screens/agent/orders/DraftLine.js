@@ -10,10 +10,18 @@ import { Text } from '../../../components/Text';
 import { ruleBelow, space } from '../../../styles/theme';
 import { formatMoney } from '../../../utils/format';
 import { Stepper } from './Stepper';
+import { useUndoToast } from './useUndoToast';
 import { lineWarning } from './wording';
 
 export const DraftLine = memo(function DraftLine({ product, qty, price, till }) {
   const { t } = useTranslation();
+  const offerUndo = useUndoToast();
+
+  function remove() {
+    till.setQty(product, 0);
+    offerUndo(t('orders.builder.removed'), () => till.setQty({ ...product, price }, qty));
+  }
+
   return (
     <Column role="group" aria-label={`${product.name}, ${product.sku}`} gap="xs" style={styles.line}>
       <NameWithDetail name={product.name} detail={product.sku} lines={4} />
@@ -25,7 +33,7 @@ export const DraftLine = memo(function DraftLine({ product, qty, price, till }) 
           </Text>
         </Column>
         <Row gap="xs">
-          <IconButton icon="trash-outline" label={t('actions.remove')} onPress={() => till.setQty(product, 0)} />
+          <IconButton icon="trash-outline" label={t('actions.remove')} onPress={remove} />
           <Stepper product={product} qty={qty} till={till} />
         </Row>
       </Row>

@@ -37,31 +37,29 @@ export const ProductCard = memo(function ProductCard({ product, qty = 0, lastQty
         </Text>
       </Column>
       <Row style={[styles.offer, wide && styles.wideOffer]}>
-        {canOrder(product) || qty > 0 ? (
-          <>
-            <Column grow>
-              <Text variant="row" color="accent">
-                {formatMoney(price, till.currency)}
-                {unitsPerCase > 1 && (
-                  <Text variant="caption" color="secondary">{` ${t('orders.product.perUnit')}`}</Text>
-                )}
-              </Text>
-              {stock !== null && (
-                <Text variant="caption" color={stock < Math.max(qty, 1) ? 'warning' : 'secondary'} lines={1}>
-                  {stockText(t, stock, qty)}
-                </Text>
-              )}
-            </Column>
-            <Stepper product={product} qty={qty} till={till} />
-          </>
-        ) : (
-          <>
-            <Badge tone="warning" label={t(`orders.product.${lacking}`)} />
-            <Text variant="caption" color="secondary">
-              {t(`orders.product.${lacking}Hint`)}
+        {canOrder(product) ? (
+          <Column grow>
+            <Text variant="row" color="accent">
+              {formatMoney(price, till.currency)}
+              {unitsPerCase > 1 && <Text variant="caption" color="secondary">{` ${t('orders.product.perUnit')}`}</Text>}
             </Text>
-          </>
+            {stock !== null && (
+              <Text variant="caption" color={stock < Math.max(qty, 1) ? 'warning' : 'secondary'} lines={1}>
+                {stockText(t, stock, qty)}
+              </Text>
+            )}
+          </Column>
+        ) : (
+          <Row grow>
+            <Badge tone="warning" label={t(`orders.product.${lacking}`)} />
+            {qty === 0 && (
+              <Text variant="caption" color="secondary">
+                {t(`orders.product.${lacking}Hint`)}
+              </Text>
+            )}
+          </Row>
         )}
+        {(canOrder(product) || qty > 0) && <Stepper product={product} qty={qty} till={till} />}
       </Row>
       {qty > 0 && (
         <View style={styles.badge}>

@@ -19,6 +19,7 @@ export const ProductCards = memo(function ProductCards({
   till,
   rejectReason,
   showsOrder,
+  onFilter,
 }) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
@@ -33,14 +34,18 @@ export const ProductCards = memo(function ProductCards({
         <ProductCard {...{ product, till, wide }} qty={quantities.get(product.id)} lastQty={usual.get(product.id)} />
       )}
       ListHeaderComponent={
-        <View style={styles.head}>
+        <View style={rejectReason ? styles.underNotice : styles.head}>
           <RejectionNotice reason={rejectReason} />
         </View>
       }
       ListFooterComponent={isPhone ? <View style={styles.underBar} /> : null}
       empty={
         showsOrder ? (
-          <EmptyState icon="cart-outline" {...t('orders.builder.empty', { returnObjects: true })} />
+          <EmptyState
+            icon="cart-outline"
+            title={t('orders.builder.empty.title')}
+            action={{ label: t('orders.builder.showAll'), onPress: () => onFilter('all') }}
+          />
         ) : undefined
       }
       initialNumToRender={6}
@@ -51,5 +56,6 @@ export const ProductCards = memo(function ProductCards({
 
 const styles = StyleSheet.create({
   head: { paddingBottom: space.sm },
+  underNotice: { paddingBottom: space.lg },
   underBar: { height: ROOM_FOR_BAR },
 });

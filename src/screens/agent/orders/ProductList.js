@@ -1,11 +1,14 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { productOf } from '../../../../domain/orderDraft';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
+import { useHeld } from '../../../hooks/useHeld';
 import { useLayout } from '../../../hooks/useLayout';
+import { useRecordMap } from '../../../hooks/useRecords';
 import { useSearch } from '../../../hooks/useSearch';
 import { ProductCards } from './ProductCards';
 import { ProductFilters } from './ProductFilters';
@@ -17,20 +20,17 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
   const { isDesktop } = useLayout();
   const list = useRef(null);
   const [filter, setFilter] = useState('all');
-  // What was in the order when its chip was chosen: a card must not vanish from under the thumb at zero.
-  const [held, setHeld] = useState(null);
-  const ordered = filter === 'ordered' ? (held ?? quantities) : null;
-  if (ordered !== held) setHeld(ordered);
-  const { query, setQuery, matches } = useSearch(products, textOf);
+  const productsById = useRecordMap('product');
+  const showsOrder = filter === 'ordered';
+  // A card must not vanish from under the thumb at zero.
+  const orderedIds = useHeld(showsOrder, showsOrder ? [...quantities.keys()] : []);
+  const ordered = useMemo(() => [...orderedIds].map((id) => productOf(productsById, id)), [orderedIds, productsById]);
+  const { query, setQuery, matches } = useSearch(showsOrder ? ordered : products, textOf);
 
   const shown = useMemo(() => {
-    const tests = {
-      usual: ({ id }) => usual.has(id),
-      ordered: ({ id }) => ordered.has(id),
-      stocked: ({ stock }) => stock > 0,
-    };
-    return filter === 'all' ? matches : matches.filter(tests[filter]);
-  }, [matches, filter, usual, ordered]);
+    const passes = { usual: ({ id }) => usual.has(id), stocked: ({ stock }) => stock > 0 }[filter];
+    return passes ? matches.filter(passes) : matches;
+  }, [matches, filter, usual]);
   const stockIsKnown = useMemo(() => products.some(({ stock }) => stock !== null), [products]);
 
   const chooseFilter = useCallback((next) => {
@@ -69,8 +69,9 @@ export function ProductList({ range: { products, usual }, draft: { order, quanti
         ref={list}
         products={shown}
         {...{ quantities, usual, till }}
-        rejectReason={order?.rejectReason}
-        showsOrder={filter === 'ordered' && !query}
+        rejectReason={!query && order?.rejectReason}
+        showsOrder={showsOrder && !query}
+        onFilter={chooseFilter}
       />
     </Column>
   );

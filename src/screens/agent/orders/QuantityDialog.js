@@ -20,6 +20,12 @@ export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
   const form = useSchemaForm(typedQuantity(step), { count: count || null });
   const typed = useWatch({ control: form.control, name: 'count' });
 
+  function countIn(chosen) {
+    setUnit(chosen);
+    // The most that a line holds is another number now.
+    form.clearErrors();
+  }
+
   const submit = form.handleSubmit((values) => {
     onClose();
     till.setQty(product, values.count * step);
@@ -35,7 +41,7 @@ export function QuantityDialog({ product, count, firstUnit, till, onClose }) {
       onClose={onClose}
     >
       <NameWithDetail name={product.name} detail={product.sku} lines={4} />
-      {product.unitsPerCase > 1 && <UnitSegments value={unit} onChange={setUnit} />}
+      {product.unitsPerCase > 1 && <UnitSegments value={unit} onChange={countIn} />}
       <FormField
         form={form}
         name="count"

@@ -1,7 +1,7 @@
 import { NameWithDetail } from '../../../components/NameWithDetail';
 import { OrderStateBadge } from '../../../components/OrderStateBadge';
 import { SyncBadge } from '../../../components/SyncBadge';
-import { formatInstant, formatMoney, formatNumber } from '../../../utils/format';
+import { formatInstant, formatMoney, formatNumber, joinFacts } from '../../../utils/format';
 
 export function orderColumns(t, { currency, wide }) {
   const column = (key, render, layout) => ({
@@ -14,7 +14,9 @@ export function orderColumns(t, { currency, wide }) {
   return [
     column(
       'outletName',
-      (order) => <NameWithDetail name={order.outletName} detail={order.rejectReason ?? order.address} />,
+      (order) => (
+        <NameWithDetail name={order.outletName} detail={joinFacts(order.number, order.rejectReason ?? order.address)} />
+      ),
       { flex: 3 },
     ),
     // On a tablet the time goes under the day.
