@@ -4,7 +4,8 @@ import { newOutlet } from '../../domain/schemas/catalogue.js';
 import { addOutlet } from '../../server/features/catalogue/service.js';
 import { assertRefused } from '../support/client.js';
 import { giveName, giveOutlet, linkByMail, partnersFor } from '../support/partners.js';
-import { publishCsv } from '../support/reports.js';
+import { addReporter, publishCsv } from '../support/reports.js';
+import { serverFor } from '../support/server.js';
 
 const namesOf = async ({ analyst }, kind = 'chain') => (await analyst.get(`/names/${kind}`)).names;
 const countsOf = async (supplier) =>
@@ -114,6 +115,18 @@ test('undoing takes away a chain that was new, unless another outlet has joined 
   await setChain('food', 'Newco');
   await takeBack(first);
   assert.deepEqual(await countsOf(supplier), { ...atFirst, 'Coop Food': 0, Newco: 1 });
+});
+
+test('undoing a new chain keeps it if a report has named it meanwhile', async (t) => {
+  const { analyst, publish, undo } = await addReporter(await serverFor(t));
+  const list = (chain) => publish(`Outlet code,Chain\nS1,${chain}`, { kind: 'outlets' });
+  await list('');
+  const { addedChainId } = await analyst.post('/outlet-chains', { name: 'Newco' });
+  await list('Newco');
+  const moved = await list('Other');
+  await analyst.put('/outlet-chains', { chains: [], addedChainId });
+  await undo(moved);
+  assert.equal((await countsOf({ analyst })).Newco, 1);
 });
 
 test('a linked distributor’s outlets can be neither found nor changed', async (t) => {

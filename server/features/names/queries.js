@@ -36,10 +36,13 @@ export const hasChain = (db, params) =>
 export const hasChainNamed = (db, params) =>
   db.value('SELECT 1 FROM chains WHERE org_id = :orgId AND name_key = :key', params);
 
+// One that a report names stays, since undoing another report may put outlets back in it.
 export const deleteEmptyChain = (db, params) =>
   db.run(
     `DELETE FROM chains WHERE org_id = :orgId AND id = :chainId
-       AND NOT EXISTS (SELECT 1 FROM outlets WHERE org_id = :orgId AND chain_id = :chainId)`,
+       AND NOT EXISTS (SELECT 1 FROM outlets WHERE org_id = :orgId AND chain_id = :chainId)
+       AND NOT EXISTS (SELECT 1 FROM reports r CROSS JOIN report_outlets named ON named.report_number = r.number
+                       WHERE r.org_id = :orgId AND :chainId IN (named.chain_id, named.chain_by_hand))`,
     params,
   );
 

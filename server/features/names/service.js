@@ -1,3 +1,4 @@
+import { found } from '../../../domain/errors/index.js';
 import { sum } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { inJob, inReader } from '../../workers/pools.js';
@@ -34,6 +35,8 @@ export async function setOutletsChain(ctx, { name, ...selection }) {
 
 /** Undoes setOutletsChain. A chain that it added goes too, unless other outlets have joined it since. */
 export async function restoreChains(ctx, { chains, addedChainId: chainId }) {
+  const added = { orgId: ctx.actor.orgId, chainId };
+  if (chainId) found(queries.hasChain(ctx.db, added));
   await assignChains(ctx, { chains });
-  if (chainId) await ctx.db.write(() => queries.deleteEmptyChain(ctx.db, { orgId: ctx.actor.orgId, chainId }));
+  if (chainId) await ctx.db.write(() => queries.deleteEmptyChain(ctx.db, added));
 }

@@ -107,7 +107,7 @@ export const ANALYSIS = {
   'PUT /outlet-chains': async (s) => {
     const { items } = await s.analyst.get('/outlet-chains', { distributorId: s.fileDistributorId });
     const chain = (await s.analyst.get('/chains')).chains.find(({ name }) => name.endsWith(' mart'));
-    return [s.analyst, { chains: [{ chainId: chain.id, numbers: [items[0].number] }] }];
+    return [s.analyst, { chains: [{ chainId: chain.id, numbers: [items[0].number] }], addedChainId: chain.id }];
   },
 
   'GET /supply/stock': plain,
