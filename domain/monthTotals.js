@@ -4,12 +4,17 @@ import { reportsCountedOn } from './coverage.js';
 // A month's total is `{day, fromDay, toDay}`: the sales of those days, all held on the one. Replacing only some of the
 // days would lose it whole or leave it whole.
 
-/** The totals among a report's `dates` that have rows: months alone, or a file of only first or only last days. */
+/**
+ * The totals among a report's `dates` that have rows. One that is dated by its month alone `isCertain`; in a file of only
+ * first or only last days, they are a guess.
+ */
 export function monthTotalsOf(dates, range) {
   const isByEdge = [firstDayOf, lastDayOf].some((edgeOf) => dates.every(({ day }) => day === edgeOf(monthOf(day))));
-  const days = dates.filter(({ fromDay, toDay }) => isByEdge || fromDay < toDay).map(({ day }) => day);
+  const byMonthAlone = dates.filter(({ fromDay, toDay }) => fromDay < toDay).map(({ day }) => day);
+  const days = isByEdge ? dates.map(({ day }) => day) : byMonthAlone;
   return [...new Set(days)].sort().map((day) => ({
     day,
+    isCertain: byMonthAlone.includes(day),
     fromDay: later(range.fromDay, firstDayOf(monthOf(day))),
     toDay: earlier(range.toDay, lastDayOf(monthOf(day))),
   }));
@@ -18,11 +23,10 @@ export function monthTotalsOf(dates, range) {
 const holds = ({ fromDay, toDay }, day) => fromDay <= day && day <= toDay;
 
 /**
- * The months in which replacing `range` would lose sales or count them twice, because a total would be split: one of
- * the `published` reports' `monthTotals`, or one of the file's `ownTotals`. `saleDaysOf(month)` gives the days on which
- * published sales count.
+ * The totals that replacing `range` would split, and so lose sales or count them twice: of the `published` reports'
+ * `monthTotals`, and of the file's `ownTotals`. `saleDaysOf(month)` gives the days on which published sales count.
  */
-export function splitMonths(range, { ownTotals, published, saleDaysOf }) {
+export function splitTotals(range, { ownTotals, published, saleDaysOf }) {
   const ownDays = ownTotals.map(({ day }) => day);
   const isCut = ({ day, fromDay, toDay }) =>
     fromDay <= range.toDay &&
@@ -35,5 +39,5 @@ export function splitMonths(range, { ownTotals, published, saleDaysOf }) {
   // A file of a single date may well be that day's alone.
   const leavesSales = ({ day }) => saleDaysOf(monthOf(day)).some((saleDay) => !holds(range, saleDay));
   const own = ownTotals.length > 1 ? [ownTotals[0], ownTotals.at(-1)].filter(leavesSales) : [];
-  return [...new Set([...theirs, ...own].map(({ day }) => monthOf(day)))].sort();
+  return [...theirs, ...own];
 }

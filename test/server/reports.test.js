@@ -173,6 +173,13 @@ test('totals dated by a month’s last day, of the month so far, or in the new f
   assert.equal(await offerAfter(monthEnds, { '03-31': 110 }), undefined);
 });
 
+test('a script may replace days of a file that only looks like monthly totals', async () => {
+  const { analyst, publish } = await addReporter(server);
+  await publish(sales({ '03-01': 7, '04-01': 9 }));
+  await publish(sales({ '03-01': 5, '03-02': 1 }), { overlap: 'replace' });
+  assert.deepEqual(await marchAndApril(analyst), [6, 9]);
+});
+
 test('bad rows stop publishing until they are skipped, and can be downloaded before and after', async () => {
   const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
   const report = await upload(sales({ '03-01': 5, '03-02': '=1+1', '03-32': -2, '03-04': 1.5 }));

@@ -1,7 +1,7 @@
 import { earlier, firstDayOf, lastDayOf, later, monthOf } from '../../../domain/calendar.js';
 import { Problem } from '../../../domain/errors/index.js';
 import { groupBy, sum } from '../../../domain/lists.js';
-import { monthTotalsOf, splitMonths } from '../../../domain/monthTotals.js';
+import { monthTotalsOf, splitTotals } from '../../../domain/monthTotals.js';
 import { nameKey } from '../../../domain/names.js';
 import { productSuggester } from '../../../domain/reportMatches.js';
 import { wholeMonthsOffer } from '../../../domain/reportRows.js';
@@ -29,7 +29,7 @@ function findOverlap(ctx, assessment, published, ownTotals) {
   const touched = published.filter(({ fromDay, toDay }) => fromDay <= range.toDay && toDay >= range.fromDay);
   if (touched.length === 0) return null;
   const sender = senderOf(ctx, assessment);
-  const split = splitMonths(range, {
+  const split = splitTotals(range, {
     ownTotals,
     published: published.map((other) => ({
       ...other,
@@ -37,10 +37,11 @@ function findOverlap(ctx, assessment, published, ownTotals) {
     })),
     saleDaysOf: (month) => (openSales(ctx.db, sender).daysByMonth.get(month) ?? []).map(({ day }) => day),
   });
+  const splitMonths = [...new Set(split.map(({ day }) => monthOf(day)))].sort();
   // What some days of a total have sold is not known, so its month is counted whole.
   const counted = {
-    fromDay: [range.fromDay, ...split.map(firstDayOf)].reduce(earlier),
-    toDay: [range.toDay, ...split.map(lastDayOf)].reduce(later),
+    fromDay: [range.fromDay, ...splitMonths.map(firstDayOf)].reduce(earlier),
+    toDay: [range.toDay, ...splitMonths.map(lastDayOf)].reduce(later),
   };
   const months = [...monthlySales(ctx.db, sender, counted).values()];
   const publishedQty = sum(months.flatMap((units) => [...units.values()]));
@@ -50,7 +51,8 @@ function findOverlap(ctx, assessment, published, ownTotals) {
     publishedQty,
     replaceQty: totals.qty,
     addQty: publishedQty + totals.qty,
-    splitMonths: split,
+    splitMonths,
+    isSplitCertain: split.some(({ isCertain }) => isCertain),
     reports: touched.map(({ id, fileName, fromDay, toDay }) => ({ id, fileName, fromDay, toDay })),
   };
 }
@@ -148,6 +150,6 @@ export function checkChoices({ kind, rows, badRows, fromDay, toDay, preview }, c
   if (badRows > 0 && !choices.skipBadRows) throw new Problem('bad_rows', { count: badRows });
   if (rows === 0) throw new Problem('nothing_to_publish');
   if (overlap && !choices.overlap) throw new Problem('overlap_choice_needed', overlap);
-  const [month] = choices.overlap === 'replace' && overlap ? overlap.splitMonths : [];
-  if (month) throw new Problem('total_split', { month });
+  // A guess from the dates must not stop a script that has chosen.
+  if (choices.overlap === 'replace' && overlap?.isSplitCertain) throw new Problem('total_split');
 }
