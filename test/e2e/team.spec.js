@@ -150,6 +150,13 @@ test('a supervisor plans, shortens and repeats a route, then hands stops over', 
   await page.setViewportSize({ width: 360, height: 700 });
   await button(page, 'Move').click();
   await expect(page.getByRole('button', { name: /to another place$/ }).first()).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 360, height: 400 });
+  for (const way of ['down', 'up']) {
+    await button(page, `Move Alder ${way}`).focus();
+    for (let step = 0; step < 3; step += 1) await page.keyboard.press('Enter');
+    await expect(button(page, 'Remove Alder')).toBeInViewport({ ratio: 1 });
+  }
+  await page.setViewportSize(PHONE);
   await page.getByRole('combobox', { name: 'Repeat weekly' }).selectOption({ index: 2 });
   await expectAccessible(page);
 

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { isPlaced } from '../../../../domain/geo';
 import { hasBegun } from '../../../../domain/visits';
 import { IconButton } from '../../../components/IconButton';
@@ -15,6 +15,8 @@ import { MoveStopDialog } from './MoveStopDialog';
 export function RouteStop({ stop, index, count, onMove, onRemove }) {
   const { t } = useTranslation();
   const [moving, setMoving] = useState(false);
+  const [moves, setMoves] = useState(0);
+  const card = useRef(null);
   const { name, status } = stop;
   const detail = joinFacts(
     status !== 'planned' && t(`visit.statuses.${status}`),
@@ -23,8 +25,18 @@ export function RouteStop({ stop, index, count, onMove, onRemove }) {
     stop.address,
   );
 
+  // A browser does not follow the keyboard's focus when that is carried out of sight.
+  useEffect(() => {
+    if (moves > 0 && Platform.OS === 'web') card.current.scrollIntoView({ block: 'nearest' });
+  }, [moves]);
+
+  function move(place) {
+    onMove(place);
+    setMoves(moves + 1);
+  }
+
   return (
-    <View style={styles.stop}>
+    <View ref={card} style={styles.stop}>
       <Touchable
         label={t('team.route.move', { name })}
         activeColor={colors.page}
@@ -38,16 +50,16 @@ export function RouteStop({ stop, index, count, onMove, onRemove }) {
         icon="arrow-up"
         label={t('team.route.up', { name })}
         disabled={index === 0}
-        onPress={() => onMove(index - 1)}
+        onPress={() => move(index - 1)}
       />
       <IconButton
         icon="arrow-down"
         label={t('team.route.down', { name })}
         disabled={index === count - 1}
-        onPress={() => onMove(index + 1)}
+        onPress={() => move(index + 1)}
       />
       <IconButton icon="close" label={t('team.route.remove', { name })} disabled={hasBegun(stop)} onPress={onRemove} />
-      {moving && <MoveStopDialog {...{ stop, index, count, onMove }} onClose={() => setMoving(false)} />}
+      {moving && <MoveStopDialog {...{ stop, index, count }} onMove={move} onClose={() => setMoving(false)} />}
     </View>
   );
 }
