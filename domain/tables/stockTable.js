@@ -5,6 +5,7 @@ import { REPORT_TABLES } from './reportTables.js';
 
 const level = (title, meaning) => ({ title, type: 'level', headings: [`${meaning} stock? qty? level? unit? case?`] });
 
+const PRODUCT = ['sku', 'barcode'];
 export const STOCK_FIGURES = ['qty', 'minStock', 'targetStock'];
 
 /** A distributor's own counts, minimums and targets. */
@@ -17,7 +18,9 @@ export const STOCK_TABLE = {
     targetStock: level('Target', 'target'),
     measure: FIELDS.measure,
   },
-  required: [['sku', 'barcode'], STOCK_FIGURES],
+  required: [PRODUCT, STOCK_FIGURES],
+  // A count sheet also lists what was not counted.
+  requiredInRows: [PRODUCT],
 };
 
 /** Whether a row's figure counts cases. A level's own heading says so first, and else it goes with the count. */

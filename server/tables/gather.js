@@ -85,7 +85,7 @@ export async function gatherRows(layout, table, onProgress) {
 
   await sheet.eachRow(addRow, onProgress);
   return {
-    required: table.required,
+    required: table.requiredInRows ?? table.required,
     rowNumbers: rowNumbers.toArray(),
     columns: Object.fromEntries(fields.map((field, at) => [field.name, gathered[at].finish()])),
     misshapen,

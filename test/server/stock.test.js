@@ -109,6 +109,7 @@ test('an import counts stock and sets levels, in units or cases, and keeps what 
     ['Artikelnummer;Bestand;Mindestbestand;Sollbestand\nCOLA;0;1;2', 'COLA', [0, 1, 2, 0]],
     ['SKU,Cases,Min,Target units\nCOLA,2.5,1,48', 'COLA', [30, 12, 48, 0]],
     ['SKU,Stock,Min,Aisle\nCOLA,3,4,9', 'COLA', [3, 4, 48, 0]],
+    ['SKU,Counted\nCOLA,\nOWN,2', 'COLA', [3, 4, 48, 0]],
     ['EAN,Stock,Counted\n12345678905,1,8', 'OWN', [8, 0, 0, 0]],
   ]) {
     await importFile(team.supervisor, 'stock', file);
