@@ -20,7 +20,7 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await page.getByLabel('Company name').fill('Sol Foods');
   await expect(page.getByLabel('Your name')).toHaveValue('Ana Silva');
   await page.getByLabel('Your name').fill('Ana da Silva');
-  await page.getByRole('button', { name: 'Create organisation' }).click();
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toHaveText(['Choose one.', 'Choose a currency, such as EUR.']);
   await expectAccessible(page);
   const radio = (name) => page.getByRole('radio', { name });
@@ -54,7 +54,9 @@ test('a newcomer signs in, creates an organisation, switches role and signs out'
   await expect.poll(() => server.db.value('SELECT count(*) FROM sessions')).toBe(0);
 });
 
-test('the sign-in page explains a bad address and a wrong code', async ({ page }) => {
+test('the sign-in page explains a bad address and a wrong code, and keeps one that it could not send', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByLabel('E-mail address').fill('<b>ana');
@@ -62,8 +64,13 @@ test('the sign-in page explains a bad address and a wrong code', async ({ page }
   await expect(page.getByText('Enter an e-mail address, such as name@company.com.')).toBeVisible();
   await page.getByLabel('E-mail address').fill('ana@example.com');
   await page.keyboard.press('Enter');
+  await page.context().route('**/api/auth/verify', (route) => route.abort(), { times: 1 });
   await page.getByLabel('Sign-in code').fill('0000 0000');
+  await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
+  await expect(page.getByLabel('Sign-in code')).toHaveValue('00000000');
+  await page.keyboard.press('Enter');
   await expect(page.getByText('That code is not right.')).toBeVisible();
+  await expect(page.getByLabel('Sign-in code')).toHaveValue('');
   await expectAccessible(page);
 });
 

@@ -11,13 +11,16 @@ import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
 import { TimeZoneSelect } from '../../components/TimeZoneSelect';
 import { useSession } from '../../context/SessionContext';
+import { SubmitContext } from '../../context/SubmitContext';
 import { useCreateOrganisation, useRegions } from '../../hooks/useAccount';
 import { useFormWithName } from '../../hooks/useFormWithName';
+import { useLayout } from '../../hooks/useLayout';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 
 /** An `invitation` to link gives, as params, its id and the `kind` and `currency` that it needs. */
 export function NewOrganisationScreen({ route }) {
   const { t } = useTranslation();
+  const { isDesktop } = useLayout();
   const { kind, currency = '', invitation } = route.params ?? {};
   // A newcomer's name is only a guess from their address, and their invitations will carry it.
   const asksName = !useSession().role;
@@ -30,6 +33,7 @@ export function NewOrganisationScreen({ route }) {
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   useUnsavedGuard(form.formState.isDirty);
+  const submit = form.handleSubmit((org) => create.mutate(org));
 
   const kinds = ['supplier', 'distributor'].map((value) => ({
     value,
@@ -50,39 +54,37 @@ export function NewOrganisationScreen({ route }) {
         regions.data && (
           <>
             <ErrorNotice error={create.error} />
-            <Button
-              label={t('account.create.submit')}
-              busy={create.isPending}
-              onPress={form.handleSubmit((org) => create.mutate(org))}
-            />
+            <Button label={t('account.create.submit')} busy={create.isPending} onPress={submit} />
           </>
         )
       }
     >
       <Loaded query={regions}>
         {() => (
-          <Column gap="gutter">
-            <FormField form={form} name="name" label={t('account.create.name')} autoComplete="organization" />
-            <FormField form={form} name="kind" as={RadioList} label={t('account.create.kind')} options={kinds} />
-            <FormField form={form} name="timeZone" as={TimeZoneSelect} />
-            <FormField
-              form={form}
-              name="currency"
-              as={Select}
-              label={t('account.create.currency')}
-              hint={t('account.create.currencyHint')}
-              options={currencies}
-            />
-            {asksName && (
+          <SubmitContext value={isDesktop && submit}>
+            <Column gap="gutter">
+              <FormField form={form} name="name" label={t('account.create.name')} autoComplete="organization" />
+              <FormField form={form} name="kind" as={RadioList} label={t('account.create.kind')} options={kinds} />
+              <FormField form={form} name="timeZone" as={TimeZoneSelect} />
               <FormField
                 form={form}
-                name="founderName"
-                label={t('account.yourName')}
-                hint={t('account.create.founderHint')}
-                autoComplete="name"
+                name="currency"
+                as={Select}
+                label={t('account.create.currency')}
+                hint={t('account.create.currencyHint')}
+                options={currencies}
               />
-            )}
-          </Column>
+              {asksName && (
+                <FormField
+                  form={form}
+                  name="founderName"
+                  label={t('account.yourName')}
+                  hint={t('account.create.founderHint')}
+                  autoComplete="name"
+                />
+              )}
+            </Column>
+          </SubmitContext>
         )}
       </Loaded>
     </Screen>

@@ -20,7 +20,7 @@ async function post(path, body) {
   const reply = await fetch(`/api${path}`, options)
     .then((response) => response.json())
     .catch(() => ({ error: { message: 'Sign-in failed, try again' } }));
-  if (reply.error) throw new Error(explain(reply.error));
+  if (reply.error) throw new Error(explain(reply.error), { cause: reply.error.code });
   return reply;
 }
 
@@ -84,7 +84,7 @@ async function verifyCode() {
     verified ??= await post('/auth/verify', { requestId: history.state.requestId, code: code.value });
     location.replace(verified.redirectTo);
   } catch (error) {
-    setCode('');
+    if (['code_wrong', 'code_expired'].includes(error.cause)) setCode('');
     throw error;
   }
 }
