@@ -180,6 +180,16 @@ test('a script may replace days of a file that only looks like monthly totals', 
   assert.deepEqual(await marchAndApril(analyst), [6, 9]);
 });
 
+test('half a position in an outlet list is a bad row', async () => {
+  const { upload } = await addReporter(server);
+  const file = 'Outlet code,Outlet name,Latitude,Longitude\nS1,A,51.5,-0.1\nS2,B,,\nS3,C,51.5,';
+  const { preview } = await upload(file, { kind: 'outlets' });
+  assert.deepEqual(
+    preview.badRowList.map(({ row, code, details }) => [row, code, details.heading]),
+    [[4, 'row_half_position', 'Latitude']],
+  );
+});
+
 test('bad rows stop publishing until they are skipped, and can be downloaded before and after', async () => {
   const { analyst, upload, attemptToPublish, finish } = await addReporter(server);
   const report = await upload(sales({ '03-01': 5, '03-02': '=1+1', '03-32': -2, '03-04': 1.5 }));

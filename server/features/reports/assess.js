@@ -2,7 +2,7 @@ import { earlier, later } from '../../../domain/calendar.js';
 import { indexBy } from '../../../domain/lists.js';
 import { nameKey } from '../../../domain/names.js';
 import { productMatcher } from '../../../domain/reportItems.js';
-import { matchOutlets } from '../../../domain/reportMatches.js';
+import { matchOutlets, only } from '../../../domain/reportMatches.js';
 import { daysOf, toUnits } from '../../../domain/reportRows.js';
 import { cellFault, faultAt, valueAt } from '../../tables/rows.js';
 import { todayOf } from '../../today.js';
@@ -79,12 +79,14 @@ export function assess(ctx, report, contents) {
   const known = matchOutlets(contents.outlets, queries.listOutlets(db, report));
   const outlets = contents.outlets.map((named, at) => ({ named, known: known[at], isKept: false, firstDay: null }));
 
+  const loneAxis = (index) => only(['lat', 'lng'].filter((axis) => valueAt(rows, axis, index) !== null));
+
   /** A readable row's units, or the code of what stands in its way. */
   function judge(index) {
     const date = dateAt(index);
     if (date?.fromDay > today) return 'row_in_future';
     if (date && (date.toDay < range.fromDay || date.fromDay > range.toDay)) return 'row_outside_range';
-    if (report.kind === 'outlets') return 0;
+    if (report.kind === 'outlets') return loneAxis(index) ? 'row_half_position' : 0;
     const { product, unitsPerCase } = items[itemAt[index]];
     const inCases = (valueAt(rows, 'measure', index) ?? report.findings.format.unit) === 'cases';
     const pack = inCases ? (valueAt(rows, 'unitsPerCase', index) ?? product?.unitsPerCase ?? unitsPerCase) : 1;
@@ -94,7 +96,7 @@ export function assess(ctx, report, contents) {
   function faultOf(index) {
     if (rows.faulty[index]) return faultAt(rows, index);
     const code = judge(index);
-    return cellFault(rows, DATE_FAULTS.includes(code) ? 'date' : 'qty', index, code);
+    return cellFault(rows, DATE_FAULTS.includes(code) ? 'date' : (loneAxis(index) ?? 'qty'), index, code);
   }
 
   const kept = new Int32Array(rows.rowNumbers.length);
