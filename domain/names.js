@@ -14,7 +14,7 @@ export function nameKey(name) {
     .replace(SPACES_AND_INVISIBLES, '');
 }
 
-/** A name's key without the accents and apostrophes that few type: "annes cafe" finds "Anne's Café". */
+/** What names are searched by. It leaves out accents and apostrophes too: "annes cafe" finds "Anne's Café". */
 export const looseKey = (name) =>
   nameKey(name)
     .normalize('NFD')
@@ -34,8 +34,16 @@ export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 /** Sorts rows in place. SQLite orders text alone, which puts BW-1001 before BW-101. */
 export const inSkuOrder = (rows) => rows.sort((a, b) => compareNames(a.sku, b.sku));
 
-/** Gives a test of whether a name's key, as `keyOf` makes it, holds every word of `query`. */
-export function keyMatcher(query, keyOf = nameKey) {
-  const words = query.split(/\s+/).map(keyOf);
+/** The loose keys of a search's words, longest first, since that one rules out the most. */
+export const searchWords = (query) =>
+  query
+    .split(/\s+/)
+    .map(looseKey)
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length);
+
+/** Gives a test of whether a name's loose key holds every word of `query`. */
+export function keyMatcher(query) {
+  const words = searchWords(query);
   return (key) => words.every((word) => key.includes(word));
 }

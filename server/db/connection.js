@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { toRecord } from '../../domain/lists.js';
+import { looseKey } from '../../domain/names.js';
 import { createTurns } from './turns.js';
 import { createWrites } from './writes.js';
 
@@ -15,6 +16,7 @@ export function openDatabase(file, { readonly = false, takeTurn = createTurns() 
   sqlite.pragma('foreign_keys = ON');
   // By this many pages the checkpointer thread has left a commit little to copy.
   sqlite.pragma('wal_autocheckpoint = 16000');
+  sqlite.function('loose_key', { deterministic: true }, looseKey);
 
   const prepared = new Map();
   function prepare(sql) {

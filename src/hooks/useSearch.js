@@ -9,7 +9,7 @@ export function useSearch(items, textOf, firstQuery = '') {
   const settledQuery = useDeferredValue(query);
   const keys = useMemo(() => items.map((item) => looseKey(textOf(item))), [items, textOf]);
   const matches = useMemo(() => {
-    const isMatch = keyMatcher(settledQuery, looseKey);
+    const isMatch = keyMatcher(settledQuery);
     return settledQuery ? items.filter((_, index) => isMatch(keys[index])) : items;
   }, [items, keys, settledQuery]);
   // A box that holds text stays when its list shrinks, or it could not be cleared.

@@ -16,12 +16,12 @@ test('barcodes compare as 14 digits', () => {
 test('names match ignoring case, spacing, Unicode form and the kind of quote or dash', () => {
   assert.equal(nameKey(' JOE’S\u00a0 Cafe\u0301 – Straße'), nameKey("joe's café-STRASSE"));
   assert.notEqual(nameKey('Café'), nameKey('Cafe'));
-  assert.ok(keyMatcher('lime COLA')(nameKey('Cola with Lime')));
-  assert.ok(!keyMatcher('lime tonic')(nameKey('Cola with Lime')));
+  assert.ok(keyMatcher('lime COLA')(looseKey('Cola with Lime')));
+  assert.ok(!keyMatcher('lime tonic')(looseKey('Cola with Lime')));
 });
 
 test('a search needs no accents or apostrophes, and keeps a decimal point', () => {
-  const finds = (query, name) => keyMatcher(query, looseKey)(looseKey(name));
+  const finds = (query, name) => keyMatcher(query)(looseKey(name));
   assert.ok(finds('annes cafe', 'Anne’s Café'));
   assert.ok(finds("café anne's", 'Annes Cafe'));
   assert.ok(!finds('1.5', 'Crisps 150 g'));

@@ -180,7 +180,7 @@ test('past orders page newest first, and narrow by outlet, number, agent, state 
 
   for (const [filters, isWanted] of [
     [{}, () => true],
-    [{ search: ' zebra KIOSK' }, (order) => order.outletId === kioskId],
+    [{ search: ' zébra KIOSK' }, (order) => order.outletId === kioskId],
     [{ search: 'so-1' }, (order) => order === orders[0]],
     [{ search: '%' }, () => false],
     [{ agentId: other.ctx.actor.personId, state: 'rejected' }, ({ by, state }) => by === other && state === 'rejected'],

@@ -64,6 +64,26 @@ test('a database of any earlier version is brought up to the same schema', () =>
   for (const schema of schemas) assert.deepEqual(schema, [MIGRATIONS.length, schemas[0][1]]);
 });
 
+test('an outlet that was stored with accents in its search key is found without them after an upgrade', async (t) => {
+  const server = await serverFor(t);
+  const { analyst, publish } = await addReporter(server);
+  await publish('Outlet code,Outlet name\nS1,Anne’s Shop\nS2,Café Nord', { kind: 'outlets' });
+  const namesFor = async (search) => (await analyst.get('/outlet-chains', { search })).items.map(({ name }) => name);
+  const searches = () => Promise.all(['annes', 'cafe', 'café'].map(namesFor));
+  const expected = [['Anne’s Shop'], ['Café Nord'], ['Café Nord']];
+  assert.deepEqual(await searches(), expected);
+
+  server.db.exec("UPDATE outlets SET search_key = iif(code = 'S1', 'anne''sshop  s1', 'cafénord  s2')");
+  assert.deepEqual(await searches(), [[], [], []]);
+  server.db.exec(
+    readFileSync(
+      MIGRATIONS.find(({ pathname }) => pathname.includes('loose_search_keys')),
+      'utf8',
+    ),
+  );
+  assert.deepEqual(await searches(), expected);
+});
+
 test('a released migration is never edited: add a new one, and its line to migrations.sha256', () => {
   const pinned = readFileSync(new URL('./migrations.sha256', import.meta.url), 'utf8');
   const present = MIGRATIONS.map((file) => `${checksum(file)}  ${path.basename(file.pathname)}`);

@@ -170,7 +170,7 @@ test('outlets to add are found by words, chain or past visits, and say who has t
   const names = async (filter) => (await find(filter)).map(({ name }) => name);
 
   assert.deepEqual(await names({}), Object.keys(outlets));
-  assert.deepEqual(await names({ search: ' road  ELM' }), ['Elm']);
+  assert.deepEqual(await names({ search: ' road  ÉLM' }), ['Elm']);
   assert.deepEqual(await names({ search: '%' }), []);
   assert.deepEqual(await names({ chainId: chains['Fresh Mart'] }), ['Alder', 'Cedar']);
   assert.deepEqual(await names({ chainId: 'none' }), ['Damson', 'Elm']);

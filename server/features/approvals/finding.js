@@ -1,6 +1,6 @@
 import { numberIn, VIEW_STATES } from '../../../domain/approvals.js';
 import { earlier, firstDayOf, lastDayOf, later } from '../../../domain/calendar.js';
-import { nameKey } from '../../../domain/names.js';
+import { searchWords } from '../../../domain/names.js';
 import * as queries from './queries.js';
 
 const DAY_LENGTH = '2027-01-07'.length;
@@ -20,7 +20,7 @@ function outletMatch({ db, actor }, words) {
 /** The ways in which an order can match the search, each with the index that finds it soonest. */
 function waysToMatch(ctx, { search, agentId }) {
   const index = agentId ? 'orders_by_agent' : 'orders_by_state';
-  const words = search.split(/\s+/).map(nameKey).filter(Boolean);
+  const words = searchWords(search);
   if (words.length === 0) return [{ index }];
   const number = numberIn(search);
   return [{ index, ...outletMatch(ctx, JSON.stringify(words)) }, ...(number ? [{ number }] : [])];

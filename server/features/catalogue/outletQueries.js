@@ -46,12 +46,12 @@ export const countByChain = (db, orgId) =>
 export const findOutlet = (db, key) =>
   db.get(`SELECT ${COLUMNS}, created_by, updated_at FROM outlets WHERE org_id = :orgId AND id = :id`, key);
 
-// The code's key is the last word of the search key.
-export const findOtherWithCode = (db, params) =>
-  db.get(
+// The code's loose key is the last word of the search key.
+export const listOthersWithCode = (db, params) =>
+  db.all(
     `SELECT name, code FROM outlets
      WHERE org_id = :orgId AND distributor_id IS :distributorId AND id <> :id
-       AND substr(search_key, -length(:codeKey) - 1) = ' ' || :codeKey AND ${OUTLET_IN_SIGHT}`,
+       AND substr(search_key, -length(:looseCode) - 1) = ' ' || :looseCode AND ${OUTLET_IN_SIGHT}`,
     params,
   );
 

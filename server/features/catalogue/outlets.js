@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { applyEdit } from '../../../domain/edits.js';
 import { found, Problem } from '../../../domain/errors/index.js';
 import { nextUpdatedAt } from '../../../domain/instants.js';
-import { nameKey } from '../../../domain/names.js';
+import { looseKey, nameKey } from '../../../domain/names.js';
 import { can } from '../../../domain/permissions.js';
 import { todayOf } from '../../today.js';
 import { findById } from './nameQueries.js';
 import { listNamed } from './names.js';
 import * as queries from './outletQueries.js';
 
-export const outletSearchKey = ({ name, address, code }) => [name, address, code].map(nameKey).join(' ');
+export const outletSearchKey = ({ name, address, code }) => [name, address, code].map(looseKey).join(' ');
 
 const described = (row) => Object.assign(row, { active: Boolean(row.active) });
 
@@ -60,7 +60,8 @@ function checkCanBeFound(db, outlet, stored) {
   const moves = outlet.distributorId !== stored?.distributorId;
   if (stored && moves && queries.isReported(db, outlet)) throw new Problem('outlet_reported');
   if (!codeKey || !(moves || outlet.code !== stored.code)) return;
-  const holder = queries.findOtherWithCode(db, { ...outlet, codeKey });
+  const alike = queries.listOthersWithCode(db, { ...outlet, looseCode: looseKey(outlet.code) });
+  const holder = alike.find(({ code }) => nameKey(code) === codeKey);
   if (holder) throw new Problem('outlet_code_taken', holder);
 }
 

@@ -1,6 +1,6 @@
 import { found } from '../../../domain/errors/index.js';
 import { groupBy } from '../../../domain/lists.js';
-import { keyMatcher, nameKey } from '../../../domain/names.js';
+import { keyMatcher, searchWords } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { loadDistributors } from '../../supplierView/distributors.js';
 import { loadNames } from '../../supplierView/names.js';
@@ -15,10 +15,7 @@ function findOutlets(ctx, { search, distributorId = null, chainId }) {
   const chainOf = (ownId) => entries[positionOf.get(ownId)];
 
   // SQLite narrows by the longest word, which leaves few rows to test for the others.
-  const [word] = search
-    .split(/\s+/)
-    .map(nameKey)
-    .sort((a, b) => b.length - a.length);
+  const [word = ''] = searchWords(search);
   const isMatch = keyMatcher(search);
   const rows = queries
     .searchOutlets(ctx.db, { orgId: ctx.actor.orgId, distributorId, word })

@@ -16,7 +16,7 @@ export function withSummary({ actor: { org } }, purchase, lines = purchase.lines
 function readSearch({ db, actor: { orgId } }, search) {
   const key = nameKey(search);
   if (!key) return { orgId, number: null, suppliers: null, skuKey: null };
-  const isMatch = keyMatcher(search, looseKey);
+  const isMatch = keyMatcher(search);
   const names = queries.countBySupplier(db, orgId).map(({ supplierName }) => supplierName);
   return {
     orgId,

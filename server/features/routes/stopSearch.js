@@ -1,5 +1,5 @@
 import { LIMITS } from '../../../domain/limits.js';
-import { nameKey } from '../../../domain/names.js';
+import { searchWords } from '../../../domain/names.js';
 import { NO_CHAIN } from '../../../domain/schemas/analytics.js';
 import { todayOf } from '../../today.js';
 import * as queries from './stopQueries.js';
@@ -9,10 +9,7 @@ export function searchStops(ctx, { search, chainId = null, visitedBy = null, dat
   const { db, actor } = ctx;
   const { orgId } = actor;
   // Most searches have at most two words, and those are tested faster than a list is.
-  const [firstWord, secondWord = '', ...words] = search
-    .split(/\s+/)
-    .map(nameKey)
-    .sort((a, b) => b.length - a.length);
+  const [firstWord = '', secondWord = '', ...words] = searchWords(search);
   const limit = LIMITS.routeStops;
   const filter = {
     orgId,

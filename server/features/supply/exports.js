@@ -48,7 +48,7 @@ const lineRecords = (order) => order.lines.map((line) => ({ order, line }));
 
 export function exportStock(ctx, filters) {
   const stock = readStock(ctx);
-  const isMatch = keyMatcher(filters.search, looseKey);
+  const isMatch = keyMatcher(filters.search);
   const rows = narrowStock(nameStock(stock), filters).filter((row) => isMatch(looseKey(stockSearchText(row))));
   return csvFile(`stock-${stock.today}`, STOCK_COLUMNS, rows);
 }

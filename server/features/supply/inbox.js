@@ -11,7 +11,7 @@ const PAGE_SIZE = 40;
 /** Gives a distributor's orders whose number or sender matches `search`, or that hold a product that does. */
 function orderFinder(ctx, search) {
   if (!looseKey(search)) return (distributor) => listSentOrders(ctx, distributor);
-  const isMatch = keyMatcher(search, looseKey);
+  const isMatch = keyMatcher(search);
   const products = listProducts(ctx).products.filter(({ sku, name }) => isMatch(looseKey(`${sku} ${name}`)));
   const productIds = products.map(({ id }) => id);
 

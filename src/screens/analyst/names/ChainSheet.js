@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { keyMatcher, nameKey, tidyName } from '../../../../domain/names';
+import { keyMatcher, looseKey, nameKey, tidyName } from '../../../../domain/names';
 import { RadioRows } from '../../../components/RadioRows';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
@@ -11,7 +11,7 @@ export function ChainSheet({ title, chains, onChoose, onClose }) {
   const [query, setQuery] = useState('');
   // Enter acts on these at once, so they must not lag behind the typing.
   const isMatch = keyMatcher(query);
-  const matches = chains.filter(({ name }) => isMatch(nameKey(name)));
+  const matches = chains.filter(({ name }) => isMatch(looseKey(name)));
   const typed = tidyName(query);
   const typedKey = nameKey(typed);
   const exact = matches.find(({ name }) => nameKey(name) === typedKey);
