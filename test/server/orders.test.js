@@ -63,7 +63,7 @@ test('an agent cannot approve, nor touch another agent’s order or visit', asyn
   await assert.rejects(save({ id: 'o2' }, colleague), { code: 'not_found' });
   await assert.rejects(act(colleague, deleteDraft, { id: 'o1' }), { code: 'not_found' });
   const { supervisor: stranger } = await server.addDistributor();
-  await assert.rejects(act(stranger, approveOrders, { ids: ['o1'] }), { code: 'not_found' });
+  assert.deepEqual((await act(stranger, approveOrders, { ids: ['o1'] })).passedOver, [{ id: 'o1', state: null }]);
 });
 
 test('only a draft can be deleted, and a rejected order goes back to draft with its reason', async (t) => {
