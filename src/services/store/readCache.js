@@ -1,7 +1,7 @@
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 
 // Raise this when a reply changes shape: what was kept in the old shape is then fetched anew.
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const KEPT_READS = 50;
 const SAVE_DELAY_MS = 300;
 
