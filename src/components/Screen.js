@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldWork } from '../context/SyncContext';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useRaisedToasts } from '../hooks/useRaisedToasts';
 import { colors, ruleAbove, size, space } from '../styles/theme';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
@@ -23,6 +24,7 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh();
   const worksOffline = Boolean(useFieldWork());
+  const measureFooter = useRaisedToasts({ hasFooter: Boolean(footer), isTab: !header.back });
   const column = [styles.column, { maxWidth: size[width] }];
   const homeBar = { paddingBottom: header.back ? insets.bottom : 0 };
 
@@ -56,7 +58,9 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
       </View>
       {footer && (
         <View style={[styles.footer, homeBar]}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <View onLayout={measureFooter} style={[column, styles.footerContent]}>
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -8,15 +8,17 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const ABOVE_TAB_BAR = 88;
-const ABOVE_FOOTER_TOO = 148;
+const TAB_BAR = 64;
 
-/** `raised` keeps it off the buttons of a tab that has a footer, and `atTop` off those of a sheet. */
-export function Toast({ message, tone = 'success', action, raised, atTop, onDone }) {
+const clearanceOf = (footer) => (footer ? footer.height + (footer.isTab ? TAB_BAR : 0) + space.md : 0);
+
+/** It stands above the screen's `footer`, and `atTop` keeps it off the buttons of a sheet. */
+export function Toast({ message, tone = 'success', action, footer, atTop, onDone }) {
   const insets = useSafeAreaInsets();
   const failed = tone === 'danger';
   const place = atTop
     ? { top: insets.top + space.sm }
-    : { bottom: insets.bottom + (raised ? ABOVE_FOOTER_TOO : ABOVE_TAB_BAR) };
+    : { bottom: insets.bottom + Math.max(ABOVE_TAB_BAR, clearanceOf(footer)) };
 
   useEffect(() => {
     const timer = setTimeout(onDone, action || failed ? 8000 : 3500);

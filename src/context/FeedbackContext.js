@@ -8,7 +8,7 @@ const FeedbackContext = createContext(null);
 /**
  * - `toast(message, {tone, action: {label, onPress}})` says what just happened.
  * - `withdrawToast(message)` takes it away early, if it is still showing. With no message, it takes any toast.
- * - `raiseToasts(raised)` sets whether every toast is `raised`.
+ * - `raiseToasts(footer)` names the `{height, isTab}` that every toast stands above, or null.
  * - `await confirm({title, message, confirmLabel, icon, tone})` asks, and gives true or false.
  */
 export const useFeedback = () => use(FeedbackContext);
@@ -16,7 +16,7 @@ export const useFeedback = () => use(FeedbackContext);
 export function FeedbackProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
-  const [raised, setRaised] = useState(false);
+  const [footer, setFooter] = useState(null);
   const outlets = useRef([]);
 
   const addOutlet = useCallback((id) => {
@@ -36,7 +36,7 @@ export function FeedbackProvider({ children }) {
         setToast({ message, ...options, outlets: outlets.current, onDone });
       },
       withdrawToast: (message) => setToast((shown) => (!message || shown?.message === message ? null : shown)),
-      raiseToasts: setRaised,
+      raiseToasts: setFooter,
       confirm: (asked) =>
         new Promise((onAnswer) => setQuestion({ ...asked, onAnswer })).finally(() => setQuestion(null)),
     }),
@@ -49,7 +49,7 @@ export function FeedbackProvider({ children }) {
         {children}
         {question && <ConfirmDialog {...question} />}
       </ToastContext>
-      {toast?.outlets.length === 0 && <Toast raised={raised} {...toast} />}
+      {toast?.outlets.length === 0 && <Toast footer={footer} {...toast} />}
     </FeedbackContext>
   );
 }

@@ -136,3 +136,18 @@ test('on a tablet plans of any length are shown whole', async ({ page, server })
   }
   await expectAccessible(page);
 });
+
+test('on a phone the toast of a paste stands clear of the bar that names its bad cells', async ({ page, server }) => {
+  const { analyst } = await addPlanningSupplier(server);
+  await page.setViewportSize(PHONE);
+  await openAs(page, analyst, '/plans');
+  await planCell(page, 'COLA', 'Apr').click();
+  await paste(page, '4\t5\tsix\tseven');
+
+  const toast = page.getByRole('status').or(page.getByRole('alert')).filter({ hasText: 'Pasted' });
+  const bar = page.getByRole('alert').filter({ hasText: '“six” is not saved' });
+  await expect(async () => {
+    const [above, below] = await Promise.all([toast.boundingBox(), bar.boundingBox()]);
+    expect(above.y + above.height).toBeLessThan(below.y);
+  }).toPass();
+});

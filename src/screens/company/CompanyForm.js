@@ -15,7 +15,6 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { SubmitContext } from '../../context/SubmitContext';
 import { useSaveCompany } from '../../hooks/useCompany';
 import { useDownload } from '../../hooks/useDownload';
-import { useRaisedToasts } from '../../hooks/useRaisedToasts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { LogoTile } from './LogoTile';
@@ -45,7 +44,6 @@ export function CompanyForm({ query, frame }) {
   const { isDirty } = form.formState;
   const [tried, setTried] = useState(false);
   const leave = useUnsavedGuard(isDirty);
-  useRaisedToasts(!frame.back);
 
   // A tab stays mounted, so it follows what is saved elsewhere, unless something is being typed.
   const follow = useEffectEvent((saved) => isDirty || form.reset(valuesOf(saved)));

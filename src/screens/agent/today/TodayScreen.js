@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import { useRaisedToasts } from '../../../hooks/useRaisedToasts';
 import { useToday } from '../../../hooks/useToday';
 import { useOpenVisit } from '../../../hooks/useVisit';
 import { formatWeekday } from '../../../utils/format';
@@ -28,7 +27,6 @@ export function TodayScreen({ navigation }) {
 
   const next = stops.find(isToVisit);
   const onwardId = open?.outletId ?? next?.outlet.id;
-  useRaisedToasts(Boolean(onwardId));
   const finished = stops.findIndex(isAhead);
   const canFold = finished > MOST_FINISHED_SHOWN;
   const folded = canFold && !unfolded ? finished : 0;
