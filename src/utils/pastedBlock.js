@@ -26,10 +26,12 @@ function matchBySku(block, skus) {
 
 /**
  * Gives each line of a block as `{sku, texts}`, with no `sku` where it fits none. Lines that start with a SKU go to
- * that one, and others run down from `skus[top]`. Null if a line of headings would put every figure one row too low.
+ * that one, and others run down from `skus[top]`. Null if it holds only labels, or if a line of headings would put
+ * every figure one row too low.
  */
 export function placeBlock(block, skus, top) {
   const { named, namesShownSku, isLabelled } = matchBySku(block, skus);
+  if (isLabelled && named.every(({ texts }) => texts.length === 0)) return null;
   if (namesShownSku) return named;
   const firstLine = block[0].filter((text) => text.trim());
   if (firstLine.length > 0 && firstLine.every(isWords)) return null;

@@ -29,3 +29,7 @@ test('lines that name only other products are not given to the rows in view', ()
   assert.deepEqual(place('200\tJuice\t5'), ['none: 5']);
   assert.equal(place('Apr\tMay'), undefined);
 });
+
+test('labels with no figure are refused', () => {
+  for (const text of ['200\tJuice\tunits', 'COLA\nTEA']) assert.equal(place(text), undefined);
+});
