@@ -23,6 +23,7 @@ function moveFor({ key, shiftKey, target: { selectionStart, selectionEnd, value 
 }
 
 const LONG_FIGURE = 8;
+const VERY_LONG_FIGURE = 11;
 const inBrowser = Platform.OS === 'web';
 
 /**
@@ -82,7 +83,12 @@ export function NumberCell({ ref, text, state, typing, dense, onType, onLeave, o
         isLong && styles.longBox,
         mark?.tint && { backgroundColor: mark.tint },
       ]}
-      style={[styles.text, dense && styles.dense, isLong && styles.long]}
+      style={[
+        styles.text,
+        dense && styles.dense,
+        isLong && styles.long,
+        text.length > VERY_LONG_FIGURE && styles.veryLong,
+      ]}
       after={
         mark && (
           <View style={styles.mark}>
@@ -104,5 +110,6 @@ const styles = StyleSheet.create({
   // In a narrow column, nine digits take the gaps on either side.
   longBox: { alignSelf: 'center', minWidth: 76, width: '100%' },
   long: { fontSize: type.caption.fontSize, paddingLeft: 0, paddingRight: space.xs },
+  veryLong: { letterSpacing: -0.8, paddingRight: 0 },
   mark: { left: 2, pointerEvents: 'none', position: 'absolute', top: 2 },
 });
