@@ -152,6 +152,21 @@ test('Tab goes on from the footer once a route is saved', async ({ page, server 
   await expect(repeat).toBeFocused();
 });
 
+test('Tab stays on the page once a dialog has done away with the button that opened it', async ({ page, server }) => {
+  const supplier = await server.addSupplier();
+  await supplier.analyst.post('/distributors', { name: 'Northern' });
+  for (const name of ['Alpha', 'Beta']) await giveName(supplier, 'chain', name);
+  await openAs(page, supplier.analyst, '/portal/chains');
+  for (const name of [/Alpha/, /Beta/]) await tick(page, name);
+  const merge = page.getByRole('button', { name: /^Merge/ });
+  await merge.press('Enter');
+  await page.getByRole('dialog').locator(merge).press('Enter');
+  await expect(page.getByRole('checkbox', { name: /Alpha|Beta/ })).toHaveCount(1);
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toBeVisible();
+  await expect(sidebar(page).locator(':focus')).toHaveCount(0);
+});
+
 test('a sheet that overflows and has no controls can be scrolled by keyboard', async ({ page, server }) => {
   const supplier = await server.addSupplier();
   const { admin } = await server.addDistributor();

@@ -6,7 +6,6 @@ import { Loaded } from '../../../components/Loaded';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useFeedback } from '../../../context/FeedbackContext';
-import { useFocusWhen } from '../../../hooks/useFocusWhen';
 import { useLayout } from '../../../hooks/useLayout';
 import { useAgentDay } from '../../../hooks/useTeam';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
@@ -25,8 +24,6 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
   const isPlannable = query.data && query.data.date >= query.data.today;
   const showToday = () => navigation.setParams({ date: undefined });
   useUnsavedGuard(draft.unsaved);
-  // Saving disables its button, which would leave the keyboard's focus nowhere.
-  const actions = useFocusWhen(draft.saved);
 
   async function changeDay(date) {
     if (date === draft.date) return;
@@ -38,7 +35,7 @@ export function PlanRouteScreen({ navigation, route: { params } }) {
   const footer = (
     <>
       <ErrorNotice error={draft.error} />
-      <Row ref={actions} tabIndex={-1} gap="md" justify="flex-end">
+      <Row gap="md" justify="flex-end">
         {isPlannable && (
           <RepeatSelect
             date={draft.date}

@@ -59,7 +59,6 @@ export function useRouteDraft(day) {
     ...draft,
     stops,
     saving: assign.isPending,
-    saved: edited?.unsaved === false,
     error: assign.error,
     change: (changes) => setEdited({ ...draft, ...(changes.stops && { shortening: null }), ...changes, unsaved: true }),
     save: () => send({ agentId: day.agent.id, date, basedOn, repeatWeeks, outletIds: stops.map(({ id }) => id) }),

@@ -10,9 +10,12 @@ import { browserLocation } from './location';
 import './page.css';
 import { photoFiles } from './photoFiles';
 import { signInBrowser } from './signInBrowser';
+import { keepTabPlace } from './tabPlace';
 
 // zod would otherwise try eval, which the page's security policy forbids.
 z.config({ jitless: true });
+
+keepTabPlace();
 
 const TOKEN_KEY = 'shelfward.token';
 
