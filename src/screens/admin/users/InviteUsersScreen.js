@@ -20,6 +20,7 @@ import { RoleChoices } from './RoleChoices';
 export function InviteUsersScreen() {
   const { t } = useTranslation();
   const { toast } = useFeedback();
+  const me = useMe();
   const invite = useInviteUsers();
   const form = useSchemaForm(typedInvitations, { emails: '', roles: [] });
   const typed = useWatch({ control: form.control, name: 'emails' });
@@ -45,8 +46,8 @@ export function InviteUsersScreen() {
   );
 
   return (
-    <Screen back title={t('users.invite.title')} width="form" footer={footer}>
-      <Loaded query={useMe()}>
+    <Screen back title={t('users.invite.title')} width="form" footer={me.data && footer}>
+      <Loaded query={me}>
         {({ org }) => (
           <Column gap="gutter">
             <FormField
