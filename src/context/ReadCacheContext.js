@@ -31,6 +31,9 @@ export function ReadCacheProvider({ children }) {
     };
   }, [personId, readCache]);
 
+  // The failure is what makes a screen that is open when the signal goes say so, and give its age.
+  useEffect(() => onlineManager.subscribe((online) => online || opened?.client.invalidateQueries()), [opened]);
+
   if (opened?.personId !== personId) return null;
   return <QueryClientProvider client={opened.client}>{children}</QueryClientProvider>;
 }

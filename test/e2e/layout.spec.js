@@ -124,6 +124,18 @@ test('the sidebar leads to Account before anything could be read', async ({ page
   await expect(page).toHaveURL(/\/account/);
 });
 
+test('a screen that is open when the signal goes says so until it is back', async ({ page, context, server }) => {
+  const { analyst } = await addDashboardTrade(server);
+  const [figures, notice] = [page.getByText('Sell-in by month'), page.getByText(/^You are offline\. This is from/)];
+  await openAs(page, analyst, '/dashboard');
+  await expect(figures).toBeVisible();
+  await context.setOffline(true);
+  await expect(notice).toBeVisible();
+  await expect(figures).toBeVisible();
+  await context.setOffline(false);
+  await expect(notice).toBeHidden();
+});
+
 test('the chains to choose from are one stop for Tab', async ({ page, server }) => {
   const supplier = await server.addSupplier();
   const { id: distributorId } = await supplier.analyst.post('/distributors', { name: 'Northern' });
