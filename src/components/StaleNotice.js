@@ -1,5 +1,6 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../domain/calendar';
 import { formatAge } from '../utils/format';
 import { Notice } from './Notice';
 
@@ -19,6 +20,13 @@ export function StaleNotice({ cause, readAt, children, ...notice }) {
     return () => setInner((reads) => reads.filter((other) => other !== read));
   }, []);
   useEffect(() => (cause ? joinOuter?.({ readAt }) : undefined), [cause, joinOuter, readAt]);
+
+  const [, growOlder] = useReducer((minutes) => minutes + 1, 0);
+  useEffect(() => {
+    if (!cause) return undefined;
+    const timer = setInterval(growOlder, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [cause]);
 
   const age = cause && !joinOuter && formatAge(Math.min(readAt, ...inner.map((read) => read.readAt)));
   return (
