@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../context/DeviceContext';
 import { useFieldWork } from '../context/SyncContext';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useRaisedToasts } from '../hooks/useRaisedToasts';
@@ -24,9 +25,15 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh();
   const worksOffline = Boolean(useFieldWork());
+  const { focus } = useDevice();
   const measureFooter = useRaisedToasts({ hasFooter: Boolean(footer), isTab: !header.back });
   const column = [styles.column, { maxWidth: size[width] }];
   const homeBar = { paddingBottom: header.back ? insets.bottom : 0 };
+
+  function onFooterLayout(event) {
+    measureFooter(event);
+    focus?.keepInView();
+  }
 
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
 
@@ -58,7 +65,7 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
       </View>
       {footer && (
         <View style={[styles.footer, homeBar]}>
-          <View onLayout={measureFooter} style={[column, styles.footerContent]}>
+          <View onLayout={onFooterLayout} style={[column, styles.footerContent]}>
             {footer}
           </View>
         </View>

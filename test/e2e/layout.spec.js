@@ -127,13 +127,30 @@ test('the sidebar leads to Account before anything could be read', async ({ page
 test('a screen that is open when the signal goes says so until it is back', async ({ page, context, server }) => {
   const { analyst } = await addDashboardTrade(server);
   const [figures, notice] = [page.getByText('Sell-in by month'), page.getByText(/^You are offline\. This is from/)];
+  await page.clock.install();
   await openAs(page, analyst, '/dashboard');
   await expect(figures).toBeVisible();
   await context.setOffline(true);
   await expect(notice).toBeVisible();
   await expect(figures).toBeVisible();
+  await page.clock.fastForward('10:00');
+  await expect(notice).toContainText(/1[01] minutes ago/);
   await context.setOffline(false);
   await expect(notice).toBeHidden();
+});
+
+test('a footer that appears does not hide the cell being typed in', async ({ page, server }) => {
+  const { analyst } = await addDashboardTrade(server);
+  await page.setViewportSize(SMALL_PHONE);
+  await openAs(page, analyst, '/plans');
+  const cell = page.getByLabel(/^Plan for/).nth(2);
+  await page
+    .context()
+    .route('**/api/plans**', (route) => (route.request().method() === 'GET' ? route.continue() : route.abort()));
+  await cell.fill('12');
+  await cell.evaluate((box) => box.scrollIntoView({ block: 'end' }));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(cell).toBeInViewport({ ratio: 0.9 });
 });
 
 test('the chains to choose from are one stop for Tab', async ({ page, server }) => {

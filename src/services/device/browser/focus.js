@@ -15,6 +15,11 @@ export const browserFocus = {
     };
   },
 
+  /** Scrolls the text box that has the focus back into view, where something has come to cover it. */
+  keepInView() {
+    if (document.activeElement.matches('input')) document.activeElement.scrollIntoView({ block: 'nearest' });
+  },
+
   /** Puts the open overlays but the newest out of the reach of keys and screen readers. Gives the function that undoes it. */
   coverOverlays() {
     const overlays = [...document.querySelectorAll('[aria-modal]')].map((panel) => panel.closest('body > *'));
