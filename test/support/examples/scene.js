@@ -68,7 +68,9 @@ async function addFieldWork({ supervisor, agent, outletId, categoryId, copyId, n
   const photo = async () => work.recordPhoto(agent.ctx, { visitId: await visit(), categoryId, bytes: PICTURE });
   const purchase = (state) => act(supervisor, work.recordPurchase, { lines, state });
 
-  await supervisor.put('/routes', { agentId: agent.user.id, date: today, outletIds: [outletId] });
+  // In a benchmark the agent has a route already, whose visited stops must stay.
+  const planned = (await agent.get('/routes')).routes.flatMap(({ outletIds }) => outletIds);
+  await supervisor.put('/routes', { agentId: agent.user.id, date: today, outletIds: [...planned, outletId] });
   await act(supervisor, work.recordStock, { productId: copyId, qty: 5, minStock: 10, targetStock: 50 });
   await order('rejected');
   const ids = { orderId: await order('approved'), photoId: await photo(), purchaseId: await purchase('sent') };
