@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../context/DeviceContext';
 import { useFieldWork } from '../context/SyncContext';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useRaisedToasts } from '../hooks/useRaisedToasts';
 import { colors, ruleAbove, size, space } from '../styles/theme';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { PageScroll } from './PageScroll';
 
 /**
  * The frame of every screen.
@@ -20,10 +19,8 @@ import { OfflineBanner } from './OfflineBanner';
  * - `scroll={false}` is for content that scrolls by itself, such as a DataTable or CardList.
  */
 export function Screen({ width = 'page', scroll = true, scrollRef, footer, children, ...header }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const refresh = usePullToRefresh();
   const worksOffline = Boolean(useFieldWork());
   const { focus } = useDevice();
   const measureFooter = useRaisedToasts({ hasFooter: Boolean(footer), isTab: !header.back });
@@ -47,18 +44,9 @@ export function Screen({ width = 'page', scroll = true, scrollRef, footer, child
       {worksOffline && <OfflineBanner />}
       <View style={[styles.fill, !footer && homeBar]}>
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            // A stop for Tab, so that a page with no controls can be scrolled by keyboard.
-            tabIndex={0}
-            role="region"
-            aria-label={t('pageContent')}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={<RefreshControl {...refresh} />}
-            contentContainerStyle={[column, styles.scrolling]}
-          >
+          <PageScroll ref={scrollRef} contentContainerStyle={[column, styles.scrolling]}>
             {children}
-          </ScrollView>
+          </PageScroll>
         ) : (
           <View style={[column, styles.fixed]}>{children}</View>
         )}
