@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   // In a narrow column, nine digits take the gaps on either side.
   longBox: { alignSelf: 'center', minWidth: 76, width: '100%' },
   long: { fontSize: type.caption.fontSize, paddingLeft: 0, paddingRight: space.xs },
-  veryLong: { letterSpacing: -0.8, paddingRight: 0 },
+  veryLong: { letterSpacing: -0.8 },
   mark: { left: 2, pointerEvents: 'none', position: 'absolute', top: 2 },
 });
