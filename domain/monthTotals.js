@@ -4,14 +4,18 @@ import { reportsCountedOn } from './coverage.js';
 // A month's total is `{day, fromDay, toDay}`: the sales of those days, all held on the one. Replacing only some of the
 // days would lose it whole or leave it whole.
 
+/** A file of monthly totals dates them all by their months' first days, or all by their last. */
+export const lookLikeTotals = (days) =>
+  days.length > 0 && [firstDayOf, lastDayOf].some((edgeOf) => days.every((day) => day === edgeOf(monthOf(day))));
+
 /**
  * The totals among a report's `dates` that have rows. One that is dated by its month alone `isCertain`; in a file of only
  * first or only last days, they are a guess.
  */
 export function monthTotalsOf(dates, range) {
-  const isByEdge = [firstDayOf, lastDayOf].some((edgeOf) => dates.every(({ day }) => day === edgeOf(monthOf(day))));
+  const allDays = dates.map(({ day }) => day);
   const byMonthAlone = dates.filter(({ fromDay, toDay }) => fromDay < toDay).map(({ day }) => day);
-  const days = isByEdge ? dates.map(({ day }) => day) : byMonthAlone;
+  const days = lookLikeTotals(allDays) ? allDays : byMonthAlone;
   return [...new Set(days)].sort().map((day) => ({
     day,
     isCertain: byMonthAlone.includes(day),

@@ -1,5 +1,6 @@
 import { addMonths, earlier, firstDayOf, lastDayOf, later, monthOf, monthRange, monthsBetween } from './calendar.js';
 import { coverageOf, monthStatus } from './coverage.js';
+import { lookLikeTotals } from './monthTotals.js';
 
 // A period is `{from, to}`, a run of months. A distributor is as in coverage.js, with `lastDay`, the last that counts.
 
@@ -56,10 +57,6 @@ function daysReportedSoFar({ kind, today, reports }) {
   return last >= first && coverageOf(reports, first, last) === 'reported' ? dayOfMonth(last) : 0;
 }
 
-/** A file of monthly totals puts all of a month on its first or last day, so nobody knows what its first days sold. */
-export const isOneTotal = (month, days) =>
-  days.length > 0 && [firstDayOf(month), lastDayOf(month)].some((edge) => days.every((day) => day === edge));
-
 /**
  * The period's months that compare like with like, as `{month, counterpart, days}`. `days` is set for the month in
  * progress: only that many days of each side count. `saleDaysOf(month)` gives the days on which it has sales.
@@ -77,7 +74,8 @@ export function comparableMonths(
     const status = statusOf(month);
     if (status === 'reported') return [{ month, counterpart }];
     const days = status === 'notDue' ? daysReportedSoFar(distributor) : 0;
-    if (days === 0 || (distributor.kind === 'file' && isOneTotal(counterpart, saleDaysOf(counterpart)))) return [];
+    // Nobody knows what the first days of a monthly total sold.
+    if (days === 0 || (distributor.kind === 'file' && lookLikeTotals(saleDaysOf(counterpart)))) return [];
     return [{ month, counterpart, days }];
   });
 }
